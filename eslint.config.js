@@ -1,0 +1,87 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
+import typescript from 'typescript-eslint';
+
+const SOURCE_FILES = ['{contract,backend,mobile,dev,bench}/**/*.{ts,tsx}'];
+
+/** Imports run one way: dev, test and bench → mobile and backend → contract. */
+function forbidImports(workspace, forbiddenWorkspaces) {
+  const names = forbiddenWorkspaces.join('|');
+  const pattern = {
+    regex: `^(@crewfolk/|(\\.\\./)+)(${names})(/|$)`,
+    message: `${workspace} must not import it.`,
+  };
+  return {
+    files: [`${workspace}/**`],
+    rules: { 'no-restricted-imports': ['error', { patterns: [pattern] }] },
+  };
+}
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '.cache/', '.data/', 'coverage/', 'test-results/']),
+  expoConfig,
+  {
+    settings: {
+      // Parsing dependencies for import cycles is slow and finds none of ours.
+      'import/ignore': ['node_modules'],
+      'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } },
+    },
+    rules: {
+      // tsc and the bundlers check these.
+      'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', ['external', 'internal', 'unknown'], 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
+  {
+    files: SOURCE_FILES,
+    extends: [typescript.configs.recommendedTypeChecked],
+    languageOptions: {
+      parserOptions: {
+        project: ['tsconfig.json', 'dev/tsconfig.json'],
+        tsconfigRootDir: import.meta.dirname,
+      },
+    },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['{contract,backend}/**/*.ts'],
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    // Expo inlines environment variables into app bundles; these files run in Node.
+    files: ['{backend,bench,test}/**', 'dev/server/**', 'dev/start.ts', 'mobile/app.config.ts'],
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
+  {
+    files: ['mobile/src/**'],
+    ignores: ['mobile/src/theme/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[value=/^(#[0-9a-f]{6,8}$|rgba?\\()/i]', message: 'Take colors from the theme.' },
+      ],
+    },
+  },
+  forbidImports('contract', ['backend', 'mobile', 'dev', 'test', 'bench']),
+  forbidImports('backend', ['mobile', 'dev', 'test', 'bench']),
+  forbidImports('mobile', ['backend', 'dev', 'test', 'bench']),
+);
