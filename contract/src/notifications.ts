@@ -1,0 +1,42 @@
+import type { Timestamp } from './dates';
+import type { RelatedPerson } from './people';
+import {
+  defineRoute,
+  type BadgeCount,
+  type NoContent,
+  type NoInput,
+  type Page,
+  type PageInput,
+} from './route';
+import { idSchema, pageFields } from './schemas';
+
+export type NotificationType = 'follow' | 'connection_request' | 'connection_accepted';
+
+export interface Notification {
+  id: string;
+  userId: string;
+  type: NotificationType;
+  /** The id of what the notification opens. For follows and connections it is the actor's id. */
+  refId: string;
+  read: boolean;
+  createdAt: Timestamp;
+  /** Who caused it; `null` for a notice from Crewfolk itself. */
+  actor: RelatedPerson | null;
+  /** What it is about, such as the context of a connection request. */
+  subject: string | null;
+}
+
+export const notificationRoutes = {
+  list: defineRoute<PageInput, Page<Notification>>('get', '/notifications', pageFields),
+  countUnread: defineRoute<NoInput, BadgeCount>('get', '/notifications/unread/count', {}),
+  /** Marks `newestId` and everything older as read, so one that arrives meanwhile stays unread. */
+  markRead: defineRoute<{ newestId: string }, NoContent>('post', '/notifications/read', {
+    newestId: idSchema.required(),
+  }),
+};
+
+export interface NotificationEvents {
+  'notification:new': (notification: Notification) => void;
+  /** The list or the unread count changed in a way that must not alert the user. */
+  'notifications:changed': () => void;
+}

@@ -1,0 +1,103 @@
+import Joi from 'joi';
+import { calculateAge, plainDateSchema, type PlainDate, type Timestamp } from './dates';
+import { disciplineListSchema, type Discipline } from './disciplines';
+import { hashtagListSchema } from './hashtags';
+import { instagramHandleSchema } from './instagram/handles';
+import { mediaUrlSchema } from './media';
+import type { PublicProfile, RelatedPerson } from './people';
+import { defineRoute, defineSessionRoute, type IdInput, type NoInput } from './route';
+import type { WorkSample } from './samples';
+import { buildNullableTextSchema, buildTextSchema, idFields } from './schemas';
+import { normalizeTypedText } from './text';
+import { reportInvalid } from './validation';
+
+export const MAX_BIO_LENGTH = 300;
+export const HANDLE_TAKEN_MESSAGE = 'That handle is taken. Try another.';
+const MIN_AGE = 13;
+
+/** The signed-in user's own record. */
+export interface User extends PublicProfile {
+  authId: string;
+  dob: PlainDate;
+  createdAt: Timestamp;
+  deletionRequestedAt: Timestamp | null;
+}
+
+export interface Profile extends PublicProfile, RelatedPerson {
+  samples: WorkSample[];
+}
+
+export interface NewUser {
+  displayName: string;
+  handle: string;
+  dob: PlainDate;
+  disciplines: Discipline[];
+  city?: string | null;
+  instagramHandle?: string | null;
+}
+
+export interface ProfileChanges extends Partial<Omit<NewUser, 'dob'>> {
+  bio?: string;
+  hashtags?: string[];
+  avatarUrl?: string | null;
+  dob?: never;
+}
+
+const RESERVED_HANDLE =
+  /^(?:crewfolk.*|support|supportteam|help|helpdesk|admin|administrator|moderator|staff|official|security|safety|system|root|deleted|deleteduser)$/;
+
+const handleSchema = Joi.string()
+  .label('Handle')
+  .custom((text: string, helpers) => {
+    const handle = normalizeTypedText(text).replace(/^@/, '').toLowerCase();
+    if (!/^[a-z\d_.]*$/.test(handle)) {
+      return reportInvalid(helpers, 'Use only letters a–z, numbers, dots and underscores in a handle.');
+    }
+    if (handle.length < 3 || handle.length > 30)
+      return reportInvalid(helpers, 'A handle has 3 to 30 characters.');
+    // Separators are ignored, so "support_" cannot pass for the support team.
+    const isReserved = RESERVED_HANDLE.test(handle.replace(/[_.]/g, ''));
+    return isReserved ? reportInvalid(helpers, 'That handle is reserved. Try another.') : handle;
+  });
+
+const dobSchema = plainDateSchema.label('Date of birth').custom((dob: PlainDate, helpers) => {
+  const age = calculateAge(dob, new Date().toISOString().slice(0, 10));
+  if (age < 0) return reportInvalid(helpers, "Your date of birth can't be in the future.");
+  return age < MIN_AGE
+    ? reportInvalid(helpers, `You must be at least ${MIN_AGE} years old to use Crewfolk.`)
+    : dob;
+});
+
+const displayNameSchema = buildTextSchema('Name', { maxLength: 60 });
+export const citySchema = buildNullableTextSchema('City', { maxLength: 80 });
+
+export const profileRoutes = {
+  checkHandle: defineSessionRoute<{ handle: string }, { available: boolean }>(
+    'get',
+    '/handles/availability',
+    {
+      handle: handleSchema.required(),
+    },
+  ),
+  createMe: defineSessionRoute<NewUser, User>('post', '/me', {
+    displayName: displayNameSchema.required(),
+    handle: handleSchema.required(),
+    dob: dobSchema.required(),
+    disciplines: disciplineListSchema.required(),
+    city: citySchema,
+    instagramHandle: instagramHandleSchema,
+  }),
+  getMe: defineSessionRoute<NoInput, User>('get', '/me', {}),
+  updateMe: defineRoute<ProfileChanges, User>('patch', '/me', {
+    displayName: displayNameSchema,
+    handle: handleSchema,
+    disciplines: disciplineListSchema,
+    city: citySchema,
+    instagramHandle: instagramHandleSchema,
+    bio: buildTextSchema('Bio', { minLength: 0, maxLength: MAX_BIO_LENGTH, isMultiline: true }),
+    hashtags: hashtagListSchema,
+    avatarUrl: mediaUrlSchema.allow(null),
+    dob: Joi.forbidden().messages({ 'any.unknown': 'Only support can change your date of birth.' }),
+  }),
+  getProfile: defineRoute<IdInput, Profile>('get', '/users/:id', idFields),
+};

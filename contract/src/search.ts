@@ -1,0 +1,73 @@
+import Joi from 'joi';
+import { disciplineSchema, type Discipline } from './disciplines';
+import type { PersonCard } from './people';
+import { citySchema } from './profiles';
+import { defineRoute, defineSessionRoute, type Page, type PageInput } from './route';
+import { buildTextSchema, pageFields } from './schemas';
+
+export const NO_CREATORS_MESSAGE = 'No creators match. Try fewer words or a broader hashtag.';
+
+/** Hard limits, unlike what is read from the query text, which only ranks. */
+export interface SearchFilters {
+  discipline?: Discipline;
+  city?: string | null;
+  instagram?: boolean;
+}
+
+export interface SearchInput extends SearchFilters, PageInput {
+  q?: string;
+}
+
+/** A craft, city, hashtag or handle recognized in the query. */
+export interface QueryChip {
+  label: string;
+  /** The query text with this part removed. */
+  remainingQuery: string;
+}
+
+export interface SearchPage<Item> extends Page<Item> {
+  chips: QueryChip[];
+  /** Replaces the usual "no results" text, for example for an unknown share link. */
+  message: string | null;
+}
+
+/** UTF-16 offsets; `end` is exclusive. */
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
+/** Consecutive results with the same `title` appear under one heading. */
+export interface ResultSection {
+  title: string;
+  /** The query that "More" runs, in a search for several crafts. */
+  moreQuery: string | null;
+}
+
+export interface PersonResult extends PersonCard {
+  section: ResultSection | null;
+  matches: { displayName: TextRange[]; bio: TextRange[]; hashtags: string[] };
+}
+
+export interface Suggestions {
+  items: string[];
+}
+
+export const searchTextSchema = buildTextSchema('A search', { minLength: 0, maxLength: 1000 });
+
+export const searchFields = {
+  ...pageFields,
+  q: searchTextSchema,
+  discipline: disciplineSchema.empty(''),
+  city: citySchema,
+  instagram: Joi.boolean().truthy('1').falsy('0').empty(''),
+};
+
+const prefixFields = { prefix: buildTextSchema('Prefix', { minLength: 0, maxLength: 80 }).default('') };
+
+export const searchRoutes = {
+  searchPeople: defineRoute<SearchInput, SearchPage<PersonResult>>('get', '/search/people', searchFields),
+  /** An empty prefix returns the most used hashtags. */
+  suggestHashtags: defineRoute<{ prefix: string }, Suggestions>('get', '/search/hashtags', prefixFields),
+  suggestCities: defineSessionRoute<{ prefix: string }, Suggestions>('get', '/search/cities', prefixFields),
+};
