@@ -1,0 +1,83 @@
+import { resolve } from 'node:path';
+import { bool, cleanEnv, makeValidator, num, str, type ReporterOptions } from 'envalid';
+import { isSupportedCountry, type CountryCode } from 'libphonenumber-js/mobile';
+
+export interface Config {
+  databaseUrl: string;
+  databasePoolSize: number;
+  host: string;
+  port: number;
+  secretKey: string;
+  mediaDirectory: string;
+  logLevel: string;
+  corsOrigins: string[];
+  trustedProxyCount: number;
+  codesPerIpPerHour: number;
+  smsCountries: CountryCode[];
+  smsDailyLimit: number;
+  isInstagramFetchEnabled: boolean;
+}
+
+const MIN_SECRET_LENGTH = 32;
+
+const splitList = (value: string): string[] => value.split(/[\s,]+/).filter(Boolean);
+
+const list = makeValidator(splitList);
+
+const secret = makeValidator((value) => {
+  if (value.length < MIN_SECRET_LENGTH) throw new Error(`must have at least ${MIN_SECRET_LENGTH} characters`);
+  return value;
+});
+
+const countryList = makeValidator((value) =>
+  splitList(value.toUpperCase()).map((code) => {
+    if (!isSupportedCountry(code)) throw new Error(`"${code}" is not an ISO 3166-1 alpha-2 country code`);
+    return code;
+  }),
+);
+
+/** An error that the operator fixes; entry points print its message without a stack trace. */
+export class ConfigError extends Error {}
+
+/** An envalid reporter that names every missing or invalid variable. */
+export function throwOnInvalidEnvironment({ errors }: ReporterOptions<Record<string, unknown>>): void {
+  const lines = Object.entries(errors).map(
+    ([name, error]) => `  ${name}: ${error?.name === 'EnvMissingError' ? 'not set' : error?.message}`,
+  );
+  if (lines.length > 0) throw new ConfigError(['Invalid environment variables:', ...lines].join('\n'));
+}
+
+export const ENVIRONMENT_VALIDATORS = {
+  DATABASE_URL: str(),
+  DATABASE_POOL_SIZE: num({ default: 10 }),
+  HOST: str({ default: '0.0.0.0' }),
+  PORT: num({ default: 4000 }),
+  SECRET_KEY: secret(),
+  MEDIA_DIR: str(),
+  LOG_LEVEL: str({ default: 'info', choices: ['debug', 'info', 'warn', 'error', 'silent'] }),
+  CORS_ORIGINS: list({ default: [] }),
+  TRUSTED_PROXY_COUNT: num({ default: 0 }),
+  CODES_PER_IP_PER_HOUR: num({ default: 60 }),
+  SMS_COUNTRIES: countryList({ default: ['IN'] }),
+  SMS_DAILY_LIMIT: num({ default: 1000 }),
+  INSTAGRAM_PREVIEWS: bool({ default: true }),
+};
+
+export function loadConfig(environment: NodeJS.ProcessEnv): Config {
+  const env = cleanEnv(environment, ENVIRONMENT_VALIDATORS, { reporter: throwOnInvalidEnvironment });
+  return {
+    databaseUrl: env.DATABASE_URL,
+    databasePoolSize: env.DATABASE_POOL_SIZE,
+    host: env.HOST,
+    port: env.PORT,
+    secretKey: env.SECRET_KEY,
+    mediaDirectory: resolve(env.MEDIA_DIR),
+    logLevel: env.LOG_LEVEL,
+    corsOrigins: env.CORS_ORIGINS,
+    trustedProxyCount: env.TRUSTED_PROXY_COUNT,
+    codesPerIpPerHour: env.CODES_PER_IP_PER_HOUR,
+    smsCountries: env.SMS_COUNTRIES,
+    smsDailyLimit: env.SMS_DAILY_LIMIT,
+    isInstagramFetchEnabled: env.INSTAGRAM_PREVIEWS,
+  };
+}

@@ -1,0 +1,38 @@
+import type { Agent } from 'node:https';
+import type { Logger } from 'pino';
+import type { Config } from './config';
+import type { Database } from './database';
+import type { RunHook } from './hooks';
+import type { RateLimiters } from './rateLimits';
+import type { SocketServer } from './rooms';
+
+export interface MailSender {
+  sendMail(mail: { to: string; subject: string; text: string }): Promise<void>;
+}
+
+export interface SmsSender {
+  sendSms(sms: { to: string; text: string }): Promise<void>;
+}
+
+/** The external dependencies that an entry point injects. */
+export interface Services {
+  logger: Logger;
+  mailSender: MailSender;
+  /** `null` turns off sign-in by phone. */
+  smsSender: SmsSender | null;
+  /** Opens the connections of the Instagram preview fetcher. */
+  instagramAgent: Agent;
+}
+
+export interface AppContext extends Services {
+  config: Config;
+  db: Database;
+  io: SocketServer;
+  rateLimiters: RateLimiters;
+  runHook: RunHook;
+}
+
+/** The context of an action by an active, onboarded user. */
+export interface UserContext extends AppContext {
+  viewerId: string;
+}

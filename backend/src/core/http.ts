@@ -1,0 +1,59 @@
+import { ApiError } from '@crewfolk/contract/errors';
+import cors from 'cors';
+import express, { type Express, type NextFunction, type Request, type Response } from 'express';
+import helmet from 'helmet';
+import { pinoHttp } from 'pino-http';
+import type { AppContext } from './context';
+import { convertToApiError, createNotFoundError } from './errors';
+import type { RouteHandler } from './routes';
+
+const MAX_JSON_BODY_SIZE = '256kb';
+const PREFLIGHT_CACHE_SECONDS = 7200;
+
+/** Express reports a body or URL that it cannot parse as an error with a 4xx `status`. */
+function convertParseError(error: unknown): unknown {
+  const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;
+  if (error instanceof ApiError || !(status >= 400 && status < 500)) return error;
+  return status === 413
+    ? new ApiError(413, 'request_too_large', 'That is too much to send at once.')
+    : new ApiError(422, 'malformed_request', "The request couldn't be read.");
+}
+
+export function createHttpApp(context: AppContext, routes: RouteHandler[]): Express {
+  const { config, logger } = context;
+  const app = express();
+  app.set('trust proxy', config.trustedProxyCount);
+  app.set('etag', false);
+
+  app.use(
+    pinoHttp({
+      logger,
+      // Headers hold tokens and query strings hold searches and signatures, so neither is logged.
+      serializers: {
+        req: ({ method, url }: Request) => ({ method, path: url.split('?')[0] }),
+        res: ({ statusCode }: Response) => ({ statusCode }),
+      },
+    }),
+  );
+  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  app.use(cors({ origin: config.corsOrigins, maxAge: PREFLIGHT_CACHE_SECONDS }));
+  app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
+
+  for (const route of routes) {
+    app[route.method](route.path, (request, response) => {
+      // Responses are per user and must not outlive a sign-out in the phone's HTTP cache.
+      response.setHeader('Cache-Control', 'no-store');
+      return route.handle({ ...context, request, response });
+    });
+  }
+
+  app.use(() => {
+    throw createNotFoundError('address');
+  });
+  app.use((error: unknown, _request: Request, response: Response, _next: NextFunction) => {
+    const apiError = convertToApiError(convertParseError(error), logger);
+    if (response.headersSent) response.destroy();
+    else response.status(apiError.status).type('json').json(apiError);
+  });
+  return app;
+}
