@@ -1,0 +1,112 @@
+import { parseLink } from '@crewfolk/contract/instagram/links';
+import type { SampleLink } from '@crewfolk/contract/instagram/posts';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import type { AppContext } from '../core/context';
+import { queryOptionalRow, runTransaction, type Queryable, type Transaction } from '../core/database';
+import { publishEvent } from '../core/events';
+import type { Job } from '../core/jobs';
+import { writeImage } from '../media/images';
+import { createMedia } from '../media/records';
+import { getRemainingPauseMs, recordPageResult } from './circuitBreaker';
+import { fetchImage, fetchPage, type PageResult } from './fetcher';
+import type { RequestOptions } from './httpClient';
+import { clearPendingStatus, clearPreview, previewChangedTopic, savePreview } from './previewCache';
+import { cancelFetch, FETCH_PREVIEW_JOB_NAME, scheduleFetch, type FetchPreviewPayload } from './previewQueue';
+import { replaceShareLink } from './shareLinks';
+
+/** Covers the page and its image together. */
+const FETCH_TIMEOUT_MS = 10_000;
+const CRASH_RECOVERY_DELAY_MS = FETCH_TIMEOUT_MS + 5_000;
+const RETRY_DELAYS_MS = [millisecondsInHour, millisecondsInDay];
+const PREVIEW_IMAGE_SIZE = 1080;
+
+async function findPreviewLink(db: Queryable, postKey: string): Promise<SampleLink | null> {
+  const preview = await queryOptionalRow<{ url: string }>(
+    db,
+    'SELECT url FROM instagram_previews WHERE post_key = $1',
+    [postKey],
+  );
+  const link = preview && parseLink(preview.url);
+  return link?.type === 'post' || link?.type === 'share' ? link : null;
+}
+
+/** Stores a copy of the image, because Instagram's URL expires. Returns `null` if that fails. */
+async function copyImage(
+  context: AppContext,
+  imageUrl: string,
+  options: RequestOptions,
+): Promise<string | null> {
+  try {
+    const image = await fetchImage(imageUrl, options);
+    const media = await createMedia(context, {
+      ownerId: null,
+      name: 'preview',
+      writeFiles: (paths) => writeImage(image, paths, PREVIEW_IMAGE_SIZE),
+    });
+    return media.id;
+  } catch (error) {
+    context.logger.info({ err: error }, 'instagram image fetch failed');
+    return null;
+  }
+}
+
+async function scheduleRetry(tx: Transaction, { postKey, failureCount }: FetchPreviewPayload): Promise<void> {
+  await clearPendingStatus(tx, postKey);
+  const delayMs = RETRY_DELAYS_MS[failureCount];
+  if (delayMs) await scheduleFetch(tx, { postKey, failureCount: failureCount + 1 }, delayMs);
+}
+
+async function fetchPreview(
+  context: AppContext,
+  link: SampleLink,
+  payload: FetchPreviewPayload,
+  shutdownSignal: AbortSignal,
+): Promise<void> {
+  const { db, logger, instagramAgent } = context;
+  const { postKey } = payload;
+  // A killed server leaves its job locked for hours. This copy runs instead, unless it is cancelled below.
+  await scheduleFetch(db, payload, CRASH_RECOVERY_DELAY_MS);
+
+  // Node can garbage-collect an AbortSignal.timeout that only AbortSignal.any references; a timer holds this one.
+  const timeout = new AbortController();
+  setTimeout(() => timeout.abort(), FETCH_TIMEOUT_MS).unref();
+  const options = { agent: instagramAgent, signal: AbortSignal.any([shutdownSignal, timeout.signal]) };
+
+  const result = await fetchPage(link, options).catch((error: unknown): PageResult => {
+    logger.info({ err: error }, 'instagram page fetch failed');
+    return { type: 'failed' };
+  });
+  const imageUrl = result.type === 'post' ? result.imageUrl : null;
+  const imageMediaId = imageUrl ? await copyImage(context, imageUrl, options) : null;
+  if (shutdownSignal.aborted && !imageMediaId) return scheduleFetch(db, payload);
+
+  await recordPageResult(db, postKey, result);
+  await runTransaction(db, async (tx) => {
+    await cancelFetch(tx, postKey);
+    if (result.type === 'post') await savePreview(tx, postKey, result, imageMediaId);
+    else if (result.type === 'resolved') await replaceShareLink(context, tx, postKey, result.link);
+    else if (result.type === 'gone') await clearPreview(tx, postKey);
+    else await scheduleRetry(tx, payload);
+    await publishEvent(tx, previewChangedTopic, { postKey });
+  });
+}
+
+export const fetchPreviewJob: Job<FetchPreviewPayload> = {
+  name: FETCH_PREVIEW_JOB_NAME,
+  async run(context, payload, shutdownSignal) {
+    const { db, config } = context;
+    const link = await findPreviewLink(db, payload.postKey);
+    if (!link) return;
+
+    const pauseMs = await getRemainingPauseMs(db);
+    if (config.isInstagramFetchEnabled && pauseMs === 0)
+      return fetchPreview(context, link, payload, shutdownSignal);
+
+    // The plain card shows meanwhile. A pause uses up none of the retries.
+    await runTransaction(db, async (tx) => {
+      await clearPendingStatus(tx, payload.postKey);
+      if (pauseMs > 0) await scheduleFetch(tx, payload, pauseMs);
+      await publishEvent(tx, previewChangedTopic, { postKey: payload.postKey });
+    });
+  },
+};

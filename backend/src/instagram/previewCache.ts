@@ -1,0 +1,62 @@
+import { executeInBatches, executeSql, queryRows, type Queryable, type Transaction } from '../core/database';
+import type { Topic } from '../core/events';
+import { getUserRoom } from '../core/rooms';
+import type { FetchedPost } from './fetcher';
+
+const EXPIRY_AGE = '60 days';
+const CLEARED_COLUMNS = `status = 'unavailable', caption = NULL, author_handle = NULL, image_media_id = NULL, fetched_at = NULL`;
+
+/** Tells everyone who lists the post to reload their samples. */
+export const previewChangedTopic: Topic<{ postKey: string }> = {
+  name: 'preview_changed',
+  getOrderingKey: ({ postKey }) => postKey,
+  async deliver({ db, io }, { postKey }) {
+    const owners = await queryRows<{ id: string }>(
+      db,
+      'SELECT user_id AS id FROM work_samples WHERE post_key = $1',
+      [postKey],
+    );
+    for (const { id } of owners) io.to(getUserRoom(id)).emit('samples:changed');
+  },
+};
+
+/** Stores a fetched post. Without a new image, the previous one stays. */
+export async function savePreview(
+  tx: Transaction,
+  postKey: string,
+  post: FetchedPost,
+  imageMediaId: string | null,
+): Promise<void> {
+  const updatedCount = await executeSql(
+    tx,
+    `UPDATE instagram_previews SET status = 'ready', kind = $2, caption = $3, author_handle = $4,
+       image_media_id = coalesce($5, image_media_id), fetched_at = now()
+     WHERE post_key = $1`,
+    [postKey, post.kind, post.caption, post.authorHandle, imageMediaId],
+  );
+  // The last sample was removed during the fetch.
+  if (updatedCount === 0) await executeSql(tx, 'SELECT delete_media_if_unused($1)', [imageMediaId]);
+}
+
+/** Ends the loading state after a failed fetch. Content from an earlier fetch stays. */
+export async function clearPendingStatus(tx: Transaction, postKey: string): Promise<void> {
+  await executeSql(
+    tx,
+    `UPDATE instagram_previews SET status = CASE WHEN fetched_at IS NULL THEN 'unavailable' ELSE 'ready' END
+     WHERE post_key = $1`,
+    [postKey],
+  );
+}
+
+export async function clearPreview(tx: Transaction, postKey: string): Promise<void> {
+  await executeSql(tx, `UPDATE instagram_previews SET ${CLEARED_COLUMNS} WHERE post_key = $1`, [postKey]);
+}
+
+export async function clearExpiredPreviews(db: Queryable): Promise<void> {
+  await executeInBatches(
+    db,
+    `UPDATE instagram_previews SET ${CLEARED_COLUMNS} WHERE post_key IN (
+       SELECT post_key FROM instagram_previews WHERE fetched_at < now() - $1::interval LIMIT 500)`,
+    [EXPIRY_AGE],
+  );
+}

@@ -1,0 +1,34 @@
+import { ApiError } from '@crewfolk/contract/errors';
+import { fileTypeFromFile } from 'file-type';
+
+export type FileCategory = 'image' | 'video' | 'audio' | 'pdf' | 'zip';
+
+const CATEGORY_PATTERNS: [FileCategory, RegExp][] = [
+  ['image', /^image\/(?:jpeg|png|apng|gif|webp|avif|tiff|heic|heif)$/],
+  ['video', /^video\//],
+  ['audio', /^audio\//],
+  ['pdf', /^application\/pdf$/],
+  [
+    'zip',
+    /^application\/(?:zip$|epub\+zip$|vnd\.openxmlformats-officedocument\.|vnd\.oasis\.opendocument\.)/,
+  ],
+];
+
+export function getFileCategory(mime: string): FileCategory | null {
+  return CATEGORY_PATTERNS.find(([, pattern]) => pattern.test(mime))?.[0] ?? null;
+}
+
+export function createUnsupportedFileError(message: string): ApiError {
+  return new ApiError(415, 'unsupported_file', message);
+}
+
+/** Reads the type from the file's bytes; its name and declared type are ignored. */
+export async function detectAllowedMime(path: string): Promise<string> {
+  const mime = (await fileTypeFromFile(path))?.mime;
+  if (!mime || !getFileCategory(mime)) {
+    throw createUnsupportedFileError(
+      "That type of file isn't allowed. Use an image, video, audio, PDF or ZIP file.",
+    );
+  }
+  return mime;
+}

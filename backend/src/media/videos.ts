@@ -1,0 +1,40 @@
+import {
+  ALL_FORMATS,
+  Conversion,
+  FilePathSource,
+  FilePathTarget,
+  Input,
+  MovOutputFormat,
+  Mp4OutputFormat,
+  Output,
+  WebMOutputFormat,
+  type OutputFormat,
+} from 'mediabunny';
+import { createUnsupportedFileError } from './fileTypes';
+
+function createOutputFormat(mime: string): OutputFormat {
+  if (mime === 'video/webm') return new WebMOutputFormat();
+  return mime === 'video/quicktime' ? new MovOutputFormat() : new Mp4OutputFormat();
+}
+
+/** Copies the tracks into a new container without metadata, which drops the location. Returns the MIME type. */
+export async function writeVideo(sourcePath: string, mime: string, targetPath: string): Promise<string> {
+  const input = new Input({ source: new FilePathSource(sourcePath), formats: ALL_FORMATS });
+  const format = createOutputFormat(mime);
+  try {
+    const output = new Output({ format, target: new FilePathTarget(targetPath) });
+    const conversion = await Conversion.init({ input, output, tags: {}, showWarnings: false });
+    const primaryTracks = [await input.getPrimaryVideoTrack(), await input.getPrimaryAudioTrack()];
+    const discardedTrack = conversion.discardedTracks.find(({ track }) =>
+      primaryTracks.some((primary) => primary === track),
+    );
+    if (discardedTrack) throw new Error(`Primary track discarded: ${discardedTrack.reason}`);
+    await conversion.execute();
+    // file-type reports an M4A or WebM file that has only sound as video.
+    return primaryTracks[0] ? format.mimeType : format.mimeType.replace('video/', 'audio/');
+  } catch {
+    throw createUnsupportedFileError("That video couldn't be read. Use an MP4, MOV or WebM file.");
+  } finally {
+    input.dispose();
+  }
+}

@@ -1,0 +1,20 @@
+import { profileRoutes } from '@crewfolk/contract/profiles';
+import type { Module } from '../core/module';
+import { implementRoute } from '../core/routes';
+import { requireUserId } from '../core/sessions';
+import { loadProfile } from './profiles';
+import { createUser, isHandleAvailable, loadUser, updateUser } from './users';
+
+export const profilesModule: Module = {
+  routes: [
+    implementRoute(profileRoutes.checkHandle, async ({ db, session }, { handle }) => ({
+      available: await isHandleAvailable(db, handle, session.accountId),
+    })),
+    implementRoute(profileRoutes.createMe, (context, input) =>
+      createUser(context, context.session.accountId, input),
+    ),
+    implementRoute(profileRoutes.getMe, ({ db, session }) => loadUser(db, requireUserId(session))),
+    implementRoute(profileRoutes.updateMe, updateUser),
+    implementRoute(profileRoutes.getProfile, (context, { id }) => loadProfile(context, id)),
+  ],
+};

@@ -1,0 +1,70 @@
+import { createValidationError } from '@crewfolk/contract/errors';
+import {
+  getPostKey,
+  parsePastedPosts,
+  rejectLink,
+  type SampleLink,
+} from '@crewfolk/contract/instagram/posts';
+import type { PasteResult, WorkSample } from '@crewfolk/contract/samples';
+import type { UserContext } from '../core/context';
+import { queryOptionalRow, runTransaction, type Transaction } from '../core/database';
+import { consumeRateLimit } from '../core/rateLimits';
+import { ensurePreview, requestPreview } from '../instagram/previewQueue';
+import { resolveKnownShareLink } from '../instagram/shareLinks';
+import { lockUsers } from '../people/visibility';
+import { findPostSample, insertSample, isPortfolioFull, loadOwnSample } from './queries';
+
+const MAX_LINKS_PER_PASTE = 200;
+const RATE_LIMIT_REASON = 'You have asked for a lot of Instagram previews.';
+
+async function addPost(
+  tx: Transaction,
+  { config, viewerId }: UserContext,
+  pastedLink: SampleLink,
+): Promise<PasteResult> {
+  const link = await resolveKnownShareLink(tx, pastedLink);
+  const postKey = getPostKey(link);
+
+  const existingSample = await findPostSample(tx, viewerId, postKey);
+  if (existingSample) return { sample: existingSample, isDuplicate: true };
+  if (await isPortfolioFull(tx, viewerId)) return rejectLink('sample_limit', link.url);
+
+  await ensurePreview(tx, link);
+  const sampleId = await insertSample(tx, viewerId, { kind: 'instagram_link', postKey, postUrl: link.url });
+  await requestPreview(tx, config, postKey);
+  return { sample: await loadOwnSample(tx, viewerId, sampleId), isDuplicate: false };
+}
+
+/** Saves every post link in `text`. Previews are fetched afterwards by a job. */
+export async function addInstagramPosts(context: UserContext, text: string): Promise<PasteResult[]> {
+  const { db, rateLimiters, runHook, viewerId } = context;
+  const entries = parsePastedPosts(text);
+  if (entries.length > MAX_LINKS_PER_PASTE) {
+    throw createValidationError({ text: `That has ${entries.length} links. Paste fewer at a time.` });
+  }
+  await consumeRateLimit(rateLimiters.previews, viewerId, RATE_LIMIT_REASON, entries.length);
+
+  return runTransaction(db, async (tx) => {
+    await lockUsers(tx, [viewerId]);
+    const results: PasteResult[] = [];
+    for (const entry of entries) results.push('refused' in entry ? entry : await addPost(tx, context, entry));
+    await runHook('profileChanged', tx, { userId: viewerId });
+    return results;
+  });
+}
+
+export async function retryPreview(
+  { db, config, rateLimiters, viewerId }: UserContext,
+  sampleId: string,
+): Promise<WorkSample> {
+  await consumeRateLimit(rateLimiters.previews, viewerId, RATE_LIMIT_REASON);
+  return runTransaction(db, async (tx) => {
+    const link = await queryOptionalRow<{ postKey: string }>(
+      tx,
+      'SELECT post_key AS "postKey" FROM work_samples WHERE id = $1 AND user_id = $2 AND post_key IS NOT NULL',
+      [sampleId, viewerId],
+    );
+    if (link) await requestPreview(tx, config, link.postKey);
+    return loadOwnSample(tx, viewerId, sampleId);
+  });
+}
