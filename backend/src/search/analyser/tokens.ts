@@ -1,0 +1,77 @@
+import { normalizeHashtag } from '@crewfolk/contract/hashtags';
+import stopWords from '../data/stopWords.json';
+
+export interface Token {
+  /** The folded form. */
+  word: string;
+  /** Offsets into the original text. */
+  start: number;
+  end: number;
+  /** The text between the previous token and this one. */
+  separator: string;
+}
+
+const MAX_WORD_LENGTH = 40;
+const STOP_WORDS = new Set(stopWords);
+
+// Letters include the circled and squared ones, which Unicode classifies as symbols.
+const LETTER = String.raw`\p{L}\p{N}\u24B6-\u24E9\u{1F130}-\u{1F149}`;
+const WORD_PATTERN = new RegExp(String.raw`[${LETTER}](?:[${LETTER}\p{M}\p{Cf}]|['’](?=\p{L}))*`, 'gu');
+const UNSPACED_SCRIPT = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}]/u;
+const wordSegmenter = new Intl.Segmenter(undefined, { granularity: 'word' });
+
+// Latin letters and small capitals that have no Unicode decomposition.
+const LETTER_REPLACEMENTS = new Map([
+  ...Array.from(
+    'ᴀʙᴄᴅᴇꜰɢʜɪᴊᴋʟᴍɴᴏᴘʀꜱᴛᴜᴠᴡʏᴢłøıđð',
+    (letter, index) => [letter, 'abcdefghijklmnoprstuvwyzloidd'.charAt(index)] as const,
+  ),
+  ['æ', 'ae'],
+  ['œ', 'oe'],
+  ['þ', 'th'],
+]);
+
+/** Folds case, decorative forms and Latin accents. Marks on other scripts are vowels, so they stay. */
+function foldWord(text: string): string {
+  if (/^\w+$/.test(text)) return text.toLowerCase().slice(0, MAX_WORD_LENGTH);
+  const unaccented = normalizeHashtag(text)
+    .normalize('NFD')
+    .replace(/(?<=\p{sc=Latin})\p{M}+|['’]/gu, '')
+    .normalize('NFC');
+  return Array.from(unaccented, (letter) => LETTER_REPLACEMENTS.get(letter) ?? letter)
+    .slice(0, MAX_WORD_LENGTH)
+    .join('');
+}
+
+export function tokenizeText(text: string): Token[] {
+  const tokens: Token[] = [];
+  for (const { 0: run, index: runStart } of text.matchAll(WORD_PATTERN)) {
+    const segments = UNSPACED_SCRIPT.test(run) ? wordSegmenter.segment(run) : [{ segment: run, index: 0 }];
+    for (const { segment, index } of segments) {
+      const start = runStart + index;
+      const separator = text.slice(tokens.at(-1)?.end ?? 0, start);
+      const word = foldWord(segment);
+      if (word) tokens.push({ word, start, end: start + segment.length, separator });
+    }
+  }
+  return tokens;
+}
+
+export function listWords(text: string): string[] {
+  return tokenizeText(text).map((token) => token.word);
+}
+
+export function isStopWord(word: string): boolean {
+  return STOP_WORDS.has(word);
+}
+
+/** Returns up to `count` words before `tokens[index]`, within its clause, joined by spaces. */
+export function getPrecedingWords(tokens: Token[], index: number, count: number): string {
+  let start = index;
+  while (start > 0 && index - start < count && !/[.,;!?|•·\n]/.test(tokens[start]?.separator ?? ''))
+    start -= 1;
+  return tokens
+    .slice(start, index)
+    .map((token) => token.word)
+    .join(' ');
+}

@@ -1,0 +1,43 @@
+import { queryOptionalRow, type Queryable } from '../core/database';
+import { listCraftLineage } from './analyser/crafts';
+import { parseQuery } from './analyser/queries';
+import { buildTerm } from './analyser/terms';
+
+const MAX_LABEL_COUNT = 4;
+
+/**
+ * Describes the search that led to a connection request, for example "Drummer · Pune". Every label comes
+ * from the craft and city tables or the recipient's own profile, so a sender cannot pass text through it.
+ */
+export async function describeSearchContext(
+  db: Queryable,
+  queryText: string,
+  recipientId: string,
+): Promise<string | null> {
+  if (!queryText) return null;
+  const { crafts, locations, hashtags, handles, links } = await parseQuery(db, queryText);
+  const recipient = await queryOptionalRow<{ terms: string[] }>(
+    db,
+    'SELECT tsvector_to_array(terms) AS terms FROM user_search WHERE user_id = $1',
+    [recipientId],
+  );
+  const terms = new Set(recipient?.terms);
+
+  const ownCrafts = crafts.filter(({ value }) => terms.has(buildTerm('craftMention', value.id)));
+  const relatedCrafts = crafts.filter(({ value }) =>
+    listCraftLineage(value).some(({ id }) => terms.has(buildTerm('craft', id))),
+  );
+  const isFromInstagram =
+    links.length > 0 || handles.some(({ value }) => terms.has(buildTerm('instagramHandle', value)));
+
+  const labels = new Set([
+    ...(ownCrafts.length > 0 ? ownCrafts : relatedCrafts).slice(0, 1).map(({ value }) => value.label),
+    ...locations
+      .filter(({ value }) => value.isKnownCity && terms.has(buildTerm('city', value.key)))
+      .slice(0, 1)
+      .map(({ value }) => value.name),
+    ...hashtags.filter(({ value }) => terms.has(buildTerm('hashtag', value))).map(({ value }) => `#${value}`),
+    ...(isFromInstagram ? ['Instagram'] : []),
+  ]);
+  return [...labels].slice(0, MAX_LABEL_COUNT).join(' · ') || null;
+}
