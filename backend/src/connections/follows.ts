@@ -1,0 +1,37 @@
+import type { Relationship } from '@crewfolk/contract/people';
+import type { IdInput } from '@crewfolk/contract/route';
+import type { UserContext } from '../core/context';
+import { executeSql, type Transaction } from '../core/database';
+import { createNotification, hideNotification, type NotificationKey } from '../notifications/notifications';
+import { changeRelationship } from './changes';
+
+function getFollowNotificationKey(followerId: string, followeeId: string): NotificationKey {
+  return { userId: followeeId, type: 'follow', refId: followerId, actorId: followerId };
+}
+
+export async function deleteFollow(tx: Transaction, followerId: string, followeeId: string): Promise<void> {
+  await executeSql(tx, 'DELETE FROM follows WHERE follower_id = $1 AND followee_id = $2', [
+    followerId,
+    followeeId,
+  ]);
+  await hideNotification(tx, getFollowNotificationKey(followerId, followeeId));
+}
+
+export function followUser(context: UserContext, { id }: IdInput): Promise<Relationship> {
+  return changeRelationship(context, id, async (tx, { following }) => {
+    if (following) return;
+    await executeSql(tx, 'INSERT INTO follows (follower_id, followee_id) VALUES ($1, $2)', [
+      context.viewerId,
+      id,
+    ]);
+    await createNotification(tx, getFollowNotificationKey(context.viewerId, id));
+  });
+}
+
+export function unfollowUser(context: UserContext, { id }: IdInput): Promise<Relationship> {
+  return changeRelationship(context, id, (tx) => deleteFollow(tx, context.viewerId, id));
+}
+
+export function removeFollower(context: UserContext, { id }: IdInput): Promise<Relationship> {
+  return changeRelationship(context, id, (tx) => deleteFollow(tx, id, context.viewerId));
+}

@@ -1,0 +1,88 @@
+import type { NewConnectionRequest, RequestResult } from '@crewfolk/contract/connections';
+import { ApiError } from '@crewfolk/contract/errors';
+import type { Relationship } from '@crewfolk/contract/people';
+import type { IdInput } from '@crewfolk/contract/route';
+import type { UserContext } from '../core/context';
+import { formatDelay } from '../core/errors';
+import { describeSearchContext } from '../search/requestContext';
+import { changeRelationship } from './changes';
+import { assertRequestQuota, loadRequestQuota } from './requestLimit';
+import {
+  closeConnection,
+  closeRequest,
+  establishConnection,
+  openRequest,
+  updateRequestNote,
+} from './transitions';
+
+function createRequestClosedError(): ApiError {
+  return new ApiError(409, 'request_closed', 'That request is no longer open.');
+}
+
+export async function requestConnection(
+  context: UserContext,
+  input: NewConnectionRequest,
+): Promise<RequestResult> {
+  const { db, viewerId } = context;
+  const { id: otherId, note = null, q = '' } = input;
+
+  const relationship = await changeRelationship(
+    context,
+    otherId,
+    async (tx, { connection, canRequestAt }) => {
+      if (connection === 'sent' || connection === 'connected') return;
+      if (connection === 'received') {
+        return establishConnection(tx, { requesterId: otherId, addresseeId: viewerId }, note);
+      }
+      if (canRequestAt) {
+        const delay = formatDelay(Date.parse(canRequestAt) - Date.now());
+        throw new ApiError(409, 'request_cooldown', `You can ask this person again in ${delay}.`);
+      }
+      await assertRequestQuota(tx, viewerId);
+      const foundUnder = await describeSearchContext(tx, q, otherId);
+      await openRequest(tx, { requesterId: viewerId, addresseeId: otherId, note, foundUnder });
+    },
+  );
+
+  const { requestsLeft } = await loadRequestQuota(db, viewerId);
+  return { ...relationship, requestsLeft };
+}
+
+export function acceptRequest(context: UserContext, { id }: IdInput): Promise<Relationship> {
+  return changeRelationship(context, id, async (tx, { connection }) => {
+    if (connection === 'connected') return;
+    if (connection !== 'received') throw createRequestClosedError();
+    await establishConnection(tx, { requesterId: id, addresseeId: context.viewerId });
+  });
+}
+
+export function declineRequest(context: UserContext, { id }: IdInput): Promise<Relationship> {
+  return changeRelationship(context, id, async (tx, { connection }) => {
+    if (connection === 'received')
+      await closeRequest(tx, { userId: context.viewerId, otherId: id }, 'declined');
+  });
+}
+
+export function withdrawRequest(context: UserContext, { id }: IdInput): Promise<Relationship> {
+  return changeRelationship(context, id, async (tx, { connection }) => {
+    if (connection === 'connected')
+      throw new ApiError(409, 'already_connected', 'They have already accepted your request.');
+    if (connection === 'sent') await closeRequest(tx, { userId: context.viewerId, otherId: id }, 'withdrawn');
+  });
+}
+
+export function setRequestNote(
+  context: UserContext,
+  { id, note }: IdInput & { note: string | null },
+): Promise<Relationship> {
+  return changeRelationship(context, id, async (tx, { connection }) => {
+    if (connection !== 'sent') throw createRequestClosedError();
+    await updateRequestNote(tx, { userId: context.viewerId, otherId: id }, note);
+  });
+}
+
+export function endConnection(context: UserContext, { id }: IdInput): Promise<Relationship> {
+  return changeRelationship(context, id, (tx) =>
+    closeConnection(tx, { userId: context.viewerId, otherId: id }),
+  );
+}

@@ -1,0 +1,18 @@
+import { notificationRoutes } from '@crewfolk/contract/notifications';
+import type { Module } from '../core/module';
+import { implementRoute } from '../core/routes';
+import { hideNotificationsBetween, markNotificationsRead } from './notifications';
+import { countUnreadNotifications, listNotifications } from './queries';
+import { notificationCreatedTopic, notificationsChangedTopic } from './topics';
+
+export const notificationsModule: Module = {
+  routes: [
+    implementRoute(notificationRoutes.list, listNotifications),
+    implementRoute(notificationRoutes.countUnread, countUnreadNotifications),
+    implementRoute(notificationRoutes.markRead, (context, { newestId }) =>
+      markNotificationsRead(context, newestId),
+    ),
+  ],
+  topics: [notificationCreatedTopic, notificationsChangedTopic],
+  hooks: { userBlocked: hideNotificationsBetween },
+};

@@ -1,0 +1,76 @@
+import type { NotificationType } from '@crewfolk/contract/notifications';
+import type { UserContext } from '../core/context';
+import { executeSql, queryRow, runTransaction, type Transaction } from '../core/database';
+import { publishEvent } from '../core/events';
+import type { UserPair } from '../core/hooks';
+import { notificationCreatedTopic, notificationsChangedTopic } from './topics';
+
+/** A user has at most one notification per key. */
+export interface NotificationKey {
+  userId: string;
+  type: NotificationType;
+  refId: string;
+  actorId: string | null;
+}
+
+interface NewNotification extends NotificationKey {
+  subject?: string | null;
+  /** A PostgreSQL interval. A repeat within it returns as unread but does not alert again. */
+  quietPeriod?: string;
+}
+
+const MATCHES_KEY = 'user_id = $1 AND type = $2 AND ref_id = $3 AND actor_id IS NOT DISTINCT FROM $4';
+
+const getKeyValues = (key: NotificationKey): unknown[] => [key.userId, key.type, key.refId, key.actorId];
+
+/** Creates the notification, or moves an existing one with the same key to the top as unread. */
+export async function createNotification(tx: Transaction, notification: NewNotification): Promise<void> {
+  const { userId, subject, quietPeriod = '7 days' } = notification;
+  const { id, shouldAlert } = await queryRow<{ id: string; shouldAlert: boolean }>(
+    tx,
+    `INSERT INTO notifications AS n (user_id, type, ref_id, actor_id, subject) VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT (user_id, type, ref_id, actor_id) DO UPDATE
+       SET subject = $5, is_read = false, is_hidden = false, created_at = now(),
+         alerted_at = CASE WHEN n.alerted_at <= now() - $6::interval THEN now() ELSE n.alerted_at END
+     RETURNING id, alerted_at = now() AS "shouldAlert"`,
+    [...getKeyValues(notification), subject, quietPeriod],
+  );
+  if (shouldAlert) await publishEvent(tx, notificationCreatedTopic, { userId, notificationId: id });
+  else await publishEvent(tx, notificationsChangedTopic, { userId });
+}
+
+async function updateNotifications(
+  tx: Transaction,
+  userId: string,
+  sql: string,
+  values: unknown[],
+): Promise<void> {
+  if ((await executeSql(tx, sql, values)) > 0) await publishEvent(tx, notificationsChangedTopic, { userId });
+}
+
+export function hideNotification(tx: Transaction, key: NotificationKey): Promise<void> {
+  const sql = `UPDATE notifications SET is_hidden = true WHERE ${MATCHES_KEY} AND NOT is_hidden`;
+  return updateNotifications(tx, key.userId, sql, getKeyValues(key));
+}
+
+export function markNotificationRead(tx: Transaction, key: NotificationKey): Promise<void> {
+  const sql = `UPDATE notifications SET is_read = true WHERE ${MATCHES_KEY} AND NOT is_read`;
+  return updateNotifications(tx, key.userId, sql, getKeyValues(key));
+}
+
+export async function hideNotificationsBetween(
+  tx: Transaction,
+  { userId, otherId }: UserPair,
+): Promise<void> {
+  const sql =
+    'UPDATE notifications SET is_hidden = true WHERE user_id = $1 AND actor_id = $2 AND NOT is_hidden';
+  await updateNotifications(tx, userId, sql, [userId, otherId]);
+  await updateNotifications(tx, otherId, sql, [otherId, userId]);
+}
+
+export function markNotificationsRead({ db, viewerId }: UserContext, newestId: string): Promise<void> {
+  const sql = `UPDATE notifications SET is_read = true
+    WHERE user_id = $1 AND NOT is_hidden AND NOT is_read
+      AND created_at <= (SELECT created_at FROM notifications WHERE id = $2 AND user_id = $1)`;
+  return runTransaction(db, (tx) => updateNotifications(tx, viewerId, sql, [viewerId, newestId]));
+}

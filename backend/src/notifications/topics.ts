@@ -1,0 +1,21 @@
+import type { Topic } from '../core/events';
+import { getUserRoom, isUserConnected } from '../core/rooms';
+import { findNotification } from './queries';
+
+export const notificationCreatedTopic: Topic<{ userId: string; notificationId: string }> = {
+  name: 'notification_created',
+  getOrderingKey: ({ userId }) => userId,
+  async deliver({ db, io }, { userId, notificationId }) {
+    if (!isUserConnected(io, userId)) return;
+    const notification = await findNotification(db, userId, notificationId);
+    if (notification) io.to(getUserRoom(userId)).emit('notification:new', notification);
+  },
+};
+
+export const notificationsChangedTopic: Topic<{ userId: string }> = {
+  name: 'notifications_changed',
+  getOrderingKey: ({ userId }) => userId,
+  deliver({ io }, { userId }) {
+    io.to(getUserRoom(userId)).emit('notifications:changed');
+  },
+};
