@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['test/{api,unit}/**/*.test.ts'],
+    // Each worker's server holds about 13 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: 3,
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 20_000, interval: 25 }, requireAssertions: true },
+    coverage: { include: ['backend/src/**/*.ts', 'contract/src/**/*.ts'], reporter: ['text'] },
+  },
+});
