@@ -52,6 +52,10 @@ CREATE TABLE search_vocabulary (
   document_count integer NOT NULL
 );
 
+CREATE FUNCTION is_vocabulary_term(term text) RETURNS boolean LANGUAGE sql IMMUTABLE AS $$
+  SELECT term LIKE ANY('{w:%,l:%,#%}')
+$$;
+
 CREATE FUNCTION get_stem(word text) RETURNS text LANGUAGE sql IMMUTABLE AS $$
   SELECT coalesce((ts_lexize('pg_catalog.english_stem', word))[1], word)
 $$;
@@ -80,7 +84,7 @@ BEGIN
   SELECT term, sum(delta) FROM (
     SELECT unnest(tsvector_to_array(NEW.terms)), 1 UNION ALL SELECT unnest(tsvector_to_array(OLD.terms)), -1
   ) change(term, delta)
-  WHERE term ~ '^(w:|l:|#)' GROUP BY term HAVING sum(delta) <> 0
+  WHERE is_vocabulary_term(term) GROUP BY term HAVING sum(delta) <> 0
   ORDER BY term -- A fixed lock order prevents deadlocks between edits.
   ON CONFLICT (term) DO UPDATE SET document_count = v.document_count + excluded.document_count;
 

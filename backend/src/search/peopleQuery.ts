@@ -20,6 +20,11 @@ const BAND_COUNT = 12;
 const FIRST_SORT_KEY: SortKey = { stepIndex: 0, popularity: 99, id: NIL_UUID };
 const CURSOR_PATTERN = new RegExp(String.raw`^(\d{1,3})\.(\d{1,2})\.(${UUID_PATTERN})$`);
 
+/** A subquery for the card of the user with id `userId`. It is empty if the viewer `$1` must not find them. */
+export function buildResultCardSql(userId: string): string {
+  return `SELECT ${PERSON_CARD_COLUMNS} FROM users u WHERE u.id = ${userId} AND u.id <> $1 AND ${USER_IS_VISIBLE} OFFSET 0`;
+}
+
 // Each probe is one step in one band. The lateral join can only run as a nested loop, so probes run in
 // order and stop at the LIMIT; a test compares the result with a brute-force scan.
 const PEOPLE_QUERY = `
@@ -32,9 +37,7 @@ const PEOPLE_QUERY = `
       AND (probe / ${BAND_COUNT}, -s.popularity, s.user_id) > ($3, -$4, $5)
     ORDER BY s.popularity DESC, s.user_id
   ) hit
-  CROSS JOIN LATERAL (
-    SELECT ${PERSON_CARD_COLUMNS} FROM users u WHERE u.id = hit.user_id AND u.id <> $1 AND ${USER_IS_VISIBLE} OFFSET 0
-  ) person
+  CROSS JOIN LATERAL (${buildResultCardSql('hit.user_id')}) person
   LIMIT $6`;
 
 export function encodeSearchCursor({ stepIndex, popularity, id }: SortKey): string {
