@@ -1,18 +1,19 @@
 import type { PersonCard } from '@crewfolk/contract/people';
 import type { PersonResult, TextRange } from '@crewfolk/contract/search';
-import { craftIndex, listCraftLineage, type Craft } from './analyser/crafts';
-import { parseCompoundHashtag } from './analyser/documents';
+import { parseCompoundHashtag } from './analyser/craftEvidence';
+import { craftIndex, listImpliedCraftIds, type Craft } from './analyser/crafts';
+import { listAllSpellings } from './analyser/keywordLevels';
+import { blankNegatedPhrases } from './analyser/negation';
 import type { ParsedQuery } from './analyser/queries';
-import { listAllSpellings } from './analyser/steps';
 import { tokenizeText } from './analyser/tokens';
 
 /** Returns a function that finds the words and hashtags of a card that `query` matched. */
 export function createHighlighter(query: ParsedQuery): (person: PersonCard) => PersonResult['matches'] {
   const words = new Set(query.keywords.flatMap(listAllSpellings));
   const hashtags = new Set(query.hashtags.map(({ value }) => value));
-  const crafts = new Set(query.crafts.map(({ value }) => value));
+  const crafts = new Set(query.crafts.map(({ value }) => value.id));
   const namePrefix = query.keywords.find(({ word }) => word === query.words.at(-1))?.word;
-  const isSoughtCraft = (craft: Craft): boolean => listCraftLineage(craft).some((item) => crafts.has(item));
+  const isSoughtCraft = (craft: Craft): boolean => listImpliedCraftIds(craft).some((id) => crafts.has(id));
 
   function findRanges(text: string, prefix?: string): TextRange[] {
     if (words.size === 0 && crafts.size === 0 && !prefix) return [];
@@ -37,7 +38,7 @@ export function createHighlighter(query: ParsedQuery): (person: PersonCard) => P
 
   return (person) => ({
     displayName: findRanges(person.displayName, namePrefix),
-    bio: findRanges(person.bio),
+    bio: findRanges(blankNegatedPhrases(person.bio)),
     hashtags: person.hashtags.filter(isMatchedHashtag),
   });
 }

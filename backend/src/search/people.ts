@@ -6,11 +6,10 @@ import { PAGE_QUERY_LIMIT, PAGE_SIZE } from '../core/pagination';
 import { consumeRateLimit } from '../core/rateLimits';
 import { resolveKnownShareLink } from '../instagram/shareLinks';
 import { parseQuery, type ParsedQuery } from './analyser/queries';
-import { matchAll, matchTerm } from './analyser/terms';
 import { listChips, removeRanges } from './chips';
 import { createHighlighter } from './highlights';
 import { encodeSearchCursor, queryPeople, type RankedPerson } from './peopleQuery';
-import { planPeopleSearch } from './peopleSteps';
+import { planCrewSearch, planPeopleSearch } from './peopleSteps';
 
 type SectionedPerson = RankedPerson & { section: ResultSection | null };
 
@@ -34,8 +33,10 @@ async function searchOneCraft(
   query: ParsedQuery,
   input: SearchInput,
 ): Promise<Page<SectionedPerson>> {
-  const steps = planPeopleSearch(query, query.crafts[0]?.value, input);
-  const people = await queryPeople(context, steps, PAGE_QUERY_LIMIT, input.cursor);
+  const { steps, fallbackIndex } = planPeopleSearch(query, input);
+  const rankedPeople = await queryPeople(context, steps, PAGE_QUERY_LIMIT, input.cursor);
+  const matchedPeople = rankedPeople.filter(({ stepIndex }) => stepIndex < fallbackIndex);
+  const people = matchedPeople.length > 0 ? matchedPeople : rankedPeople;
   const lastPerson = people.length > PAGE_SIZE ? people[PAGE_SIZE - 1] : undefined;
   const items = people.slice(0, PAGE_SIZE).map((person) => {
     const title = steps[person.stepIndex]?.heading;
@@ -52,11 +53,7 @@ async function searchCrew(
 ): Promise<Page<SectionedPerson>> {
   const groups = await Promise.all(
     query.crafts.map(async (craft, craftIndex) => {
-      const isCraft = matchTerm('craft', craft.value.id);
-      const steps = planPeopleSearch(query, craft.value, input).map((step) => ({
-        ...step,
-        query: matchAll([isCraft, step.query]),
-      }));
+      const steps = planCrewSearch(query, craft, input);
       const people = await queryPeople(context, steps, RESULTS_PER_CREW_CRAFT * (craftIndex + 1));
       const moreQuery = removeRanges(
         query.text,

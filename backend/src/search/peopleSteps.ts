@@ -1,19 +1,22 @@
 import type { Link } from '@crewfolk/contract/instagram/links';
 import { getPostKey } from '@crewfolk/contract/instagram/posts';
 import type { SearchFilters } from '@crewfolk/contract/search';
-import type { Craft } from './analyser/crafts';
-import type { ParsedQuery } from './analyser/queries';
+import type { ParsedQuery, SoughtCraft } from './analyser/queries';
 import {
   compileSteps,
   listProseSteps,
   listRequiredConditions,
+  listTierSteps,
   type CompiledStep,
   type Step,
 } from './analyser/steps';
 import { matchAll, matchAny, matchTerm, matchTermPrefix, type TermQuery } from './analyser/terms';
+import { listBroaderCraftTiers, listCraftTiers } from './analyser/tiers';
+import { isStopWord } from './analyser/tokens';
 
 const MAX_NAME_WORD_COUNT = 4;
 const MAX_HANDLE_COUNT = 5;
+const HANDLE_PATTERN = /^[\w.]{1,30}$/;
 
 /** Each level lists alternatives and becomes one step; an empty level is dropped. */
 function buildSteps(levels: TermQuery[][]): Step[] {
@@ -40,44 +43,89 @@ function matchHandles(handles: string[], match: typeof matchTermPrefix): TermQue
     .flatMap((handle) => [match('handle', handle), match('instagramHandle', handle)]);
 }
 
-/** Steps for a query that identifies a person, by handle or by name, rather than describing one. */
-function listIdentitySteps({ text, handles, words, keywords, isDescription }: ParsedQuery): Step[] {
+/** Exact handles, then handles that start with the text. */
+function listHandleSteps({ text, handles }: ParsedQuery): Step[] {
   // A handle typed without "@" is recognizable by its dots, underscores or digits.
-  const bareHandle = /^[\w.]{1,30}$/.test(text) ? text.toLowerCase() : null;
-  const isClearlyHandle = bareHandle !== null && /[\d_]|\.\w/.test(bareHandle);
-  const typedHandles = isClearlyHandle ? [bareHandle] : handles.map(({ value }) => value);
-  const levels = [matchHandles(typedHandles, matchTerm), matchHandles(typedHandles, matchTermPrefix)];
-
-  const lastWord = words.at(-1);
-  if (lastWord && !isDescription && words.length <= MAX_NAME_WORD_COUNT) {
-    const leadingWords = words.slice(0, -1).map((word) => matchTerm('nameWord', word));
-    levels.push([
-      matchAll([...leadingWords, matchTerm('nameWord', lastWord)]),
-      ...matchHandles(bareHandle ? [bareHandle] : [], matchTerm),
-    ]);
-    // A complete word is tried as typed first, by the prose steps.
-    if (!keywords.some(({ word, isSuspect }) => word === lastWord && !isSuspect && word.length > 3)) {
-      levels.push([matchAll([...leadingWords, matchTerm('namePrefix', lastWord)])]);
-    }
-  }
-  return buildSteps(levels);
+  const isBareHandle = HANDLE_PATTERN.test(text) && /[\d_]|\.\w/.test(text);
+  const typedHandles = isBareHandle ? [text.toLowerCase()] : handles.map(({ value }) => value);
+  return buildSteps([matchHandles(typedHandles, matchTerm), matchHandles(typedHandles, matchTermPrefix)]);
 }
 
-export function planPeopleSearch(
+function matchName(words: string[], lastWordType: 'nameWord' | 'namePrefix' = 'nameWord'): TermQuery {
+  return matchAll(
+    words.map((word, index) => matchTerm(index === words.length - 1 ? lastWordType : 'nameWord', word)),
+  );
+}
+
+/** Puts steps that read the query as a person's name around `proseSteps`. */
+function addNameSteps(query: ParsedQuery, proseSteps: Step[]): Step[] {
+  const { text, words, crafts, locations, keywords, isDescription } = query;
+  if (words.length === 0 || words.length > MAX_NAME_WORD_COUNT) return proseSteps;
+  if (crafts.length > 0 && locations.length > 0 && words.some(isStopWord)) return proseSteps;
+  // "Austin Barber" may be a name, but a craft or a city alone is taken as one.
+  if (isDescription && crafts.length + locations.length === 1) return proseSteps;
+
+  const exactMatches = [
+    matchName(words),
+    ...matchHandles(HANDLE_PATTERN.test(text) ? [text.toLowerCase()] : [], matchTerm),
+  ];
+  // In "sydney clarke saxophone" the city is a first name.
+  const nonCraftWords = words.filter((word) => !crafts[0]?.words.includes(word));
+  if (crafts.length > 0 && locations.length > 0 && nonCraftWords.length > 1)
+    exactMatches.push(matchName(nonCraftWords));
+
+  const exactSteps = buildSteps([exactMatches]);
+  const prefixSteps = isDescription ? [] : buildSteps([[matchName(words, 'namePrefix')]]);
+  // A complete word is tried as typed first: "rock" finds rock musicians before Rocky.
+  const isCompleteWord =
+    words.length === 1 && keywords.some(({ word, isSuspect }) => !isSuspect && word.length > 3);
+  return isCompleteWord
+    ? [...exactSteps, ...proseSteps, ...prefixSteps]
+    : [...exactSteps, ...prefixSteps, ...proseSteps];
+}
+
+function listPeopleConditions(query: ParsedQuery, filters: SearchFilters): TermQuery[] {
+  return [
+    ...listRequiredConditions(query, filters),
+    ...(filters.instagram ? [matchTerm('flag', 'instagram')] : []),
+  ];
+}
+
+export interface PeoplePlan {
+  steps: CompiledStep[];
+  /** Steps from this index on list people of a broader craft. They apply only if no earlier step matches. */
+  fallbackIndex: number;
+}
+
+export function planPeopleSearch(query: ParsedQuery, filters: SearchFilters): PeoplePlan {
+  const craft = query.crafts[0]?.value;
+  const primarySteps = [
+    ...listLinkSteps(query.links),
+    ...listHandleSteps(query),
+    ...addNameSteps(query, listProseSteps(query, craft)),
+  ];
+  // Everyone with the query's hashtags is listed anyway.
+  const fallbackTiers = craft && query.hashtags.length === 0 ? listBroaderCraftTiers(craft, []) : [];
+  const required = listPeopleConditions(query, filters);
+  const steps = compileSteps(query, primarySteps, required);
+  const fallbackSteps = fallbackTiers.flatMap((tier) =>
+    compileSteps(query, listTierSteps(tier, query.keywords), required),
+  );
+  return { steps: [...steps, ...fallbackSteps], fallbackIndex: steps.length };
+}
+
+/** Ranks the people who practise one craft of a crew, wherever they live. */
+export function planCrewSearch(
   query: ParsedQuery,
-  craft: Craft | undefined,
+  craft: SoughtCraft,
   filters: SearchFilters,
 ): CompiledStep[] {
-  const required = listRequiredConditions(query, filters);
-  if (filters.instagram) required.push(matchTerm('flag', 'instagram'));
-
-  const lastKeyword = query.keywords.filter(({ word }) => word === query.words.at(-1));
-  const prefixSteps = buildSteps([lastKeyword.map(({ word }) => matchTerm('namePrefix', word))]);
-  const steps = [
-    ...listLinkSteps(query.links),
-    ...listIdentitySteps(query),
-    ...listProseSteps(query, craft),
-    ...(query.words.length === 1 ? prefixSteps : []),
-  ];
-  return compileSteps(query, steps, required);
+  const tiers = listCraftTiers(
+    craft,
+    query.locations.map(({ value }) => value),
+  ).filter((tier) => tier.evidence);
+  const required = listPeopleConditions(query, filters);
+  return tiers
+    .flatMap((tier) => listTierSteps(tier, query.keywords))
+    .map(({ conditions, heading }) => ({ query: matchAll([...required, ...conditions]), heading }));
 }

@@ -2,6 +2,7 @@ import type { PublicProfile } from '@crewfolk/contract/people';
 import { executeSql, queryRow, type Transaction } from '../core/database';
 import { PUBLIC_PROFILE_COLUMNS } from '../people/columns';
 import { listDocumentTerms } from './analyser/documents';
+import { blankNegatedPhrases } from './analyser/negation';
 import { buildTerm } from './analyser/terms';
 import { listWords } from './analyser/tokens';
 import { buildSearchName } from './nameFilter';
@@ -19,7 +20,7 @@ export function listProfileTerms(profile: IndexedProfile): string[] {
   const { displayName, handle, instagramHandle, bio, postKeys } = profile;
   const nameWords = listWords(displayName);
   const terms = [
-    ...listDocumentTerms({ ...profile, text: `${displayName}\n${bio}` }),
+    ...listDocumentTerms({ ...profile, text: blankNegatedPhrases(bio), personName: displayName }),
     ...nameWords.map((word) => buildTerm('nameWord', word)),
     ...nameWords.flatMap(listPrefixes).map((prefix) => buildTerm('namePrefix', prefix)),
     ...listWords(`${handle} ${instagramHandle ?? ''}`.replace(/\d+/g, ' ')).map((word) =>

@@ -23,7 +23,9 @@ export async function describeSearchContext(
   );
   const terms = new Set(recipient?.terms);
 
-  const ownCrafts = crafts.filter(({ value }) => terms.has(buildTerm('craftMention', value.id)));
+  const ownCrafts = crafts.filter(
+    ({ value }) => terms.has(buildTerm('craft', value.id)) || terms.has(buildTerm('craftMention', value.id)),
+  );
   const relatedCrafts = crafts.filter(({ value }) =>
     listCraftLineage(value).some(({ id }) => terms.has(buildTerm('craft', id))),
   );

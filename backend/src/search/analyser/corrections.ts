@@ -1,30 +1,142 @@
-import type { PhraseIndex, PhraseMatch } from './phraseIndex';
+// Reads words that few or no documents use as misspelt or unfinished crafts and cities.
+import { cityIndex } from './cities';
+import { craftIndex } from './crafts';
+import { isEnglishWord } from './english';
+import { coversIndex, MIN_CORRECTION_LENGTH, type PhraseIndex, type PhraseMatch } from './phraseIndex';
+import { hasLocationCue, selectCrafts, type CityMatch, type CraftMatch } from './selection';
 import { isStopWord, type Token } from './tokens';
+import type { WordInfo } from './vocabulary';
 
-/** Finds a phrase that `tokens[index]` misspells or starts, together with a neighbouring word or alone. */
-export function findCorrectedPhrase<Entry>(
-  phraseIndex: PhraseIndex<Entry>,
-  tokens: Token[],
-  index: number,
-): PhraseMatch<Entry> | null {
+export interface Recognition {
+  craftMatches: CraftMatch[];
+  cityMatches: CityMatch[];
+}
+
+/** The word `tokens[index]`, with what the documents say about it. */
+interface SuspectWord extends WordInfo {
+  tokens: Token[];
+  index: number;
+  word: string;
+}
+
+const MAX_SHORT_QUERY_LENGTH = 4;
+const MIN_CITY_PREFIX_LENGTH = 3;
+
+/** Looks up the word, spelt as `spelling`, together with a neighbouring word and then alone. */
+function findAroundWord<Entry>(
+  { tokens, index }: SuspectWord,
+  spelling: string,
+  findEntry: (key: string) => Entry | undefined,
+): PhraseMatch<Entry> | undefined {
+  const allWords = tokens.map((token) => token.word).with(index, spelling);
   const spans = [
     [index - 1, index + 1],
     [index, index + 2],
     [index, index + 1],
   ] as const;
-
   for (const [startIndex, endIndex] of spans) {
-    if (startIndex < 0 || endIndex > tokens.length) continue;
-    const words = tokens.slice(startIndex, endIndex).map((token) => token.word);
-    if (words.some(isStopWord)) continue;
-
-    const key = words.join('');
-    const isLastWord = index === tokens.length - 1;
-    const entry =
-      (isLastWord ? phraseIndex.findByPrefix(key) : undefined) ??
-      phraseIndex.findByTypo(key) ??
-      phraseIndex.findByTypo(key.replace(/s$/, ''));
+    const words = allWords.slice(startIndex, endIndex);
+    if (startIndex < 0 || endIndex > tokens.length || words.some(isStopWord)) continue;
+    const entry = findEntry(words.join(''));
     if (entry) return { entry, startIndex, endIndex, isPlural: false };
   }
-  return null;
+  return undefined;
+}
+
+/** An English word is never a typo, or "behind" would become the city Bhind. */
+function findMisspeltPhrase<Entry>(
+  phrases: PhraseIndex<Entry>,
+  suspect: SuspectWord,
+): PhraseMatch<Entry> | undefined {
+  if (isEnglishWord(suspect.word)) return undefined;
+  return findAroundWord(
+    suspect,
+    suspect.word,
+    (key) => phrases.findByTypo(key) ?? phrases.findByTypo(key.replace(/s$/, '')),
+  );
+}
+
+/** Only for a word that no indexed word completes, so "wedd" finds weddings rather than wedding planners. */
+function findUnfinishedPhrase<Entry>(
+  phrases: PhraseIndex<Entry>,
+  suspect: SuspectWord,
+): PhraseMatch<Entry> | undefined {
+  const { tokens, index, word, completions } = suspect;
+  if (index < tokens.length - 1 || completions.length > 0 || isEnglishWord(word)) return undefined;
+  return findAroundWord(suspect, word, (key) => phrases.findByPrefix(key));
+}
+
+/** Lists the phrases that the word would be part of if it were one of `spellings`. */
+function listRespeltPhrases<Entry>(
+  phrases: PhraseIndex<Entry>,
+  suspect: SuspectWord,
+  spellings: string[],
+): PhraseMatch<Entry>[] {
+  return spellings
+    .flatMap((spelling) => findAroundWord(suspect, spelling, (key) => phrases.findExact(key)) ?? [])
+    .filter((match, index, all) => all.findIndex(({ entry }) => entry === match.entry) === index);
+}
+
+function findCorrectedCraft(suspect: SuspectWord): CraftMatch | undefined {
+  const { word, completions, corrections } = suspect;
+  const likeliestCompletions = word.length >= MIN_CORRECTION_LENGTH ? completions.slice(0, 1) : [];
+  const completed =
+    listRespeltPhrases(craftIndex, suspect, likeliestCompletions)[0] ??
+    findUnfinishedPhrase(craftIndex, suspect);
+  if (completed) return completed;
+
+  // An indexed word, such as the name Singh, is likelier than a topic, such as "sing".
+  const misspelt = findMisspeltPhrase(craftIndex, suspect);
+  const isLikeliest = !corrections[0] || listRespeltPhrases(craftIndex, suspect, [corrections[0]]).length > 0;
+  return misspelt?.entry.isName || isLikeliest ? misspelt : undefined;
+}
+
+/** Cities that members name come before others in the table. Without "in", so does any likelier word. */
+function listCorrectedCities(suspect: SuspectWord, isCued: boolean): CityMatch[] {
+  const { word, completions, corrections } = suspect;
+  const spellings = completions.length > 0 || isEnglishWord(word) ? completions : corrections;
+  const minLength = isCued ? MIN_CITY_PREFIX_LENGTH : MIN_CORRECTION_LENGTH;
+  const indexedCities = listRespeltPhrases(
+    cityIndex,
+    suspect,
+    isCued ? spellings : spellings.slice(0, 1),
+  ).filter(({ startIndex, endIndex }) => word.length >= minLength || endIndex - startIndex > 1);
+  if (spellings.length > 0 && (indexedCities.length > 0 || !isCued)) return indexedCities;
+  const city = findUnfinishedPhrase(cityIndex, suspect) ?? findMisspeltPhrase(cityIndex, suspect);
+  return city ? [city] : [];
+}
+
+export function applyCorrections(
+  tokens: Token[],
+  exact: Recognition,
+  wordInfos: Map<string, WordInfo>,
+): Recognition {
+  let { craftMatches, cityMatches } = exact;
+  // A long brief has many words that no profile uses, so it is corrected only where it lacks something.
+  const isShortQuery = tokens.filter((token) => !isStopWord(token.word)).length <= MAX_SHORT_QUERY_LENGTH;
+  const canAddCraft = isShortQuery || !selectCrafts(tokens, craftMatches).some((match) => match.entry.isName);
+
+  for (const [index, { word }] of tokens.entries()) {
+    const info = wordInfos.get(word);
+    if (!info?.isSuspect || coversIndex([...craftMatches, ...cityMatches], index)) continue;
+
+    const suspect = { ...info, tokens, index, word };
+    const isCued = hasLocationCue(tokens, index);
+    const craft = canAddCraft ? findCorrectedCraft(suspect) : undefined;
+    const canAddCity =
+      cityMatches.length === 0 &&
+      info.townCount === 0 &&
+      (isCued || (isShortQuery && !craft && info.forms.length === 0));
+    const cities = canAddCity ? listCorrectedCities(suspect, isCued) : [];
+
+    if (cities.length > 0) {
+      cityMatches = cities;
+    } else if (craft) {
+      const others = craftMatches.filter(
+        (match) => match.endIndex <= craft.startIndex || match.startIndex >= craft.endIndex,
+      );
+      craftMatches = [...others, craft].sort((first, second) => first.startIndex - second.startIndex);
+    }
+  }
+  return { craftMatches, cityMatches };
 }

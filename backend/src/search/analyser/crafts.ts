@@ -1,5 +1,6 @@
 import craftTable from '../data/crafts.json';
 import { PhraseIndex } from './phraseIndex';
+import { listWords } from './tokens';
 
 export interface Craft {
   id: string;
@@ -7,12 +8,15 @@ export interface Craft {
   plural: string;
   discipline: string | null;
   parent?: string;
+  /** The id of an ambiguous craft that can mean this one: "producer" for a music producer. */
+  generic?: string;
 }
 
 export interface CraftPhrase {
   craft: Craft;
   /** `true` for a word for the person ("drummer"), `false` for the activity or instrument ("drums"). */
   isName: boolean;
+  words: string[];
 }
 
 const CRAFTS_BY_ID = new Map<string | undefined, Craft>(craftTable.map((craft) => [craft.id, craft]));
@@ -27,7 +31,7 @@ export const craftIndex = new PhraseIndex<CraftPhrase>(
     broadCraftsFirst.flatMap((craft) =>
       (isName ? craft.names : craft.topics).map((phrase): [string, CraftPhrase] => [
         phrase,
-        { craft, isName },
+        { craft, isName, words: listWords(phrase) },
       ]),
     ),
   ),
@@ -37,4 +41,24 @@ export const craftIndex = new PhraseIndex<CraftPhrase>(
 export function listCraftLineage(craft: Craft): Craft[] {
   const parent = CRAFTS_BY_ID.get(craft.parent);
   return parent ? [craft, ...listCraftLineage(parent)] : [craft];
+}
+
+/** Returns the id of every craft that someone of this craft counts as. */
+export function listImpliedCraftIds(craft: Craft): string[] {
+  return listCraftLineage(craft).flatMap(({ id, generic }) => (generic ? [id, generic] : id));
+}
+
+/** Resolves an ambiguous craft: a musician who writes "producer" is a music producer. */
+export function findSpecificCraft(craft: Craft, disciplines: string[]): Craft {
+  const isMeant = ({ generic, discipline }: Craft): boolean =>
+    generic === craft.id && disciplines.includes(discipline ?? '');
+  return craft.discipline === null ? (craftTable.find(isMeant) ?? craft) : craft;
+}
+
+/** Returns the words that narrow a discipline to this craft: "poster" in "poster designer". */
+export function listQualifierWords(craft: Craft, phraseWords: string[]): string[] {
+  const lastWord = phraseWords.at(-1);
+  return craft.parent && (lastWord === craft.discipline || lastWord === 'player')
+    ? phraseWords.slice(0, -1)
+    : [];
 }

@@ -1,5 +1,5 @@
-import measureEditDistance from 'damerau-levenshtein';
-import { isStopWord, listWords, type Token } from './tokens';
+import { countEdits, isPlausibleTypo, listTypoKeys } from './spelling';
+import { getSingular, isStopWord, listWords, type Token } from './tokens';
 
 export interface PhraseMatch<Entry> {
   entry: Entry;
@@ -10,16 +10,12 @@ export interface PhraseMatch<Entry> {
 }
 
 const MAX_PHRASE_LENGTH = 4;
-const MIN_CORRECTION_LENGTH = 4;
+export const MIN_CORRECTION_LENGTH = 4;
+const MIN_LENGTH_FOR_FIRST_LETTER_TYPO = 7;
 const PHRASE_SEPARATOR = /^(?: *|[-_./]| ?& ?)$/;
 
-function listDeletions(word: string): string[] {
-  return [word, ...Array.from(word, (_letter, index) => word.slice(0, index) + word.slice(index + 1))];
-}
-
-/** Allows one edit, or two in a long word. */
-export function isPlausibleTypo(typedWord: string, word: string): boolean {
-  return measureEditDistance(typedWord, word).steps <= (typedWord.length >= 8 ? 2 : 1);
+export function coversIndex(matches: PhraseMatch<unknown>[], index: number): boolean {
+  return matches.some((match) => match.startIndex <= index && index < match.endIndex);
 }
 
 /** Looks up phrases of one or more words, exactly or approximately. Where two entries collide, the first wins. */
@@ -27,7 +23,7 @@ export class PhraseIndex<Entry> {
   /** Holds each phrase with and without its spaces, so "film maker" and "#filmmaker" meet. */
   private readonly entries = new Map<string, Entry>();
   private readonly keysByPrefix = new Map<string, string>();
-  private readonly keysByDeletion = new Map<string, string[]>();
+  private readonly keysByTypoKey = new Map<string, string[]>();
 
   constructor(phrases: [phrase: string, entry: Entry][]) {
     for (const [phrase, entry] of phrases) {
@@ -42,8 +38,8 @@ export class PhraseIndex<Entry> {
     for (let length = 1; length <= key.length; length += 1) {
       if (!this.keysByPrefix.has(key.slice(0, length))) this.keysByPrefix.set(key.slice(0, length), key);
     }
-    for (const deletion of listDeletions(key)) {
-      this.keysByDeletion.set(deletion, [...(this.keysByDeletion.get(deletion) ?? []), key]);
+    for (const typoKey of listTypoKeys(key)) {
+      this.keysByTypoKey.set(typoKey, [...(this.keysByTypoKey.get(typoKey) ?? []), key]);
     }
   }
 
@@ -57,16 +53,17 @@ export class PhraseIndex<Entry> {
       : this.entries.get(this.keysByPrefix.get(prefix) ?? '');
   }
 
-  /** The first letter must match, or "June" would become Pune. */
+  /** Finds the closest phrase. In a short word the first letter must match, or "Rune" would become Pune. */
   findByTypo(typedKey: string): Entry | undefined {
     if (typedKey.length < MIN_CORRECTION_LENGTH) return undefined;
-    const key = listDeletions(typedKey)
-      .flatMap((deletion) => this.keysByDeletion.get(deletion) ?? [])
-      .find(
-        (key) =>
-          key.length >= MIN_CORRECTION_LENGTH && key[0] === typedKey[0] && isPlausibleTypo(typedKey, key),
-      );
-    return this.entries.get(key ?? '');
+    const candidates = new Set(
+      listTypoKeys(typedKey).flatMap((typoKey) => this.keysByTypoKey.get(typoKey) ?? []),
+    );
+    const [closestKey = ''] = [...candidates]
+      .filter((key) => key[0] === typedKey[0] || typedKey.length >= MIN_LENGTH_FOR_FIRST_LETTER_TYPO)
+      .filter((key) => key.length >= MIN_CORRECTION_LENGTH && isPlausibleTypo(typedKey, key))
+      .sort((first, second) => countEdits(typedKey, first) - countEdits(typedKey, second));
+    return this.entries.get(closestKey);
   }
 
   private findLongestMatch(tokens: Token[], startIndex: number): PhraseMatch<Entry> | null {
@@ -78,7 +75,7 @@ export class PhraseIndex<Entry> {
       // Stop words are never joined, or "go a" would become Goa.
       const key = words.join(words.some(isStopWord) ? ' ' : '');
       const exactEntry = this.entries.get(key);
-      const entry = exactEntry ?? this.entries.get(key.replace(/(?:(?<=ch|ss)e)?s$/, ''));
+      const entry = exactEntry ?? this.entries.get(getSingular(key));
       if (entry) match = { entry, startIndex, endIndex: startIndex + words.length, isPlural: !exactEntry };
       if (!this.keysByPrefix.has(words.join(''))) break;
     }

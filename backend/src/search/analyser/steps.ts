@@ -1,9 +1,12 @@
 import type { SearchFilters } from '@crewfolk/contract/search';
 import { listCityKeys } from './cities';
-import { listCraftLineage, type Craft } from './crafts';
-import type { Keyword, Location, ParsedQuery } from './queries';
+import type { Craft } from './crafts';
+import { isFrequentWord } from './english';
+import { isIndexedKeyword, listKeywordLevels, matchKeyword } from './keywordLevels';
+import type { Keyword } from './keywords';
+import type { ParsedQuery } from './queries';
 import { matchAll, matchAny, matchTerm, type TermQuery } from './terms';
-import { listWords } from './tokens';
+import { listCraftTiers, listLocationTiers, type Tier } from './tiers';
 
 /** A document ranks by the first step whose conditions it meets. */
 export interface Step {
@@ -12,119 +15,58 @@ export interface Step {
   heading: string | null;
 }
 
-// Every subset of these becomes a step, so the count is kept small.
-const MAX_RANKED_KEYWORDS = 3;
+// Every step is an index scan, so near misses are ranked more coarsely than matches.
+const MATCH_KEYWORD_GROUP_COUNT = 4;
+const NEAR_MISS_KEYWORD_GROUP_COUNT = 2;
 
-export function listAllSpellings({ forms, completions, corrections }: Keyword): string[] {
-  return [...new Set([...forms, ...completions, ...corrections])];
-}
-
-/** The word as typed where documents use it; otherwise its completions; otherwise its corrections. */
-function listBestSpellings({ forms, completions, corrections }: Keyword): string[] {
-  return [forms, completions, corrections].find((spellings) => spellings.length > 0) ?? [];
-}
-
-function matchKeywords(keywords: Keyword[], listSpellings: (keyword: Keyword) => string[]): TermQuery[] {
-  return keywords
-    .map((keyword) => [
-      ...listSpellings(keyword).map((word) => matchTerm('word', word)),
-      ...(keyword.craft ? [matchTerm('craft', keyword.craft.id)] : []),
-    ])
-    .filter((alternatives) => alternatives.length > 0)
-    .map(matchAny);
-}
-
-/** Lists the non-empty subsets of `items`, larger first, and among equals those with earlier items first. */
-function listSubsets<Item>(items: Item[]): Item[][] {
-  const subsets = items.reduceRight<Item[][]>(
-    (rest, item) => [...rest.map((subset) => [item, ...subset]), ...rest],
-    [[]],
+/** Orders a tier by keywords. Evidence of the craft orders those who match all of them, or none. */
+export function listTierSteps({ conditions, heading, evidence = [] }: Tier, keywords: Keyword[]): Step[] {
+  const keywordLevels = listKeywordLevels(
+    keywords,
+    heading ? NEAR_MISS_KEYWORD_GROUP_COUNT : MATCH_KEYWORD_GROUP_COUNT,
   );
-  return subsets.filter((subset) => subset.length > 0).sort((first, second) => second.length - first.length);
-}
-
-/** Returns keyword conditions from strict to loose. Words found as typed, then rare ones, weigh most. */
-function listKeywordLevels(keywords: Keyword[]): TermQuery[][] {
-  const sorted = keywords.toSorted(
-    (first, second) =>
-      Number(second.forms.length > 0) - Number(first.forms.length > 0) ||
-      first.documentCount - second.documentCount,
-  );
-  const best = matchKeywords(sorted, listBestSpellings);
-  const loose = matchKeywords(sorted, listAllSpellings);
-  if (best.length === 0) return [];
-  return [
-    best,
-    loose.slice(0, MAX_RANKED_KEYWORDS),
-    ...listSubsets(best.slice(0, MAX_RANKED_KEYWORDS)).slice(1),
-    [matchAny(loose)],
+  const [strictestLevel] = keywordLevels;
+  const levels = [
+    ...(strictestLevel && evidence.length > 0 ? [[...strictestLevel, matchAny(evidence)]] : []),
+    ...keywordLevels,
+    ...evidence.map((condition) => [condition]),
+    ...(conditions.length > 0 ? [[]] : []),
   ];
+  return levels.map((level) => ({ conditions: [...conditions, ...level], heading }));
 }
 
-function matchLocation({ key, isKnownCity }: Location): TermQuery {
-  return matchTerm(isKnownCity ? 'city' : 'townWord', key);
-}
-
-function matchCraftInLocations(craft: Craft, locations: Location[]): TermQuery {
-  return matchAny(
-    locations.map((location) =>
-      location.isKnownCity
-        ? matchTerm('craftInCity', craft.id, location.key)
-        : matchAll([matchTerm('craft', craft.id), matchLocation(location)]),
-    ),
+/** The keywords may name a craft that the table lacks, so matching all of them outranks the location alone. */
+function listLocationSteps({ hashtags, locations, keywords }: ParsedQuery): Step[] {
+  const steps = listLocationTiers(locations.map(({ value }) => value)).flatMap((tier) =>
+    listTierSteps(tier, keywords),
   );
-}
-
-/** Craft outranks city, and practising a craft outranks mentioning it. */
-function listTiers(craft: Craft | undefined, locations: Location[]): Step[] {
-  const locationNames = locations.map((location) => location.name).join(' or ');
-  const inLocation = locations.length > 0 ? matchAny(locations.map(matchLocation)) : null;
-  if (!craft) {
-    if (!inLocation) return [];
-    // A city can also be a person's name, or where they grew up.
-    const mentions = locations.map(({ name }) =>
-      matchAll(listWords(name).map((word) => matchTerm('word', word))),
-    );
-    return [
-      { conditions: [inLocation], heading: null },
-      { conditions: [matchAny(mentions)], heading: `Also mention ${locationNames}` },
-    ];
-  }
-
-  const isCraft = matchTerm('craft', craft.id);
-  const mentionTier = {
-    conditions: [matchTerm('craftMention', craft.id)],
-    heading: `Also mention ${craft.plural}`,
-  };
-  if (!inLocation) return [{ conditions: [isCraft], heading: null }, mentionTier];
-
-  const broadestCraft = listCraftLineage(craft).at(-1) ?? craft;
-  return [
-    { conditions: [matchCraftInLocations(craft, locations)], heading: null },
-    { conditions: [isCraft], heading: `${craft.plural} in other cities` },
-    mentionTier,
-    {
-      conditions: [matchCraftInLocations(broadestCraft, locations)],
-      heading: `Other ${broadestCraft.plural} in ${locationNames}`,
-    },
-    { conditions: [inLocation], heading: `Others in ${locationNames}` },
-  ];
+  const locationOnlyIndex = steps.findIndex(({ conditions }) => conditions.length === 1);
+  const locationOnlyStep = steps[locationOnlyIndex];
+  const mayNameCraft =
+    hashtags.length === 0 &&
+    keywords.every(isIndexedKeyword) &&
+    keywords.some(({ word }) => !isFrequentWord(word));
+  if (!locationOnlyStep || !mayNameCraft) return steps;
+  return steps.toSpliced(
+    locationOnlyIndex,
+    1,
+    { conditions: keywords.map((keyword) => matchKeyword(keyword)), heading: 'In other cities' },
+    { ...locationOnlyStep, heading: 'Others nearby' },
+  );
 }
 
 /** Builds the ranking for the prose of `query`, from strict to loose, for one of its crafts. */
 export function listProseSteps(query: ParsedQuery, craft: Craft | undefined): Step[] {
-  const tiers = listTiers(
-    craft,
-    query.locations.map(({ value }) => value),
-  );
-  const keywordLevels = listKeywordLevels(query.keywords);
-  const tierSteps = tiers.flatMap((tier, tierIndex) => {
-    // Beyond the first two tiers, one keyword level is enough.
-    const levels = tierIndex < 2 ? keywordLevels : keywordLevels.slice(-1);
-    return [...levels, []].map((level) => ({ ...tier, conditions: [...tier.conditions, ...level] }));
-  });
-  const heading = tiers.length > 0 ? 'Other matches' : null;
-  return [...tierSteps, ...keywordLevels.map((conditions) => ({ conditions, heading }))];
+  const { crafts, locations, keywords } = query;
+  const sought = crafts.find(({ value }) => value === craft);
+  const steps = sought
+    ? listCraftTiers(
+        sought,
+        locations.map(({ value }) => value),
+      ).flatMap((tier) => listTierSteps(tier, keywords))
+    : listLocationSteps(query);
+  const keywordTier = { conditions: [], heading: steps.length > 0 ? 'Other matches' : null };
+  return [...steps, ...listTierSteps(keywordTier, keywords)];
 }
 
 /** The hard limits that every result must meet. */

@@ -9,6 +9,10 @@ const TERM_PREFIXES = {
   instagramPost: 'ip:',
   /** The document's subject practises the craft. */
   craft: 'c:',
+  /** The subject calls themself by a name of the craft, rather than only naming its topic or discipline. */
+  namedCraft: 'cn:',
+  /** The subject's own phrase for a craft that they practise: "dop" rather than "cinematographer". */
+  craftPhrase: 'cp:',
   /** The craft appears in the text, whether or not the subject practises it. */
   craftMention: 'm:',
   city: 'in:',

@@ -65,6 +65,24 @@ export function isStopWord(word: string): boolean {
   return STOP_WORDS.has(word);
 }
 
+/** Strips a regular English plural ending. */
+export function getSingular(word: string): string {
+  return word.endsWith('s') ? word.replace(/ies$/, 'y').replace(/(?<=ch|sh|ss)es$|(?<!s)s$/, '') : word;
+}
+
+/** Returns the word with its regular singular or plural. */
+export function listNumberForms(word: string): string[] {
+  const singular = getSingular(word);
+  if (singular !== word) return [word, singular];
+  return [word, `${word.replace(/(?<=[^aeiou])y$/, 'ie').replace(/(?<=ch|sh|ss)$/, 'e')}s`];
+}
+
+/** Returns "kpop" when `tokens[index]` is the "pop" of "k-pop". */
+export function joinHyphenatedWords(tokens: Token[], index: number): string | null {
+  const [previous, token] = [tokens[index - 1], tokens[index]];
+  return previous && token?.separator === '-' ? previous.word + token.word : null;
+}
+
 /** Returns up to `count` words before `tokens[index]`, within its clause, joined by spaces. */
 export function getPrecedingWords(tokens: Token[], index: number, count: number): string {
   let start = index;

@@ -1,5 +1,5 @@
 import { queryRows, type Queryable } from '../../core/database';
-import { isPlausibleTypo } from './phraseIndex';
+import { isPlausibleTypo } from './spelling';
 
 /** What the indexed documents say about one word of a query. */
 export interface WordInfo {

@@ -1,0 +1,86 @@
+// Orders documents by the keywords they match. A level is a list of conditions that must all hold.
+import { isFrequentWord } from './english';
+import type { Keyword } from './keywords';
+import { matchAny, matchTerm, type TermQuery } from './terms';
+import { listNumberForms } from './tokens';
+
+const MODIFIER_WEIGHT = 6;
+const DEFAULT_WEIGHT = 5;
+const FREQUENT_WORD_WEIGHT = 3;
+
+export function listAllSpellings({ forms, completions, corrections }: Keyword): string[] {
+  return [...new Set([...forms, ...completions, ...corrections])];
+}
+
+/** The word's forms where documents use it; otherwise its completions; otherwise its corrections. */
+function listBestSpellings({ forms, completions, corrections }: Keyword): string[] {
+  return [forms, completions, corrections].find((spellings) => spellings.length > 0) ?? [];
+}
+
+export function isIndexedKeyword(keyword: Keyword): boolean {
+  return listBestSpellings(keyword).length > 0 || keyword.craft !== null || keyword.joinedWord !== null;
+}
+
+export function matchKeyword(keyword: Keyword, spellings = listBestSpellings(keyword)): TermQuery {
+  const { craft, joinedWord } = keyword;
+  return matchAny([
+    ...spellings.map((word) => matchTerm('word', word)),
+    ...(joinedWord ? [matchTerm('word', joinedWord)] : []),
+    ...(craft ? [matchTerm('craft', craft.id)] : []),
+  ]);
+}
+
+/** Leaves out forms that only share a stem ("animal", "animation"), and towns that are only mentioned. */
+function matchKeywordStrictly(keyword: Keyword): TermQuery {
+  const spellings = listBestSpellings(keyword);
+  const typedForms = listNumberForms(keyword.word)
+    .filter((word) => spellings.includes(word))
+    .sort();
+  if (typedForms.length > 0) return matchAny(typedForms.map((word) => matchTerm('word', word)));
+  return keyword.hasLocationCue && spellings.length > 0
+    ? matchAny(spellings.map((word) => matchTerm('townWord', word)))
+    : matchKeyword(keyword);
+}
+
+/** In a small community a chatty word can be as rare as a telling one, so English frequency counts too. */
+function getWeight({ word, isModifier }: Keyword): number {
+  if (isModifier) return MODIFIER_WEIGHT;
+  return isFrequentWord(word) ? FREQUENT_WORD_WEIGHT : DEFAULT_WEIGHT;
+}
+
+/** Lists the non-empty subsets of `items`, those with earlier items first. */
+function listSubsets<Item>(items: Item[]): Item[][] {
+  return items
+    .reduceRight<Item[][]>((rest, item) => [...rest.map((subset) => [item, ...subset]), ...rest], [[]])
+    .slice(0, -1);
+}
+
+/** Ranks every subset of `groupCount` groups: one for each leading keyword, and one for all the rest. */
+function listSubsetLevels(keywords: Keyword[], groupCount: number): TermQuery[][] {
+  const groups = keywords.slice(0, groupCount).map((keyword, index) => {
+    const members = index === groupCount - 1 ? keywords.slice(index) : [keyword];
+    return { weight: getWeight(keyword), condition: matchAny(members.map((member) => matchKeyword(member))) };
+  });
+  const sumWeights = (subset: typeof groups): number => subset.reduce((sum, { weight }) => sum + weight, 0);
+  return listSubsets(groups)
+    .sort((first, second) => sumWeights(second) - sumWeights(first))
+    .map((subset) => subset.map(({ condition }) => condition));
+}
+
+/** Returns levels from strict to loose. Each unit of `groupCount` doubles their number. */
+export function listKeywordLevels(keywords: Keyword[], groupCount: number): TermQuery[][] {
+  const sorted = keywords
+    .filter(isIndexedKeyword)
+    .sort(
+      (first, second) =>
+        getWeight(second) - getWeight(first) ||
+        Number(second.forms.length > 0) - Number(first.forms.length > 0) ||
+        first.documentCount - second.documentCount,
+    );
+  const [fullLevel, ...partialLevels] = listSubsetLevels(sorted, groupCount);
+  if (!fullLevel) return [];
+  if (sorted.length > groupCount) return [fullLevel, ...partialLevels];
+
+  const looseLevel = sorted.map((keyword) => matchKeyword(keyword, listAllSpellings(keyword)));
+  return [sorted.map(matchKeywordStrictly), fullLevel, looseLevel, ...partialLevels, [matchAny(looseLevel)]];
+}
