@@ -68,9 +68,8 @@ export interface ChatEvents {
   'message:new': (message: Message) => void;
 }
 
+export type SendResult = Message | { error: ErrorBody };
+
 export interface ChatCommands {
-  'message:send': (
-    message: NewMessage,
-    acknowledge: (result: Message | { error: ErrorBody }) => void,
-  ) => void;
+  'message:send': (message: NewMessage, acknowledge: (result: SendResult) => void) => void;
 }

@@ -1,0 +1,16 @@
+import { useColors, type ColorName } from '@/theme/colors';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the control or text beside it carries the label. */
+export function Icon({ name, size = 20, color = 'text' }: Props): ReactNode {
+  return <Ionicons aria-hidden name={name} size={size} color={useColors()[color]} />;
+}

@@ -1,0 +1,28 @@
+import type { ColorName } from '@/theme/colors';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface Props {
+  icon: IconName;
+  color?: ColorName;
+  numberOfLines?: number;
+  children: ReactNode;
+}
+
+export function IconText({ icon, color = 'accent', numberOfLines, children }: Props): ReactNode {
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} size={15} color={color} />
+      <AppText variant="detail" color={color} numberOfLines={numberOfLines} style={styles.text}>
+        {children}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flexShrink: 1 },
+});

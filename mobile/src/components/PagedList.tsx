@@ -1,0 +1,80 @@
+import type { PagedQuery } from '@/api/queries';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useColors } from '@/theme/colors';
+import { SPACING } from '@/theme/layout';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Button } from './Button';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { QueryView } from './QueryView';
+
+type ListProps<Item> = Pick<
+  FlashListProps<Item>,
+  'renderItem' | 'ListHeaderComponent' | 'renderScrollComponent'
+>;
+
+interface Props<Item> extends ListProps<Item> {
+  query: PagedQuery<Item>;
+  emptyState: EmptyStateProps;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+const getItemKey = (item: { id: string }): string => item.id;
+
+function Separator(): ReactNode {
+  return <View style={styles.separator} />;
+}
+
+/** An endless list with pull to refresh. Rows are recycled, so they must hold no state of their own. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  emptyState,
+  ...listProps
+}: Props<Item>): ReactNode {
+  const colors = useColors();
+  const refreshProps = usePullToRefresh(query.refetch);
+  const { hasNextPage, isFetchingNextPage, isFetchNextPageError, isPlaceholderData } = query;
+
+  function loadNextPage(): void {
+    if (hasNextPage && !isFetchingNextPage && !isPlaceholderData) void query.fetchNextPage();
+  }
+
+  const footer = (
+    <View style={styles.footer}>
+      {isFetchingNextPage && <ActivityIndicator aria-label="Loading more" color={colors.accent} />}
+      {isFetchNextPageError && (
+        <Button variant="text" label="Couldn't load more. Retry" onPress={loadNextPage} />
+      )}
+    </View>
+  );
+
+  return (
+    <QueryView query={query}>
+      {({ items }) => (
+        <FlashList
+          {...listProps}
+          {...refreshProps}
+          data={items}
+          keyExtractor={getItemKey}
+          ItemSeparatorComponent={Separator}
+          ListEmptyComponent={<EmptyState {...emptyState} />}
+          ListFooterComponent={footer}
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={1.5}
+          // FlashList would otherwise keep the old first row in view and hide a new one above it.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.md, paddingTop: 12 },
+  separator: { height: 10 },
+  footer: { minHeight: 72, justifyContent: 'center' },
+});

@@ -1,0 +1,39 @@
+import { isClientError } from '@/api/queryClient';
+import { getErrorMessage } from '@/lib/errors';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { EmptyState } from './EmptyState';
+import { Skeleton } from './Skeleton';
+
+interface Props<Data> {
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & { refetch: () => Promise<unknown> };
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders a query's data, or else its loading, offline or error state. */
+export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
+  const { data, error, isPaused, refetch } = query;
+
+  // Cached data outlasts a network failure, but not the loss of access.
+  if (isClientError(error) && [403, 404].includes(error.status)) {
+    return <EmptyState icon="eye-off-outline" message={error.message} />;
+  }
+  if (data !== undefined) return children(data);
+  if (isPaused) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="No connection"
+        message="This will load when you're back online."
+      />
+    );
+  }
+  if (!error) return <Skeleton />;
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      message={getErrorMessage(error)}
+      action={{ label: 'Retry', variant: 'tonal', onPress: () => void refetch() }}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { useColors } from '@/theme/colors';
+import { SPACING } from '@/theme/layout';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface Props<Key extends string> {
+  labels: Record<Key, string>;
+  selectedKey: Key;
+  onSelect: (key: Key) => void;
+}
+
+/** Underlined tabs within a screen. They scroll when their labels do not fit. */
+export function TabBar<Key extends string>({ labels, selectedKey, onSelect }: Props<Key>): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={[styles.bar, { borderColor: colors.border }]}>
+      <ScrollView
+        role="tablist"
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.tabs}
+      >
+        {(Object.keys(labels) as Key[]).map((key) => (
+          <Touchable
+            key={key}
+            role="tab"
+            aria-selected={key === selectedKey}
+            onPress={() => onSelect(key)}
+            style={[styles.tab, key === selectedKey && { borderColor: colors.accent }]}
+          >
+            <AppText variant="bodyBold" color={key === selectedKey ? 'text' : 'secondary'}>
+              {labels[key]}
+            </AppText>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { marginHorizontal: SPACING.md, borderBottomWidth: 1 },
+  tabs: { flexGrow: 1 },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: 6,
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
+});

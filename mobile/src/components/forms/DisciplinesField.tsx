@@ -1,0 +1,43 @@
+import { DISCIPLINE_LABELS, DISCIPLINES, type Discipline } from '@crewfolk/contract/disciplines';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { Chip, ChipGroup } from '../Chip';
+import { Field } from './Field';
+
+interface Props {
+  selected: Discipline[];
+  onToggle: (discipline: Discipline) => void;
+}
+
+export function DisciplineChips({ selected, onToggle }: Props): ReactNode {
+  return (
+    <ChipGroup>
+      {DISCIPLINES.map((discipline) => (
+        <Chip
+          key={discipline}
+          variant="toggle"
+          label={DISCIPLINE_LABELS[discipline]}
+          isSelected={selected.includes(discipline)}
+          onPress={() => onToggle(discipline)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
+
+/** Bound to the form field `disciplines`. */
+export function DisciplinesField(): ReactNode {
+  const { field, fieldState } = useController<{ disciplines: Discipline[] }, 'disciplines'>({
+    name: 'disciplines',
+  });
+
+  function toggleDiscipline(discipline: Discipline): void {
+    const others = field.value.filter((item) => item !== discipline);
+    field.onChange(field.value.includes(discipline) ? others : [...others, discipline]);
+  }
+  return (
+    <Field label="Disciplines" error={fieldState.error?.message}>
+      <DisciplineChips selected={field.value} onToggle={toggleDiscipline} />
+    </Field>
+  );
+}

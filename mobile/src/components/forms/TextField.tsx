@@ -1,0 +1,47 @@
+import { countCharacters } from '@crewfolk/contract/text';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { Field, type FieldProps } from './Field';
+import { TextInputBox, type TextInputBoxProps } from './TextInputBox';
+
+type TextFieldProps = FieldProps & TextInputBoxProps;
+
+interface FormTextFieldProps extends TextFieldProps {
+  name: string;
+  /** Shows a counter. Unlike `maxLength`, it does not cut off pasted text. */
+  characterLimit?: number;
+}
+
+export function TextField({ label, error, hint, hintColor, ...inputProps }: TextFieldProps): ReactNode {
+  return (
+    <Field label={label} error={error} hint={hint} hintColor={hintColor}>
+      <TextInputBox aria-label={label} isInvalid={Boolean(error)} {...inputProps} />
+    </Field>
+  );
+}
+
+/** A `TextField` bound to the field `name` of the surrounding `FormProvider`. */
+export function FormTextField({
+  name,
+  characterLimit,
+  hint,
+  error,
+  ...fieldProps
+}: FormTextFieldProps): ReactNode {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController<Record<string, string | null>>({ name });
+  const text = value ?? '';
+  return (
+    <TextField
+      {...fieldProps}
+      ref={ref}
+      value={text}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message ?? error}
+      hint={characterLimit ? `${countCharacters(text)} of ${characterLimit}` : hint}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { useBackButton } from '@/hooks/useBackButton';
+import { closeDialog, useDialogStore } from '@/store/dialogStore';
+import { useColors } from '@/theme/colors';
+import { RADIUS, SPACING } from '@/theme/layout';
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../AppText';
+
+interface Props {
+  title: string;
+  /** `false` while a tap outside or the back button would lose typed text. */
+  isDismissible?: boolean;
+  children: ReactNode;
+}
+
+export function Dialog({ title, isDismissible = true, children }: Props): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  function dismissDialog(): void {
+    if (isDismissible) closeDialog();
+  }
+  useBackButton(dismissDialog);
+
+  const panelStyle = {
+    marginTop: insets.top + SPACING.md,
+    marginBottom: insets.bottom + SPACING.sm,
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+  };
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-modal
+      onAccessibilityEscape={dismissDialog}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Pressable role="button" aria-label="Close" onPress={dismissDialog} style={styles.fill} />
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={[styles.panel, panelStyle]}
+          contentContainerStyle={styles.content}
+        >
+          <AppText role="heading" variant="header">
+            {title}
+          </AppText>
+          {children}
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** Not a native modal, because iOS cannot present a picker or a second modal while one is closing. */
+export function DialogHost({ children }: { children: ReactNode }): ReactNode {
+  const dialog = useDialogStore((state) => state.dialog);
+  return (
+    <>
+      <View aria-hidden={dialog !== null} style={styles.fill}>
+        {children}
+      </View>
+      {dialog}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  panel: { flexGrow: 0, marginHorizontal: SPACING.sm, borderWidth: 1, borderRadius: RADIUS.hero },
+  content: { gap: 12, padding: 20 },
+});

@@ -1,0 +1,82 @@
+import { useBackButton } from '@/hooks/useBackButton';
+import { useColors } from '@/theme/colors';
+import { RADIUS } from '@/theme/layout';
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+interface Props {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const SNAP_POINTS = ['82%'];
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Close sheet"
+    />
+  );
+}
+
+// The library's own background and handle announce themselves as sliders.
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, styles.background, { backgroundColor: useColors().surface }]} />;
+}
+
+function Handle(): ReactNode {
+  return <View style={[styles.handle, { backgroundColor: useColors().secondary }]} />;
+}
+
+/** A bottom sheet that is open while it is mounted. Scrolling content must use the library's scroll views. */
+export function Sheet({ label, onClose, children }: Props): ReactNode {
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const insets = useSafeAreaInsets();
+  useBackButton(onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current?.present();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      snapPoints={SNAP_POINTS}
+      enableDynamicSizing={false}
+      topInset={insets.top}
+      onDismiss={onClose}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <View
+        role="dialog"
+        aria-label={label}
+        aria-modal
+        style={[styles.content, { paddingBottom: insets.bottom }]}
+      >
+        {children}
+      </View>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { borderTopLeftRadius: RADIUS.hero, borderTopRightRadius: RADIUS.hero },
+  handle: { alignSelf: 'center', width: 40, height: 4, marginVertical: 10, borderRadius: RADIUS.pill },
+  content: { flex: 1 },
+});

@@ -1,0 +1,68 @@
+import { hideToast, useToastStore } from '@/store/toastStore';
+import { useColors } from '@/theme/colors';
+import { RADIUS, SPACING } from '@/theme/layout';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+
+const DURATION_MS = 4500;
+const DURATION_WITH_ACTIONS_MS = 8000;
+// Clears the tab bar, a form's main button and the message composer.
+const BOTTOM_OFFSET = 76;
+
+export function ToastHost(): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, toast.actions.length > 0 ? DURATION_WITH_ACTIONS_MS : DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  return (
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
+      <View role="status" style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
+        <AppText color="inverseText" style={styles.message}>
+          {toast.message}
+        </AppText>
+        {toast.actions.map(({ label, onPress }) => (
+          <Touchable
+            key={label}
+            onPress={() => {
+              hideToast();
+              onPress();
+            }}
+          >
+            <AppText variant="bodyBold" color="inverseAccent" isCentered>
+              {label}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', left: 12, right: 12 },
+  toast: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 12,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.control,
+  },
+  message: { flexGrow: 1, flexBasis: 100, paddingVertical: 14 },
+});

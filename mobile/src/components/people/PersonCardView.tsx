@@ -1,0 +1,94 @@
+import { describePerson } from '@/lib/format';
+import { SPACING } from '@/theme/layout';
+import type { PersonCard } from '@crewfolk/contract/people';
+import type { PersonResult } from '@crewfolk/contract/search';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../AppText';
+import { Avatar } from '../Avatar';
+import { Card } from '../Card';
+import { HashtagLinks } from '../HashtagLinks';
+import { IconText } from '../IconText';
+import { Thumbnail } from '../samples/Thumbnail';
+import { Touchable } from '../Touchable';
+import { HighlightedText } from './HighlightedText';
+
+interface Props {
+  person: Omit<PersonCard, 'relationship'>;
+  matches?: PersonResult['matches'];
+  onOpenProfile: () => void;
+  onOpenWork: () => void;
+  children?: ReactNode;
+}
+
+const MAX_HASHTAG_COUNT = 3;
+const NO_MATCHES: PersonResult['matches'] = { displayName: [], bio: [], hashtags: [] };
+
+const renderNameMatch = (text: string): ReactNode => (
+  <AppText variant="subheader" color="accent">
+    {text}
+  </AppText>
+);
+const renderBioMatch = (text: string): ReactNode => <AppText variant="detailBold">{text}</AppText>;
+
+export function PersonCardView({
+  person,
+  matches = NO_MATCHES,
+  onOpenProfile,
+  onOpenWork,
+  children,
+}: Props): ReactNode {
+  const { displayName, bio, instagramHandle, thumbnail } = person;
+  const hashtags = [...new Set([...matches.hashtags, ...person.hashtags])].slice(0, MAX_HASHTAG_COUNT);
+
+  return (
+    <Card role="article" aria-label={displayName}>
+      <View style={styles.header}>
+        <Touchable onPress={onOpenProfile} style={styles.identity}>
+          <Avatar person={person} />
+          <View style={styles.names}>
+            <AppText variant="subheader" numberOfLines={2}>
+              <HighlightedText
+                text={displayName}
+                ranges={matches.displayName}
+                renderMatch={renderNameMatch}
+              />
+            </AppText>
+            <AppText variant="detail" color="secondary" numberOfLines={2}>
+              {describePerson(person)}
+            </AppText>
+            {instagramHandle && (
+              <IconText icon="logo-instagram" numberOfLines={1}>
+                @{instagramHandle}
+              </IconText>
+            )}
+          </View>
+        </Touchable>
+        {thumbnail && (
+          <Touchable aria-label={`See work by ${displayName}`} onPress={onOpenWork}>
+            <Thumbnail {...thumbnail} size={70} />
+          </Touchable>
+        )}
+      </View>
+      {bio !== '' && (
+        <AppText
+          variant="detail"
+          color="secondary"
+          numberOfLines={2}
+          onPress={onOpenProfile}
+          suppressHighlighting
+        >
+          <HighlightedText text={bio} ranges={matches.bio} renderMatch={renderBioMatch} />
+        </AppText>
+      )}
+      <HashtagLinks hashtags={hashtags} matchedHashtags={matches.hashtags} />
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm, marginBottom: -SPACING.xs },
+  identity: { flex: 1, flexDirection: 'row', alignSelf: 'stretch', gap: 10 },
+  names: { flex: 1, gap: 1 },
+});

@@ -1,0 +1,20 @@
+import { useRelationship } from '@/hooks/relationships/cache';
+import { joinDetails } from '@/lib/format';
+import type { RelatedPerson } from '@crewfolk/contract/people';
+import { formatCount } from '@crewfolk/contract/text';
+import type { ReactNode } from 'react';
+import { IconText } from '../IconText';
+
+/** For example "2 mutual connections · Follows you". */
+export function RelationshipDetails({ person }: { person: RelatedPerson }): ReactNode {
+  const { mutualCount = 0, followsYou = false } = useRelationship(person) ?? {};
+  const text = joinDetails([
+    mutualCount > 0 && formatCount(mutualCount, 'mutual connection'),
+    followsYou && 'Follows you',
+  ]);
+  return text ? (
+    <IconText icon="people-outline" color="secondary">
+      {text}
+    </IconText>
+  ) : null;
+}

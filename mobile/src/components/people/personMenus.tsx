@@ -1,0 +1,82 @@
+import { blockPerson, removeFollower, unblockPerson, updateConnection } from '@/hooks/relationships/actions';
+import { runAction } from '@/lib/errors';
+import { getFirstName } from '@/lib/format';
+import { openDialog } from '@/store/dialogStore';
+import { showToast } from '@/store/toastStore';
+import type { PersonSummary, RelatedPerson, Relationship } from '@crewfolk/contract/people';
+import { showConfirmation } from '../overlays/ConfirmDialog';
+import { showMenu } from '../overlays/MenuDialog';
+import { NoteDialog } from './NoteDialog';
+
+export function showNoteDialog(person: RelatedPerson): void {
+  openDialog(<NoteDialog person={person} />);
+}
+
+export function showSentRequestMenu(person: RelatedPerson, { sentNote }: Relationship): void {
+  showMenu(`Your request to ${getFirstName(person)}`, [
+    {
+      label: sentNote ? 'Edit your note' : 'Add a note',
+      icon: 'create-outline',
+      onPress: () => showNoteDialog(person),
+    },
+    {
+      label: 'Withdraw',
+      icon: 'arrow-undo-outline',
+      isDestructive: true,
+      onPress: () => runAction(() => updateConnection(person, 'withdraw')),
+    },
+  ]);
+}
+
+export function confirmBlock(person: PersonSummary): void {
+  async function blockWithUndo(): Promise<void> {
+    await blockPerson(person);
+    showToast(`${getFirstName(person)} is blocked`, [
+      { label: 'Unblock', onPress: () => runAction(() => unblockPerson(person)) },
+    ]);
+  }
+  showConfirmation({
+    title: `Block ${person.displayName}?`,
+    message:
+      "You won't find each other or be able to message. Any connection, request or follow ends. They aren't told. You can unblock them in Settings.",
+    confirmLabel: 'Block',
+    isDestructive: true,
+    onConfirm: () => runAction(blockWithUndo),
+  });
+}
+
+function confirmEndConnection(person: RelatedPerson): void {
+  showConfirmation({
+    title: `End your connection with ${getFirstName(person)}?`,
+    message: "Your chat becomes read-only. They aren't told.",
+    confirmLabel: 'End connection',
+    isDestructive: true,
+    onConfirm: () => runAction(() => updateConnection(person, 'end')),
+  });
+}
+
+function confirmRemoveFollower(person: RelatedPerson): void {
+  showConfirmation({
+    title: `Remove ${getFirstName(person)} from your followers?`,
+    message: "They aren't told, and they can follow you again.",
+    confirmLabel: 'Remove',
+    isDestructive: true,
+    onConfirm: () => runAction(() => removeFollower(person)),
+  });
+}
+
+export function showPersonMenu(person: RelatedPerson, { connection, followsYou }: Relationship): void {
+  showMenu(person.displayName, [
+    connection === 'connected' && {
+      label: 'End connection',
+      icon: 'unlink-outline',
+      onPress: () => confirmEndConnection(person),
+    },
+    followsYou && {
+      label: 'Remove follower',
+      icon: 'person-remove-outline',
+      onPress: () => confirmRemoveFollower(person),
+    },
+    { label: 'Block', icon: 'ban-outline', isDestructive: true, onPress: () => confirmBlock(person) },
+  ]);
+}

@@ -1,0 +1,29 @@
+import { queryClient } from '@/api/queryClient';
+import { openSocket, useSocketEvent } from '@/api/socket';
+import { refreshCurrentUser } from '@/auth/session';
+import { reportUnexpectedError } from '@/lib/errors';
+import { useSessionStore } from '@/store/sessionStore';
+import { useEffect } from 'react';
+import { useChatEvents } from './chat';
+import { useNotificationEvents } from './notifications';
+import { useRelationshipEvents } from './relationships/queries';
+import { useSampleEvents } from './samples';
+
+function refetchEverything(): void {
+  void queryClient.invalidateQueries();
+  refreshCurrentUser().catch(reportUnexpectedError);
+}
+
+/** Keeps the signed-in user's data current for as long as the calling component is mounted. */
+export function useLiveUpdates(): void {
+  const token = useSessionStore((state) => state.token);
+  useEffect(() => (token ? openSocket(token) : undefined), [token]);
+
+  useSocketEvent('connect', refetchEverything);
+  useSocketEvent('sync:required', refetchEverything);
+
+  useChatEvents();
+  useNotificationEvents();
+  useRelationshipEvents();
+  useSampleEvents();
+}

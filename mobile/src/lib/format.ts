@@ -1,0 +1,50 @@
+import type { Timestamp } from '@crewfolk/contract/dates';
+import { DISCIPLINE_LABELS } from '@crewfolk/contract/disciplines';
+import type { PersonSummary } from '@crewfolk/contract/people';
+import {
+  differenceInDays,
+  differenceInHours,
+  differenceInMinutes,
+  format,
+  isThisYear,
+  isToday,
+  isYesterday,
+  parseISO,
+} from 'date-fns';
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** For example "Dancer, Choreographer · Pune". */
+export function describePerson({ disciplines, city }: Pick<PersonSummary, 'disciplines' | 'city'>): string {
+  return joinDetails([disciplines.map((discipline) => DISCIPLINE_LABELS[discipline]).join(', '), city]);
+}
+
+export function getFirstName({ displayName }: Pick<PersonSummary, 'displayName'>): string {
+  return displayName.split(' ')[0] ?? displayName;
+}
+
+/** Formats a timestamp or a plain date, for example "14 Jan". */
+export function formatShortDate(isoText: string): string {
+  const date = parseISO(isoText);
+  return format(date, isThisYear(date) ? 'd MMM' : 'd MMM yyyy');
+}
+
+export function formatDay(timestamp: Timestamp): string {
+  if (isToday(timestamp)) return 'Today';
+  return isYesterday(timestamp) ? 'Yesterday' : formatShortDate(timestamp);
+}
+
+/** For example "now", "5m", "2h", "3d", then a date. */
+export function formatElapsedTime(timestamp: Timestamp): string {
+  const now = new Date();
+  const minutes = differenceInMinutes(now, timestamp);
+  const hours = differenceInHours(now, timestamp);
+  const days = differenceInDays(now, timestamp);
+  if (minutes < 1) return 'now';
+  if (hours < 1) return `${minutes}m`;
+  if (days < 1) return `${hours}h`;
+  return days < 7 ? `${days}d` : formatShortDate(timestamp);
+}

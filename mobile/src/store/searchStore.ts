@@ -1,0 +1,68 @@
+import type { SearchFilters } from '@crewfolk/contract/search';
+import { collapseWhitespace } from '@crewfolk/contract/text';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { registerSessionCleanup, USER_STORAGE_PREFIX } from './sessionStore';
+
+interface SearchState {
+  /** What the search box holds. */
+  text: string;
+  /** What is searched for; it follows `text` after a pause in typing. */
+  query: string;
+  filters: SearchFilters;
+  recentQueries: string[];
+}
+
+const DEBOUNCE_DELAY_MS = 120;
+const MAX_RECENT_QUERY_COUNT = 6;
+const INITIAL_STATE: SearchState = { text: '', query: '', filters: {}, recentQueries: [] };
+
+export const useSearchStore = create<SearchState>()(
+  persist(() => INITIAL_STATE, {
+    name: `${USER_STORAGE_PREFIX}search`,
+    storage: createJSONStorage(() => AsyncStorage),
+    partialize: ({ recentQueries }) => ({ recentQueries }),
+  }),
+);
+
+registerSessionCleanup(() => void useSearchStore.setState(INITIAL_STATE));
+
+let debounceTimer: ReturnType<typeof setTimeout> | undefined;
+
+function applySearchText(): void {
+  useSearchStore.setState(({ text }) => ({ query: collapseWhitespace(text) }));
+}
+
+export function typeSearchText(text: string): void {
+  useSearchStore.setState({ text });
+  clearTimeout(debounceTimer);
+  debounceTimer = setTimeout(applySearchText, DEBOUNCE_DELAY_MS);
+}
+
+/** Searches at once, without adding to the recent searches. */
+export function setSearchText(text: string): void {
+  useSearchStore.setState({ text });
+  applySearchText();
+}
+
+export function saveRecentQuery(): void {
+  useSearchStore.setState(({ query, recentQueries }) => ({
+    recentQueries: [...new Set([query, ...recentQueries])].filter(Boolean).slice(0, MAX_RECENT_QUERY_COUNT),
+  }));
+}
+
+export function submitSearch(text: string): void {
+  setSearchText(text);
+  saveRecentQuery();
+}
+
+export function removeRecentQuery(query: string): void {
+  useSearchStore.setState(({ recentQueries }) => ({
+    recentQueries: recentQueries.filter((item) => item !== query),
+  }));
+}
+
+export function setSearchFilters(filters: SearchFilters): void {
+  useSearchStore.setState({ filters });
+}
