@@ -1,0 +1,37 @@
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { getErrorMessage, reportUnexpectedError } from '@/lib/errors';
+import { AppNavigator } from '@/navigation/AppNavigator';
+import { SignInScreen } from '@/screens/Auth/SignInScreen';
+import { OnboardingScreen } from '@/screens/Onboarding/OnboardingScreen';
+import { useSessionStore } from '@/store/sessionStore';
+import { useMutation } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { restoreSession } from './session';
+
+/** Restores the stored session, then shows the part of the app that it allows. */
+export function SessionGate(): ReactNode {
+  const { token, user } = useSessionStore();
+  const { mutate, isSuccess, error } = useMutation({
+    mutationFn: restoreSession,
+    onError: reportUnexpectedError,
+    onSettled: () => SplashScreen.hide(),
+  });
+  useEffect(() => mutate(), [mutate]);
+
+  if (error) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="cloud-offline-outline"
+          message={getErrorMessage(error)}
+          action={{ label: 'Retry', onPress: mutate }}
+        />
+      </Screen>
+    );
+  }
+  if (!isSuccess) return null;
+  if (!token) return <SignInScreen />;
+  return user ? <AppNavigator /> : <OnboardingScreen />;
+}

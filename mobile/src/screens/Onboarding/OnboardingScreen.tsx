@@ -1,0 +1,96 @@
+import { callApi } from '@/api/client';
+import { isClientError } from '@/api/queryClient';
+import { refreshCurrentUser, setCurrentUser, signOut } from '@/auth/session';
+import { AppText } from '@/components/AppText';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { showConfirmation } from '@/components/overlays/ConfirmDialog';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScrollContent } from '@/components/ScrollContent';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { runAction } from '@/lib/errors';
+import { HANDLE_TAKEN_MESSAGE, profileRoutes, type NewUser } from '@crewfolk/contract/profiles';
+import { useEffect, useState, type ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { STEPS } from './steps';
+
+function confirmSignOut(): void {
+  showConfirmation({
+    title: 'Leave without a profile?',
+    message: "You'll be signed out, and what you typed won't be saved.",
+    confirmLabel: 'Sign out',
+    isDestructive: true,
+    onConfirm: () => runAction(signOut),
+  });
+}
+
+export function OnboardingScreen(): ReactNode {
+  const [stepIndex, setStepIndex] = useState(0);
+  const step = STEPS[stepIndex] ?? STEPS[0];
+  const isLastStep = stepIndex === STEPS.length - 1;
+
+  async function createProfile(input: NewUser): Promise<void> {
+    try {
+      await setCurrentUser(await callApi(profileRoutes.createMe, input));
+    } catch (error) {
+      // An earlier attempt succeeded, but its response was lost.
+      if (isClientError(error) && error.code === 'profile_exists') return refreshCurrentUser();
+      const invalidStepIndex = STEPS.findIndex(({ fieldNames }) =>
+        fieldNames.some((name) => isClientError(error) && error.fields?.[name]),
+      );
+      if (invalidStepIndex >= 0) setStepIndex(invalidStepIndex);
+      throw error;
+    }
+  }
+
+  const { form, submitForm } = useSchemaForm({
+    schema: profileRoutes.createMe.schema,
+    defaultValues: { displayName: '', handle: '', dob: '', disciplines: [], city: '', instagramHandle: '' },
+    onSubmit: createProfile,
+  });
+
+  // react-hook-form clears an error on edit only after a submit, which the earlier steps never do.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ name, type }) => type === 'change' && form.clearErrors(name),
+      }),
+    [form],
+  );
+
+  async function completeStep(): Promise<void> {
+    if (isLastStep) return submitForm();
+    if (!(await form.trigger(step.fieldNames))) return;
+    if (step.fieldNames.includes('handle')) {
+      const { available } = await callApi(profileRoutes.checkHandle, {
+        handle: String(form.getValues('handle')),
+      });
+      if (!available) return form.setError('handle', { message: HANDLE_TAKEN_MESSAGE });
+    }
+    setStepIndex(stepIndex + 1);
+  }
+
+  const handleContinue = (): void => runAction(completeStep);
+  const handleBack = (): void => (stepIndex > 0 ? setStepIndex(stepIndex - 1) : confirmSignOut());
+  useBackButton(handleBack);
+
+  return (
+    <Screen header={<ScreenHeader title="Your profile" onBack={handleBack} />}>
+      <FormProvider {...form}>
+        <ScrollContent
+          key={stepIndex}
+          footer={<SubmitButton label={isLastStep ? 'Finish' : 'Continue'} onPress={handleContinue} />}
+        >
+          <AppText variant="label" color="accent">
+            Step {stepIndex + 1} of {STEPS.length}
+          </AppText>
+          <AppText variant="display">{step.title}</AppText>
+          <AppText color="secondary">{step.message}</AppText>
+          {step.renderFields(handleContinue)}
+        </ScrollContent>
+      </FormProvider>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { CityField } from '@/components/forms/CityField';
+import { DisciplinesField } from '@/components/forms/DisciplinesField';
+import { HandleField } from '@/components/forms/HandleField';
+import { InstagramHandleField } from '@/components/forms/InstagramHandleField';
+import { FormTextField } from '@/components/forms/TextField';
+import type { NewUser } from '@crewfolk/contract/profiles';
+import type { ReactNode } from 'react';
+import { BirthDateField } from './BirthDateField';
+
+interface OnboardingStep {
+  title: string;
+  message: string;
+  fieldNames: (keyof NewUser)[];
+  renderFields: (onSubmit: () => void) => ReactNode;
+}
+
+export const STEPS: [OnboardingStep, ...OnboardingStep[]] = [
+  {
+    title: 'What should we call you?',
+    message: 'This is how other creators will see you.',
+    fieldNames: ['displayName', 'handle'],
+    renderFields: () => (
+      <>
+        <FormTextField name="displayName" label="Name" autoComplete="name" autoCapitalize="words" autoFocus />
+        <HandleField />
+      </>
+    ),
+  },
+  {
+    title: 'When were you born?',
+    message: "Other members never see it. Check it carefully, because you can't edit it later.",
+    fieldNames: ['dob'],
+    renderFields: (onSubmit) => <BirthDateField onSubmit={onSubmit} />,
+  },
+  {
+    title: 'What do you make?',
+    message: 'Pick one or more.',
+    fieldNames: ['disciplines'],
+    renderFields: () => <DisciplinesField />,
+  },
+  {
+    title: 'Help people find you',
+    message: 'Most searches name a city, and many start on Instagram.',
+    fieldNames: ['city', 'instagramHandle'],
+    renderFields: () => (
+      <>
+        <CityField />
+        <InstagramHandleField />
+      </>
+    ),
+  },
+];

@@ -1,0 +1,82 @@
+import { useCurrentUser } from '@/auth/currentUser';
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { CityField } from '@/components/forms/CityField';
+import { DisciplinesField } from '@/components/forms/DisciplinesField';
+import { HandleField } from '@/components/forms/HandleField';
+import { formatHashtags, HashtagsField } from '@/components/forms/HashtagsField';
+import { InstagramHandleField } from '@/components/forms/InstagramHandleField';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { FormTextField } from '@/components/forms/TextField';
+import { ImageEditor } from '@/components/ImageEditor';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScrollContent } from '@/components/ScrollContent';
+import { updateProfile } from '@/hooks/profiles';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import type { ScreenProps } from '@/navigation/types';
+import { showToast } from '@/store/toastStore';
+import { MAX_BIO_LENGTH, profileRoutes } from '@crewfolk/contract/profiles';
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { DiscoveryPreview } from './DiscoveryPreview';
+
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactNode {
+  const user = useCurrentUser();
+  const { form, submitForm } = useSchemaForm({
+    schema: profileRoutes.updateMe.schema,
+    defaultValues: {
+      displayName: user.displayName,
+      handle: user.handle,
+      bio: user.bio,
+      disciplines: user.disciplines,
+      city: user.city ?? '',
+      hashtags: formatHashtags(user.hashtags),
+      instagramHandle: user.instagramHandle ?? '',
+    },
+    async onSubmit(changes) {
+      await updateProfile(changes);
+      showToast('Profile saved');
+      navigation.goBack();
+    },
+  });
+  useDiscardConfirmation(form.formState);
+
+  return (
+    <Screen header={<ScreenHeader title="Edit profile" />}>
+      <FormProvider {...form}>
+        <ScrollContent footer={<SubmitButton label="Save" onPress={submitForm} />}>
+          <ImageEditor
+            noun="photo"
+            uploadScope="avatar"
+            hasImage={user.avatarUrl !== null}
+            onSave={(avatarUrl) => updateProfile({ avatarUrl })}
+          >
+            <Avatar person={user} size={88} />
+          </ImageEditor>
+          <FormTextField name="displayName" label="Name" autoCapitalize="words" />
+          <HandleField currentHandle={user.handle} />
+          <FormTextField
+            name="bio"
+            label="Bio"
+            placeholder="Your craft, your style, what you are up for"
+            multiline
+            characterLimit={MAX_BIO_LENGTH}
+          />
+          <InstagramHandleField />
+          <Button
+            variant="tonal"
+            icon="images-outline"
+            label="Add or edit work samples"
+            onPress={() => navigation.navigate('Portfolio')}
+          />
+          <CityField />
+          <HashtagsField />
+          <DisciplinesField />
+          <DiscoveryPreview />
+        </ScrollContent>
+      </FormProvider>
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { useCurrentUser } from '@/auth/currentUser';
+import { ButtonRow } from '@/components/ButtonRow';
+import { IconButton } from '@/components/IconButton';
+import { PersonMenuButton } from '@/components/people/PersonMenuButton';
+import { RelationshipButtons } from '@/components/people/RelationshipButtons';
+import { QueryView } from '@/components/QueryView';
+import { RemoteImage } from '@/components/RemoteImage';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { useProfile } from '@/hooks/profiles';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import type { ScreenProps } from '@/navigation/types';
+import { useColors } from '@/theme/colors';
+import { RADIUS, SPACING } from '@/theme/layout';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { ProfileSummary } from './ProfileSummary';
+import { ProfileWork } from './ProfileWork';
+
+export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): ReactNode {
+  const colors = useColors();
+  const query = useProfile(route.params.userId);
+  const refreshProps = usePullToRefresh(query.refetch);
+  const isOwn = route.params.userId === useCurrentUser().id;
+  const coverUrl = query.data?.samples.find((sample) => sample.imageUrl)?.imageUrl;
+
+  const headerButton = isOwn ? (
+    <IconButton icon="settings-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
+  ) : (
+    query.data && <PersonMenuButton person={query.data} variant="outline" />
+  );
+
+  return (
+    <Screen>
+      <View style={styles.fill}>
+        <View style={styles.floatingHeader}>
+          <ScreenHeader trailing={headerButton} />
+        </View>
+        <QueryView query={query}>
+          {(profile) => (
+            <ScrollView
+              refreshControl={<RefreshControl {...refreshProps} />}
+              contentContainerStyle={styles.content}
+            >
+              <LinearGradient colors={colors.primaryGradient} style={styles.cover}>
+                {coverUrl && <RemoteImage url={coverUrl} />}
+              </LinearGradient>
+              <View style={[styles.panel, { backgroundColor: colors.surface }]}>
+                <ProfileSummary profile={profile} />
+                {isOwn ? (
+                  <ButtonRow
+                    buttons={[
+                      {
+                        label: 'Edit profile',
+                        icon: 'create-outline',
+                        variant: 'outline',
+                        onPress: () => navigation.navigate('EditProfile'),
+                      },
+                    ]}
+                  />
+                ) : (
+                  <RelationshipButtons person={profile} />
+                )}
+                <ProfileWork profile={profile} isOwn={isOwn} />
+              </View>
+            </ScrollView>
+          )}
+        </QueryView>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  floatingHeader: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  content: { flexGrow: 1 },
+  cover: { height: 150 },
+  panel: {
+    flexGrow: 1,
+    gap: 12,
+    marginTop: -RADIUS.card,
+    padding: SPACING.md,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+});

@@ -1,0 +1,70 @@
+import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
+import { Chip } from '@/components/Chip';
+import { HashtagLinks } from '@/components/HashtagLinks';
+import { RelationshipDetails } from '@/components/people/RelationshipDetails';
+import { describePerson, joinDetails } from '@/lib/format';
+import { openExternalUrl } from '@/lib/links';
+import { useColors } from '@/theme/colors';
+import { RADIUS, SPACING } from '@/theme/layout';
+import { buildProfileUrl } from '@crewfolk/contract/instagram/links';
+import type { Profile } from '@crewfolk/contract/profiles';
+import { formatCount } from '@crewfolk/contract/text';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const AVATAR_SIZE = 96;
+
+export function ProfileSummary({ profile }: { profile: Profile }): ReactNode {
+  const colors = useColors();
+  const { displayName, handle, bio, hashtags, instagramHandle, followerCount } = profile;
+
+  return (
+    <View style={styles.summary}>
+      <View style={[styles.avatarRing, { borderColor: colors.accent }]}>
+        <Avatar person={profile} size={AVATAR_SIZE} />
+      </View>
+      <View>
+        <AppText role="heading" variant="title" isCentered>
+          {displayName}
+        </AppText>
+        <AppText variant="detail" color="secondary" isCentered>
+          {joinDetails([`@${handle}`, describePerson(profile)])}
+        </AppText>
+      </View>
+      {bio !== '' && <AppText isCentered>{bio}</AppText>}
+      <HashtagLinks hashtags={hashtags} isCentered />
+      <View style={styles.facts}>
+        {instagramHandle && (
+          <Chip
+            isSelected
+            icon="logo-instagram"
+            trailingIcon="open-outline"
+            label={`@${instagramHandle}`}
+            accessibilityLabel={`Open @${instagramHandle} on Instagram`}
+            onPress={() => openExternalUrl(buildProfileUrl(instagramHandle))}
+          />
+        )}
+        <AppText variant="detailBold">{formatCount(followerCount, 'follower')}</AppText>
+        <RelationshipDetails person={profile} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.sm },
+  avatarRing: {
+    alignSelf: 'center',
+    marginTop: -AVATAR_SIZE / 2 - SPACING.md,
+    borderWidth: 3,
+    borderRadius: RADIUS.pill,
+  },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 12,
+  },
+});
