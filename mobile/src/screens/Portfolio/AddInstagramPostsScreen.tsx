@@ -1,0 +1,107 @@
+import { useCurrentUser } from '@/auth/currentUser';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorText } from '@/components/forms/Field';
+import { TextInputBox } from '@/components/forms/TextInputBox';
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScrollContent } from '@/components/ScrollContent';
+import { useProfile } from '@/hooks/profiles';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { runAction } from '@/lib/errors';
+import { getSampleTitle } from '@/lib/samples';
+import type { ScreenProps } from '@/navigation/types';
+import { showToast } from '@/store/toastStore';
+import { getStringAsync } from 'expo-clipboard';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { confirmSampleRemoval } from './confirmSampleRemoval';
+import { RejectedLinkRow } from './RejectedLinkRow';
+import { SampleRow } from './SampleRow';
+import { usePastedPosts } from './usePastedPosts';
+
+export function AddInstagramPostsScreen({ navigation }: ScreenProps<'AddInstagramPosts'>): ReactNode {
+  const { text, errorMessage, isSaving, sampleIds, rejections, changeText, saveText, dismissRejection } =
+    usePastedPosts();
+  const ownSamples = useProfile(useCurrentUser().id).data?.samples ?? [];
+  const samples = ownSamples.filter(({ id }) => sampleIds.includes(id));
+  const hasText = text.trim() !== '';
+  useDiscardConfirmation({ isDirty: hasText, isSubmitting: isSaving });
+
+  async function pasteFromClipboard(): Promise<void> {
+    const clipboardText = await getStringAsync();
+    if (clipboardText.trim()) saveText(clipboardText);
+    else showToast('Nothing to paste. Copy a link in Instagram first.');
+  }
+
+  const doneLabel = samples.length > 0 ? `Done · ${samples.length} added` : 'Done';
+  return (
+    <Screen header={<ScreenHeader title="Add Instagram posts" />}>
+      <ScrollContent footer={<Button label={doneLabel} onPress={() => navigation.goBack()} />}>
+        <View style={styles.stack}>
+          <TextInputBox
+            aria-label="Instagram links"
+            placeholder="Paste one link or many. Text around them is fine."
+            multiline
+            autoCapitalize="none"
+            autoCorrect={false}
+            value={text}
+            onChangeText={changeText}
+          />
+          <ErrorText message={errorMessage} />
+          {hasText ? (
+            <Button
+              variant="tonal"
+              icon="add"
+              label="Add these links"
+              isLoading={isSaving}
+              onPress={() => saveText(text)}
+            />
+          ) : (
+            <Button
+              variant="outline"
+              icon="clipboard-outline"
+              label="Paste from clipboard"
+              onPress={() => runAction(pasteFromClipboard)}
+            />
+          )}
+        </View>
+        <View style={styles.stack}>
+          {rejections.map((rejection, index) => (
+            <RejectedLinkRow
+              key={index}
+              rejection={rejection}
+              onDismiss={() => dismissRejection(rejection)}
+            />
+          ))}
+          {samples.map((sample) => (
+            <SampleRow
+              key={sample.id}
+              sample={sample}
+              trailing={
+                <IconButton
+                  variant="plain"
+                  icon="close"
+                  label={`Remove ${getSampleTitle(sample)}`}
+                  onPress={() => confirmSampleRemoval(sample)}
+                />
+              }
+            />
+          ))}
+          {samples.length + rejections.length === 0 && (
+            <EmptyState
+              icon="logo-instagram"
+              title="Your portfolio in one paste"
+              message="In Instagram, open a post or reel, tap Share, then Copy link. Crewfolk never signs in to your Instagram."
+            />
+          )}
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: 10 },
+});

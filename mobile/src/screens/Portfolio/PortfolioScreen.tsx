@@ -1,0 +1,143 @@
+import { useCurrentUser } from '@/auth/currentUser';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { showMenu } from '@/components/overlays/MenuDialog';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScrollContent } from '@/components/ScrollContent';
+import { UploadList } from '@/components/UploadList';
+import { useProfile } from '@/hooks/profiles';
+import { SAMPLE_UPLOAD_SCOPE, startSampleUpload, useReorderSamples } from '@/hooks/samples';
+import { runAction } from '@/lib/errors';
+import { pickDocument, pickFromGallery } from '@/lib/pickers';
+import { getSampleTitle } from '@/lib/samples';
+import { MAX_SAMPLE_COUNT, type WorkSample } from '@crewfolk/contract/samples';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { confirmSampleRemoval } from './confirmSampleRemoval';
+import { SampleRow } from './SampleRow';
+
+function AddSampleButtons({ freeSlotCount }: { freeSlotCount: number }): ReactNode {
+  const navigation = useNavigation();
+  const isDisabled = freeSlotCount === 0;
+
+  async function addFromGallery(): Promise<void> {
+    for (const file of await pickFromGallery({ allowsVideos: true, maxCount: freeSlotCount }))
+      startSampleUpload(file);
+  }
+  async function addDocument(): Promise<void> {
+    const file = await pickDocument(['application/pdf', 'audio/*']);
+    if (file) startSampleUpload(file);
+  }
+
+  return (
+    <View style={styles.stack}>
+      <Button
+        icon="logo-instagram"
+        label="Add Instagram posts"
+        isDisabled={isDisabled}
+        onPress={() => navigation.navigate('AddInstagramPosts')}
+      />
+      <ButtonRow
+        buttons={[
+          {
+            variant: 'outline',
+            icon: 'images-outline',
+            label: 'Photo or video',
+            isDisabled,
+            onPress: () => runAction(addFromGallery),
+          },
+          {
+            variant: 'outline',
+            icon: 'document-outline',
+            label: 'PDF or audio',
+            isDisabled,
+            onPress: () => runAction(addDocument),
+          },
+        ]}
+      />
+    </View>
+  );
+}
+
+function SampleList({ samples }: { samples: WorkSample[] }): ReactNode {
+  const reorderSamples = useReorderSamples();
+
+  function showSampleMenu(sample: WorkSample, index: number): void {
+    const others = samples.filter((other) => other !== sample);
+    const moveSample = (newIndex: number): void =>
+      reorderSamples([...others.slice(0, newIndex), sample, ...others.slice(newIndex)]);
+    showMenu(getSampleTitle(sample), [
+      index > 1 && { label: 'Move to the top', icon: 'star-outline', onPress: () => moveSample(0) },
+      index > 0 && { label: 'Move up', icon: 'arrow-up', onPress: () => moveSample(index - 1) },
+      index < others.length && {
+        label: 'Move down',
+        icon: 'arrow-down',
+        onPress: () => moveSample(index + 1),
+      },
+      {
+        label: 'Remove',
+        icon: 'trash-outline',
+        isDestructive: true,
+        onPress: () => confirmSampleRemoval(sample),
+      },
+    ]);
+  }
+
+  if (samples.length === 0) {
+    return (
+      <EmptyState
+        icon="images-outline"
+        title="No work yet"
+        message="Add your best pieces. The first picture becomes your cover and shows in search."
+      />
+    );
+  }
+  return (
+    <View style={styles.stack}>
+      <AppText variant="detail" color="secondary">
+        {samples.length} of {MAX_SAMPLE_COUNT} samples. The first picture is your cover and shows in search.
+      </AppText>
+      {samples.map((sample, index) => (
+        <SampleRow
+          key={sample.id}
+          sample={sample}
+          trailing={
+            <IconButton
+              variant="plain"
+              icon="swap-vertical"
+              label={`Move or remove ${getSampleTitle(sample)}`}
+              onPress={() => showSampleMenu(sample, index)}
+            />
+          }
+        />
+      ))}
+    </View>
+  );
+}
+
+export function PortfolioScreen(): ReactNode {
+  const profile = useProfile(useCurrentUser().id);
+  return (
+    <Screen header={<ScreenHeader title="Your work" />}>
+      <QueryView query={profile}>
+        {({ samples }) => (
+          <ScrollContent>
+            <AddSampleButtons freeSlotCount={MAX_SAMPLE_COUNT - samples.length} />
+            <UploadList scope={SAMPLE_UPLOAD_SCOPE} />
+            <SampleList samples={samples} />
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: 10 },
+});

@@ -1,0 +1,58 @@
+import { useCurrentUser } from '@/auth/currentUser';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { Thumbnail } from '@/components/samples/Thumbnail';
+import { updateProfile } from '@/hooks/profiles';
+import { runAction } from '@/lib/errors';
+import { showToast } from '@/store/toastStore';
+import type { RejectedLink } from '@crewfolk/contract/instagram/posts';
+import type { ReactNode } from 'react';
+import { ROW_THUMBNAIL_SIZE } from './SampleRow';
+
+interface Props {
+  rejection: RejectedLink;
+  onDismiss: () => void;
+}
+
+export function RejectedLinkRow({ rejection, onDismiss }: Props): ReactNode {
+  const { title, hint, source, handle } = rejection;
+  const currentHandle = useCurrentUser().instagramHandle;
+
+  async function saveHandle(): Promise<void> {
+    await updateProfile({ instagramHandle: handle });
+    showToast(`@${handle} is now on your profile`);
+    onDismiss();
+  }
+
+  return (
+    <Card role="alert">
+      <ListRow
+        title={title}
+        subtitle={hint}
+        subtitleColor="error"
+        leading={
+          <Thumbnail kind="instagram_link" url={null} size={ROW_THUMBNAIL_SIZE}>
+            <Icon name="alert-circle-outline" size={26} color="error" />
+          </Thumbnail>
+        }
+        trailing={<IconButton variant="plain" icon="close" label="Dismiss" onPress={onDismiss} />}
+      />
+      {source !== '' && (
+        <AppText variant="detail" color="secondary" numberOfLines={1}>
+          {source}
+        </AppText>
+      )}
+      {handle && handle !== currentHandle && (
+        <Button
+          variant="tonal"
+          label={`Use @${handle} as my Instagram`}
+          onPress={() => runAction(saveHandle)}
+        />
+      )}
+    </Card>
+  );
+}

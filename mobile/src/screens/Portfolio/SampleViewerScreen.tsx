@@ -1,0 +1,131 @@
+import { resolveMediaUrl } from '@/api/client';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { QueryView } from '@/components/QueryView';
+import { RemoteImage } from '@/components/RemoteImage';
+import { SamplePlayer } from '@/components/samples/SamplePlayer';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { useProfile } from '@/hooks/profiles';
+import { joinDetails } from '@/lib/format';
+import { openExternalUrl } from '@/lib/links';
+import { getSampleCredit, getSampleTitle, getSampleType } from '@/lib/samples';
+import type { ScreenProps } from '@/navigation/types';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/layout';
+import type { WorkSample } from '@crewfolk/contract/samples';
+import { useRef, useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+function SamplePage({ sample, isCurrent }: { sample: WorkSample; isCurrent: boolean }): ReactNode {
+  if (sample.kind === 'video' && isCurrent) return <SamplePlayer url={sample.url} />;
+  if (sample.imageUrl)
+    return (
+      <RemoteImage url={sample.imageUrl} contentFit="contain" accessibilityLabel={getSampleTitle(sample)} />
+    );
+  return <Icon name={getSampleType(sample).icon} size={96} color="accent" />;
+}
+
+function OpenSampleButton({ sample }: { sample: WorkSample }): ReactNode {
+  if (sample.kind === 'instagram_link')
+    return (
+      <Button icon="logo-instagram" label="Open on Instagram" onPress={() => openExternalUrl(sample.url)} />
+    );
+  if (sample.kind === 'file')
+    return (
+      <Button
+        icon="open-outline"
+        label="Open file"
+        onPress={() => openExternalUrl(resolveMediaUrl(sample.url))}
+      />
+    );
+  return null;
+}
+
+function SamplePager({ samples, initialId }: { samples: WorkSample[]; initialId: string }): ReactNode {
+  const pageWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const [pageHeight, setPageHeight] = useState(0);
+  const listRef = useRef<FlatList<WorkSample>>(null);
+  const initialIndex = Math.max(
+    samples.findIndex(({ id }) => id === initialId),
+    0,
+  );
+  const [scrolledIndex, setScrolledIndex] = useState(initialIndex);
+  const index = Math.max(Math.min(scrolledIndex, samples.length - 1), 0);
+  const sample = samples[index];
+  if (!sample) return <EmptyState icon="images-outline" message="This work is no longer here." />;
+
+  return (
+    <>
+      <FlatList
+        ref={listRef}
+        tabIndex={0}
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        data={samples}
+        initialScrollIndex={initialIndex}
+        windowSize={3}
+        style={styles.pager}
+        onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
+        getItemLayout={(_data, itemIndex) => ({
+          index: itemIndex,
+          length: pageWidth,
+          offset: pageWidth * itemIndex,
+        })}
+        onScroll={({ nativeEvent }) => setScrolledIndex(Math.round(nativeEvent.contentOffset.x / pageWidth))}
+        renderItem={({ item }) => (
+          <View style={[styles.page, { width: pageWidth, height: pageHeight }]}>
+            <SamplePage sample={item} isCurrent={item === sample} />
+          </View>
+        )}
+      />
+      <View style={styles.footer}>
+        <AppText variant="subheader" isCentered numberOfLines={3}>
+          {getSampleTitle(sample)}
+        </AppText>
+        <AppText variant="detail" color="secondary" isCentered>
+          {joinDetails([getSampleCredit(sample), `${index + 1} of ${samples.length}`])}
+        </AppText>
+        <View style={styles.controls}>
+          <IconButton
+            icon="chevron-back"
+            label="Previous"
+            isDisabled={index === 0}
+            onPress={() => listRef.current?.scrollToIndex({ index: index - 1 })}
+          />
+          <View style={styles.openButton}>
+            <OpenSampleButton sample={sample} />
+          </View>
+          <IconButton
+            icon="chevron-forward"
+            label="Next"
+            isDisabled={index === samples.length - 1}
+            onPress={() => listRef.current?.scrollToIndex({ index: index + 1 })}
+          />
+        </View>
+      </View>
+    </>
+  );
+}
+
+export function SampleViewerScreen({ route }: ScreenProps<'SampleViewer'>): ReactNode {
+  const profile = useProfile(route.params.userId);
+  return (
+    <Screen header={<ScreenHeader title={profile.data?.displayName ?? 'Work'} />}>
+      <QueryView query={profile}>
+        {({ samples }) => <SamplePager samples={samples} initialId={route.params.sampleId} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flex: 1 },
+  page: { alignItems: 'center', justifyContent: 'center' },
+  footer: { gap: SPACING.xs, padding: SPACING.md },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.sm },
+  openButton: { flex: 1 },
+});
