@@ -1,0 +1,48 @@
+import { Icon, type IconName } from '@/components/Icon';
+import { ChatsScreen } from '@/screens/Chat/ChatsScreen';
+import { SearchScreen } from '@/screens/Search/SearchScreen';
+import { useColors } from '@/theme/colors';
+import { TEXT_STYLES } from '@/theme/typography';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { TabParams } from './types';
+
+const TAB_BAR_HEIGHT = 60;
+const TAB_ICONS: Record<keyof TabParams, { focused: IconName; idle: IconName }> = {
+  Search: { focused: 'search', idle: 'search-outline' },
+  Chats: { focused: 'chatbubbles', idle: 'chatbubbles-outline' },
+};
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator(): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: TEXT_STYLES.caption,
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          backgroundColor: colors.surface,
+          borderColor: colors.border,
+        },
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            name={TAB_ICONS[route.name][focused ? 'focused' : 'idle']}
+            size={23}
+            color={focused ? 'accent' : 'secondary'}
+          />
+        ),
+      })}
+    >
+      <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Chats" component={ChatsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,41 @@
+import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { formatElapsedTime, joinDetails } from '@/lib/format';
+import { useColors } from '@/theme/colors';
+import type { Notification } from '@crewfolk/contract/notifications';
+import type { ReactNode } from 'react';
+import { NOTIFICATION_PRESENTERS } from './presenters';
+
+interface Props {
+  notification: Notification;
+  isNew: boolean;
+}
+
+export function NotificationRow({ notification, isNew }: Props): ReactNode {
+  const colors = useColors();
+  const { actor, type, createdAt } = notification;
+  // A newer server can send a type that this version of the app lacks.
+  if (!(type in NOTIFICATION_PRESENTERS)) return null;
+
+  const { getText, openTarget, renderActions } = NOTIFICATION_PRESENTERS[type];
+  const title = (
+    <AppText>
+      {actor && <AppText variant="bodyBold">{actor.displayName} </AppText>}
+      {getText(notification)}
+    </AppText>
+  );
+  return (
+    <Card role="article" style={isNew && { borderColor: colors.accent }}>
+      <ListRow
+        title={title}
+        subtitle={joinDetails([isNew && 'New', formatElapsedTime(createdAt)])}
+        subtitleColor={isNew ? 'accent' : 'secondary'}
+        leading={<Avatar person={actor} />}
+        onPress={() => openTarget(notification)}
+      />
+      {renderActions?.(notification)}
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import { RelationshipButtons } from '@/components/people/RelationshipButtons';
+import { navigationRef, openProfile } from '@/navigation/actions';
+import type { Notification, NotificationType } from '@crewfolk/contract/notifications';
+import type { ReactNode } from 'react';
+
+/** How one type of notification reads and behaves. */
+export interface NotificationPresenter {
+  /** The sentence that follows the actor's name, or stands alone when there is no actor. */
+  getText: (notification: Notification) => string;
+  openTarget: (notification: Notification) => void;
+  renderActions?: (notification: Notification) => ReactNode;
+}
+
+const renderRelationshipButtons = ({ actor }: Notification): ReactNode =>
+  actor && <RelationshipButtons person={actor} />;
+
+export const NOTIFICATION_PRESENTERS: Record<NotificationType, NotificationPresenter> = {
+  follow: {
+    getText: () => 'started following you.',
+    openTarget: ({ refId }) => openProfile(refId),
+  },
+  connection_request: {
+    getText: ({ subject }) =>
+      subject ? `asked to connect. Found you under ${subject}.` : 'asked to connect.',
+    openTarget: ({ refId, actor }) =>
+      actor?.relationship.connection === 'received'
+        ? navigationRef.navigate('Connections')
+        : openProfile(refId),
+    renderActions: renderRelationshipButtons,
+  },
+  connection_accepted: {
+    getText: () => 'accepted your request.',
+    openTarget: ({ refId }) => openProfile(refId),
+    renderActions: renderRelationshipButtons,
+  },
+};

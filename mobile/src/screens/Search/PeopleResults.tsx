@@ -1,0 +1,60 @@
+import type { PagedData } from '@/api/queries';
+import { PagedList } from '@/components/PagedList';
+import { setSearchFilters } from '@/store/searchStore';
+import {
+  NO_CREATORS_MESSAGE,
+  type PersonResult,
+  type SearchFilters,
+  type SearchPage,
+} from '@crewfolk/contract/search';
+import { useFocusEffect } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { ResultRow } from './ResultRow';
+import { WorkSheet } from './WorkSheet';
+
+interface Props {
+  results: UseInfiniteQueryResult<PagedData<SearchPage<PersonResult>>>;
+  searchQuery: string;
+  filters: SearchFilters;
+}
+
+const CLEAR_FILTERS_ACTION = {
+  label: 'Clear filters',
+  variant: 'tonal',
+  onPress: () => setSearchFilters({}),
+} as const;
+
+export function PeopleResults({ results, searchQuery, filters }: Props): ReactNode {
+  const listRef = useRef<FlashListRef<PersonResult>>(null);
+  const [sheetPerson, setSheetPerson] = useState<PersonResult | null>(null);
+  const closeSheet = useCallback(() => setSheetPerson(null), []);
+
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [searchQuery, filters]);
+  // The sheet floats above every screen, so it closes when this one loses focus.
+  useFocusEffect(useCallback(() => closeSheet, [closeSheet]));
+
+  return (
+    <>
+      <PagedList
+        ref={listRef}
+        query={results}
+        emptyState={{
+          icon: 'search-outline',
+          message: results.data?.firstPage?.message ?? NO_CREATORS_MESSAGE,
+          action: Object.values(filters).some(Boolean) ? CLEAR_FILTERS_ACTION : undefined,
+        }}
+        renderItem={({ item, index }) => (
+          <ResultRow
+            person={item}
+            startsSection={item.section?.title !== results.data?.items[index - 1]?.section?.title}
+            searchQuery={searchQuery}
+            onOpenWork={setSheetPerson}
+          />
+        )}
+      />
+      {sheetPerson && <WorkSheet person={sheetPerson} searchQuery={searchQuery} onClose={closeSheet} />}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { useApiQuery } from '@/api/queries';
+import { Chip, ChipRow } from '@/components/Chip';
+import { SearchField } from '@/components/SearchField';
+import { submitSearch, typeSearchText, useSearchStore } from '@/store/searchStore';
+import { HASHTAG_CHARACTER, normalizeHashtag } from '@crewfolk/contract/hashtags';
+import { searchRoutes } from '@crewfolk/contract/search';
+import type { ReactNode } from 'react';
+
+const TRAILING_HASHTAG = new RegExp(`#${HASHTAG_CHARACTER}{0,50}$`, 'u');
+
+function HashtagSuggestions({
+  prefix,
+  onSelect,
+}: {
+  prefix: string;
+  onSelect: (hashtag: string) => void;
+}): ReactNode {
+  const items =
+    useApiQuery(searchRoutes.suggestHashtags, { prefix }, { keepsPreviousData: true }).data?.items ?? [];
+  const hashtags = items.filter((hashtag) => hashtag.startsWith(prefix) && hashtag !== prefix);
+  if (hashtags.length === 0) return null;
+  return (
+    <ChipRow>
+      {hashtags.map((hashtag) => (
+        <Chip
+          key={hashtag}
+          variant="soft"
+          icon="search-outline"
+          label={`#${hashtag}`}
+          onPress={() => onSelect(hashtag)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+/** Only this component reads the text as it is typed, so a keystroke does not re-render the results. */
+export function SearchBox(): ReactNode {
+  const text = useSearchStore((state) => state.text);
+  const typedHashtag = TRAILING_HASHTAG.exec(text);
+  return (
+    <>
+      <SearchField
+        label="Search"
+        placeholder="Craft, city, #hashtag or @instagram"
+        value={text}
+        onChangeText={typeSearchText}
+        onSubmitEditing={() => submitSearch(text)}
+      />
+      {typedHashtag && (
+        <HashtagSuggestions
+          prefix={normalizeHashtag(typedHashtag[0])}
+          onSelect={(hashtag) => submitSearch(`${text.slice(0, typedHashtag.index)}#${hashtag} `)}
+        />
+      )}
+    </>
+  );
+}
