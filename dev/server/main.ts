@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { signIn } from '@crewfolk/backend/auth/signIn';
 import { loadConfig } from '@crewfolk/backend/core/config';
 import { createNotFoundError } from '@crewfolk/backend/core/errors';
 import { createLogger } from '@crewfolk/backend/core/logger';
@@ -18,6 +19,7 @@ import { startFakeInstagram } from './instagram/fakeInstagram';
 function createDevModule(inbox: CodeInbox, status: Omit<DevStatus, 'latestCode'>): Module {
   return {
     routes: [
+      implementRoute(devRoutes.signIn, ({ db }, { email }) => signIn(db, email)),
       implementRoute(devRoutes.getStatus, () => ({ ...status, latestCode: inbox.findLatest() })),
       implementRoute(devRoutes.getCode, (_context, { to }) => {
         const sentCode = inbox.findLatest(to);

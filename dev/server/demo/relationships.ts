@@ -71,7 +71,7 @@ export async function seedRelationships(getActor: GetActor, handles: string[]): 
     note: 'Loved your night grades. Free in February?',
   });
   await requestConnection(getActor('tomas.braga'), { id: rhea.viewerId });
-  await requestConnection(getActor('rohan_bass'), {
+  await requestConnection(getActor('omkar.beats'), {
     id: rhea.viewerId,
     q: 'director in Pune #musicvideo',
     note: 'Our band has a single out in March. Would you direct the video?',
