@@ -1,0 +1,115 @@
+import { createUniqueName } from '../support/apiClient';
+import { getButton, getCard, scrollList, searchFor } from './support/actions';
+import { checkScreen } from './support/checkScreen';
+import { createUser, expect, signInAsDemoUser, test } from './support/fixtures';
+
+let page;
+
+test.beforeEach(async ({ openApp }) => {
+  page = await openApp(await signInAsDemoUser('rhea'));
+});
+
+test('Acceptance 2: Hashtag search', async () => {
+  const dancer = await createUser({ displayName: 'Asha Street', hashtags: ['#StreetDance'] });
+  await searchFor(page, '#streetdance');
+  const card = getCard(page, dancer.displayName);
+  await expect(async () => {
+    await scrollList(page, 500);
+    await expect(getButton(card, 'Follow')).toBeVisible({ timeout: 500 });
+  }).toPass();
+  await expect(getButton(card, 'Connect')).toBeVisible();
+});
+
+test('a prompt lists the craft in the city first, as it is typed', async () => {
+  await page.getByRole('searchbox').pressSequentially('drumer in Pune for music video');
+  await expect(getButton(page, 'Remove Pune')).toBeVisible();
+  await expect(getCard(page, 'Kabir Deshmukh')).toBeInViewport();
+  await checkScreen(page, 'search-results');
+});
+
+test('near misses follow under a heading', async () => {
+  await searchFor(page, 'drummer in Goa');
+  await expect(page.getByRole('heading', { name: 'Drummers in other cities' })).toBeVisible();
+});
+
+test('removing a chip takes its word out of the query', async () => {
+  await searchFor(page, 'drummer in Pune for music video');
+  await getButton(page, 'Remove Pune').click();
+  await expect(page.getByRole('searchbox')).toHaveValue('drummer for music video');
+});
+
+test('More in a crew search searches for that craft alone', async () => {
+  await searchFor(page, 'drummer, dop and mua in pune');
+  await getButton(page, 'More Drummers').waitFor();
+  await checkScreen(page, 'search-crew');
+  await getButton(page, 'More Drummers').click();
+  await expect(page.getByRole('searchbox')).toHaveValue('drummer in pune');
+});
+
+test('filters alone browse', async () => {
+  await getButton(page, 'Discipline').click();
+  await checkScreen(page, 'search-discipline-filter');
+  await page.getByRole('checkbox', { name: 'Photographer' }).click();
+  await getButton(page, 'City').click();
+  await page.getByRole('textbox', { name: 'City' }).fill('calcut');
+  await getButton(page, 'Kolkata').click();
+  await expect(page.getByRole('article')).toHaveText([/Photographer.*Kolkata/]);
+});
+
+test('a suggestion completes a hashtag', async () => {
+  await page.getByRole('searchbox').fill('pune #streetd');
+  await getButton(page, '#streetdance').first().waitFor();
+  await expect(page.getByText('Popular hashtags')).toBeHidden();
+  await getButton(page, '#streetdance').click();
+  await expect(page.getByRole('searchbox')).toHaveValue('pune #streetdance ');
+});
+
+test('a hashtag on a profile searches for it', async () => {
+  await getButton(page, 'Your profile').click();
+  await page.getByRole('link', { name: '#musicvideo' }).click();
+  await expect(page.getByRole('searchbox')).toHaveValue('#musicvideo');
+});
+
+test('no results shows the advice', async () => {
+  await searchFor(page, '#nobodyhasthis');
+  await expect(page.getByText('No creators match. Try fewer words or a broader hashtag.')).toBeVisible();
+});
+
+test('whitespace shows the start screen, with recent searches', async () => {
+  await searchFor(page, 'colourist Mumbai');
+  await searchFor(page, '   ');
+  await expect(getButton(page, 'colourist Mumbai')).toBeVisible();
+  await checkScreen(page, 'search-start');
+});
+
+test('a slow answer never replaces a newer one', async () => {
+  const heldRoutes = [];
+  await page.route('**/search/people?q=drummer', (route) => heldRoutes.push(route));
+  await searchFor(page, 'drummer');
+  await expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
+  await searchFor(page, '@meera');
+  await getCard(page, 'Meera Joshi').waitFor();
+
+  for (const route of heldRoutes) await route.fulfill({ response: await route.fetch() });
+
+  await expect(page.getByRole('article')).toHaveText([/Meera Joshi/]);
+});
+
+test('coming back from a profile keeps the scroll position', async () => {
+  const hashtag = createUniqueName('tag');
+  await Promise.all(
+    Array.from({ length: 12 }, (_, index) =>
+      createUser({ displayName: `Result ${index}`, hashtags: [hashtag] }),
+    ),
+  );
+  const response = page.waitForResponse(new RegExp(`people.*${hashtag}`));
+  await searchFor(page, `#${hashtag}`);
+  const lastCard = getCard(page, (await (await response).json()).items.at(-1).displayName);
+  await page.getByRole('article').first().waitFor();
+  await scrollList(page, 5000);
+
+  await lastCard.getByRole('button').first().click();
+  await getButton(page, 'Back').click();
+
+  await expect(lastCard).toBeInViewport();
+});

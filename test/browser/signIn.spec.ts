@@ -1,0 +1,118 @@
+import { devRoutes } from '../../dev/devRoutes';
+import { ApiClient, createUniqueName, signInOnDevServer } from '../support/apiClient';
+import { getButton, getTextbox, searchFor } from './support/actions';
+import { checkScreen } from './support/checkScreen';
+import { createUser, expect, test } from './support/fixtures';
+
+const createEmail = () => `${createUniqueName()}@example.test`;
+
+async function requestCode(page, email) {
+  await getTextbox(page, 'E-mail address').fill(email);
+  await getButton(page, 'Send code').click();
+}
+
+async function enterSentCode(page, to) {
+  await getTextbox(page, 'Code').waitFor();
+  const { code } = await new ApiClient(process.env.API_URL).call(devRoutes.getCode, { to });
+  await getTextbox(page, 'Code').fill(code);
+  await getButton(page, 'Continue').click();
+}
+
+async function enterName(page, handle = createUniqueName()) {
+  await getTextbox(page, 'Name').fill('Noor Shaikh');
+  await getTextbox(page, 'Handle').fill(handle);
+}
+
+async function enterAge(page, age) {
+  await getTextbox(page, 'Day').waitFor();
+  await page.keyboard.type(`0101${new Date().getUTCFullYear() - age}`, { delay: 30 });
+  await getButton(page, 'Continue').click();
+}
+
+async function signUpWithAge(page, age) {
+  const email = createEmail();
+  await requestCode(page, email);
+  await enterSentCode(page, email);
+  await enterName(page);
+  await getButton(page, 'Continue').click();
+  await enterAge(page, age);
+}
+
+test.describe('Acceptance 1: Onboarding', () => {
+  test('a 12-year-old is blocked with the age message', async ({ openApp }) => {
+    const page = await openApp();
+    await signUpWithAge(page, 12);
+    await expect(page.getByRole('alert')).toHaveText('You must be at least 13 years old to use Crewfolk.');
+    await checkScreen(page, 'onboarding-birth-date');
+  });
+
+  test('a 20-year-old lands on an empty Search', async ({ openApp }) => {
+    const page = await openApp();
+    await signUpWithAge(page, 20);
+    await page.getByRole('checkbox', { name: 'Dancer' }).click();
+    await checkScreen(page, 'onboarding-disciplines');
+    await getButton(page, 'Continue').click();
+    await getTextbox(page, 'City (optional)').fill('bomb');
+    await getButton(page, 'Mumbai').click();
+    await getTextbox(page, 'Instagram (optional)').fill('instagram.com/Noor.Moves?igsh=abc');
+    await checkScreen(page, 'onboarding-discovery');
+    await getButton(page, 'Finish').click();
+
+    await expect(page.getByRole('searchbox')).toBeEmpty();
+    await expect(page.getByRole('article')).toHaveCount(0);
+  });
+});
+
+test('a phone number signs in', async ({ openApp }) => {
+  const page = await openApp();
+  await getButton(page, 'Use phone instead').click();
+  await getTextbox(page, 'Phone number').fill('+91 98765 43210');
+  await getButton(page, 'Send code').click();
+  await enterSentCode(page, '+919876543210');
+  await expect(page.getByText('Step 1 of 4')).toBeVisible();
+});
+
+test('a wrong code shows an inline error and stays in the field', async ({ openApp }) => {
+  const page = await openApp();
+  await requestCode(page, createEmail());
+  await getTextbox(page, 'Code').fill('000 000');
+  await getButton(page, 'Continue').click();
+  await expect(page.getByRole('alert')).toHaveText('That code is wrong or has expired.');
+  await expect(getTextbox(page, 'Code')).toHaveValue('000 000');
+  await checkScreen(page, 'sign-in-code');
+});
+
+test('an unreachable server shows its message and keeps the address', async ({ openApp }) => {
+  const page = await openApp();
+  await page.route('**/auth/code/request', (route) => route.abort());
+  await requestCode(page, 'noor@example.test');
+  await expect(page.getByRole('alert')).toHaveText("Can't reach the server, try again");
+  await expect(getTextbox(page, 'E-mail address')).toHaveValue('noor@example.test');
+  await checkScreen(page, 'sign-in');
+});
+
+test('a taken handle shows its message as it is typed', async ({ openApp }) => {
+  const page = await openApp(await signInOnDevServer(process.env.API_URL));
+  await enterName(page, '@Rhea');
+  await expect(page.getByRole('alert')).toHaveText('That handle is taken. Try another.');
+  await expect(getTextbox(page, 'Handle')).toHaveValue('@Rhea');
+  await checkScreen(page, 'onboarding-name');
+});
+
+test('the dev panel signs in to a demo account', async ({ openApp }) => {
+  const page = await openApp();
+  await getButton(page, 'rhea@crewfolk.test').click();
+  await expect(getButton(page, 'Connections, 2 new')).toBeVisible();
+});
+
+test("signing out removes the user's data from the device", async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await searchFor(page, 'private search');
+  await getButton(page, 'Your profile').click();
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Sign out').click();
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
+
+  await expect(getButton(page, 'Send code')).toBeVisible();
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual(['dev:apiUrl']);
+});

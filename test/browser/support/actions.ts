@@ -1,0 +1,34 @@
+/** `scope` is a page or a locator. */
+export function getButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function getTextbox(scope, name) {
+  return scope.getByRole('textbox', { name, exact: true });
+}
+
+/** Finds text on the current screen; earlier screens stay mounted but hidden. */
+export function getVisibleText(scope, text) {
+  return scope.getByText(text).filter({ visible: true });
+}
+
+export function getCard(page, name) {
+  return page.getByRole('article', { name, exact: true });
+}
+
+export async function searchFor(page, query) {
+  await page.getByRole('searchbox').fill(query);
+  await page.getByRole('searchbox').press('Enter');
+}
+
+export async function chooseFile(page, buttonName, file) {
+  const chooser = page.waitForEvent('filechooser');
+  await getButton(page, buttonName).click();
+  await (await chooser).setFiles(file);
+}
+
+/** Scrolls the list in the middle of the screen. */
+export async function scrollList(page, distance) {
+  await page.mouse.move(195, 500);
+  await page.mouse.wheel(0, distance);
+}

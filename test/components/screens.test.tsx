@@ -1,0 +1,87 @@
+import { authRoutes } from '@crewfolk/contract/auth';
+import { blockRoutes, connectionRoutes } from '@crewfolk/contract/connections';
+import { ApiError } from '@crewfolk/contract/errors';
+import { notificationRoutes } from '@crewfolk/contract/notifications';
+import { profileRoutes } from '@crewfolk/contract/profiles';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { server } from './support/memoryServer';
+import { buildPerson, buildRelationship, buildSample, TIMESTAMP } from './support/records';
+import { currentUser, renderApp, renderScreen } from './support/renderApp';
+
+const sample = buildSample();
+const person = buildPerson({
+  samples: [sample],
+  relationship: buildRelationship({ connection: 'received' }),
+});
+
+test.each([
+  ['Profile', { userId: person.id }, '3 followers'],
+  ['EditProfile', undefined, 'How people find you'],
+  ['Portfolio', undefined, 'Reel by @studio.ochre'],
+  ['AddInstagramPosts', undefined, 'Paste from clipboard'],
+  ['EditSample', { sampleId: sample.id }, 'Try the preview again'],
+  ['SampleViewer', { userId: person.id, sampleId: sample.id }, 'Open on Instagram'],
+  ['Connections', undefined, 'Found you under Director'],
+  ['Notifications', undefined, /started following you/],
+  ['BlockedUsers', undefined, 'Unblock'],
+])('%s renders its data', async (name, params, expectedText) => {
+  server.setAnswer(profileRoutes.getProfile, person);
+  server.setItems(connectionRoutes.listReceived, [
+    { ...person, foundUnder: 'Director', thumbnails: [], requestedAt: TIMESTAMP },
+  ]);
+  server.setItems(notificationRoutes.list, [
+    { id: person.id, type: 'follow', actor: person, read: true, createdAt: TIMESTAMP },
+  ]);
+  server.setItems(blockRoutes.listBlocked, [person]);
+
+  await renderScreen(name, params);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('sign-in saves the token in the token store', async () => {
+  const tokenStore = { loadToken: async () => null, saveToken: jest.fn(), deleteToken: jest.fn() };
+  server.setAnswer(authRoutes.requestCode, {});
+  server.setAnswer(authRoutes.verifyCode, { token: 'new-token', user: null });
+  renderApp({ user: null, services: { tokenStore } });
+
+  fireEvent.changeText(await screen.findByLabelText('E-mail address'), 'rhea@example.test');
+  fireEvent.press(screen.getByText('Send code'));
+  fireEvent.changeText(await screen.findByLabelText('Code'), '123456');
+  fireEvent.press(screen.getByText('Continue'));
+
+  await screen.findByText('Step 1 of 4');
+  expect(tokenStore.saveToken).toHaveBeenCalledWith('new-token');
+});
+
+test('without an SMS gateway, sign-in offers e-mail only', async () => {
+  server.setAnswer(authRoutes.getMethods, { email: true, phone: false });
+  renderApp({ user: null });
+  await screen.findByText('Send code');
+  expect(screen.queryByText('Use phone instead')).toBeNull();
+});
+
+test('a row fills in when its preview arrives', async () => {
+  server.setAnswer(profileRoutes.getProfile, {
+    ...currentUser,
+    samples: [{ ...sample, preview: { status: 'pending', kind: 'reel' } }],
+  });
+  await renderScreen('Portfolio');
+  await screen.findByText('Getting the preview…');
+
+  server.setAnswer(profileRoutes.getProfile, { ...currentUser, samples: [sample] });
+  await act(async () => server.emitEvent('samples:changed'));
+
+  expect(await screen.findByText('Rooftop cypher')).toBeOnTheScreen();
+});
+
+test('a failed load can be retried', async () => {
+  server.setAnswer(profileRoutes.getProfile, new ApiError(500, 'internal_error', 'Something went wrong.'));
+  await renderScreen('Profile', { userId: person.id });
+  const retryButton = await screen.findByText('Retry');
+
+  server.setAnswer(profileRoutes.getProfile, person);
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByText('Kabir Deshmukh')).toBeOnTheScreen();
+});

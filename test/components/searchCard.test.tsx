@@ -1,0 +1,72 @@
+import { queryClient } from '@/api/queryClient';
+import * as relationshipCache from '@/hooks/relationships/cache';
+import { connectionRoutes } from '@crewfolk/contract/connections';
+import { searchRoutes } from '@crewfolk/contract/search';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+import { server } from './support/memoryServer';
+import { buildPerson, buildRelationship } from './support/records';
+import { renderApp } from './support/renderApp';
+
+const people = Array.from({ length: 200 }, (_, index) => buildPerson({ displayName: `Drummer${index}` }));
+const sent = buildRelationship({ connection: 'sent' });
+
+beforeEach(async () => {
+  server.setItems(searchRoutes.searchPeople, people, { chips: [] });
+  renderApp();
+  fireEvent.press(await screen.findByText('drummer in Pune'));
+  await screen.findByText('Drummer2');
+});
+
+async function connectWithFirstResult(requestsLeft = 49) {
+  server.setAnswer(connectionRoutes.request, { ...sent, requestsLeft });
+  await act(async () => fireEvent.press(screen.getAllByText('Connect')[0]));
+  await screen.findByText('Requested');
+}
+
+test('Connect sends the search that found the person', async () => {
+  await connectWithFirstResult();
+  expect(server.getInputs(connectionRoutes.request)).toEqual([{ id: people[0].id, q: 'drummer in Pune' }]);
+});
+
+test('Connect gives a haptic', async () => {
+  impactAsync.mockClear();
+  await connectWithFirstResult();
+  expect(impactAsync).toHaveBeenCalledTimes(1);
+});
+
+test('Connect on the first of 200 results re-renders only that card', async () => {
+  const otherNames = screen.getAllByText(/^Drummer[1-9]/).map((node) => node.children.join(''));
+  // Every card calls this hook whenever it renders.
+  const hookSpy = jest.spyOn(relationshipCache, 'useRelationship');
+
+  await connectWithFirstResult();
+  await act(async () =>
+    server.emitEvent('relationship:changed', { userId: people[0].id, relationship: sent }),
+  );
+
+  const renderedNames = hookSpy.mock.calls.map(([person]) => person.displayName);
+  expect(otherNames).toContain('Drummer1');
+  expect(renderedNames).toContain('Drummer0');
+  expect(renderedNames.filter((name) => otherNames.includes(name))).toEqual([]);
+});
+
+test.each([
+  [11, 'Request sent to Drummer0'],
+  [10, 'Request sent to Drummer0. 10 requests left today.'],
+])('with %i requests left the toast reads %j', async (requestsLeft, expectedText) => {
+  await connectWithFirstResult(requestsLeft);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a list that was requested before the tap does not undo it', async () => {
+  let sendStaleList;
+  server.setAnswer(searchRoutes.searchPeople, () => new Promise((resolve) => (sendStaleList = resolve)));
+  await act(async () => void queryClient.invalidateQueries());
+  await connectWithFirstResult();
+
+  await act(async () => sendStaleList({ items: [{ ...people[0], bio: 'Stale' }], next: null, chips: [] }));
+
+  await screen.findByText('Stale');
+  expect(screen.getByText('Requested')).toBeOnTheScreen();
+});

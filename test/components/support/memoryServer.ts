@@ -1,0 +1,68 @@
+import { EventEmitter } from 'node:events';
+import { ApiError } from '@crewfolk/contract/errors';
+import { parseInput } from '@crewfolk/contract/validation';
+import axios, { AxiosError } from 'axios';
+
+function matchPath(route, path) {
+  const match = new RegExp(`^${route.path.replace(/:(\w+)/g, '(?<$1>[\\da-f-]{36})')}$`).exec(path);
+  return match && { ...match.groups };
+}
+
+/** Serves the contract's routes from the answers that a test sets. It holds no business rule. */
+class MemoryServer {
+  answers = new Map();
+  calls = [];
+
+  /** `answer` is the response, an `ApiError`, or a function from the validated input to either. */
+  setAnswer(route, answer) {
+    this.answers.set(route, answer);
+  }
+
+  setItems(route, items, otherFields) {
+    this.setAnswer(route, { items, next: null, ...otherFields });
+  }
+
+  getInputs(route) {
+    return this.calls.filter((call) => call.route === route).map((call) => call.input);
+  }
+
+  emitEvent(name, payload) {
+    this.socket.emit(name, payload);
+  }
+
+  createSocket() {
+    this.socket = Object.assign(new EventEmitter(), { connect: jest.fn(), disconnect: jest.fn() });
+    return this.socket;
+  }
+
+  async answerRequest({ method, url, params, data }) {
+    const route = [...this.answers.keys()].find(
+      (candidate) => candidate.method === method && matchPath(candidate, url),
+    );
+    if (!route) return new ApiError(404, 'not_found', `No answer is set for ${method} ${url}`);
+
+    const body = typeof data === 'string' ? JSON.parse(data) : {};
+    const input = parseInput(route.schema, { ...params, ...body, ...matchPath(route, url) });
+    this.calls.push({ route, input, data });
+    const answer = this.answers.get(route);
+    return typeof answer === 'function' ? answer(input) : answer;
+  }
+
+  reset() {
+    this.answers.clear();
+    this.calls = [];
+  }
+}
+
+export const server = new MemoryServer();
+
+axios.defaults.adapter = async (config) => {
+  const data = await server.answerRequest(config);
+  if (!(data instanceof ApiError)) return { status: 200, data, headers: {}, config };
+  throw new AxiosError(data.message, data.code, config, null, {
+    status: data.status,
+    data: data.toJSON(),
+    headers: {},
+    config,
+  });
+};

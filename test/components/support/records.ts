@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+
+export const TIMESTAMP = '2027-01-05T10:00:00.000Z';
+
+export function buildRelationship(overrides) {
+  return {
+    following: false,
+    followsYou: false,
+    connection: 'none',
+    canRequestAt: null,
+    sentNote: null,
+    threadId: null,
+    mutualCount: 0,
+    ...overrides,
+  };
+}
+
+/** Has the fields of every person type in the contract, so it serves as a card, a profile or a user. */
+export function buildPerson(overrides) {
+  return {
+    id: randomUUID(),
+    handle: 'kabir',
+    displayName: 'Kabir Deshmukh',
+    avatarUrl: null,
+    disciplines: ['musician'],
+    city: 'Pune',
+    bio: 'Session drummer',
+    hashtags: ['drums'],
+    instagramHandle: 'kabir.hits',
+    followerCount: 3,
+    deletionRequestedAt: null,
+    relationship: buildRelationship(),
+    samples: [],
+    thumbnail: null,
+    section: null,
+    matches: { displayName: [], bio: [], hashtags: [] },
+    ...overrides,
+  };
+}
+
+export function buildSample(overrides) {
+  return {
+    id: randomUUID(),
+    kind: 'instagram_link',
+    url: 'https://www.instagram.com/reel/Abc/',
+    caption: null,
+    imageUrl: null,
+    thumbnailUrl: null,
+    coverUrl: null,
+    file: null,
+    preview: { status: 'ready', kind: 'reel', caption: 'Rooftop cypher', authorHandle: 'studio.ochre' },
+    ...overrides,
+  };
+}
