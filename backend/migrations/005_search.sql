@@ -74,8 +74,27 @@ END $$;
 CREATE INDEX ON search_vocabulary (get_stem(substr(term, 3))) WHERE term LIKE 'w:%';
 CREATE INDEX search_vocabulary_deletions ON search_vocabulary USING gin (list_deletions(substr(term, 3)))
   WITH (fastupdate = off) WHERE term LIKE 'w:%';
-CREATE INDEX ON search_vocabulary (document_count) WHERE term LIKE '#%';
-CREATE INDEX ON search_vocabulary (left(term, 2), document_count) WHERE term LIKE '#%';
+
+CREATE FUNCTION get_usage_level(document_count integer) RETURNS integer LANGUAGE sql IMMUTABLE AS $$
+  SELECT width_bucket(document_count, '{3, 10, 30, 100, 300, 1000, 3000, 10000}'::integer[])
+$$;
+CREATE INDEX ON search_vocabulary (get_usage_level(document_count), term);
+
+-- The most used terms that start with `prefix`. It walks the usage levels from the top and reads at most
+-- 50 terms, so a short prefix costs no more than a long one.
+CREATE FUNCTION list_completions(prefix text, max_count integer) RETURNS SETOF search_vocabulary
+LANGUAGE sql STABLE AS $$
+  SELECT * FROM (
+    SELECT prefixed.* FROM generate_series(8, 0, -1) AS usage_level
+    CROSS JOIN LATERAL (
+      SELECT * FROM search_vocabulary
+      WHERE get_usage_level(document_count) = usage_level AND term >= prefix AND term < prefix || chr(1114111)
+      ORDER BY term LIMIT 50
+    ) prefixed
+    LIMIT 50
+  ) candidate
+  ORDER BY document_count DESC, term LIMIT max_count
+$$;
 
 -- A row trigger for any table that has a `terms` column.
 CREATE FUNCTION update_search_vocabulary() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -1,44 +1,60 @@
 import type { PersonCard } from '@crewfolk/contract/people';
 import type { PersonResult, TextRange } from '@crewfolk/contract/search';
 import { parseCompoundHashtag } from './analyser/craftEvidence';
-import { craftIndex, listImpliedCraftIds, type Craft } from './analyser/crafts';
+import { craftIndex, listImpliedCraftIds, listQualifierWords, type Craft } from './analyser/crafts';
+import { listHashtagWords } from './analyser/documents';
 import { listAllSpellings } from './analyser/keywordLevels';
 import { blankNegatedPhrases } from './analyser/negation';
+import { coversIndex } from './analyser/phraseIndex';
 import type { ParsedQuery } from './analyser/queries';
-import { tokenizeText } from './analyser/tokens';
+import { isStopWord, listNumberForms, tokenizeText, type Token } from './analyser/tokens';
+
+function listRanges(tokens: Token[]): TextRange[] {
+  return tokens.map(({ start, end }) => ({ start, end }));
+}
 
 /** Returns a function that finds the words and hashtags of a card that `query` matched. */
 export function createHighlighter(query: ParsedQuery): (person: PersonCard) => PersonResult['matches'] {
-  const words = new Set(query.keywords.flatMap(listAllSpellings));
+  const words = [
+    ...query.keywords.flatMap(listAllSpellings),
+    ...query.crafts.flatMap((craft) => listQualifierWords(craft.value, craft.words)).flatMap(listNumberForms),
+  ];
   const hashtags = new Set(query.hashtags.map(({ value }) => value));
-  const crafts = new Set(query.crafts.map(({ value }) => value.id));
-  const namePrefix = query.keywords.find(({ word }) => word === query.words.at(-1))?.word;
-  const isSoughtCraft = (craft: Craft): boolean => listImpliedCraftIds(craft).some((id) => crafts.has(id));
+  const craftIds = new Set(query.crafts.map(({ value }) => value.id));
+  const lastWord = query.words.at(-1);
+  const isSoughtCraft = (craft: Craft): boolean => listImpliedCraftIds(craft).some((id) => craftIds.has(id));
 
-  function findRanges(text: string, prefix?: string): TextRange[] {
-    if (words.size === 0 && crafts.size === 0 && !prefix) return [];
-    const tokens = tokenizeText(text);
+  function findNameTokens(displayName: string): Token[] {
+    if (!lastWord) return [];
+    const tokens = tokenizeText(displayName);
+    const typedTokens = tokens.filter(({ word }) => query.words.includes(word) || word.startsWith(lastWord));
+    // Filler and a prefix are marked only when the whole query is the name: "Will May".
+    if (typedTokens.length >= query.words.length) return typedTokens;
+    return tokens.filter(
+      ({ word }) => words.includes(word) || (query.words.includes(word) && !isStopWord(word)),
+    );
+  }
+
+  function findBioTokens(bio: string): Token[] {
+    if (words.length === 0 && craftIds.size === 0) return [];
+    const tokens = tokenizeText(blankNegatedPhrases(bio));
     const craftMatches =
-      crafts.size > 0 ? craftIndex.findMatches(tokens).filter(({ entry }) => isSoughtCraft(entry.craft)) : [];
-    return tokens
-      .filter(
-        ({ word }, index) =>
-          words.has(word) ||
-          (prefix !== undefined && word.startsWith(prefix)) ||
-          craftMatches.some((match) => match.startIndex <= index && index < match.endIndex),
-      )
-      .map(({ start, end }) => ({ start, end }));
+      craftIds.size > 0
+        ? craftIndex.findMatches(tokens).filter(({ entry }) => isSoughtCraft(entry.craft))
+        : [];
+    return tokens.filter(({ word }, index) => words.includes(word) || coversIndex(craftMatches, index));
   }
 
   function isMatchedHashtag(hashtag: string): boolean {
-    if (hashtags.has(hashtag) || words.has(hashtag)) return true;
-    const compound = crafts.size > 0 ? parseCompoundHashtag(hashtag) : null;
+    if (hashtags.has(hashtag)) return true;
+    if (words.some((word) => hashtag.includes(word) && listHashtagWords(hashtag).includes(word))) return true;
+    const compound = craftIds.size > 0 ? parseCompoundHashtag(hashtag) : null;
     return compound !== null && isSoughtCraft(compound.craft);
   }
 
   return (person) => ({
-    displayName: findRanges(person.displayName, namePrefix),
-    bio: findRanges(blankNegatedPhrases(person.bio)),
+    displayName: listRanges(findNameTokens(person.displayName)),
+    bio: listRanges(findBioTokens(person.bio)),
     hashtags: person.hashtags.filter(isMatchedHashtag),
   });
 }

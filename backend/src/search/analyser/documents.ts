@@ -55,7 +55,7 @@ function listCraftTerms(evidence: CraftEvidence[], disciplines: Discipline[], ci
   ];
 }
 
-function listHashtagWords(hashtag: string): string[] {
+export function listHashtagWords(hashtag: string): string[] {
   const words = listWords(hashtag);
   return [...words, ...words.flatMap(splitCompoundWord), parseCompoundHashtag(hashtag)?.modifier ?? ''];
 }

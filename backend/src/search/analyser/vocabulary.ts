@@ -41,11 +41,8 @@ const CANDIDATES_QUERY = `
     UNION ALL
     (SELECT 'town', term, document_count FROM search_vocabulary WHERE term = 'l:' || typed.word)
     UNION ALL
-    (SELECT 'completion', term, document_count FROM (
-       SELECT * FROM search_vocabulary
-       WHERE own.is_rare AND typed.word = $2 AND term > 'w:' || $2 AND term < 'w:' || $2 || chr(1114111)
-       ORDER BY term LIMIT 100
-     ) prefixed ORDER BY document_count DESC, term LIMIT 8)
+    (SELECT 'completion', term, document_count FROM list_completions('w:' || $2, 8)
+     WHERE own.is_rare AND typed.word = $2 AND term <> 'w:' || $2)
     UNION ALL
     (SELECT 'correction', term, document_count FROM search_vocabulary
      WHERE own.is_rare AND char_length(typed.word) >= 4 AND term LIKE 'w:%'
