@@ -1,0 +1,185 @@
+import { blockRoutes, connectionRoutes } from '@crewfolk/contract/connections';
+import { profileRoutes } from '@crewfolk/contract/profiles';
+import { searchRoutes } from '@crewfolk/contract/search';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { setUpSearchCommunity } from '../support/search';
+
+const community = setUpSearchCommunity();
+const { server, createCreators, findHandles, searchPeople } = community;
+const DRUMMER = { bio: 'Drummer', disciplines: ['musician'], city: 'Pune' };
+
+describe('chips', () => {
+  test.each([
+    ['need a dop in bombay #35mm', ['Cinematographer', 'Mumbai', '#35mm']],
+    ['fotografer in pnue', ['Photographer', 'Pune']],
+    ['pune illus', ['Illustrator', 'Pune']],
+    ["I'm a director and need a gaffer", ['Gaffer']],
+    ['singer here, looking for a guitarist', ['Guitarist']],
+    ['photographer, not a videographer', ['Photographer']],
+    ['dance photography', ['Photographer']],
+    ['from Delhi, need a Jaipur stylist', ['Stylist', 'Jaipur']],
+    ['nice photographer', ['Photographer']],
+    ['behind', []],
+    ['call', []],
+  ])('"%s" is read as %j', async (query, labels) => {
+    expect((await searchPeople(query)).chips.map(({ label }) => label)).toEqual(labels);
+  });
+
+  test('a chip holds the query without its words', async () => {
+    expect((await searchPeople('drummer in Pune #jazz')).chips).toEqual([
+      { label: 'Drummer', remainingQuery: 'Pune #jazz' },
+      { label: 'Pune', remainingQuery: 'drummer #jazz' },
+      { label: '#jazz', remainingQuery: 'drummer in Pune' },
+    ]);
+  });
+
+  test('an unfinished word that members use is not completed to a craft', async () => {
+    await createCreators({ ana: { bio: 'Weddings' } });
+    expect(await searchPeople('wedd')).toMatchObject({ chips: [], items: [{ handle: 'ana' }] });
+  });
+});
+
+describe('a crew', () => {
+  const CREW_QUERY = 'drummer, dop and mua in pune';
+  const listSections = async (query) => (await searchPeople(query)).items.map(({ section }) => section);
+
+  test('each craft has a heading and a query of its own', async () => {
+    await createCreators({ ana: { bio: 'MUA' }, ben: { bio: 'Cinematographer' }, cal: DRUMMER });
+    expect(await listSections(CREW_QUERY)).toEqual([
+      { title: 'Drummers', moreQuery: 'drummer in pune' },
+      { title: 'Cinematographers', moreQuery: 'dop in pune' },
+      { title: 'Makeup artists', moreQuery: 'mua in pune' },
+    ]);
+  });
+
+  test('a craft shows the first three results of its own query', async () => {
+    await createCreators({ ana: {}, ben: {}, cal: {}, dev: { city: 'Delhi' } }, DRUMMER);
+    const [{ moreQuery }] = await listSections(CREW_QUERY);
+    expect(await findHandles(moreQuery)).toEqual([...(await findHandles(CREW_QUERY)), 'dev']);
+  });
+
+  test('someone with two of the crafts appears once', async () => {
+    await createCreators({ ana: { ...DRUMMER, bio: 'Drummer and DOP' } });
+    expect(await findHandles(CREW_QUERY)).toEqual(['ana']);
+  });
+});
+
+describe('highlights', () => {
+  test.each([
+    ['dop for weddings', 'bio', '🎥 Cinematographer. Wedding films.', ['Cinematographer', 'Wedding']],
+    ['klezmre', 'bio', 'Mostly klezmer', ['klezmer']],
+    ['poster designer', 'bio', 'Zines and posters', ['posters']],
+    ['jose mun', 'displayName', 'José Muñoz', ['José', 'Muñoz']],
+    ['paris may', 'displayName', 'Paris May', ['Paris', 'May']],
+  ])('"%s" marks words of the %s "%s"', async (query, field, text, expectedWords) => {
+    await createCreators({ ana: { [field]: text, disciplines: ['designer'] } });
+    const [{ matches }] = (await searchPeople(query)).items;
+    expect(matches[field].map(({ start, end }) => text.slice(start, end))).toEqual(expectedWords);
+  });
+
+  test('a hashtag matches exactly, by its craft or by a word in it', async () => {
+    await createCreators({ ana: { ...DRUMMER, hashtags: ['cats', 'jazz', 'drums', 'weddingband'] } });
+    const [{ matches }] = (await searchPeople('#jazz wedding drummer')).items;
+    expect(matches.hashtags).toEqual(['jazz', 'drums', 'weddingband']);
+  });
+});
+
+describe('hard limits', () => {
+  beforeEach(async () => {
+    await createCreators({
+      ana: { ...DRUMMER, hashtags: ['jazz', 'funk'] },
+      ben: { ...DRUMMER, city: 'Bombay', hashtags: ['jazz'] },
+      cal: { bio: 'Drummer', city: 'Ziro Valley' },
+    });
+  });
+
+  test.each([
+    ['drummer', { city: 'Mumbai' }, ['ben']],
+    ['drummer in pune', { city: 'ziro valley' }, ['cal']],
+    ['drummer', { discipline: 'artist' }, ['cal']],
+    ['#jazz #funk', {}, ['ana']],
+    ['#jaz', {}, []],
+  ])('"%s" with the filters %j finds only %j', async (query, filters, handles) => {
+    expect(await findHandles(query, filters)).toEqual(handles);
+  });
+
+  test('filters alone browse', async () => {
+    expect(await findHandles('', { discipline: 'musician' })).toEqual(['ben', 'ana']);
+  });
+
+  test.each(['', ' \t\n', '\u200b\u3000', 'looking for a'])('%j finds nobody', async (query) => {
+    expect(await searchPeople(query)).toEqual({ items: [], next: null, chips: [], message: null });
+  });
+});
+
+describe('the next search', () => {
+  let ana;
+  beforeEach(async () => {
+    ({ ana } = await createCreators({ ana: { bio: 'Klezmer' } }));
+    expect(await findHandles('klezmer')).toEqual(['ana']);
+  });
+
+  test('never finds the viewer', async () => {
+    await community.viewer.call(profileRoutes.updateMe, { bio: 'Klezmer' });
+    expect(await findHandles('klezmer')).toEqual(['ana']);
+  });
+
+  test('shows an edit', async () => {
+    await ana.call(profileRoutes.updateMe, { bio: 'Zydeco' });
+    expect([await findHandles('klezmer'), await findHandles('zydeco')]).toEqual([[], ['ana']]);
+  });
+
+  test('hides someone whom the viewer blocked', async () => {
+    await community.viewer.call(blockRoutes.block, { id: ana.id });
+    expect(await findHandles('klezmer')).toEqual([]);
+  });
+
+  test('hides someone who blocked the viewer', async () => {
+    await ana.call(blockRoutes.block, { id: community.viewer.id });
+    expect(await findHandles('klezmer')).toEqual([]);
+  });
+
+  test('hides someone who requested deletion', async () => {
+    await server.queryRows('UPDATE users SET deletion_requested_at = now() WHERE id = $1', [ana.id]);
+    expect(await findHandles('klezmer')).toEqual([]);
+  });
+
+  test('shows a connection request sent from a result', async () => {
+    await community.viewer.call(connectionRoutes.request, { id: ana.id, q: 'klezmer' });
+    expect((await searchPeople('klezmer')).items).toMatchObject([{ relationship: { connection: 'sent' } }]);
+  });
+});
+
+describe('suggestions', () => {
+  const listSuggestions = async (route, prefix) => (await community.viewer.call(route, { prefix })).items;
+
+  test.each([
+    ['#ST', ['streetdance', 'stage']],
+    ['', ['streetdance', 'jazz', 'stage']],
+    ['%', []],
+  ])('the hashtag prefix "%s" gives %j, most used first', async (prefix, hashtags) => {
+    await createCreators({
+      ana: { hashtags: ['stage', 'streetdance'] },
+      ben: { hashtags: ['jazz', 'streetdance'] },
+    });
+    expect(await listSuggestions(searchRoutes.suggestHashtags, prefix)).toEqual(hashtags);
+  });
+
+  test('a popular hashtag comes before many rare ones that sort earlier', async () => {
+    for (const letter of 'abcde') {
+      const rareHashtags = Array.from({ length: 14 }, (_, index) => `s${letter}${index}`);
+      await server.createUser({ hashtags: [...rareHashtags, 'swing'] });
+    }
+    expect((await listSuggestions(searchRoutes.suggestHashtags, 's'))[0]).toBe('swing');
+  });
+
+  test('a hashtag that nobody uses any more is not suggested', async () => {
+    const user = await server.createUser({ hashtags: ['stage'] });
+    await user.call(profileRoutes.updateMe, { hashtags: [] });
+    expect(await listSuggestions(searchRoutes.suggestHashtags, 'st')).toEqual([]);
+  });
+
+  test.each(['mumb', 'Bomba', 'मुंब'])('the city prefix "%s" gives Mumbai', async (prefix) => {
+    expect(await listSuggestions(searchRoutes.suggestCities, prefix)).toEqual(['Mumbai']);
+  });
+});

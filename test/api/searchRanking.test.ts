@@ -1,0 +1,144 @@
+import { describe, expect, test } from 'vitest';
+import { setUpSearchCommunity } from '../support/search';
+
+const { createCreators, findHandles, searchPeople } = setUpSearchCommunity();
+const MUSICIAN = { disciplines: ['musician'] };
+const PHOTOGRAPHER = { disciplines: ['photographer'] };
+
+/** Expects `query` to list exactly `profiles`, in order, although each has more followers than the one before. */
+async function expectOrder(query, profiles, sharedFields) {
+  const profilesByHandle = Object.fromEntries(profiles.map((profile, index) => [`result${index}`, profile]));
+  await createCreators(profilesByHandle, sharedFields);
+  expect(await findHandles(query)).toEqual(Object.keys(profilesByHandle));
+}
+
+describe('crafts', () => {
+  test('the craft outranks the city', () =>
+    expectOrder(
+      'drummer in pune',
+      [
+        { bio: 'Drummer', city: 'Pune' },
+        { bio: 'Drummer', city: 'Delhi' },
+        { bio: 'Singer', city: 'Pune' },
+      ],
+      MUSICIAN,
+    ));
+
+  test('the typed word outranks a synonym, a topic and a mention, in that order', () =>
+    expectOrder(
+      'dop',
+      [{ bio: 'DOP' }, { bio: 'Cinematographer' }, { bio: 'Cinematography' }, { bio: 'Looking for a DOP' }],
+      { disciplines: ['filmmaker'] },
+    ));
+
+  test('writing about a discipline outranks only picking it', () =>
+    expectOrder('photographer', [{ hashtags: ['streetphotography'] }, {}], PHOTOGRAPHER));
+
+  test('a surname is not a craft', () =>
+    expectOrder('barber in leeds', [
+      { bio: 'Barber', disciplines: ['stylist'] },
+      { displayName: 'Tom Barber', city: 'Leeds' },
+    ]));
+
+  test('a musician who writes "producer" is a music producer', () =>
+    expectOrder('beatmaker', [{ bio: 'Producer' }, { bio: 'I need a beatmaker' }], MUSICIAN));
+
+  test('a discipline and a qualifying word show a speciality', () =>
+    expectOrder(
+      'poster designer in pune',
+      [{ bio: 'Zines and posters', city: 'Pune' }, { bio: 'Poster designer' }],
+      { disciplines: ['designer'] },
+    ));
+
+  test('a craft that the table lacks outranks the city alone', () =>
+    expectOrder('theremin in pune', [
+      { bio: 'Theremin', city: 'Pune' },
+      { bio: 'Theremin' },
+      { city: 'Pune' },
+    ]));
+
+  test('a craft that nobody lists falls back to broader crafts', () =>
+    expectOrder('djembe player', [{ bio: 'Percussionist' }, { bio: 'Singer' }], MUSICIAN));
+
+  test('a craft that somebody lists does not fall back', async () => {
+    await createCreators({ ana: { bio: 'Drummer' }, ben: { bio: 'Singer' } }, MUSICIAN);
+    expect(await findHandles('drummer')).toEqual(['ana']);
+  });
+});
+
+describe('locations', () => {
+  test('living in a city outranks mentioning it', () =>
+    expectOrder('pune', [{ city: 'Poona, India' }, { bio: 'Moved from Pune', city: 'Berlin' }]));
+
+  test('a town that the table lacks can have several words', () =>
+    expectOrder(
+      'photographer in hebden bridge',
+      [{ city: 'Hebden Bridge' }, { city: 'Sowerby Bridge' }],
+      PHOTOGRAPHER,
+    ));
+
+  test('an unfinished town prefers those who live there', () =>
+    expectOrder(
+      'photographer in hebd',
+      [{ city: 'Hebden Bridge' }, { bio: 'Born in Hebden' }],
+      PHOTOGRAPHER,
+    ));
+
+  test('a city can be a first name', () =>
+    expectOrder(
+      'sydney clarke singer',
+      [{ displayName: 'Sydney Clarke', city: 'Leeds' }, { city: 'Sydney' }],
+      { ...MUSICIAN, bio: 'Singer' },
+    ));
+});
+
+describe('other words', () => {
+  test('a rare word outranks a common one', async () => {
+    await createCreators({ ana: { bio: 'Klezmer' }, ben: { bio: 'Reggae' }, cal: { bio: 'Reggae' } });
+    expect(await findHandles('reggae klezmer')).toEqual(['ana', 'cal', 'ben']);
+  });
+
+  test('a word outranks another with the same stem', () =>
+    expectOrder('organic', [{ bio: 'Organic dyes' }, { bio: 'Organ recitals' }]));
+
+  test('a word is tried as typed before it is corrected', () =>
+    expectOrder('suraj', [{ displayName: 'Suraj Rao' }, { city: 'Surat' }]));
+
+  test('a hashtag is found by the words in it', () =>
+    expectOrder("children's book illustrator", [{ hashtags: ['childrensbooks'] }, { bio: 'Illustrator' }], {
+      disciplines: ['illustrator'],
+    }));
+
+  test.each([
+    ['kpop', 'K-pop covers'],
+    ['k-pop', 'Kpop covers'],
+  ])('"%s" finds "%s"', (query, bio) => expectOrder(query, [{ bio }]));
+
+  test.each(['No weddings', "I don't shoot weddings", 'Anything except weddings'])(
+    '"%s" does not count as weddings',
+    (bio) => expectOrder('wedding photographer', [{ bio: 'Not just weddings' }, { bio }], PHOTOGRAPHER),
+  );
+
+  test('followers break ties', async () => {
+    await createCreators({ newcomer: {}, popular: {} }, { bio: 'Collage' });
+    expect(await findHandles('collage')).toEqual(['popular', 'newcomer']);
+  });
+});
+
+test('near misses come under headings', async () => {
+  await createCreators({
+    ana: { ...MUSICIAN, bio: 'Drummer', city: 'Pune' },
+    ben: { ...MUSICIAN, bio: 'Drummer', city: 'Delhi' },
+    cal: { bio: 'I sketch drummers' },
+    dev: { ...MUSICIAN, city: 'Pune' },
+    eli: { city: 'Pune' },
+  });
+  const { items } = await searchPeople('drummer in pune');
+  expect(items.map(({ section }) => section?.title)).toEqual([
+    undefined,
+    'Drummers in other cities',
+    'Also mention Drummers',
+    'Other Musicians in Pune',
+    'Others in Pune',
+  ]);
+});
