@@ -1,14 +1,20 @@
+import { accountModule } from './account/module';
 import { authModule } from './auth/module';
 import { chatModule } from './chat/module';
 import { connectionsModule } from './connections/module';
 import { healthModule } from './core/health';
 import type { Module } from './core/module';
+import { eventsModule } from './events/module';
+import { groupsModule } from './groups/module';
 import { instagramModule } from './instagram/module';
+import { marketplaceModule } from './marketplace/module';
 import { mediaModule } from './media/module';
 import { notificationsModule } from './notifications/module';
 import { profilesModule } from './profiles/module';
+import { pushModule } from './push/module';
 import { samplesModule } from './samples/module';
 import { searchModule } from './search/module';
+import { supportModule } from './support/module';
 
 export const MODULES: Module[] = [
   healthModule,
@@ -20,5 +26,11 @@ export const MODULES: Module[] = [
   instagramModule,
   connectionsModule,
   chatModule,
+  pushModule,
+  groupsModule,
+  marketplaceModule,
+  eventsModule,
+  supportModule,
+  accountModule,
   notificationsModule,
 ];

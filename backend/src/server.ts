@@ -40,7 +40,10 @@ export async function startServer(
     db,
     io: new Server({ transports: ['websocket'], serveClient: false }),
     rateLimiters: createRateLimiters(db, config),
-    runHook: createHookRunner(modules.map((module) => module.hooks ?? {})),
+    runHook: createHookRunner(
+      modules.map((module) => module.hooks ?? {}),
+      () => context,
+    ),
   };
 
   const stopEventListener = await startEventListener(

@@ -1,4 +1,7 @@
 import type { Timestamp } from './dates';
+import type { EventNotificationType } from './events';
+import type { GroupNotificationType } from './groups';
+import type { MarketplaceNotificationType } from './marketplace';
 import type { RelatedPerson } from './people';
 import {
   defineRoute,
@@ -10,7 +13,15 @@ import {
 } from './route';
 import { idSchema, pageFields } from './schemas';
 
-export type NotificationType = 'follow' | 'connection_request' | 'connection_accepted';
+export type NotificationType =
+  | 'follow'
+  | 'connection_request'
+  | 'connection_accepted'
+  | 'message'
+  | 'support_reply'
+  | GroupNotificationType
+  | MarketplaceNotificationType
+  | EventNotificationType;
 
 export interface Notification {
   id: string;

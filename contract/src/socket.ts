@@ -1,9 +1,11 @@
 import type { ChatCommands, ChatEvents } from './chat';
 import type { ConnectionEvents } from './connections';
+import type { GroupEvents } from './groups';
 import type { NotificationEvents } from './notifications';
 import type { SampleEvents } from './samples';
 
-export interface ServerEvents extends ChatEvents, ConnectionEvents, NotificationEvents, SampleEvents {
+export interface ServerEvents
+  extends ChatEvents, ConnectionEvents, GroupEvents, NotificationEvents, SampleEvents {
   /** The server may have missed events while its database listener was down; the client must refetch. */
   'sync:required': () => void;
 }

@@ -21,7 +21,7 @@ export function blockUser({ db, runHook, viewerId }: UserContext, { id }: IdInpu
     );
     if (insertedCount === 0) return;
 
-    await closeRequest(tx, pair, 'withdrawn');
+    await closeRequest(context, tx, pair, 'withdrawn');
     await closeConnection(tx, pair);
     await deleteFollow(tx, viewerId, id);
     await deleteFollow(tx, id, viewerId);

@@ -4,6 +4,7 @@ import { implementRoute } from '../core/routes';
 import { loadRelationship } from '../people/relationship';
 import { blockUser, unblockUser } from './blocks';
 import { relationshipTopic } from './changes';
+import { withdrawDeletedUser } from './deletion';
 import { followUser, removeFollower, unfollowUser } from './follows';
 import {
   countReceivedRequests,
@@ -48,4 +49,5 @@ export const connectionsModule: Module = {
     implementRoute(blockRoutes.listBlocked, listBlockedUsers),
   ],
   topics: [relationshipTopic],
+  hooks: { deletionRequested: withdrawDeletedUser },
 };

@@ -32,7 +32,7 @@ export async function requestConnection(
     async (tx, { connection, canRequestAt }) => {
       if (connection === 'sent' || connection === 'connected') return;
       if (connection === 'received') {
-        return establishConnection(tx, { requesterId: otherId, addresseeId: viewerId }, note);
+        return establishConnection(context, tx, { requesterId: otherId, addresseeId: viewerId }, note);
       }
       if (canRequestAt) {
         const delay = formatDelay(Date.parse(canRequestAt) - Date.now());
@@ -52,14 +52,14 @@ export function acceptRequest(context: UserContext, { id }: IdInput): Promise<Re
   return changeRelationship(context, id, async (tx, { connection }) => {
     if (connection === 'connected') return;
     if (connection !== 'received') throw createRequestClosedError();
-    await establishConnection(tx, { requesterId: id, addresseeId: context.viewerId });
+    await establishConnection(context, tx, { requesterId: id, addresseeId: context.viewerId });
   });
 }
 
 export function declineRequest(context: UserContext, { id }: IdInput): Promise<Relationship> {
   return changeRelationship(context, id, async (tx, { connection }) => {
     if (connection === 'received')
-      await closeRequest(tx, { userId: context.viewerId, otherId: id }, 'declined');
+      await closeRequest(context, tx, { userId: context.viewerId, otherId: id }, 'declined');
   });
 }
 
@@ -67,7 +67,8 @@ export function withdrawRequest(context: UserContext, { id }: IdInput): Promise<
   return changeRelationship(context, id, async (tx, { connection }) => {
     if (connection === 'connected')
       throw new ApiError(409, 'already_connected', 'They have already accepted your request.');
-    if (connection === 'sent') await closeRequest(tx, { userId: context.viewerId, otherId: id }, 'withdrawn');
+    if (connection === 'sent')
+      await closeRequest(context, tx, { userId: context.viewerId, otherId: id }, 'withdrawn');
   });
 }
 

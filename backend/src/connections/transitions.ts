@@ -1,6 +1,7 @@
 // State changes of a pair's connection. Every caller holds the pair's lock.
 import { insertMessage } from '../chat/messages';
 import { ensureDirectThread } from '../chat/threads';
+import type { AppContext } from '../core/context';
 import { executeSql, queryOptionalRow, queryRow, type Transaction } from '../core/database';
 import type { UserPair } from '../core/hooks';
 import {
@@ -50,6 +51,7 @@ export async function updateRequestNote(
 
 /** Accepts the pending request. Its note, then `replyNote` from a crossed request, start the chat. */
 export async function establishConnection(
+  { runHook }: AppContext,
   tx: Transaction,
   parties: RequestParties,
   replyNote: string | null = null,
@@ -80,6 +82,7 @@ export async function establishConnection(
   const clientId = `note:${id}`;
   if (note) await insertMessage(tx, requesterId, { threadId, clientId, body: note });
   if (replyNote) await insertMessage(tx, addresseeId, { threadId, clientId, body: replyNote });
+  await runHook('connectionAccepted', tx, { ...parties, threadId });
 
   await markNotificationRead(tx, getRequestNotificationKey(parties));
   await createNotification(tx, {
@@ -93,6 +96,7 @@ export async function establishConnection(
 
 /** Closes the pair's pending request, if there is one. A decline starts the requester's cooldown. */
 export async function closeRequest(
+  { runHook }: AppContext,
   tx: Transaction,
   { userId, otherId }: UserPair,
   status: 'declined' | 'withdrawn',
@@ -104,7 +108,9 @@ export async function closeRequest(
      RETURNING requester_id AS "requesterId", addressee_id AS "addresseeId"`,
     [userId, otherId, status, status === 'declined' ? DECLINE_COOLDOWN : null],
   );
-  if (parties) await hideNotification(tx, getRequestNotificationKey(parties));
+  if (!parties) return;
+  await hideNotification(tx, getRequestNotificationKey(parties));
+  await runHook('requestClosed', tx, parties);
 }
 
 /** Ends the pair's connection, if there is one. Their thread stays, read-only. */

@@ -1,3 +1,4 @@
+import type { AppContext } from './context';
 import type { Transaction } from './database';
 
 export interface UserPair {
@@ -11,10 +12,21 @@ interface HookPayloads {
   profileChanged: { userId: string };
   /** `userId` blocked `otherId`. */
   userBlocked: UserPair;
+  /** A connection request from `userId` to `otherId` names a listing. It runs after the request is handled. */
+  listingAttached: UserPair & { listingId: string; note: string | null };
+  connectionAccepted: { requesterId: string; addresseeId: string; threadId: string };
+  /** A pending request was declined or withdrawn, or ended by a block or a deletion. */
+  requestClosed: { requesterId: string; addresseeId: string };
+  /** The user is already inactive. Each area applies its immediate effects. */
+  deletionRequested: { userId: string };
 }
 
 export type Hooks = {
-  [Name in keyof HookPayloads]?: (tx: Transaction, payload: HookPayloads[Name]) => Promise<unknown>;
+  [Name in keyof HookPayloads]?: (
+    tx: Transaction,
+    payload: HookPayloads[Name],
+    context: AppContext,
+  ) => Promise<unknown>;
 };
 
 export type RunHook = <Name extends keyof HookPayloads>(
@@ -24,8 +36,8 @@ export type RunHook = <Name extends keyof HookPayloads>(
 ) => Promise<void>;
 
 /** Hooks run one after another, in the order of `hookSets`. */
-export function createHookRunner(hookSets: Hooks[]): RunHook {
+export function createHookRunner(hookSets: Hooks[], getContext: () => AppContext): RunHook {
   return async (name, tx, payload) => {
-    for (const hooks of hookSets) await hooks[name]?.(tx, payload);
+    for (const hooks of hookSets) await hooks[name]?.(tx, payload, getContext());
   };
 }

@@ -2,6 +2,9 @@ import type { AppContext } from '@crewfolk/backend/core/context';
 import { executeSql } from '@crewfolk/backend/core/database';
 import { getDemoEmail, type GetActor } from './accounts';
 import creatorTable from './creators.json';
+import { seedEvents } from './events';
+import { seedGroups } from './groups';
+import { seedMarketplace } from './marketplace';
 import { seedCreator, type DemoCreator } from './profiles';
 import { seedRelationships } from './relationships';
 
@@ -23,6 +26,9 @@ export async function seedDemoData(context: AppContext): Promise<void> {
     return actor;
   };
   await seedRelationships(getActor, handles);
+  await seedGroups(getActor);
+  await seedMarketplace(getActor);
+  await seedEvents(getActor);
 
   await executeSql(db, 'CREATE TABLE demo_data_marker ()');
 }

@@ -21,6 +21,6 @@ export async function sendMessage(message: NewMessage): Promise<void> {
   refetchThread(result);
 }
 
-export function useChatEvents(): void {
+export function useChatUpdates(): void {
   useSocketEvent('message:new', refetchThread);
 }

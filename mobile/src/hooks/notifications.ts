@@ -22,7 +22,7 @@ export function refetchNotifications(): void {
   invalidateRoutes([notificationRoutes.list, notificationRoutes.countUnread]);
 }
 
-export function useNotificationEvents(): void {
+export function useNotificationUpdates(): void {
   useSocketEvent('notification:new', refetchNotifications);
   useSocketEvent('notifications:changed', refetchNotifications);
 }

@@ -41,7 +41,7 @@ function storeSavedSamples(savedSamples: WorkSample[]): void {
   refetchOwnSamples();
 }
 
-export function useSampleEvents(): void {
+export function useSampleUpdates(): void {
   useSocketEvent('samples:changed', refetchOwnSamples);
 }
 

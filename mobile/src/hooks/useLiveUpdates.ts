@@ -4,10 +4,13 @@ import { refreshCurrentUser } from '@/auth/session';
 import { reportUnexpectedError } from '@/lib/errors';
 import { useSessionStore } from '@/store/sessionStore';
 import { useEffect } from 'react';
-import { useChatEvents } from './chat';
-import { useNotificationEvents } from './notifications';
-import { useRelationshipEvents } from './relationships/queries';
-import { useSampleEvents } from './samples';
+import { useChatUpdates } from './chat';
+import { useEventUpdates } from './events';
+import { useGroupUpdates } from './groups';
+import { useMarketplaceUpdates } from './marketplace';
+import { useNotificationUpdates } from './notifications';
+import { useRelationshipUpdates } from './relationships/queries';
+import { useSampleUpdates } from './samples';
 
 function refetchEverything(): void {
   void queryClient.invalidateQueries();
@@ -22,8 +25,11 @@ export function useLiveUpdates(): void {
   useSocketEvent('connect', refetchEverything);
   useSocketEvent('sync:required', refetchEverything);
 
-  useChatEvents();
-  useNotificationEvents();
-  useRelationshipEvents();
-  useSampleEvents();
+  useChatUpdates();
+  useEventUpdates();
+  useGroupUpdates();
+  useMarketplaceUpdates();
+  useNotificationUpdates();
+  useRelationshipUpdates();
+  useSampleUpdates();
 }

@@ -1,6 +1,9 @@
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
-import { ThreadScreen } from '@/screens/Chat/ThreadScreen';
+import { chatScreens } from '@/screens/Chat/routes';
 import { ConnectionsScreen } from '@/screens/Connections/ConnectionsScreen';
+import { eventScreens } from '@/screens/Events/routes';
+import { groupScreens } from '@/screens/Groups/routes';
+import { marketplaceScreens } from '@/screens/Marketplace/routes';
 import { NotificationsScreen } from '@/screens/Notifications/NotificationsScreen';
 import { AddInstagramPostsScreen } from '@/screens/Portfolio/AddInstagramPostsScreen';
 import { EditSampleScreen } from '@/screens/Portfolio/EditSampleScreen';
@@ -8,19 +11,15 @@ import { PortfolioScreen } from '@/screens/Portfolio/PortfolioScreen';
 import { SampleViewerScreen } from '@/screens/Portfolio/SampleViewerScreen';
 import { EditProfileScreen } from '@/screens/Profile/EditProfileScreen';
 import { ProfileScreen } from '@/screens/Profile/ProfileScreen';
-import { BlockedUsersScreen } from '@/screens/Settings/BlockedUsersScreen';
-import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
+import { settingsScreens } from '@/screens/Settings/routes';
 import { useColors } from '@/theme/colors';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { navigationRef } from './actions';
 import { LINKING } from './linking';
+import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
-import type { StackParams } from './types';
-
-const Stack = createNativeStackNavigator<StackParams>();
 
 /** The screens of a signed-in user. */
 export function AppNavigator(): ReactNode {
@@ -46,9 +45,11 @@ export function AppNavigator(): ReactNode {
           <Stack.Screen name="SampleViewer" component={SampleViewerScreen} options={{ animation: 'fade' }} />
           <Stack.Screen name="Connections" component={ConnectionsScreen} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
-          <Stack.Screen name="Thread" component={ThreadScreen} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+          {chatScreens}
+          {eventScreens}
+          {groupScreens}
+          {marketplaceScreens}
+          {settingsScreens}
         </Stack.Navigator>
       </BottomSheetModalProvider>
     </NavigationContainer>

@@ -1,5 +1,8 @@
 import { Icon, type IconName } from '@/components/Icon';
 import { ChatsScreen } from '@/screens/Chat/ChatsScreen';
+import { EventsScreen } from '@/screens/Events/EventsScreen';
+import { GroupsScreen } from '@/screens/Groups/GroupsScreen';
+import { MarketplaceScreen } from '@/screens/Marketplace/MarketplaceScreen';
 import { SearchScreen } from '@/screens/Search/SearchScreen';
 import { useColors } from '@/theme/colors';
 import { TEXT_STYLES } from '@/theme/typography';
@@ -12,6 +15,9 @@ const TAB_BAR_HEIGHT = 60;
 const TAB_ICONS: Record<keyof TabParams, { focused: IconName; idle: IconName }> = {
   Search: { focused: 'search', idle: 'search-outline' },
   Chats: { focused: 'chatbubbles', idle: 'chatbubbles-outline' },
+  Groups: { focused: 'albums', idle: 'albums-outline' },
+  Market: { focused: 'briefcase', idle: 'briefcase-outline' },
+  Events: { focused: 'calendar', idle: 'calendar-outline' },
 };
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -43,6 +49,9 @@ export function TabNavigator(): ReactNode {
     >
       <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="Chats" component={ChatsScreen} />
+      <Tab.Screen name="Groups" component={GroupsScreen} />
+      <Tab.Screen name="Market" component={MarketplaceScreen} />
+      <Tab.Screen name="Events" component={EventsScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,3 +1,8 @@
+import { CHAT_PATHS } from '@/screens/Chat/routes';
+import { EVENT_PATHS } from '@/screens/Events/routes';
+import { GROUP_PATHS } from '@/screens/Groups/routes';
+import { MARKETPLACE_PATHS } from '@/screens/Marketplace/routes';
+import { SETTINGS_PATHS } from '@/screens/Settings/routes';
 import type { LinkingOptions } from '@react-navigation/native';
 import type { StackParams } from './types';
 
@@ -6,7 +11,7 @@ export const LINKING: LinkingOptions<StackParams> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Search: '', Chats: 'chats' } },
+      Tabs: { screens: { Search: '', Chats: 'chats', Groups: 'groups', Market: 'market', Events: 'events' } },
       Profile: 'people/:userId',
       EditProfile: 'me/edit',
       Portfolio: 'me/work',
@@ -15,9 +20,11 @@ export const LINKING: LinkingOptions<StackParams> = {
       SampleViewer: 'people/:userId/work/:sampleId',
       Connections: 'connections',
       Notifications: 'notifications',
-      Thread: 'chats/:threadId',
-      Settings: 'settings',
-      BlockedUsers: 'settings/blocked',
+      ...CHAT_PATHS,
+      ...EVENT_PATHS,
+      ...GROUP_PATHS,
+      ...MARKETPLACE_PATHS,
+      ...SETTINGS_PATHS,
     },
   },
 };

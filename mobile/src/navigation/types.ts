@@ -1,12 +1,20 @@
+import type { ChatParams } from '@/screens/Chat/routes';
+import type { EventParams } from '@/screens/Events/routes';
+import type { GroupParams } from '@/screens/Groups/routes';
+import type { MarketplaceParams } from '@/screens/Marketplace/routes';
+import type { SettingsParams } from '@/screens/Settings/routes';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParams = {
   Search: undefined;
   Chats: undefined;
+  Groups: undefined;
+  Market: undefined;
+  Events: undefined;
 };
 
-export type StackParams = {
+type DiscoveryParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Profile: { userId: string };
   EditProfile: undefined;
@@ -16,10 +24,14 @@ export type StackParams = {
   SampleViewer: { userId: string; sampleId: string };
   Connections: undefined;
   Notifications: undefined;
-  Thread: { threadId: string };
-  Settings: undefined;
-  BlockedUsers: undefined;
 };
+
+export type StackParams = DiscoveryParams &
+  ChatParams &
+  EventParams &
+  GroupParams &
+  MarketplaceParams &
+  SettingsParams;
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 

@@ -33,7 +33,7 @@ export function usePeopleQuery<Input extends PageInput, PageType extends Page<Re
   });
 }
 
-export function useRelationshipEvents(): void {
+export function useRelationshipUpdates(): void {
   const currentUser = useCurrentUser();
   useSocketEvent('relationship:changed', ({ userId, relationship }) => {
     storePushedRelationship(userId, relationship);

@@ -1,7 +1,10 @@
 import { RelationshipButtons } from '@/components/people/RelationshipButtons';
-import { navigationRef, openProfile } from '@/navigation/actions';
+import { navigationRef, openProfile, openThread } from '@/navigation/actions';
 import type { Notification, NotificationType } from '@crewfolk/contract/notifications';
 import type { ReactNode } from 'react';
+import { EVENT_PRESENTERS } from '../Events/notificationPresenters';
+import { GROUP_PRESENTERS } from '../Groups/notificationPresenters';
+import { MARKETPLACE_PRESENTERS } from '../Marketplace/notificationPresenters';
 
 /** How one type of notification reads and behaves. */
 export interface NotificationPresenter {
@@ -33,4 +36,15 @@ export const NOTIFICATION_PRESENTERS: Record<NotificationType, NotificationPrese
     openTarget: ({ refId }) => openProfile(refId),
     renderActions: renderRelationshipButtons,
   },
+  message: {
+    getText: ({ subject }) => (subject ? `wrote in ${subject}.` : 'sent you a message.'),
+    openTarget: ({ refId }) => openThread(refId),
+  },
+  support_reply: {
+    getText: () => 'Crewfolk support replied to you.',
+    openTarget: ({ refId }) => openThread(refId),
+  },
+  ...GROUP_PRESENTERS,
+  ...MARKETPLACE_PRESENTERS,
+  ...EVENT_PRESENTERS,
 };

@@ -1,0 +1,1 @@
+export type EventNotificationType = 'booking' | 'event_changed' | 'event_cancelled';

@@ -1,0 +1,3 @@
+export type GroupNotificationType = 'group_invite';
+
+export type GroupEvents = Record<never, never>;
