@@ -9,7 +9,8 @@ import { deleteFollow } from './follows';
 import { closeConnection, closeRequest } from './transitions';
 
 /** Does not require visibility: someone who blocks first must not be able to prevent being blocked. */
-export function blockUser({ db, runHook, viewerId }: UserContext, { id }: IdInput): Promise<void> {
+export function blockUser(context: UserContext, { id }: IdInput): Promise<void> {
+  const { db, runHook, viewerId } = context;
   const pair = { userId: viewerId, otherId: id };
   return runTransaction(db, async (tx) => {
     await lockPair(tx, viewerId, id);
