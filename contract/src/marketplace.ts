@@ -1,12 +1,14 @@
+import type { RateRange } from './rates';
+
 export type MarketplaceNotificationType = 'enquiry' | 'hire';
 
+export const LISTING_KIND_LABELS = { gig: 'Gig', service: 'Service' } as const;
+export const LISTING_STATUS_LABELS = { open: 'Open', closed: 'Closed', hired: 'Hired' } as const;
+
 /** What a listing card in a chat shows. */
-export interface ListingSummary {
+export interface ListingSummary extends RateRange {
   id: string;
-  kind: 'gig' | 'service';
+  kind: keyof typeof LISTING_KIND_LABELS;
   title: string;
-  rateMin: number | null;
-  rateMax: number | null;
-  currency: string;
-  status: 'open' | 'closed' | 'hired';
+  status: keyof typeof LISTING_STATUS_LABELS;
 }
