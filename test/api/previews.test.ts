@@ -64,7 +64,7 @@ describe('a public post', () => {
       status: 'ready',
       kind: 'post',
       caption: 'Behind the scenes & bloopers',
-      authorHandle: 'the.lantern.crew.sample',
+      authorHandle: 'lantern.sample',
     });
   });
 

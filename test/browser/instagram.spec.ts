@@ -94,6 +94,7 @@ test('the viewer pages through the work and opens it on Instagram', async ({ ope
   await getVisibleText(page, '2 of 9').waitFor();
   await getButton(page, 'Next').click();
   await expect(getVisibleText(page, '3 of 9')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Tatkaar over a breakbeat' })).toBeInViewport({ ratio: 0.9 });
   await checkScreen(page, 'sample-viewer');
 
   expect(await getOpenedUrl(page, getButton(page, 'Open on Instagram'))).toMatch(

@@ -18,7 +18,7 @@ const CAPTIONS = [
   'Rooftop cypher, one take',
   'नया काम, पहली झलक',
 ];
-const AUTHORS = ['studio.ochre.sample', 'the.lantern.crew.sample'];
+const AUTHORS = ['ochre.sample', 'lantern.sample'];
 
 export function pickByShortcode<Item>(items: readonly Item[], shortcode: string): Item {
   const checksum = Buffer.from(shortcode).reduce((sum, byte) => sum + byte, 0);

@@ -10,14 +10,24 @@ interface Props {
   /** Shown in bold. */
   matchedHashtags?: string[];
   isCentered?: boolean;
+  /** Truncates the later hashtags rather than wrapping. */
+  isSingleLine?: boolean;
 }
 
-export function HashtagLinks({ hashtags, matchedHashtags = [], isCentered }: Props): ReactNode {
+// Two hashtags of this length fit on one line of the narrowest card.
+const MAX_UNTRUNCATED_LENGTH = 12;
+
+export function HashtagLinks({ hashtags, matchedHashtags = [], isCentered, isSingleLine }: Props): ReactNode {
   if (hashtags.length === 0) return null;
   return (
-    <View style={[styles.row, isCentered && styles.centered]}>
-      {hashtags.map((hashtag) => (
-        <Touchable key={hashtag} role="link" onPress={() => searchHashtag(hashtag)} style={styles.link}>
+    <View style={[styles.row, isCentered && styles.centered, !isSingleLine && styles.wrapping]}>
+      {hashtags.map((hashtag, index) => (
+        <Touchable
+          key={hashtag}
+          role="link"
+          onPress={() => searchHashtag(hashtag)}
+          style={[styles.link, (index > 1 || hashtag.length > MAX_UNTRUNCATED_LENGTH) && styles.shrinking]}
+        >
           <AppText
             variant={matchedHashtags.includes(hashtag) ? 'detailBold' : 'detail'}
             color="accent"
@@ -33,7 +43,9 @@ export function HashtagLinks({ hashtags, matchedHashtags = [], isCentered }: Pro
 
 const styles = StyleSheet.create({
   // The touch targets are taller than the text, and extend into the gaps above and below.
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, marginVertical: -12 },
+  row: { flexDirection: 'row', columnGap: SPACING.sm, marginVertical: -12, overflow: 'hidden' },
   centered: { justifyContent: 'center' },
+  wrapping: { flexWrap: 'wrap' },
   link: { maxWidth: '100%' },
+  shrinking: { flexShrink: 1 },
 });

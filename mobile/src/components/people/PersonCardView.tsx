@@ -81,7 +81,7 @@ export function PersonCardView({
           <HighlightedText text={bio} ranges={matches.bio} renderMatch={renderBioMatch} />
         </AppText>
       )}
-      <HashtagLinks hashtags={hashtags} matchedHashtags={matches.hashtags} />
+      <HashtagLinks hashtags={hashtags} matchedHashtags={matches.hashtags} isSingleLine />
       {children}
     </Card>
   );
