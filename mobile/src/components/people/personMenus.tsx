@@ -1,11 +1,12 @@
-import { blockPerson, removeFollower, unblockPerson, updateConnection } from '@/hooks/relationships/actions';
+import { removeFollower, updateConnection } from '@/hooks/relationships/actions';
 import { runAction } from '@/lib/errors';
 import { getFirstName } from '@/lib/format';
 import { openDialog } from '@/store/dialogStore';
-import { showToast } from '@/store/toastStore';
 import type { PersonSummary, RelatedPerson, Relationship } from '@crewfolk/contract/people';
 import { showConfirmation } from '../overlays/ConfirmDialog';
 import { showMenu } from '../overlays/MenuDialog';
+import { showReportDialog } from '../ReportDialog';
+import { blockWithUndo } from './blockWithUndo';
 import { NoteDialog } from './NoteDialog';
 
 export function showNoteDialog(person: RelatedPerson): void {
@@ -29,19 +30,13 @@ export function showSentRequestMenu(person: RelatedPerson, { sentNote }: Relatio
 }
 
 export function confirmBlock(person: PersonSummary): void {
-  async function blockWithUndo(): Promise<void> {
-    await blockPerson(person);
-    showToast(`${getFirstName(person)} is blocked`, [
-      { label: 'Unblock', onPress: () => runAction(() => unblockPerson(person)) },
-    ]);
-  }
   showConfirmation({
     title: `Block ${person.displayName}?`,
     message:
       "You won't find each other or be able to message. Any connection, request or follow ends. They aren't told. You can unblock them in Settings.",
     confirmLabel: 'Block',
     isDestructive: true,
-    onConfirm: () => runAction(blockWithUndo),
+    onConfirm: () => blockWithUndo(person),
   });
 }
 
@@ -76,6 +71,12 @@ export function showPersonMenu(person: RelatedPerson, { connection, followsYou }
       label: 'Remove follower',
       icon: 'person-remove-outline',
       onPress: () => confirmRemoveFollower(person),
+    },
+    {
+      label: 'Report',
+      icon: 'flag-outline',
+      isDestructive: true,
+      onPress: () => showReportDialog({ targetType: 'user', targetId: person.id, author: person }),
     },
     { label: 'Block', icon: 'ban-outline', isDestructive: true, onPress: () => confirmBlock(person) },
   ]);
