@@ -22,6 +22,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* An inactive tab would otherwise stay reachable with the keyboard. */
+      [aria-hidden='true'][style*='z-index: -1'] {
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -17,7 +17,7 @@ const person = buildPerson({
 test.each([
   ['Profile', { userId: person.id }, '3 followers'],
   ['EditProfile', undefined, 'How people find you'],
-  ['Portfolio', undefined, 'Reel by @studio.ochre'],
+  ['Portfolio', undefined, /Reel by @studio.ochre/],
   ['AddInstagramPosts', undefined, 'Paste from clipboard'],
   ['EditSample', { sampleId: sample.id }, 'Try the preview again'],
   ['SampleViewer', { userId: person.id, sampleId: sample.id }, 'Open on Instagram'],

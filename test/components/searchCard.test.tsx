@@ -36,7 +36,7 @@ test('Connect gives a haptic', async () => {
 });
 
 test('Connect on the first of 200 results re-renders only that card', async () => {
-  const otherNames = screen.getAllByText(/^Drummer[1-9]/).map((node) => node.children.join(''));
+  const otherNames = screen.getAllByLabelText(/^Drummer[1-9]/).map((card) => card.props['aria-label']);
   // Every card calls this hook whenever it renders.
   const hookSpy = jest.spyOn(relationshipCache, 'useRelationship');
 

@@ -15,6 +15,7 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 
 afterEach(async () => {
   await act(clearSession);
+  await act(async () => jest.runOnlyPendingTimers());
   server.reset();
 });
 
