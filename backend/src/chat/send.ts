@@ -1,27 +1,37 @@
 import type { Message, NewMessage } from '@crewfolk/contract/chat';
+import { createValidationError } from '@crewfolk/contract/errors';
+import { parseMediaId } from '@crewfolk/contract/media';
 import type { UserContext } from '../core/context';
-import { executeSql, queryOptionalRow, runTransaction } from '../core/database';
+import { queryRow } from '../core/database';
+import { createNotFoundError } from '../core/errors';
 import { consumeRateLimit } from '../core/rateLimits';
-import { insertMessage, MESSAGE_COLUMNS } from './messages';
-import { createNotConnectedError, loadThreadAccess } from './threads';
+import { createNotConnectedError, createUploadsDisabledError } from '../media/attachments';
+import { buildMessageColumns, signAttachment } from './columns';
+
+/** Maps each refusal code of the SQL function `send_message` to its error. */
+const REFUSAL_ERRORS = {
+  not_participant: () => createNotFoundError('chat'),
+  not_connected: createNotConnectedError,
+  uploads_disabled: createUploadsDisabledError,
+  invalid_attachment: () =>
+    createValidationError({ attachment: "That file isn't available. Attach it again." }),
+  invalid_listing: () => createNotFoundError('listing'),
+} satisfies Record<string, () => Error>;
+
+const SEND_QUERY = `SELECT result.refusal, ${buildMessageColumns('$2')}
+  FROM send_message($1, $2, $3, $4, $5, $6) result, LATERAL (SELECT (result.message).*) m`;
 
 export async function sendMessage(
-  { db, rateLimiters, viewerId }: UserContext,
-  input: NewMessage,
+  { db, config, rateLimiters, viewerId }: UserContext,
+  { threadId, body, clientId, attachment, listingId }: NewMessage,
 ): Promise<Message> {
   await consumeRateLimit(rateLimiters.messages, viewerId, 'You have sent a lot of messages.');
-  return runTransaction(db, async (tx) => {
-    // Whatever revokes access takes this lock too, so the checks below hold until commit.
-    await executeSql(tx, 'SELECT FROM threads WHERE id = $1 FOR NO KEY UPDATE', [input.threadId]);
-    const { canSend } = await loadThreadAccess(tx, viewerId, input.threadId);
-
-    const storedMessage = await queryOptionalRow<Message>(
-      tx,
-      `SELECT ${MESSAGE_COLUMNS} FROM messages m WHERE m.sender_id = $1 AND m.thread_id = $2 AND m.client_id = $3`,
-      [viewerId, input.threadId, input.clientId],
-    );
-    if (storedMessage) return storedMessage;
-    if (!canSend) throw createNotConnectedError();
-    return insertMessage(tx, viewerId, input);
-  });
+  const mediaId = attachment && parseMediaId(attachment.url);
+  const { refusal, ...message } = await queryRow<Message & { refusal: keyof typeof REFUSAL_ERRORS | null }>(
+    db,
+    SEND_QUERY,
+    [threadId, viewerId, body, clientId, mediaId, listingId],
+  );
+  if (refusal) throw REFUSAL_ERRORS[refusal]();
+  return signAttachment(config, viewerId, message);
 }

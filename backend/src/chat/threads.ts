@@ -1,5 +1,4 @@
 import type { Thread } from '@crewfolk/contract/chat';
-import { ApiError } from '@crewfolk/contract/errors';
 import type { Page, PageInput } from '@crewfolk/contract/route';
 import type { UserContext } from '../core/context';
 import {
@@ -13,27 +12,38 @@ import {
 import { createNotFoundError } from '../core/errors';
 import type { UserPair } from '../core/hooks';
 import { buildPage, decodeCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
+import { createNotConnectedError } from '../media/attachments';
 import { buildPersonJsonSql, PERSON_SUMMARY_COLUMNS } from '../people/columns';
 import { loadRelationship } from '../people/relationship';
-import { MESSAGE_COLUMNS } from './messages';
+import { buildMessageColumns, signAttachment } from './columns';
 
 const PEER_ID = 'CASE WHEN t.first_user_id = $1 THEN t.second_user_id ELSE t.first_user_id END';
 
-const CAN_SEND = `(t.type <> 'direct' OR EXISTS (
-  SELECT FROM connection_edges e JOIN users peer ON peer.id = e.peer_id
-  WHERE e.user_id = $1 AND e.peer_id = ${PEER_ID} AND peer.is_active OFFSET 0))`;
-
 const VIEWER_THREADS = 'thread_participants p JOIN threads t ON t.id = p.thread_id AND p.user_id = $1';
 
-const THREAD_COLUMNS = `t.id, t.type, p.last_message_at AS "lastMessageAt", ${CAN_SEND} AS "canSend",
-  ARRAY(SELECT user_id FROM thread_participants WHERE thread_id = t.id) AS "participantIds",
+/** The threads `t` of the viewer `$1`, without the support thread, which has its own screen. */
+export const LISTED_THREADS = `${VIEWER_THREADS} AND t.type <> 'support'`;
+
+const THREAD_COLUMNS = `t.id, t.type, t.group_id AS "groupId", p.last_message_at AS "lastMessageAt",
+  p.unread_count AS "unreadCount", is_thread_writable(t) AS "canSend",
+  ARRAY(SELECT user_id FROM thread_participants WHERE thread_id = t.id ORDER BY user_id) AS "participantIds",
   ${buildPersonJsonSql(PERSON_SUMMARY_COLUMNS, PEER_ID)} AS peer,
+  (SELECT u.display_name FROM blocks b JOIN users u ON u.id = b.blocked_id AND u.is_active
+   WHERE b.blocker_id = $1 AND b.blocked_id = ${PEER_ID}) AS "blockedPeerName",
+  (SELECT to_json(summary) FROM (
+    SELECT id, name, build_thumbnail_url(cover_media_id) AS "coverUrl", owner_id AS "ownerId"
+    FROM groups WHERE id = t.group_id
+  ) summary) AS "group",
   (SELECT to_json(message) FROM (
-    SELECT ${MESSAGE_COLUMNS} FROM messages m WHERE m.thread_id = t.id ORDER BY m.created_at DESC LIMIT 1
+    SELECT ${buildMessageColumns('$1')} FROM messages m
+    WHERE m.thread_id = t.id AND can_see_sender(t.type, $1, m.sender_id) ORDER BY m.created_at DESC LIMIT 1
   ) message) AS "lastMessage"`;
 
-export function createNotConnectedError(): ApiError {
-  return new ApiError(403, 'not_connected', 'You can only message people you are connected with.');
+function signLastMessage({ config, viewerId }: UserContext, thread: Thread): Thread {
+  return {
+    ...thread,
+    lastMessage: thread.lastMessage && signAttachment(config, viewerId, thread.lastMessage),
+  };
 }
 
 /** Throws a 404 unless the viewer is a participant. */
@@ -41,24 +51,24 @@ export async function loadThreadAccess(
   db: Queryable,
   viewerId: string,
   threadId: string,
-): Promise<Pick<Thread, 'canSend'>> {
-  const access = await queryOptionalRow<Pick<Thread, 'canSend'>>(
+): Promise<Pick<Thread, 'type'>> {
+  const access = await queryOptionalRow<Pick<Thread, 'type'>>(
     db,
-    `SELECT ${CAN_SEND} AS "canSend" FROM ${VIEWER_THREADS} WHERE t.id = $2`,
+    `SELECT t.type FROM ${VIEWER_THREADS} WHERE t.id = $2`,
     [viewerId, threadId],
   );
   if (!access) throw createNotFoundError('chat');
   return access;
 }
 
-export async function loadThread({ db, viewerId }: UserContext, threadId: string): Promise<Thread> {
+export async function loadThread(context: UserContext, threadId: string): Promise<Thread> {
   const thread = await queryOptionalRow<Thread>(
-    db,
+    context.db,
     `SELECT ${THREAD_COLUMNS} FROM ${VIEWER_THREADS} WHERE t.id = $2`,
-    [viewerId, threadId],
+    [context.viewerId, threadId],
   );
   if (!thread) throw createNotFoundError('chat');
-  return thread;
+  return signLastMessage(context, thread);
 }
 
 export async function loadDirectThread(context: UserContext, otherId: string): Promise<Thread> {
@@ -67,18 +77,16 @@ export async function loadDirectThread(context: UserContext, otherId: string): P
   return loadThread(context, threadId);
 }
 
-export async function listThreads(
-  { db, viewerId }: UserContext,
-  { cursor }: PageInput,
-): Promise<Page<Thread>> {
+export async function listThreads(context: UserContext, { cursor }: PageInput): Promise<Page<Thread>> {
   const rows = await queryRows<CursorRow<Thread>>(
-    db,
+    context.db,
     `SELECT ${THREAD_COLUMNS}, concat(p.last_message_at, '|', p.thread_id) AS cursor
-     FROM ${VIEWER_THREADS} WHERE (p.last_message_at, p.thread_id) < ($2, $3)
+     FROM ${LISTED_THREADS} WHERE (p.last_message_at, p.thread_id) < ($2, $3)
      ORDER BY p.last_message_at DESC, p.thread_id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
-    [viewerId, ...decodeCursor(cursor)],
+    [context.viewerId, ...decodeCursor(cursor)],
   );
-  return buildPage(rows);
+  const { items, next } = buildPage(rows);
+  return { items: items.map((thread) => signLastMessage(context, thread)), next };
 }
 
 /** Returns the id of the pair's thread. Users who connect again get their previous thread back. */

@@ -2,6 +2,7 @@ import { mediaRoutes } from '@crewfolk/contract/media';
 import type { Job } from '../core/jobs';
 import type { Module } from '../core/module';
 import { implementRoute } from '../core/routes';
+import { deleteUnsentAttachmentJob } from './attachments';
 import { sendMedia } from './download';
 import { deleteMediaFiles } from './storage';
 import { uploadMedia } from './upload';
@@ -15,8 +16,8 @@ const deleteMediaFilesJob: Job<{ mediaId: string }> = {
 export const mediaModule: Module = {
   routes: [
     implementRoute(mediaRoutes.upload, uploadMedia),
-    implementRoute(mediaRoutes.download, (context, { id }) => sendMedia(context, id, 'original')),
-    implementRoute(mediaRoutes.downloadThumbnail, (context, { id }) => sendMedia(context, id, 'thumbnail')),
+    implementRoute(mediaRoutes.download, (context, input) => sendMedia(context, input, 'original')),
+    implementRoute(mediaRoutes.downloadThumbnail, (context, input) => sendMedia(context, input, 'thumbnail')),
   ],
-  jobs: [deleteMediaFilesJob],
+  jobs: [deleteMediaFilesJob, deleteUnsentAttachmentJob],
 };

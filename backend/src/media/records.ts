@@ -14,13 +14,17 @@ export interface StoredMedia extends UploadedMedia {
 interface NewMedia {
   ownerId: string | null;
   name: string;
+  /** Set for an attachment, which is private to that thread. */
+  threadId?: string;
+  /** A document is stored unchanged, so it has no thumbnail. */
+  isDocument?: boolean;
   /** Writes the content and returns its MIME type. */
   writeFiles: (paths: MediaPaths) => Promise<string>;
 }
 
 export async function createMedia(
   { db, config }: AppContext,
-  { ownerId, name, writeFiles }: NewMedia,
+  { ownerId, name, threadId, isDocument = false, writeFiles }: NewMedia,
 ): Promise<StoredMedia> {
   const mediaId = randomUUID();
   const paths = await prepareMediaPaths(config, mediaId);
@@ -29,9 +33,10 @@ export async function createMedia(
     const { size } = await stat(paths.filePath);
     return await queryRow<StoredMedia>(
       db,
-      `INSERT INTO media (id, owner_id, name, mime, size_bytes, has_thumbnail) VALUES ($1, $2, $3, $4, $5, $6)
+      `INSERT INTO media (id, owner_id, name, mime, size_bytes, has_thumbnail, thread_id)
+       VALUES ($1, $2, $3, $4, $5, $6, $7)
        RETURNING id, build_media_url(id) AS url, name, mime, size_bytes AS "sizeBytes"`,
-      [mediaId, ownerId, name, mime, size, getFileCategory(mime) === 'image'],
+      [mediaId, ownerId, name, mime, size, !isDocument && getFileCategory(mime) === 'image', threadId],
     );
   } catch (error) {
     await deleteMediaFiles(config, mediaId);
@@ -39,7 +44,7 @@ export async function createMedia(
   }
 }
 
-/** Loads the upload at `url` if `ownerId` uploaded it. Otherwise throws a 422 for `field`. */
+/** Loads the public upload at `url` if `ownerId` uploaded it. Otherwise throws a 422 for `field`. */
 export async function loadOwnUpload(
   db: Queryable,
   ownerId: string,
@@ -48,7 +53,7 @@ export async function loadOwnUpload(
 ): Promise<{ id: string; category: FileCategory | null }> {
   const media = await queryOptionalRow<{ id: string; mime: string }>(
     db,
-    'SELECT id, mime FROM media WHERE id = $1 AND owner_id = $2 FOR KEY SHARE',
+    'SELECT id, mime FROM media WHERE id = $1 AND owner_id = $2 AND thread_id IS NULL FOR KEY SHARE',
     [parseMediaId(url), ownerId],
   );
   if (!media) throw createValidationError({ [field]: "That upload isn't available. Upload the file again." });

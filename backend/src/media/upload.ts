@@ -2,13 +2,20 @@ import { rename, rm } from 'node:fs/promises';
 import { unescape as decodePercentEscapes } from 'node:querystring';
 import { promisify } from 'node:util';
 import { createValidationError } from '@crewfolk/contract/errors';
-import { createFileTooLargeError, MAX_UPLOAD_BYTES, type UploadedMedia } from '@crewfolk/contract/media';
+import {
+  createFileTooLargeError,
+  MAX_UPLOAD_BYTES,
+  type UploadedMedia,
+  type UploadInput,
+} from '@crewfolk/contract/media';
 import multer, { MulterError } from 'multer';
 import { consumeRateLimit } from '../core/rateLimits';
 import type { RequestContext } from '../core/routes';
+import { assertCanAttach, scheduleUnsentAttachmentDeletion } from './attachments';
 import { detectAllowedMime, getFileCategory } from './fileTypes';
 import { writeImage } from './images';
-import { createMedia } from './records';
+import { createMedia, type StoredMedia } from './records';
+import { signMediaUrl } from './signedUrls';
 import { getIncomingDirectory, type MediaPaths } from './storage';
 import { writeVideo } from './videos';
 
@@ -43,26 +50,48 @@ function sanitizeFileName(originalName: string): string {
   return Array.from(name).slice(-MAX_FILE_NAME_LENGTH).join('').trim() || 'file';
 }
 
-async function writeWithoutLocation(sourcePath: string, mime: string, paths: MediaPaths): Promise<string> {
-  const category = getFileCategory(mime);
-  if (category === 'image') return writeImage(sourcePath, paths);
-  if (category === 'video') return writeVideo(sourcePath, mime, paths.filePath);
+async function writeUnchanged(sourcePath: string, mime: string, paths: MediaPaths): Promise<string> {
   await rename(sourcePath, paths.filePath);
   return mime;
 }
 
-export async function uploadMedia(context: RequestContext): Promise<UploadedMedia> {
-  await consumeRateLimit(context.rateLimiters.uploads, context.viewerId, 'You have uploaded a lot of files.');
+function writeWithoutLocation(sourcePath: string, mime: string, paths: MediaPaths): Promise<string> {
+  const category = getFileCategory(mime);
+  if (category === 'image') return writeImage(sourcePath, paths);
+  if (category === 'video') return writeVideo(sourcePath, mime, paths.filePath);
+  return writeUnchanged(sourcePath, mime, paths);
+}
+
+async function storeUpload(context: RequestContext, input: UploadInput): Promise<StoredMedia> {
+  const isDocument = input.as === 'document';
+  const writeContent = isDocument ? writeUnchanged : writeWithoutLocation;
   const file = await receiveFile(context);
   try {
     const mime = await detectAllowedMime(file.path);
-    const { id: _id, ...media } = await createMedia(context, {
+    return await createMedia(context, {
       ownerId: context.viewerId,
       name: sanitizeFileName(file.originalname),
-      writeFiles: (paths) => writeWithoutLocation(file.path, mime, paths),
+      threadId: input.threadId,
+      isDocument,
+      writeFiles: (paths) => writeContent(file.path, mime, paths),
     });
-    return media;
   } finally {
     await rm(file.path, { force: true });
   }
+}
+
+export async function uploadMedia(context: RequestContext, input: UploadInput): Promise<UploadedMedia> {
+  const { db, config, rateLimiters, viewerId } = context;
+  const { threadId } = input;
+  if (input.as === 'document' && !threadId) {
+    throw createValidationError({ as: 'Only a chat attachment can be sent as a document.' });
+  }
+  // Checked before the body is read, so a refused file never reaches the disk.
+  if (threadId) await assertCanAttach(db, viewerId, threadId);
+  await consumeRateLimit(rateLimiters.uploads, viewerId, 'You have uploaded a lot of files.');
+
+  const { id, ...media } = await storeUpload(context, input);
+  if (!threadId) return media;
+  await scheduleUnsentAttachmentDeletion(db, id);
+  return { ...media, url: signMediaUrl(config, viewerId, media.url) };
 }

@@ -1,0 +1,43 @@
+import type { Message } from '@crewfolk/contract/chat';
+import type { Config } from '../core/config';
+import { signMediaUrl } from '../media/signedUrls';
+import { PERSON_SUMMARY_COLUMNS } from '../people/columns';
+
+/** Joins each message `m` and its thread `t` to every participant `p` who can see that message. */
+export const VISIBLE_MESSAGES = `messages m JOIN threads t ON t.id = m.thread_id
+  JOIN thread_participants p ON p.thread_id = t.id AND can_see_sender(t.type, p.user_id, m.sender_id)`;
+
+/**
+ * Selects a `Message` from the `messages` row `m`. `viewerId` is an SQL expression. The attachment's URLs
+ * are unsigned until the row passes through `signAttachment`.
+ */
+export function buildMessageColumns(viewerId: string): string {
+  return `m.id, m.thread_id AS "threadId", m.sender_id AS "senderId", m.body, m.listing_id AS "listingId",
+    m.client_id AS "clientId", m.created_at AS "createdAt", m.changed_at AS "changedAt", m.deleted_at AS "deletedAt",
+    (SELECT to_json(sender) FROM (
+      SELECT ${PERSON_SUMMARY_COLUMNS} FROM users u
+      WHERE u.id = m.sender_id AND u.is_active AND (u.id = ${viewerId} OR NOT has_block_between(${viewerId}, u.id))
+    ) sender) AS sender,
+    (SELECT to_json(attachment) FROM (
+      SELECT build_media_url(id) AS url, name, mime, size_bytes AS "sizeBytes",
+        CASE WHEN has_thumbnail THEN build_thumbnail_url(id) END AS "thumbnailUrl"
+      FROM media WHERE id = m.media_id
+    ) attachment) AS attachment,
+    (SELECT to_json(listing) FROM (
+      SELECT id, kind, title, rate_min AS "rateMin", rate_max AS "rateMax", currency, status
+      FROM listings WHERE id = m.listing_id AND can_see_listing(${viewerId}, id)
+    ) listing) AS listing`;
+}
+
+export function signAttachment(config: Config, viewerId: string, message: Message): Message {
+  if (!message.attachment) return message;
+  const { url, thumbnailUrl } = message.attachment;
+  return {
+    ...message,
+    attachment: {
+      ...message.attachment,
+      url: signMediaUrl(config, viewerId, url),
+      thumbnailUrl: thumbnailUrl && signMediaUrl(config, viewerId, thumbnailUrl),
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import { executeSql, queryRows, type Transaction } from '../core/database';
+import { publishEvent } from '../core/events';
+import type { Hooks, UserPair } from '../core/hooks';
+import { threadChangedTopic } from './topics';
+import { recountUnreadMessages } from './unread';
+
+/** In the groups that the pair shares, each user's messages stop counting as unread for the other. */
+async function refreshSharedThreads(tx: Transaction, pair: UserPair): Promise<void> {
+  const userIds = [pair.userId, pair.otherId];
+  const sharedThreads = await queryRows<{ threadId: string }>(
+    tx,
+    `SELECT t.id AS "threadId" FROM threads t
+     JOIN thread_participants blocker ON blocker.thread_id = t.id AND blocker.user_id = $1
+     JOIN thread_participants blocked ON blocked.thread_id = t.id AND blocked.user_id = $2
+     ORDER BY t.id FOR NO KEY UPDATE OF t`,
+    userIds,
+  );
+  for (const { threadId } of sharedThreads) {
+    for (const userId of userIds) {
+      await recountUnreadMessages(tx, threadId, userId);
+      await publishEvent(tx, threadChangedTopic, { threadId, userId });
+    }
+  }
+}
+
+/** Makes the other participants reload the user's threads, in which the user is now "Deleted user". */
+async function refreshThreadsOfUser(tx: Transaction, { userId }: { userId: string }): Promise<void> {
+  await executeSql(
+    tx,
+    `SELECT publish_event($2, jsonb_build_object('threadId', other.thread_id, 'userId', other.user_id))
+     FROM thread_participants own JOIN thread_participants other USING (thread_id)
+     WHERE own.user_id = $1 AND other.user_id <> $1`,
+    [userId, threadChangedTopic.name],
+  );
+}
+
+export const chatHooks: Hooks = {
+  userBlocked: refreshSharedThreads,
+  deletionRequested: refreshThreadsOfUser,
+};
