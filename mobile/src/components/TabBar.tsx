@@ -1,7 +1,7 @@
 import { useColors } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -11,9 +11,13 @@ interface Props<Key extends string> {
   onSelect: (key: Key) => void;
 }
 
+const MIN_FULL_SIZE_TAB_WIDTH = 92;
+
 /** Underlined tabs within a screen. They scroll when their labels do not fit. */
 export function TabBar<Key extends string>({ labels, selectedKey, onSelect }: Props<Key>): ReactNode {
   const colors = useColors();
+  const keys = Object.keys(labels) as Key[];
+  const isCompact = useWindowDimensions().width / keys.length < MIN_FULL_SIZE_TAB_WIDTH;
   return (
     <View style={[styles.bar, { borderColor: colors.border }]}>
       <ScrollView
@@ -23,7 +27,7 @@ export function TabBar<Key extends string>({ labels, selectedKey, onSelect }: Pr
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.tabs}
       >
-        {(Object.keys(labels) as Key[]).map((key) => (
+        {keys.map((key) => (
           <Touchable
             key={key}
             role="tab"
@@ -31,7 +35,10 @@ export function TabBar<Key extends string>({ labels, selectedKey, onSelect }: Pr
             onPress={() => onSelect(key)}
             style={[styles.tab, key === selectedKey && { borderColor: colors.accent }]}
           >
-            <AppText variant="bodyBold" color={key === selectedKey ? 'text' : 'secondary'}>
+            <AppText
+              variant={isCompact ? 'detailBold' : 'bodyBold'}
+              color={key === selectedKey ? 'text' : 'secondary'}
+            >
               {labels[key]}
             </AppText>
           </Touchable>

@@ -11,7 +11,7 @@ import type { ButtonProps } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { IconText } from '../IconText';
 import { showSentRequestMenu } from './personMenus';
-import { sendRequest } from './sendRequest';
+import { acceptRequest, sendRequest } from './requestActions';
 
 interface Props {
   person: RelatedPerson;
@@ -74,7 +74,7 @@ function listConnectionButtons({ person, searchQuery }: Props, relationship: Rel
         },
         {
           label: 'Accept',
-          onPress: () => runConnectionAction(person, () => updateConnection(person, 'accept')),
+          onPress: () => runConnectionAction(person, () => acceptRequest(person)),
         },
       ];
     case 'connected':

@@ -31,6 +31,10 @@ function applyPatches({ confirmed, patches }: ChangeQueue): Relationship {
   return patches.reduce<Relationship>((relationship, patch) => ({ ...relationship, ...patch }), confirmed);
 }
 
+export function getRelationship(person: RelatedPerson): Relationship {
+  return queryClient.getQueryData<Relationship>(getKey(person.id)) ?? person.relationship;
+}
+
 export function useRelationship(person: RelatedPerson): Relationship | null {
   const { data } = useQuery<Relationship | null>({ queryKey: getKey(person.id), queryFn: skipToken });
   return data === undefined ? person.relationship : data;
@@ -43,7 +47,7 @@ function storeFetchedRelationship(
   requestedAt: number,
 ): void {
   const updatedAt = queryClient.getQueryState(getKey(userId))?.dataUpdatedAt ?? 0;
-  if (changeQueues.has(userId) || updatedAt > requestedAt) return;
+  if (changeQueues.has(userId) || updatedAt >= requestedAt) return;
   queryClient.setQueryData(getKey(userId), relationship, { updatedAt: requestedAt });
 }
 
@@ -98,7 +102,7 @@ export async function changeRelationship(
 ): Promise<void> {
   assertOnline();
   const queue = changeQueues.get(person.id) ?? {
-    confirmed: queryClient.getQueryData<Relationship>(getKey(person.id)) ?? person.relationship,
+    confirmed: getRelationship(person),
     patches: [],
     tail: Promise.resolve(),
     needsRefetch: false,

@@ -1,6 +1,8 @@
 import { requestConnection, updateConnection } from '@/hooks/relationships/actions';
+import { getRelationship } from '@/hooks/relationships/cache';
 import { runAction } from '@/lib/errors';
 import { getFirstName } from '@/lib/format';
+import { openThread } from '@/navigation/actions';
 import { showToast, useToastStore } from '@/store/toastStore';
 import type { RelatedPerson } from '@crewfolk/contract/people';
 import { formatCount } from '@crewfolk/contract/text';
@@ -22,4 +24,12 @@ export async function sendRequest(person: RelatedPerson, searchQuery?: string): 
   if (isToastShown && requestsLeft <= LOW_QUOTA_THRESHOLD) {
     showToast(`${message}. ${formatCount(requestsLeft, 'request')} left today.`, actions);
   }
+}
+
+/** Accepts a request and offers the chat, because an answered request leaves its list. */
+export async function acceptRequest(person: RelatedPerson): Promise<void> {
+  await updateConnection(person, 'accept');
+  const { threadId } = getRelationship(person);
+  const actions = threadId ? [{ label: 'Open chat', onPress: () => openThread(threadId) }] : [];
+  showToast(`You're connected with ${getFirstName(person)}`, actions);
 }
