@@ -1,3 +1,44 @@
+import { groupRoutes, invitationRoutes } from '@crewfolk/contract/groups';
+import { ideaRoutes } from '@crewfolk/contract/ideas';
+import { taskRoutes } from '@crewfolk/contract/tasks';
 import type { Module } from '../core/module';
+import { implementRoute } from '../core/routes';
+import { deleteGroup, purgeDeletedGroupsJob } from './deletion';
+import { createGroup, updateGroup } from './groups';
+import { groupHooks } from './hooks';
+import { createIdea, deleteIdea, ideasChangedTopic, listIdeas, setIdeaPinned } from './ideas';
+import { removeMember, transferOwnership } from './members';
+import { listGroups, listGroupsForInvitee, listInviteCandidates, loadGroupDetails } from './queries';
+import { acceptInvitation, declineInvitation, loadInvitation } from './receivedInvitations';
+import { sendInvitations } from './sendInvitations';
+import { createTask, deleteTask, listTasks, taskChangedTopic, updateTask } from './tasks';
+import { groupChangedTopic, membershipEndedTopic } from './topics';
 
-export const groupsModule: Module = { routes: [] };
+export const groupsModule: Module = {
+  routes: [
+    implementRoute(groupRoutes.list, listGroups),
+    implementRoute(groupRoutes.create, createGroup),
+    implementRoute(groupRoutes.get, ({ db, viewerId }, { id }) => loadGroupDetails(db, viewerId, id)),
+    implementRoute(groupRoutes.update, updateGroup),
+    implementRoute(groupRoutes.delete, deleteGroup),
+    implementRoute(groupRoutes.transferOwnership, transferOwnership),
+    implementRoute(groupRoutes.removeMember, removeMember),
+    implementRoute(invitationRoutes.listCandidates, listInviteCandidates),
+    implementRoute(invitationRoutes.listGroupsForUser, listGroupsForInvitee),
+    implementRoute(invitationRoutes.send, sendInvitations),
+    implementRoute(invitationRoutes.get, ({ db, viewerId }, { id }) => loadInvitation(db, viewerId, id)),
+    implementRoute(invitationRoutes.accept, acceptInvitation),
+    implementRoute(invitationRoutes.decline, declineInvitation),
+    implementRoute(ideaRoutes.list, listIdeas),
+    implementRoute(ideaRoutes.create, createIdea),
+    implementRoute(ideaRoutes.setPinned, setIdeaPinned),
+    implementRoute(ideaRoutes.delete, deleteIdea),
+    implementRoute(taskRoutes.list, listTasks),
+    implementRoute(taskRoutes.create, createTask),
+    implementRoute(taskRoutes.update, updateTask),
+    implementRoute(taskRoutes.delete, deleteTask),
+  ],
+  topics: [groupChangedTopic, membershipEndedTopic, ideasChangedTopic, taskChangedTopic],
+  jobs: [purgeDeletedGroupsJob],
+  hooks: groupHooks,
+};

@@ -1,0 +1,56 @@
+import type { Group } from '@crewfolk/contract/groups';
+import type { IdInput } from '@crewfolk/contract/route';
+import type { UserContext } from '../core/context';
+import { executeInBatches, executeSql, queryRows, type Transaction } from '../core/database';
+import type { Job } from '../core/jobs';
+import { assertOwner, changeGroup } from './access';
+import { deleteInvitations } from './invitationRecords';
+import { revokeAccess } from './members';
+
+const PURGE_BATCH_SIZE = 1000;
+
+/** Ends all access at once. `purgeDeletedGroupsJob` removes the content, which can be large. */
+export async function markGroupDeleted(tx: Transaction, group: Group): Promise<void> {
+  await executeSql(tx, 'UPDATE groups SET deleted_at = now(), cover_media_id = NULL WHERE id = $1', [
+    group.id,
+  ]);
+  await deleteInvitations(tx, 'group_id = $1', [group.id]);
+  const members = await queryRows<{ userId: string; isActive: boolean }>(
+    tx,
+    `DELETE FROM group_members WHERE group_id = $1 RETURNING user_id AS "userId", status = 'active' AS "isActive"`,
+    [group.id],
+  );
+  for (const { userId, isActive } of members) if (isActive) await revokeAccess(tx, group, userId);
+}
+
+export function deleteGroup(context: UserContext, { id }: IdInput): Promise<void> {
+  return changeGroup(context, id, async (tx, group) => {
+    assertOwner(group, context.viewerId, 'delete it');
+    await markGroupDeleted(tx, group);
+  });
+}
+
+function buildBatchDeleteSql(table: string, parentColumn: string): string {
+  return `DELETE FROM ${table}
+    WHERE id = ANY(ARRAY(SELECT id FROM ${table} WHERE ${parentColumn} = $1 LIMIT ${PURGE_BATCH_SIZE}))`;
+}
+
+/** Deleting a message releases its attachment, and a trigger on `media` then removes the file. */
+export const purgeDeletedGroupsJob: Job<unknown> = {
+  name: 'purge_deleted_groups',
+  schedule: '25 * * * *',
+  async run({ db }, _payload, signal) {
+    const groups = await queryRows<Pick<Group, 'id' | 'threadId'>>(
+      db,
+      `SELECT g.id, t.id AS "threadId" FROM groups g JOIN threads t ON t.group_id = g.id
+       WHERE g.deleted_at IS NOT NULL`,
+    );
+    for (const { id, threadId } of groups) {
+      if (signal.aborted) return;
+      await executeInBatches(db, buildBatchDeleteSql('messages', 'thread_id'), [threadId]);
+      await executeInBatches(db, buildBatchDeleteSql('ideas', 'group_id'), [id]);
+      await executeInBatches(db, buildBatchDeleteSql('tasks', 'group_id'), [id]);
+      await executeSql(db, 'DELETE FROM groups WHERE id = $1', [id]);
+    }
+  },
+};

@@ -1,0 +1,49 @@
+import type { Group, GroupChanges, GroupDetails } from '@crewfolk/contract/groups';
+import { createGroupThread } from '../chat/participants';
+import type { UserContext } from '../core/context';
+import { executeSql, queryRow, runTransaction } from '../core/database';
+import { publishEvent } from '../core/events';
+import { resolveOwnImageId } from '../media/records';
+import { assertOwner, changeGroup } from './access';
+import { addMember } from './members';
+import { loadGroupDetails } from './queries';
+import { groupChangedTopic } from './topics';
+
+export function createGroup(
+  { db, viewerId }: UserContext,
+  { name }: Pick<Group, 'name'>,
+): Promise<GroupDetails> {
+  return runTransaction(db, async (tx) => {
+    const { id } = await queryRow<{ id: string }>(
+      tx,
+      'INSERT INTO groups (owner_id, name) VALUES ($1, $2) RETURNING id',
+      [viewerId, name],
+    );
+    await createGroupThread(tx, id);
+    await addMember(tx, id, viewerId, null);
+    return loadGroupDetails(tx, viewerId, id);
+  });
+}
+
+export function updateGroup(
+  context: UserContext,
+  { coverUrl, ...changes }: GroupChanges,
+): Promise<GroupDetails> {
+  const { viewerId } = context;
+  return changeGroup(context, changes.id, async (tx, group) => {
+    assertOwner(group, viewerId, 'change its settings');
+    const { id, name, membersCanInvite, membersCanUpload } = { ...group, ...changes };
+    await executeSql(
+      tx,
+      'UPDATE groups SET name = $2, members_can_invite = $3, members_can_upload = $4 WHERE id = $1',
+      [id, name, membersCanInvite, membersCanUpload],
+    );
+    // An unchanged cover is not resolved again, because a former owner may have uploaded it.
+    if (coverUrl !== undefined && coverUrl !== group.coverUrl) {
+      const coverMediaId = await resolveOwnImageId(tx, viewerId, coverUrl, 'coverUrl');
+      await executeSql(tx, 'UPDATE groups SET cover_media_id = $2 WHERE id = $1', [id, coverMediaId]);
+    }
+    await publishEvent(tx, groupChangedTopic, { groupId: id });
+    return loadGroupDetails(tx, viewerId, id);
+  });
+}

@@ -1,0 +1,93 @@
+import type { PeopleListInput } from '@crewfolk/contract/connections';
+import type { Group, GroupDetails, WithInviteState } from '@crewfolk/contract/groups';
+import type { PersonSummary } from '@crewfolk/contract/people';
+import type { IdInput, Page, PageInput } from '@crewfolk/contract/route';
+import type { UserContext } from '../core/context';
+import { executeSql, queryRow, queryRows, type Queryable } from '../core/database';
+import { buildPage, decodeCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
+import { PERSON_SUMMARY_COLUMNS } from '../people/columns';
+import { USER_IS_VISIBLE } from '../people/visibility';
+import { buildNameMatchSql, buildNamePatterns } from '../search/nameFilter';
+import { loadGroup } from './access';
+import { GROUP_COLUMNS, INVITE_STATE, INVITEES_JSON, MEMBERS_JSON } from './columns';
+
+const GROUP_LIST_COLUMNS = `${GROUP_COLUMNS}, concat(m.updated_at, '|', m.group_id) AS cursor`;
+
+/** The viewer's groups after the keyset `$2`, `$3`. */
+const VIEWER_GROUPS = `group_members m JOIN groups g ON g.id = m.group_id
+  AND m.user_id = $1 AND m.status = 'active' AND (m.updated_at, m.group_id) < ($2, $3)`;
+
+const GROUP_LIST_ORDER = `ORDER BY m.updated_at DESC, m.group_id DESC LIMIT ${PAGE_QUERY_LIMIT}`;
+
+export async function loadGroupDetails(
+  db: Queryable,
+  viewerId: string,
+  groupId: string,
+): Promise<GroupDetails> {
+  const group = await loadGroup(db, viewerId, groupId);
+  const people = await queryRow<Pick<GroupDetails, 'members' | 'invitees'>>(
+    db,
+    `SELECT ${MEMBERS_JSON} AS members, ${INVITEES_JSON} AS invitees FROM groups g WHERE g.id = $2`,
+    [viewerId, groupId],
+  );
+  return { ...group, ...people };
+}
+
+/** Whether `userId` is an active member whom the viewer can see. */
+export async function isVisibleMember(
+  db: Queryable,
+  viewerId: string,
+  groupId: string,
+  userId: string,
+): Promise<boolean> {
+  const rowCount = await executeSql(
+    db,
+    `SELECT FROM group_members m JOIN users u ON u.id = m.user_id AND ${USER_IS_VISIBLE}
+     WHERE m.group_id = $2 AND m.user_id = $3 AND m.status = 'active'`,
+    [viewerId, groupId, userId],
+  );
+  return rowCount > 0;
+}
+
+export async function listGroups({ db, viewerId }: UserContext, { cursor }: PageInput): Promise<Page<Group>> {
+  const sql = `SELECT ${GROUP_LIST_COLUMNS} FROM ${VIEWER_GROUPS} ${GROUP_LIST_ORDER}`;
+  return buildPage(await queryRows<CursorRow<Group>>(db, sql, [viewerId, ...decodeCursor(cursor)]));
+}
+
+export async function listGroupsForInvitee(
+  { db, viewerId }: UserContext,
+  { id: inviteeId, cursor }: IdInput & PageInput,
+): Promise<Page<WithInviteState<Group>>> {
+  const rows = await queryRows<CursorRow<WithInviteState<Group>>>(
+    db,
+    `SELECT ${GROUP_LIST_COLUMNS}, ${INVITE_STATE} AS "inviteState"
+     FROM ${VIEWER_GROUPS} JOIN users u ON u.id = $4 AND ${USER_IS_VISIBLE}
+     WHERE g.members_can_invite OR g.owner_id = $1 ${GROUP_LIST_ORDER}`,
+    [viewerId, ...decodeCursor(cursor), inviteeId],
+  );
+  return buildPage(rows);
+}
+
+export async function listInviteCandidates(
+  { db, viewerId }: UserContext,
+  { id: groupId, cursor, q = '' }: IdInput & PeopleListInput,
+): Promise<Page<WithInviteState<PersonSummary>>> {
+  await loadGroup(db, viewerId, groupId);
+  // Each branch is ordered, so that the planner merges two index scans and stops after one page.
+  const rows = await queryRows<CursorRow<WithInviteState<PersonSummary>>>(
+    db,
+    `SELECT ${PERSON_SUMMARY_COLUMNS}, concat(link.created_at, '|', u.id) AS cursor,
+       (SELECT ${INVITE_STATE} FROM groups g WHERE g.id = $4) AS "inviteState"
+     FROM (
+       (SELECT created_at, peer_id AS user_id FROM connection_edges WHERE user_id = $1 ORDER BY 1 DESC, 2 DESC)
+       UNION ALL
+       (SELECT created_at, followee_id FROM follows WHERE follower_id = $1
+          AND NOT EXISTS (SELECT FROM connection_edges WHERE user_id = $1 AND peer_id = followee_id OFFSET 0)
+        ORDER BY 1 DESC, 2 DESC)
+     ) link JOIN users u ON u.id = link.user_id AND u.is_active AND ${buildNameMatchSql('$5')}
+     WHERE (link.created_at, link.user_id) < ($2, $3)
+     ORDER BY link.created_at DESC, link.user_id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
+    [viewerId, ...decodeCursor(cursor), groupId, buildNamePatterns(q)],
+  );
+  return buildPage(rows);
+}

@@ -1,0 +1,83 @@
+import { ApiError } from '@crewfolk/contract/errors';
+import {
+  canInvite,
+  MAX_INVITEE_COUNT,
+  type GroupDetails,
+  type InviteState,
+  type NewInvitations,
+} from '@crewfolk/contract/groups';
+import type { UserContext } from '../core/context';
+import { executeSql, queryRow, queryRows, runTransaction, type Transaction } from '../core/database';
+import { publishEvent } from '../core/events';
+import { lockUsers } from '../people/visibility';
+import { createOwnerOnlyError, loadGroup, lockGroup } from './access';
+import { INVITE_STATE } from './columns';
+import { notifyInvitees } from './invitationRecords';
+import { loadGroupDetails } from './queries';
+import { groupChangedTopic } from './topics';
+
+/** Returns those of `userIds` who need an invitation. Throws if the viewer may not invite one of them. */
+async function selectNewInvitees(
+  tx: Transaction,
+  viewerId: string,
+  { id: groupId, userIds }: NewInvitations,
+): Promise<string[]> {
+  const candidates = await queryRows<{ id: string; displayName: string; inviteState: InviteState }>(
+    tx,
+    `SELECT u.id, u.display_name AS "displayName", ${INVITE_STATE} AS "inviteState"
+     FROM groups g JOIN users u ON u.id = ANY($3) AND u.is_active
+     WHERE g.id = $2 AND (
+       EXISTS (SELECT FROM connection_edges WHERE user_id = $1 AND peer_id = u.id OFFSET 0)
+       OR EXISTS (SELECT FROM follows WHERE follower_id = $1 AND followee_id = u.id OFFSET 0))`,
+    [viewerId, groupId, userIds],
+  );
+  if (candidates.length < new Set(userIds).size) {
+    throw new ApiError(403, 'not_invitable', 'You can only invite your connections and people you follow.');
+  }
+  const removedMember = candidates.find(({ inviteState }) => inviteState === 'removed');
+  if (removedMember) throw createOwnerOnlyError(`invite ${removedMember.displayName} back`);
+  return candidates.filter(({ inviteState }) => inviteState === 'invitable').map(({ id }) => id);
+}
+
+async function insertInvitations(
+  tx: Transaction,
+  inviterId: string,
+  groupId: string,
+  inviteeIds: string[],
+): Promise<void> {
+  const values = [groupId, inviterId, inviteeIds];
+  await executeSql(
+    tx,
+    'INSERT INTO group_invitations (group_id, inviter_id, invitee_id) SELECT $1, $2, unnest($3::uuid[])',
+    values,
+  );
+  const { inviteeCount } = await queryRow<{ inviteeCount: number }>(
+    tx,
+    'SELECT count(DISTINCT invitee_id) AS "inviteeCount" FROM group_invitations WHERE group_id = $1',
+    [groupId],
+  );
+  if (inviteeCount > MAX_INVITEE_COUNT) {
+    throw new ApiError(
+      409,
+      'invitation_limit',
+      `A group can have ${MAX_INVITEE_COUNT} people invited at a time. The owner can cancel invitations in Group settings.`,
+    );
+  }
+  await notifyInvitees(tx, 'group_id = $1 AND inviter_id = $2 AND invitee_id = ANY($3)', values);
+  await publishEvent(tx, groupChangedTopic, { groupId });
+}
+
+/** Invites everyone or no one. Members, and people whom the viewer has already invited, are skipped. */
+export function sendInvitations({ db, viewerId }: UserContext, input: NewInvitations): Promise<GroupDetails> {
+  return runTransaction(db, async (tx) => {
+    // A block, a deletion request or a change of connection waits for these locks, then sees the invitations.
+    await lockUsers(tx, [viewerId, ...input.userIds]);
+    await lockGroup(tx, input.id);
+    const group = await loadGroup(tx, viewerId, input.id);
+    if (!canInvite(group, viewerId)) throw createOwnerOnlyError('invite people');
+
+    const inviteeIds = await selectNewInvitees(tx, viewerId, input);
+    if (inviteeIds.length > 0) await insertInvitations(tx, viewerId, group.id, inviteeIds);
+    return loadGroupDetails(tx, viewerId, group.id);
+  });
+}

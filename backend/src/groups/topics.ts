@@ -1,0 +1,44 @@
+import type { ServerEvents } from '@crewfolk/contract/socket';
+import type { AppContext } from '../core/context';
+import { queryRows } from '../core/database';
+import type { Topic } from '../core/events';
+import { getUserRoom } from '../core/rooms';
+import { buildNotBlockedSql } from '../people/visibility';
+
+export interface Audience {
+  groupId: string;
+  /** Leaves out the members who have a block with this user. */
+  authorId?: string;
+}
+
+export const getGroupOrderingKey = ({ groupId }: Audience): string => groupId;
+
+/** Reads the recipients at delivery, so a member who was removed meanwhile receives nothing. */
+export async function emitToMembers<Name extends keyof ServerEvents>(
+  { db, io }: AppContext,
+  { groupId, authorId }: Audience,
+  name: Name,
+  ...payload: Parameters<ServerEvents[Name]>
+): Promise<void> {
+  const members = await queryRows<{ userId: string }>(
+    db,
+    `SELECT m.user_id AS "userId" FROM group_members m
+     WHERE m.group_id = $1 AND m.status = 'active' AND ${buildNotBlockedSql('m.user_id', '$2')}`,
+    [groupId, authorId],
+  );
+  for (const { userId } of members) io.to(getUserRoom(userId)).emit(name, ...payload);
+}
+
+export const groupChangedTopic: Topic<{ groupId: string }> = {
+  name: 'group_changed',
+  getOrderingKey: getGroupOrderingKey,
+  deliver: (context, { groupId }) => emitToMembers(context, { groupId }, 'group:changed', { groupId }),
+};
+
+export const membershipEndedTopic: Topic<{ groupId: string; userId: string }> = {
+  name: 'group_membership_ended',
+  getOrderingKey: getGroupOrderingKey,
+  deliver({ io }, { groupId, userId }) {
+    io.to(getUserRoom(userId)).emit('group:removed', { groupId });
+  },
+};
