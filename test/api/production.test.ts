@@ -1,0 +1,73 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
+import { beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { createStorage } from '../support/database';
+
+const BUNDLE_PATH = 'backend/dist/main.js';
+const runNode = (args, options) => promisify(execFile)(process.execPath, args, options);
+let env;
+
+beforeAll(async () => {
+  await runNode(['build.js'], { cwd: 'backend' });
+});
+
+beforeEach(async () => {
+  const storage = await createStorage();
+  const secrets = {
+    SECRET_KEY: 's'.repeat(32),
+    SMTP_URL: 'smtp://mail.invalid',
+    MAIL_FROM: 'hello@crewfolk.test',
+  };
+  env = { ...process.env, ...storage.env, ...secrets, HOST: '127.0.0.1', PORT: '0' };
+  return storage.destroy;
+});
+
+async function startProductionServer() {
+  const child = spawn(process.execPath, [BUNDLE_PATH], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  onTestFinished(() => child.kill('SIGKILL'));
+  const [firstLogLine] = await once(createInterface(child.stdout), 'line');
+  return { child, url: `http://127.0.0.1:${JSON.parse(firstLogLine).port}` };
+}
+
+const getStatus = (url) =>
+  fetch(url).then(
+    (response) => response.status,
+    () => 'refused',
+  );
+
+test('without its settings, the server exits and names each of them', async () => {
+  await expect(runNode([BUNDLE_PATH], { env: {} })).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/DATABASE_URL.*SECRET_KEY.*MEDIA_DIR.*SMTP_URL.*MAIL_FROM/s),
+  });
+});
+
+test('servers that start together on an empty database all become healthy', async () => {
+  const servers = await Promise.all([startProductionServer(), startProductionServer()]);
+  expect(await Promise.all(servers.map(({ url }) => getStatus(`${url}/health`)))).toEqual([200, 200]);
+});
+
+test('no dev route is served', async () => {
+  const { url } = await startProductionServer();
+  expect([await getStatus(`${url}/dev/status`), await getStatus(`${url}/dev/codes`)]).toEqual([404, 404]);
+});
+
+test('SIGTERM lets a request in flight finish before the process exits', async () => {
+  const { child, url } = await startProductionServer();
+  const headers = { 'Content-Type': 'application/json', Expect: '100-continue' };
+  const inFlight = request(`${url}/auth/code/verify`, { method: 'POST', headers });
+  await once(inFlight, 'continue');
+
+  const exit = once(child, 'exit');
+  child.kill('SIGTERM');
+  await expect.poll(() => getStatus(`${url}/health`)).toBe('refused');
+  const [response] = await once(
+    inFlight.end(JSON.stringify({ email: 'a@example.test', code: '123456' })),
+    'response',
+  );
+
+  expect([response.resume().statusCode, await exit]).toEqual([422, [0, null]]);
+});
