@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { browserServices } from './browserServices';
 import { DevPanel } from './DevPanel';
+import { localPushService } from './localPushService';
 
 const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '4000';
 const isBrowser = Platform.OS === 'web';
@@ -19,6 +20,7 @@ function getApiUrl(): string {
 const App = createApp({
   ...(isBrowser ? browserServices : deviceServices),
   apiUrl: getApiUrl(),
+  push: localPushService,
   reportError: (error) => console.error('Reported error:', error),
 });
 

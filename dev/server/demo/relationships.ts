@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sendMessage } from '@crewfolk/backend/chat/send';
 import { loadDirectThread } from '@crewfolk/backend/chat/threads';
+import { markThreadRead } from '@crewfolk/backend/chat/unread';
 import { followUser } from '@crewfolk/backend/connections/follows';
 import { acceptRequest, requestConnection } from '@crewfolk/backend/connections/requests';
 import type { GetActor } from './accounts';
@@ -57,11 +58,9 @@ export async function seedRelationships(getActor: GetActor, handles: string[]): 
   for (const [handle, bodies] of Object.entries(CHATS_WITH_RHEA)) {
     const thread = await loadDirectThread(rhea, getId(handle));
     for (const [index, body] of bodies.entries()) {
-      await sendMessage(index % 2 === 0 ? rhea : getActor(handle), {
-        threadId: thread.id,
-        body,
-        clientId: randomUUID(),
-      });
+      const sender = index % 2 === 0 ? rhea : getActor(handle);
+      const message = await sendMessage(sender, { threadId: thread.id, body, clientId: randomUUID() });
+      await markThreadRead(sender, { id: thread.id, newestId: message.id });
     }
   }
 

@@ -6,15 +6,16 @@ import type { ClientEvents, ServerEvents } from '@crewfolk/contract/socket';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { io, type Socket } from 'socket.io-client';
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 import { createUnreachableError } from './client';
 
 type AppSocket = Socket<ServerEvents, ClientEvents>;
 type SocketEvents = ServerEvents & { connect: () => void };
 
 const RECONNECT_DELAY_MS = 1000;
+const CONNECTION_TIMEOUT_MS = 5000;
 
-const useSocketStore = create<{ socket: AppSocket | null }>(() => ({ socket: null }));
+const socketStore = createStore<{ socket: AppSocket | null }>(() => ({ socket: null }));
 
 /** Keeps a socket connected while the device is online. Returns a function that closes it. */
 export function openSocket(token: string): () => void {
@@ -38,32 +39,65 @@ export function openSocket(token: string): () => void {
   });
 
   const unsubscribers = [onlineManager.subscribe(syncConnection), focusManager.subscribe(syncConnection)];
-  useSocketStore.setState({ socket });
+  socketStore.setState({ socket });
   syncConnection();
 
   return () => {
     for (const unsubscribe of unsubscribers) unsubscribe();
     clearTimeout(reconnectTimer);
     socket.disconnect();
-    useSocketStore.setState({ socket: null });
+    socketStore.setState({ socket: null });
   };
 }
 
-export function getConnectedSocket(): AppSocket {
-  const { socket } = useSocketStore.getState();
-  if (!socket?.connected) throw createUnreachableError();
-  return socket;
+/** Follows whichever socket is open. Returns a function that removes the listener. */
+export function subscribeToSocketEvent<Name extends keyof SocketEvents>(
+  name: Name,
+  listener: SocketEvents[Name],
+): () => void {
+  const addListener = (socket: Socket | null): void => void socket?.on<string>(name, listener);
+  const removeListener = (socket: Socket | null): void => void socket?.off<string>(name, listener);
+
+  addListener(socketStore.getState().socket);
+  const unsubscribeFromStore = socketStore.subscribe((current, previous) => {
+    removeListener(previous.socket);
+    addListener(current.socket);
+  });
+  return () => {
+    unsubscribeFromStore();
+    removeListener(socketStore.getState().socket);
+  };
 }
 
 export function useSocketEvent<Name extends keyof SocketEvents>(
   name: Name,
   listener: SocketEvents[Name],
 ): void {
-  const socket: Socket | null = useSocketStore((state) => state.socket);
   const handleEvent = useEffectEvent(listener as (...args: unknown[]) => void);
-  useEffect(() => {
-    const forwardEvent = (...args: unknown[]): void => handleEvent(...args);
-    socket?.on<string>(name, forwardEvent);
-    return () => void socket?.off<string>(name, forwardEvent);
-  }, [socket, name]);
+  useEffect(() => subscribeToSocketEvent(name, (...args: unknown[]) => handleEvent(...args)), [name]);
+}
+
+/** Resolves when the socket connects, the device goes offline or the timeout passes. */
+function waitForConnectionOutcome(): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(stopWaiting, CONNECTION_TIMEOUT_MS);
+    const unsubscribers = [
+      subscribeToSocketEvent('connect', stopWaiting),
+      onlineManager.subscribe(stopWaiting),
+    ];
+
+    function stopWaiting(): void {
+      clearTimeout(timer);
+      for (const unsubscribe of unsubscribers) unsubscribe();
+      resolve();
+    }
+  });
+}
+
+/** Rejects with an `ApiError` if the socket does not connect in time. */
+export async function waitForConnectedSocket(): Promise<AppSocket> {
+  const { socket } = socketStore.getState();
+  if (!socket?.connected) await waitForConnectionOutcome();
+  if (!socket?.connected) throw createUnreachableError();
+  return socket;
 }

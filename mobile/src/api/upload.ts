@@ -4,6 +4,7 @@ import {
   MAX_UPLOAD_BYTES,
   mediaRoutes,
   type UploadedMedia,
+  type UploadInput,
 } from '@crewfolk/contract/media';
 import { callApi } from './client';
 
@@ -12,13 +13,22 @@ export type ReportProgress = (fraction: number) => void;
 // Enough for 25 MB on a slow mobile connection.
 const UPLOAD_TIMEOUT_MS = 10 * 60_000;
 
-export async function uploadFile(file: LocalFile, reportProgress?: ReportProgress): Promise<UploadedMedia> {
+export async function uploadFile(
+  file: LocalFile,
+  reportProgress?: ReportProgress,
+  params?: UploadInput,
+): Promise<UploadedMedia> {
   if ((file.sizeBytes ?? 0) > MAX_UPLOAD_BYTES) throw createFileTooLargeError();
   const data = new FormData();
   data.append('file', await getServices().createFormPart(file));
   return callApi(
     mediaRoutes.upload,
     {},
-    { data, timeout: UPLOAD_TIMEOUT_MS, onUploadProgress: ({ progress = 0 }) => reportProgress?.(progress) },
+    {
+      params,
+      data,
+      timeout: UPLOAD_TIMEOUT_MS,
+      onUploadProgress: ({ progress = 0 }) => reportProgress?.(progress),
+    },
   );
 }

@@ -1,6 +1,8 @@
 import { callApi } from '@/api/client';
+import { restoreOfflineCache } from '@/api/offlineCache';
 import { reportUnexpectedError } from '@/lib/errors';
 import { getServices } from '@/services/services';
+import { restoreOutbox } from '@/store/outboxStore';
 import { clearSession, USER_STORAGE_PREFIX, useSessionStore } from '@/store/sessionStore';
 import { authRoutes, type SignInResult } from '@crewfolk/contract/auth';
 import { ApiError } from '@crewfolk/contract/errors';
@@ -34,7 +36,11 @@ export async function restoreSession(): Promise<void> {
 
   const storedUser = await AsyncStorage.getItem(CURRENT_USER_KEY);
   useSessionStore.setState({ token, user: storedUser ? (JSON.parse(storedUser) as User) : null });
-  if (storedUser) return;
+  if (storedUser) {
+    // The app works without its cache, but starting without the outbox would overwrite unsent messages.
+    await Promise.all([restoreOutbox(), restoreOfflineCache().catch(reportUnexpectedError)]);
+    return;
+  }
 
   await refreshCurrentUser().catch((error: unknown) => {
     const isSettled =

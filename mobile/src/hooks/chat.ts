@@ -1,26 +1,58 @@
-import { assertOnline, createUnreachableError } from '@/api/client';
-import { invalidateRoute } from '@/api/queryClient';
-import { getConnectedSocket, useSocketEvent } from '@/api/socket';
-import { chatRoutes, type Message, type NewMessage, type SendResult } from '@crewfolk/contract/chat';
-import { ApiError } from '@crewfolk/contract/errors';
+import { deleteOfflineCopy } from '@/api/offlineCache';
+import { usePagedQuery, type PagedQuery } from '@/api/queries';
+import { getQueryKey, invalidateRoutes, queryClient } from '@/api/queryClient';
+import { useSocketEvent } from '@/api/socket';
+import { removeOutboxEntries } from '@/store/outboxStore';
+import { chatRoutes, type Thread, type ThreadEvent } from '@crewfolk/contract/chat';
+import type { Page } from '@crewfolk/contract/route';
+import { refetchThreadSummary, reloadHistory, storeMessage } from './chatMessages';
+import { useOutboxSender } from './chatOutbox';
 
-const ACKNOWLEDGEMENT_TIMEOUT_MS = 8000;
-
-function refetchThread({ threadId }: Message): void {
-  invalidateRoute(chatRoutes.listMessages, { id: threadId });
-  invalidateRoute(chatRoutes.listThreads);
+/** Lets a listed thread open, and take messages, offline even if it was never opened before. */
+function seedThreads({ items }: Page<Thread>, requestedAt: number): void {
+  for (const thread of items) {
+    const queryKey = getQueryKey(chatRoutes.getThread, { id: thread.id });
+    if (!queryClient.getQueryState(queryKey))
+      queryClient.setQueryData(queryKey, thread, { updatedAt: requestedAt });
+  }
 }
 
-export async function sendMessage(message: NewMessage): Promise<void> {
-  assertOnline();
-  const result = (await getConnectedSocket()
-    .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
-    .emitWithAck('message:send', message)
-    .catch(() => Promise.reject(createUnreachableError()))) as SendResult;
-  if ('error' in result) throw new ApiError(422, result.error.code, result.error.message);
-  refetchThread(result);
+export function useThreads(): PagedQuery<Thread> {
+  return usePagedQuery(chatRoutes.listThreads, {}, { onResponse: seedThreads });
+}
+
+function reloadThread({ threadId }: ThreadEvent): void {
+  reloadHistory(threadId);
+  refetchThreadSummary(threadId);
+}
+
+function dropThread({ threadId }: ThreadEvent): void {
+  removeOutboxEntries((entry) => entry.threadId === threadId);
+  for (const route of [chatRoutes.getThread, chatRoutes.listMessages, chatRoutes.listFiles]) {
+    const queryKey = getQueryKey(route, { id: threadId });
+    deleteOfflineCopy(queryKey);
+    void queryClient.resetQueries({ queryKey });
+  }
+  invalidateRoutes([chatRoutes.listThreads, chatRoutes.countUnread]);
+}
+
+/** Unlike a plain invalidation, this restarts a first fetch, whose response may predate the missed events. */
+function catchUpOnThreads(): void {
+  invalidateRoutes([
+    chatRoutes.listMessages,
+    chatRoutes.getThread,
+    chatRoutes.listThreads,
+    chatRoutes.countUnread,
+  ]);
 }
 
 export function useChatUpdates(): void {
-  useSocketEvent('message:new', refetchThread);
+  useSocketEvent('connect', catchUpOnThreads);
+  useSocketEvent('sync:required', catchUpOnThreads);
+  useSocketEvent('message:new', storeMessage);
+  useSocketEvent('message:deleted', storeMessage);
+  useSocketEvent('thread:read', ({ threadId }) => refetchThreadSummary(threadId));
+  useSocketEvent('thread:changed', reloadThread);
+  useSocketEvent('thread:removed', dropThread);
+  useOutboxSender();
 }

@@ -1,4 +1,7 @@
+import { useApiQuery } from '@/api/queries';
+import { formatBadgeCount } from '@/components/Badge';
 import { Icon, type IconName } from '@/components/Icon';
+import { usePushNotifications } from '@/hooks/push';
 import { ChatsScreen } from '@/screens/Chat/ChatsScreen';
 import { EventsScreen } from '@/screens/Events/EventsScreen';
 import { GroupsScreen } from '@/screens/Groups/GroupsScreen';
@@ -6,6 +9,7 @@ import { MarketplaceScreen } from '@/screens/Marketplace/MarketplaceScreen';
 import { SearchScreen } from '@/screens/Search/SearchScreen';
 import { useColors } from '@/theme/colors';
 import { TEXT_STYLES } from '@/theme/typography';
+import { chatRoutes } from '@crewfolk/contract/chat';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,6 +29,10 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function TabNavigator(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const unreadCount = useApiQuery(chatRoutes.countUnread, {}).data?.count;
+  const unreadBadge = unreadCount ? formatBadgeCount(unreadCount) : undefined;
+  usePushNotifications();
+
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
@@ -48,7 +56,20 @@ export function TabNavigator(): ReactNode {
       })}
     >
       <Tab.Screen name="Search" component={SearchScreen} />
-      <Tab.Screen name="Chats" component={ChatsScreen} />
+      <Tab.Screen
+        name="Chats"
+        component={ChatsScreen}
+        options={{
+          tabBarBadge: unreadBadge,
+          tabBarBadgeStyle: {
+            fontFamily: TEXT_STYLES.caption.fontFamily,
+            fontSize: TEXT_STYLES.caption.fontSize,
+            color: colors.onPrimary,
+            backgroundColor: colors.primary,
+          },
+          tabBarAccessibilityLabel: unreadBadge && `Chats, ${unreadBadge} unread`,
+        }}
+      />
       <Tab.Screen name="Groups" component={GroupsScreen} />
       <Tab.Screen name="Market" component={MarketplaceScreen} />
       <Tab.Screen name="Events" component={EventsScreen} />

@@ -1,3 +1,5 @@
+import type { Notification } from '@crewfolk/contract/notifications';
+
 export interface TokenStore {
   loadToken(): Promise<string | null>;
   saveToken(token: string): Promise<void>;
@@ -20,10 +22,19 @@ export interface PlatformServices {
   createFormPart: (file: LocalFile) => Promise<Blob>;
 }
 
+export interface PushService {
+  /** Resolves with this device's token, or `null` if the user denies notifications. */
+  register(): Promise<string | null>;
+  /** Reports notifications that arrive while the app is open. Returns a function that unsubscribes. */
+  onReceive(callback: (notification: Notification) => void): () => void;
+}
+
 /** The external dependencies that an entry point injects. */
 export interface Services extends PlatformServices {
   apiUrl: string;
   reportError: (error: unknown) => void;
+  /** Without it, notifications appear only in the app's own list. */
+  push?: PushService;
 }
 
 let currentServices: Services | null = null;

@@ -1,76 +1,103 @@
-import { usePagedQuery } from '@/api/queries';
-import { useCurrentUser } from '@/auth/currentUser';
-import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryView } from '@/components/QueryView';
-import { formatDay } from '@/lib/format';
+import { useMessageHistory, useOlderMessages } from '@/hooks/chatMessages';
+import { useMarkThreadRead } from '@/hooks/chatReadState';
+import { useOutboxStore, type OutboxEntry } from '@/store/outboxStore';
 import { useColors } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
-import { chatRoutes, type Message } from '@crewfolk/contract/chat';
-import { format, isSameDay } from 'date-fns';
-import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import type { Message, Thread } from '@crewfolk/contract/chat';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { MessageRow } from './MessageRow';
+import { OutboxRow } from './OutboxRow';
 
-function MessageRow({ message, previous }: { message: Message; previous: Message | undefined }): ReactNode {
+type Row = Message | OutboxEntry;
+
+const EMPTY_THREAD_HINTS: Record<Thread['type'], string> = {
+  direct: "Say hello, and tell them what you're working on.",
+  group: 'Say hello, and tell the group what comes first.',
+  support: 'Tell us what happened, and we will reply here.',
+};
+
+// A new message scrolls into view only when the list is already near its newest end.
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+
+const getRowKey = (row: Row): string => ('id' in row ? row.id : row.clientId);
+
+export function MessageList({ thread }: { thread: Thread }): ReactNode {
   const colors = useColors();
-  const isOwn = message.senderId === useCurrentUser().id;
-  const startsDay = !previous || !isSameDay(previous.createdAt, message.createdAt);
-  const bubbleColors = { backgroundColor: isOwn ? colors.primary : colors.card, borderColor: colors.border };
+  const listRef = useRef<FlatList<Row>>(null);
+  const history = useMessageHistory(thread.id);
+  const olderPage = useOlderMessages(thread.id);
+  const messages = history.data?.items ?? [];
+  const outbox = useOutboxStore((state) => state.entries);
+  const unsentEntries = outbox.filter(({ threadId }) => threadId === thread.id).reverse();
+  const newestPendingId = unsentEntries.find(({ status }) => status === 'pending')?.clientId;
 
-  return (
-    <View>
-      {startsDay && (
-        <AppText variant="label" color="secondary" isCentered style={styles.day}>
-          {formatDay(message.createdAt)}
-        </AppText>
-      )}
-      <View style={[styles.bubble, isOwn ? styles.ownBubble : styles.otherBubble, bubbleColors]}>
-        <AppText color={isOwn ? 'onPrimary' : 'text'}>{message.body}</AppText>
-        <AppText variant="caption" color={isOwn ? 'onPrimary' : 'secondary'} style={styles.time}>
-          {format(message.createdAt, 'p')}
-        </AppText>
-      </View>
-    </View>
-  );
-}
+  useMarkThreadRead(thread, messages[0]?.id);
+  useEffect(() => {
+    if (newestPendingId) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [newestPendingId]);
 
-export function MessageList({ threadId }: { threadId: string }): ReactNode {
-  const query = usePagedQuery(chatRoutes.listMessages, { id: threadId });
-  return (
-    <QueryView query={query}>
-      {({ items }) =>
-        items.length === 0 ? (
+  function loadOlderPage(): void {
+    if (history.data?.next && !olderPage.isPending) olderPage.mutate(history.data.next);
+  }
+
+  function renderRow({ item, index }: ListRenderItemInfo<Row>): ReactElement {
+    if (!('id' in item)) return <OutboxRow entry={item} />;
+    return (
+      <MessageRow thread={thread} message={item} previous={messages[index - unsentEntries.length + 1]} />
+    );
+  }
+
+  if (messages.length === 0 && unsentEntries.length === 0) {
+    return (
+      <QueryView query={history}>
+        {() => (
           <EmptyState
             icon="chatbubble-ellipses-outline"
             title="No messages yet"
-            message="Say hello, and tell them what you're working on."
+            message={EMPTY_THREAD_HINTS[thread.type]}
           />
-        ) : (
-          <FlatList
-            inverted
-            data={items}
-            renderItem={({ item, index }) => <MessageRow message={item} previous={items[index + 1]} />}
-            onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
-            contentContainerStyle={styles.content}
-          />
-        )
-      }
-    </QueryView>
+        )}
+      </QueryView>
+    );
+  }
+
+  const olderPageStatus = (
+    <View style={styles.status}>
+      {olderPage.isPending && <ActivityIndicator aria-label="Loading more" color={colors.accent} />}
+      {olderPage.isError && (
+        <Button variant="text" label="Couldn't load more. Retry" onPress={loadOlderPage} />
+      )}
+    </View>
+  );
+  return (
+    <>
+      {history.isError && (
+        <Button
+          variant="text"
+          label="Couldn't check for new messages. Retry"
+          onPress={() => void history.refetch()}
+        />
+      )}
+      <FlatList
+        ref={listRef}
+        inverted
+        data={[...unsentEntries, ...messages]}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        onEndReached={loadOlderPage}
+        ListFooterComponent={olderPageStatus}
+        maintainVisibleContentPosition={SCROLL_ANCHOR}
+        contentContainerStyle={styles.content}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.md },
-  day: { paddingVertical: SPACING.md },
-  bubble: {
-    maxWidth: '82%',
-    marginVertical: 3,
-    paddingHorizontal: 14,
-    paddingVertical: SPACING.sm,
-    borderWidth: 1,
-    borderRadius: 18,
-  },
-  ownBubble: { alignSelf: 'flex-end', borderBottomRightRadius: SPACING.xs },
-  otherBubble: { alignSelf: 'flex-start', borderBottomLeftRadius: SPACING.xs },
-  time: { alignSelf: 'flex-end' },
+  status: { paddingTop: SPACING.sm },
 });

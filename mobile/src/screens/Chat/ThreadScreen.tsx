@@ -1,31 +1,51 @@
 import { useApiQuery } from '@/api/queries';
-import { Avatar } from '@/components/Avatar';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Touchable } from '@/components/Touchable';
-import { openProfile } from '@/navigation/actions';
+import { navigationRef, openProfile } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/types';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
-import { chatRoutes } from '@crewfolk/contract/chat';
+import { chatRoutes, type Thread } from '@crewfolk/contract/chat';
 import type { ReactNode } from 'react';
-import { getThreadTitle } from './threadTitle';
+import { getThreadTitle } from './labels';
+import { ThreadAvatar } from './ThreadAvatar';
 import { ThreadView } from './ThreadView';
+
+/** Opens the thread's group, or the other user's profile. */
+function DetailsButton({ thread }: { thread: Thread }): ReactNode {
+  const { group, peer } = thread;
+  const avatar = <ThreadAvatar thread={thread} size={MIN_TOUCH_SIZE} />;
+  if (group) {
+    return (
+      <Touchable
+        aria-label={`Open ${group.name}`}
+        onPress={() => navigationRef.navigate('Group', { groupId: group.id })}
+      >
+        {avatar}
+      </Touchable>
+    );
+  }
+  return (
+    peer && (
+      <Touchable aria-label={`Profile of ${peer.displayName}`} onPress={() => openProfile(peer.id)}>
+        {avatar}
+      </Touchable>
+    )
+  );
+}
 
 export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
   const { threadId } = route.params;
   const thread = useApiQuery(chatRoutes.getThread, { id: threadId }).data;
-  const peer = thread?.peer;
-  const profileButton = peer && (
-    <Touchable aria-label={`Profile of ${peer.displayName}`} onPress={() => openProfile(peer.id)}>
-      <Avatar person={peer} size={MIN_TOUCH_SIZE} />
-    </Touchable>
+  const header = thread ? (
+    <ScreenHeader title={getThreadTitle(thread)} trailing={<DetailsButton thread={thread} />} />
+  ) : (
+    <ScreenHeader title="Chat" />
   );
 
   return (
-    <Screen
-      header={<ScreenHeader title={thread ? getThreadTitle(thread) : 'Chat'} trailing={profileButton} />}
-    >
-      <ThreadView key={threadId} threadId={threadId} />
+    <Screen header={header}>
+      <ThreadView threadId={threadId} />
     </Screen>
   );
 }

@@ -7,22 +7,26 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Composer } from './Composer';
+import { getReadOnlyNotice } from './labels';
 import { MessageList } from './MessageList';
+import { ThreadUploads } from './ThreadUploads';
 
-/** A thread's messages and send box. It must be a direct child of `Screen` to clear the keyboard. */
+/** A thread's messages and send box. */
 export function ThreadView({ threadId }: { threadId: string }): ReactNode {
   return (
     <QueryView query={useApiQuery(chatRoutes.getThread, { id: threadId })}>
-      {({ canSend }) => (
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View style={styles.fill}>
-            <MessageList threadId={threadId} />
+      {(thread) => (
+        // `automaticOffset` measures the view in the window, so it clears the keyboard below any header or tab bar.
+        <KeyboardAvoidingView key={threadId} behavior="padding" automaticOffset style={styles.container}>
+          <View style={styles.messages}>
+            <MessageList thread={thread} />
           </View>
-          {canSend ? (
+          <ThreadUploads threadId={threadId} />
+          {thread.canSend ? (
             <Composer threadId={threadId} />
           ) : (
             <AppText role="alert" color="secondary" isCentered style={styles.notice}>
-              {"This chat is read-only because you're no longer connected."}
+              {getReadOnlyNotice(thread)}
             </AppText>
           )}
         </KeyboardAvoidingView>
@@ -32,6 +36,7 @@ export function ThreadView({ threadId }: { threadId: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  container: { flex: 1 },
+  messages: { flex: 1, overflow: 'hidden' },
   notice: { padding: SPACING.md },
 });

@@ -1,0 +1,115 @@
+import { callApi } from '@/api/client';
+import { getQueryKey, invalidateRoute, invalidateRoutes, queryClient } from '@/api/queryClient';
+import {
+  applyChanges,
+  getLatestChangeTime,
+  mergeMessages,
+  truncateHistory,
+  type MessageHistory,
+} from '@/lib/messageHistory';
+import { removeOutboxEntries } from '@/store/outboxStore';
+import { chatRoutes, type Message } from '@crewfolk/contract/chat';
+import type { Timestamp } from '@crewfolk/contract/dates';
+import {
+  useMutation,
+  useQuery,
+  type QueryKey,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+const getHistoryKey = (threadId: string): QueryKey => getQueryKey(chatRoutes.listMessages, { id: threadId });
+
+function getCachedHistory(threadId: string): MessageHistory | undefined {
+  return queryClient.getQueryData(getHistoryKey(threadId));
+}
+
+function updateCachedHistory(threadId: string, update: (history: MessageHistory) => MessageHistory): void {
+  queryClient.setQueryData<MessageHistory>(getHistoryKey(threadId), (history) => history && update(history));
+}
+
+/** A message can reach the server although its acknowledgement is lost. */
+function removeDeliveredEntries(messages: Message[]): void {
+  removeOutboxEntries((entry) => messages.some(({ clientId }) => clientId === entry.clientId));
+}
+
+async function fetchNewestPage(threadId: string, signal: AbortSignal): Promise<MessageHistory> {
+  const getCachedMessages = (): Message[] => getCachedHistory(threadId)?.items ?? [];
+  const changeTimeBeforeRequest = getLatestChangeTime(getCachedMessages()) ?? '';
+  const page = await callApi(chatRoutes.listMessages, { id: threadId }, { signal });
+  const changesDuringRequest = getCachedMessages().filter(
+    ({ changedAt }) => changedAt > changeTimeBeforeRequest,
+  );
+  return applyChanges({ ...page, since: getLatestChangeTime(page.items) }, changesDuringRequest);
+}
+
+async function fetchChanges(threadId: string, since: Timestamp, signal: AbortSignal): Promise<Message[]> {
+  const changes: Message[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await callApi(chatRoutes.listMessages, { id: threadId, since, cursor }, { signal });
+    changes.push(...page.items);
+    cursor = page.next ?? undefined;
+  } while (cursor);
+  return changes;
+}
+
+async function fetchHistory(threadId: string, signal: AbortSignal): Promise<MessageHistory> {
+  const cached = getCachedHistory(threadId);
+  if (!cached?.since) return fetchNewestPage(threadId, signal);
+  const changes = await fetchChanges(threadId, cached.since, signal);
+  // The cache is read again, because socket events may have changed it during the request.
+  const history = applyChanges(getCachedHistory(threadId) ?? cached, changes);
+  return { ...history, since: getLatestChangeTime(changes) ?? cached.since };
+}
+
+/** Loads the newest page on mount. Each later fetch, on reconnect or on focus, catches up with `since`. */
+export function useMessageHistory(threadId: string): UseQueryResult<MessageHistory> {
+  // Names, listing cards and signed URLs change without a new `changedAt`, so a reopened thread reloads.
+  useEffect(() => () => updateCachedHistory(threadId, truncateHistory), [threadId]);
+  return useQuery({
+    queryKey: getHistoryKey(threadId),
+    queryFn: async ({ signal }) => {
+      const history = await fetchHistory(threadId, signal);
+      removeDeliveredEntries(history.items);
+      return history;
+    },
+    staleTime: 0,
+  });
+}
+
+/** The mutation takes the history's `next` cursor. */
+export function useOlderMessages(threadId: string): UseMutationResult<void, Error, string> {
+  return useMutation({
+    mutationFn: async (cursor: string) => {
+      const { items, next } = await callApi(chatRoutes.listMessages, { id: threadId, cursor });
+      // After a reload, the page no longer follows the loaded messages.
+      updateCachedHistory(threadId, (history) =>
+        history.next === cursor ? { ...mergeMessages(history, items), next } : history,
+      );
+    },
+  });
+}
+
+export function reloadHistory(threadId: string): void {
+  updateCachedHistory(threadId, truncateHistory);
+  invalidateRoute(chatRoutes.listMessages, { id: threadId });
+  invalidateRoute(chatRoutes.listFiles, { id: threadId });
+}
+
+export function refetchThreadSummary(threadId: string): void {
+  invalidateRoute(chatRoutes.getThread, { id: threadId });
+  invalidateRoutes([chatRoutes.listThreads, chatRoutes.countUnread]);
+}
+
+/** Stores a new or deleted message that came in a socket event or a response. */
+export function storeMessage(message: Message): void {
+  const { threadId } = message;
+  if (getCachedHistory(threadId))
+    updateCachedHistory(threadId, (history) => applyChanges(history, [message]));
+  else invalidateRoute(chatRoutes.listMessages, { id: threadId });
+  if (message.attachment || message.deletedAt) invalidateRoute(chatRoutes.listFiles, { id: threadId });
+  removeDeliveredEntries([message]);
+  refetchThreadSummary(threadId);
+}

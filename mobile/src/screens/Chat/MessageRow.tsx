@@ -1,0 +1,104 @@
+import { useCurrentUser } from '@/auth/currentUser';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { IconText } from '@/components/IconText';
+import { ListingSummaryCard } from '@/components/ListingSummaryCard';
+import { Touchable } from '@/components/Touchable';
+import { formatDay } from '@/lib/format';
+import { useColors } from '@/theme/colors';
+import { SPACING } from '@/theme/layout';
+import type { Message, Thread } from '@crewfolk/contract/chat';
+import { format, isSameDay } from 'date-fns';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AttachmentTile } from './AttachmentTile';
+import { bubbleStyles } from './bubbleStyles';
+import { DELETED_MESSAGE_TEXT, getSenderName, UNAVAILABLE_LISTING_TEXT } from './labels';
+import { showMessageMenu } from './messageMenus';
+
+interface Props {
+  thread: Thread;
+  message: Message;
+  /** The message above this one. */
+  previous: Message | undefined;
+}
+
+function MessageContent({ thread, message }: Omit<Props, 'previous'>): ReactNode {
+  const viewerId = useCurrentUser().id;
+  const { body, attachment, listing, createdAt } = message;
+  const isOwn = message.senderId === viewerId;
+  const detailColor = isOwn ? 'onPrimary' : 'secondary';
+  const openMenu = (): void => showMessageMenu(message, thread, viewerId);
+
+  return (
+    <>
+      {listing && <ListingSummaryCard listing={listing} />}
+      {attachment && <AttachmentTile attachment={attachment} onLongPress={openMenu} />}
+      <Touchable
+        accessibilityHint="Shows message options"
+        onPress={openMenu}
+        onLongPress={openMenu}
+        style={bubbleStyles.text}
+      >
+        {body !== '' && <AppText color={isOwn ? 'onPrimary' : 'text'}>{body}</AppText>}
+        {!body && !attachment && !listing && (
+          <IconText icon="briefcase-outline" color={detailColor}>
+            {UNAVAILABLE_LISTING_TEXT}
+          </IconText>
+        )}
+        <View style={bubbleStyles.footer}>
+          <AppText variant="caption" color={detailColor}>
+            {format(createdAt, 'p')}
+          </AppText>
+          {!body && <Icon name="ellipsis-horizontal" size={16} color={detailColor} />}
+        </View>
+      </Touchable>
+    </>
+  );
+}
+
+export function MessageRow({ thread, message, previous }: Props): ReactNode {
+  const colors = useColors();
+  const isOwn = message.senderId === useCurrentUser().id;
+  const startsDay = !previous || !isSameDay(previous.createdAt, message.createdAt);
+  const showsSender =
+    !isOwn && thread.type !== 'direct' && (startsDay || previous.senderId !== message.senderId);
+  const backgroundColor = isOwn && !message.deletedAt ? colors.primary : colors.card;
+
+  return (
+    <View>
+      {startsDay && (
+        <AppText variant="label" color="secondary" isCentered style={styles.day}>
+          {formatDay(message.createdAt)}
+        </AppText>
+      )}
+      {showsSender && (
+        <AppText variant="detail" color="accent" numberOfLines={1} style={styles.sender}>
+          {getSenderName(message, thread)}
+        </AppText>
+      )}
+      <View
+        style={[
+          bubbleStyles.bubble,
+          isOwn ? bubbleStyles.own : bubbleStyles.other,
+          { backgroundColor, borderColor: colors.border },
+        ]}
+      >
+        {message.deletedAt ? (
+          <View style={bubbleStyles.text}>
+            <IconText icon="trash-outline" color="secondary">
+              {DELETED_MESSAGE_TEXT}
+            </IconText>
+          </View>
+        ) : (
+          <MessageContent thread={thread} message={message} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { paddingVertical: SPACING.md },
+  sender: { marginTop: SPACING.sm, paddingHorizontal: SPACING.xs },
+});

@@ -1,0 +1,13 @@
+import { Avatar } from '@/components/Avatar';
+import type { Thread } from '@crewfolk/contract/chat';
+import type { ReactNode } from 'react';
+
+interface Props {
+  thread: Thread;
+  size?: number;
+}
+
+export function ThreadAvatar({ thread: { group, peer }, size }: Props): ReactNode {
+  const person = group ? { id: group.id, displayName: group.name, avatarUrl: group.coverUrl } : peer;
+  return <Avatar person={person} size={size} />;
+}

@@ -1,0 +1,113 @@
+import { useApiQuery, usePagedQuery } from '@/api/queries';
+import { useCurrentUser } from '@/auth/currentUser';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { PagedList } from '@/components/PagedList';
+import { QueryView } from '@/components/QueryView';
+import { RemoteImage } from '@/components/RemoteImage';
+import { formatDay, joinDetails } from '@/lib/format';
+import { useOutboxStore } from '@/store/outboxStore';
+import { useColors } from '@/theme/colors';
+import { RADIUS, SPACING } from '@/theme/layout';
+import { chatRoutes, type Message, type Thread } from '@crewfolk/contract/chat';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { openAttachment } from './AttachmentDialog';
+import { showAttachMenu } from './attachMenu';
+import { formatFileSize, getFileIcon } from './fileDetails';
+import { getSenderName } from './labels';
+import { showMessageMenu } from './messageMenus';
+import { OutboxRow } from './OutboxRow';
+import { ThreadUploads } from './ThreadUploads';
+
+function FileRow({ message, thread }: { message: Message; thread: Thread }): ReactNode {
+  const colors = useColors();
+  const viewerId = useCurrentUser().id;
+  const { attachment, createdAt } = message;
+  if (!attachment) return null;
+
+  const { name, mime, sizeBytes, thumbnailUrl } = attachment;
+  return (
+    <Card>
+      <ListRow
+        title={name}
+        subtitle={joinDetails([
+          formatFileSize(sizeBytes),
+          getSenderName(message, thread),
+          formatDay(createdAt),
+        ])}
+        numberOfLines={2}
+        leading={
+          <View style={[styles.thumbnail, { backgroundColor: colors.raised }]}>
+            <Icon name={getFileIcon(mime)} size={24} color="accent" />
+            {thumbnailUrl && <RemoteImage url={thumbnailUrl} />}
+          </View>
+        }
+        trailing={
+          <IconButton
+            variant="plain"
+            icon="ellipsis-horizontal"
+            label={`More options for ${name}`}
+            onPress={() => showMessageMenu(message, thread, viewerId)}
+          />
+        }
+        onPress={() => openAttachment(attachment)}
+      />
+    </Card>
+  );
+}
+
+function UnsentFiles({ threadId }: { threadId: string }): ReactNode {
+  return useOutboxStore((state) => state.entries)
+    .filter((entry) => entry.threadId === threadId && entry.attachment)
+    .map((entry) => <OutboxRow key={entry.clientId} entry={entry} />);
+}
+
+/** A thread's attachments, newest first. A file added here is sent as a message. */
+export function ThreadFiles({ threadId }: { threadId: string }): ReactNode {
+  const files = usePagedQuery(chatRoutes.listFiles, { id: threadId });
+  return (
+    <QueryView query={useApiQuery(chatRoutes.getThread, { id: threadId })}>
+      {(thread) => (
+        <>
+          <View style={styles.list}>
+            <PagedList
+              query={files}
+              emptyState={{
+                icon: 'folder-open-outline',
+                title: 'No files yet',
+                message:
+                  'Add photos, videos, audio, PDFs or ZIP files of up to 25 MB. Files sent in the chat appear here too.',
+              }}
+              ListHeaderComponent={<UnsentFiles threadId={threadId} />}
+              renderItem={({ item }) => <FileRow message={item} thread={thread} />}
+            />
+          </View>
+          <ThreadUploads threadId={threadId} />
+          <Button
+            icon="add"
+            label="Add a file"
+            onPress={() => showAttachMenu(threadId)}
+            style={styles.addButton}
+          />
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  thumbnail: {
+    width: 48,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+  },
+  addButton: { marginHorizontal: SPACING.md, marginVertical: SPACING.sm },
+});

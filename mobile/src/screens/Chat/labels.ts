@@ -1,0 +1,36 @@
+import { getFirstName } from '@/lib/format';
+import type { Message, Thread } from '@crewfolk/contract/chat';
+import { DELETED_USER_NAME } from '@crewfolk/contract/people';
+
+const SUPPORT_NAME = 'Crewfolk support';
+
+export const DELETED_MESSAGE_TEXT = 'Message deleted';
+export const UNAVAILABLE_LISTING_TEXT = 'This listing is no longer available';
+
+export function getThreadTitle({ type, group, peer, blockedPeerName }: Thread): string {
+  if (type === 'support') return SUPPORT_NAME;
+  return group?.name ?? peer?.displayName ?? blockedPeerName ?? DELETED_USER_NAME;
+}
+
+export function getSenderName({ sender }: Message, thread: Thread): string {
+  if (sender) return sender.displayName;
+  return thread.type === 'group' ? DELETED_USER_NAME : getThreadTitle(thread);
+}
+
+export function getReadOnlyNotice({ blockedPeerName }: Thread): string {
+  return blockedPeerName
+    ? `This chat is read-only because you blocked ${blockedPeerName}.`
+    : "This chat is read-only because you're no longer connected.";
+}
+
+/** The line under a thread's title in the list. */
+export function getThreadPreview({ type, lastMessage, blockedPeerName }: Thread, viewerId: string): string {
+  if (blockedPeerName) return 'You blocked this person';
+  if (!lastMessage) return 'No messages yet';
+  const { body, attachment, listing, sender, senderId, deletedAt } = lastMessage;
+  if (deletedAt) return DELETED_MESSAGE_TEXT;
+
+  const text = body || attachment?.name || listing?.title || UNAVAILABLE_LISTING_TEXT;
+  if (senderId === viewerId) return `You: ${text}`;
+  return type === 'group' ? `${sender ? getFirstName(sender) : DELETED_USER_NAME}: ${text}` : text;
+}

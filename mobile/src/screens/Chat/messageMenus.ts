@@ -1,0 +1,73 @@
+import { callApi } from '@/api/client';
+import { showConfirmation } from '@/components/overlays/ConfirmDialog';
+import { showMenu, type MenuItem } from '@/components/overlays/MenuDialog';
+import { showReportDialog } from '@/components/ReportDialog';
+import { storeMessage } from '@/hooks/chatMessages';
+import { retryEntry } from '@/hooks/chatOutbox';
+import { runAction } from '@/lib/errors';
+import { openProfile } from '@/navigation/actions';
+import { removeOutboxEntries, type OutboxEntry } from '@/store/outboxStore';
+import { chatRoutes, type Message, type Thread } from '@crewfolk/contract/chat';
+import { setStringAsync } from 'expo-clipboard';
+
+function createCopyItem(body: string): MenuItem | false {
+  return (
+    body !== '' && {
+      label: 'Copy text',
+      icon: 'copy-outline',
+      onPress: () => runAction(() => setStringAsync(body)),
+    }
+  );
+}
+
+function createDeleteItem(title: string, message: string, onConfirm: () => void): MenuItem {
+  return {
+    label: 'Delete',
+    icon: 'trash-outline',
+    isDestructive: true,
+    onPress: () =>
+      showConfirmation({ title, message, confirmLabel: 'Delete', isDestructive: true, onConfirm }),
+  };
+}
+
+async function deleteMessage(id: string): Promise<void> {
+  storeMessage(await callApi(chatRoutes.deleteMessage, { id }));
+}
+
+export function showMessageMenu(message: Message, thread: Thread, viewerId: string): void {
+  const { id, body, attachment, sender } = message;
+  const isOwn = message.senderId === viewerId;
+  const canDelete = isOwn || thread.group?.ownerId === viewerId;
+  const canReport = !isOwn && thread.type !== 'support';
+
+  showMenu(attachment?.name ?? 'Message', [
+    createCopyItem(body),
+    !isOwn &&
+      sender !== null && {
+        label: 'View profile',
+        icon: 'person-outline',
+        onPress: () => openProfile(sender.id),
+      },
+    canReport && {
+      label: 'Report',
+      icon: 'flag-outline',
+      onPress: () => showReportDialog({ targetType: 'message', targetId: id, author: sender }),
+    },
+    canDelete &&
+      createDeleteItem(
+        attachment ? 'Delete this file?' : 'Delete this message?',
+        'It will be removed for everyone in this chat.',
+        () => runAction(() => deleteMessage(id)),
+      ),
+  ]);
+}
+
+export function showUnsentMessageMenu(entry: OutboxEntry): void {
+  showMenu('Message not sent', [
+    { label: 'Try again', icon: 'refresh-outline', onPress: () => retryEntry(entry) },
+    createCopyItem(entry.body),
+    createDeleteItem('Delete this message?', 'It will be removed from this phone.', () =>
+      removeOutboxEntries(({ clientId }) => clientId === entry.clientId),
+    ),
+  ]);
+}

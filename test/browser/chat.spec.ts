@@ -1,0 +1,175 @@
+import { randomUUID } from 'node:crypto';
+import { chatRoutes } from '@crewfolk/contract/chat';
+import { connectUsers } from '../support/apiClient';
+import { createImage } from '../support/fixtures';
+import { chooseFile, getButton, getTextbox, getVisibleText, scrollList } from './support/actions';
+import { checkScreen } from './support/checkScreen';
+import { createUser, expect, test } from './support/fixtures';
+
+let anya;
+let bodhi;
+let bodhiSocket;
+let threadId;
+
+test.beforeEach(async () => {
+  anya = await createUser({ displayName: 'Anya Sen' });
+  bodhi = await createUser({ displayName: 'Bodhi Roy' });
+  threadId = await connectUsers(anya, bodhi);
+  bodhiSocket = await bodhi.connectSocket();
+});
+
+test.afterEach(() => bodhiSocket.disconnect());
+
+function sendAsBodhi(body) {
+  return bodhiSocket.emitWithAck('message:send', { threadId, body, clientId: randomUUID() });
+}
+
+async function sendFromApp(page, body) {
+  await getTextbox(page, 'Message').fill(body);
+  await getButton(page, 'Send').click();
+}
+
+async function listStoredBodies() {
+  return (await bodhi.listAll(chatRoutes.listMessages, { id: threadId })).map(({ body }) => body).reverse();
+}
+
+const listReceivedBodies = () => bodhiSocket.getEvents('message:new').map(({ body }) => body);
+
+/** A stored message's bubble is a button named by its text and time. */
+const getBubble = (page, body) => page.getByRole('button', { name: new RegExp(`^${body} \\d+:`) });
+
+/** A phone has the app's own files without a network, so only those are served. */
+async function restartOffline(page) {
+  await page.route(`${process.env.APP_URL}/**`, async (route) =>
+    route.fulfill({ response: await route.fetch() }),
+  );
+  await page.reload();
+}
+
+test('Acceptance 10: Offline send', async ({ openApp }) => {
+  const page = await openApp(anya, `/chats/${threadId}`);
+  await getTextbox(page, 'Message').waitFor();
+  await page.context().setOffline(true);
+
+  await sendFromApp(page, 'Running late');
+  await expect(page.getByText('Pending')).toBeVisible();
+  await page.context().setOffline(false);
+
+  await expect(getBubble(page, 'Running late')).toHaveCount(1);
+  await expect(page.getByText('Pending')).toHaveCount(0);
+  await expect.poll(listReceivedBodies).toEqual(['Running late']);
+  expect(await listStoredBodies()).toEqual(['Running late']);
+});
+
+test('Acceptance 10: Offline send, with a restart while the messages are pending', async ({ openApp }) => {
+  await sendAsBodhi('Where are you');
+  const page = await openApp(anya, `/chats/${threadId}`);
+  await getBubble(page, 'Where are you').waitFor();
+  await page.context().setOffline(true);
+  await sendFromApp(page, 'In the metro');
+  await sendFromApp(page, 'Ten minutes');
+
+  await restartOffline(page);
+  await expect(page.getByRole('alert')).toContainText("You're offline");
+  await expect(getBubble(page, 'Where are you')).toBeVisible();
+  await expect(page.getByText('Pending')).toHaveCount(2);
+  await checkScreen(page, 'thread-offline');
+  await page.context().setOffline(false);
+
+  const expectedBodies = ['Where are you', 'In the metro', 'Ten minutes'];
+  await expect(page.getByText('Pending')).toHaveCount(0);
+  await expect.poll(listReceivedBodies).toEqual(expectedBodies);
+  expect(await listStoredBodies()).toEqual(expectedBodies);
+});
+
+test('a cached profile opens after an offline restart', async ({ openApp }) => {
+  const page = await openApp(anya, `/people/${bodhi.id}`);
+  await getButton(page, 'Message').waitFor();
+  await page.context().setOffline(true);
+
+  await restartOffline(page);
+
+  await expect(getVisibleText(page, 'Bodhi Roy')).toBeVisible();
+});
+
+test('reconnecting catches up on new and deleted messages', async ({ openApp }) => {
+  const { id } = await sendAsBodhi('Call time is six');
+  const page = await openApp(anya, `/chats/${threadId}`);
+  await getBubble(page, 'Call time is six').waitFor();
+  await page.context().setOffline(true);
+  await page.getByRole('alert').waitFor();
+
+  await bodhi.call(chatRoutes.deleteMessage, { id });
+  await sendAsBodhi('Call time is seven');
+  await page.context().setOffline(false);
+
+  await expect(getBubble(page, 'Call time is seven')).toBeVisible();
+  await expect(getVisibleText(page, 'Message deleted')).toBeVisible();
+});
+
+test('a new message raises a notification and a badge, which clears when it is read', async ({ openApp }) => {
+  const page = await openApp(anya, '/chats');
+  const chatsTab = page.getByRole('tab', { name: /Chats/ });
+  await page.getByText('No messages yet').waitFor();
+  await page.waitForLoadState('networkidle');
+
+  await sendAsBodhi('Found a rooftop');
+  await sendAsBodhi('It faces west');
+  await expect(page.getByRole('status')).toContainText('Bodhi Roy sent you a message.');
+  await expect(chatsTab).toHaveAccessibleName('Chats, 2 unread');
+  await checkScreen(page, 'chats');
+
+  await page.getByRole('button', { name: 'Bodhi Roy, 2 unread' }).click();
+  await getBubble(page, 'It faces west').waitFor();
+  await getButton(page, 'Back').click();
+  await expect(chatsTab).not.toHaveAccessibleName(/unread/);
+});
+
+test('history pages back to the first message', async ({ openApp }) => {
+  for (let index = 0; index < 60; index += 1) await sendAsBodhi(`Take ${index}`);
+  const page = await openApp(anya, `/chats/${threadId}`);
+  await getBubble(page, 'Take 59').waitFor();
+
+  await expect(async () => {
+    await scrollList(page, -1500);
+    await expect(getBubble(page, 'Take 0')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [100], timeout: 30_000 });
+});
+
+test('a photo and a file reach the chat, and a failed upload can be retried', async ({ openApp }) => {
+  await sendAsBodhi('Send me the still and the plan');
+  const page = await openApp(anya, `/chats/${threadId}`);
+  await getButton(page, 'Attach').click();
+  await chooseFile(page, 'Photo or video', {
+    name: 'still.jpeg',
+    mimeType: 'image/jpeg',
+    buffer: await createImage(),
+  });
+  await expect(getButton(page, 'Open still.jpeg').locator('img')).toHaveJSProperty('naturalWidth', 64);
+
+  await page.route(/\/media\?/, (route) => route.abort(), { times: 1 });
+  await getButton(page, 'Attach').click();
+  await chooseFile(page, 'File', {
+    name: 'शूट योजना.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('%PDF-1.7\n'),
+  });
+  await getButton(page, 'Retry').click();
+
+  await expect(getButton(page, 'Open शूट योजना.pdf')).toBeVisible();
+  await checkScreen(page, 'thread');
+  await getButton(page, 'Open still.jpeg').click();
+  await checkScreen(page, 'attachment');
+});
+
+test('a sender deletes their own message', async ({ openApp }) => {
+  const page = await openApp(anya, `/chats/${threadId}`);
+  await sendFromApp(page, 'Wrong chat');
+
+  await getBubble(page, 'Wrong chat').click();
+  await getButton(page, 'Delete').click();
+  await getButton(page.getByRole('dialog', { name: 'Delete this message?' }), 'Delete').click();
+
+  await expect(getVisibleText(page, 'Message deleted')).toBeVisible();
+  expect(await listStoredBodies()).toEqual(['']);
+});
