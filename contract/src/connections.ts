@@ -1,4 +1,5 @@
 import type { Timestamp } from './dates';
+import type { Enquiry } from './marketplace';
 import type { PersonSummary, RelatedPerson, Relationship } from './people';
 import {
   defineRoute,
@@ -10,7 +11,7 @@ import {
   type PageInput,
 } from './route';
 import type { SampleThumbnail } from './samples';
-import { buildNullableTextSchema, buildTextSchema, idFields, pageFields } from './schemas';
+import { buildNullableTextSchema, buildTextSchema, idFields, idSchema, pageFields } from './schemas';
 import { searchTextSchema } from './search';
 
 export const MAX_NOTE_LENGTH = 200;
@@ -20,6 +21,8 @@ export interface NewConnectionRequest extends IdInput {
   note?: string | null;
   /** The search that led here. The server derives `foundUnder` from it and never stores it. */
   q?: string;
+  /** Makes the request an enquiry about this listing of the recipient. `note` then belongs to the enquiry. */
+  listingId?: string;
 }
 
 export interface RequestResult extends Relationship {
@@ -32,6 +35,8 @@ export interface ConnectionRequest extends RelatedPerson {
   note: string | null;
   /** Crafts, cities and hashtags, such as "Drummer · Pune". */
   foundUnder: string | null;
+  /** The latest enquiries that wait on this request. */
+  enquiries: Pick<Enquiry, 'listing' | 'note'>[];
   thumbnails: SampleThumbnail[];
   requestedAt: Timestamp;
 }
@@ -56,6 +61,7 @@ export const connectionRoutes = {
     ...idFields,
     note: noteSchema,
     q: searchTextSchema,
+    listingId: idSchema.empty(null),
   }),
   accept: defineRoute<IdInput, Relationship>('post', '/users/:id/connection/accept', idFields),
   decline: defineRoute<IdInput, Relationship>('post', '/users/:id/connection/decline', idFields),

@@ -1,9 +1,30 @@
+import type Joi from 'joi';
+import { buildWholeNumberSchema } from './numbers';
+import { reportInvalid } from './validation';
+
+export const MAX_RATE = 1_000_000_000;
+
 export interface RateRange {
   /** Whole units of `currency`. Either end may be absent. */
   rateMin: number | null;
   rateMax: number | null;
   /** An ISO 4217 code. */
   currency: string;
+}
+
+export const rateMinSchema = buildWholeNumberSchema('The minimum', { min: 0, max: MAX_RATE }).default(null);
+
+/** `minFieldName` is the sibling field that holds the minimum. It must be declared before this one. */
+export function buildRateMaxSchema(minFieldName: string): Joi.Schema {
+  return buildWholeNumberSchema('The maximum', { min: 0, max: MAX_RATE })
+    .default(null)
+    .custom((maximum: number, helpers) => {
+      const [siblings] = helpers.state.ancestors as [Record<string, unknown>];
+      const minimum = siblings[minFieldName];
+      return typeof minimum === 'number' && maximum < minimum
+        ? reportInvalid(helpers, "The maximum can't be lower than the minimum.")
+        : maximum;
+    });
 }
 
 function formatAmount(amount: number, currency: string): string {

@@ -6,6 +6,7 @@ import { queryRow, queryRows } from '../core/database';
 import { buildPage, decodeCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
 import { PERSON_SUMMARY_COLUMNS, RELATED_PERSON_COLUMNS, THUMBNAILS_QUERY } from '../people/columns';
 import { buildNameMatchSql, buildNamePatterns } from '../search/nameFilter';
+import { buildStrangerNoteSql, ENQUIRY_CONTENT_COLUMNS } from './enquiryColumns';
 
 /** A table that links the viewer to other users; it is aliased as `link`. */
 interface LinkTable {
@@ -30,12 +31,17 @@ function buildListQuery({
     ORDER BY link.created_at DESC, link.${otherColumn} DESC LIMIT ${PAGE_QUERY_LIMIT}`;
 }
 
+const WAITING_ENQUIRIES_QUERY = `SELECT to_json(enquiry) FROM (
+  SELECT ${ENQUIRY_CONTENT_COLUMNS} FROM enquiries q
+  WHERE q.enquirer_id = link.requester_id AND q.poster_id = link.addressee_id AND q.is_waiting
+  ORDER BY q.created_at DESC LIMIT 5) enquiry`;
+
 const PENDING_REQUESTS = {
   table: 'connections',
   condition: `link.status = 'pending'`,
   columns: `${RELATED_PERSON_COLUMNS}, link.found_under AS "foundUnder", link.created_at AS "requestedAt",
-    ARRAY(${THUMBNAILS_QUERY} LIMIT 4) AS thumbnails,
-    CASE WHEN link.requester_id = $1 OR NOT (SELECT is_minor(dob) FROM users WHERE id = $1) THEN link.note END AS note`,
+    ARRAY(${THUMBNAILS_QUERY} LIMIT 4) AS thumbnails, ARRAY(${WAITING_ENQUIRIES_QUERY}) AS enquiries,
+    ${buildStrangerNoteSql('link.note', 'link.requester_id')} AS note`,
 };
 
 const RECEIVED_QUERY = buildListQuery({

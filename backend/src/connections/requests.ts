@@ -3,6 +3,7 @@ import { ApiError } from '@crewfolk/contract/errors';
 import type { Relationship } from '@crewfolk/contract/people';
 import type { IdInput } from '@crewfolk/contract/route';
 import type { UserContext } from '../core/context';
+import type { Transaction } from '../core/database';
 import { formatDelay } from '../core/errors';
 import { describeSearchContext } from '../search/requestContext';
 import { changeRelationship } from './changes';
@@ -19,30 +20,40 @@ function createRequestClosedError(): ApiError {
   return new ApiError(409, 'request_closed', 'That request is no longer open.');
 }
 
+/** Opens a request or accepts a crossed one. Does nothing if the viewer has asked already or is connected. */
+async function sendRequest(
+  context: UserContext,
+  tx: Transaction,
+  { connection, canRequestAt }: Relationship,
+  { id: otherId, note = null, q = '' }: NewConnectionRequest,
+): Promise<void> {
+  const { viewerId } = context;
+  if (connection === 'sent' || connection === 'connected') return;
+  if (connection === 'received') {
+    return establishConnection(context, tx, { requesterId: otherId, addresseeId: viewerId }, note);
+  }
+  if (canRequestAt) {
+    const delay = formatDelay(Date.parse(canRequestAt) - Date.now());
+    throw new ApiError(409, 'request_cooldown', `You can ask this person again in ${delay}.`);
+  }
+  await assertRequestQuota(tx, viewerId);
+  const foundUnder = await describeSearchContext(tx, q, otherId);
+  await openRequest(tx, { requesterId: viewerId, addresseeId: otherId, note, foundUnder });
+}
+
 export async function requestConnection(
   context: UserContext,
   input: NewConnectionRequest,
 ): Promise<RequestResult> {
-  const { db, viewerId } = context;
-  const { id: otherId, note = null, q = '' } = input;
+  const { db, runHook, viewerId } = context;
+  const { id: otherId, listingId, note = null } = input;
 
-  const relationship = await changeRelationship(
-    context,
-    otherId,
-    async (tx, { connection, canRequestAt }) => {
-      if (connection === 'sent' || connection === 'connected') return;
-      if (connection === 'received') {
-        return establishConnection(context, tx, { requesterId: otherId, addresseeId: viewerId }, note);
-      }
-      if (canRequestAt) {
-        const delay = formatDelay(Date.parse(canRequestAt) - Date.now());
-        throw new ApiError(409, 'request_cooldown', `You can ask this person again in ${delay}.`);
-      }
-      await assertRequestQuota(tx, viewerId);
-      const foundUnder = await describeSearchContext(tx, q, otherId);
-      await openRequest(tx, { requesterId: viewerId, addresseeId: otherId, note, foundUnder });
-    },
-  );
+  const relationship = await changeRelationship(context, otherId, async (tx, current) => {
+    if (!listingId) return sendRequest(context, tx, current, input);
+    // The note belongs to the enquiry, so it reaches the chat once, with the listing.
+    await sendRequest(context, tx, current, { id: otherId });
+    await runHook('listingAttached', tx, { userId: viewerId, otherId, listingId, note });
+  });
 
   const { requestsLeft } = await loadRequestQuota(db, viewerId);
   return { ...relationship, requestsLeft };

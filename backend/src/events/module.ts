@@ -1,3 +1,33 @@
+import { bookingRoutes, eventRoutes } from '@crewfolk/contract/events';
 import type { Module } from '../core/module';
+import { implementRoute } from '../core/routes';
+import { bookEvent, cancelBooking, cancelBookingsBetween, cancelUserBookings } from './bookings';
+import { cancelEvent, cancelHostedEvents, createEvent, updateEvent } from './events';
+import { listAttendees, listBookedEvents, listHostedEvents } from './lists';
+import { loadEvent } from './queries';
+import { listUpcomingEvents, searchEvents } from './search';
+import { suggestTimeZones } from './timeZones';
 
-export const eventsModule: Module = { routes: [] };
+export const eventsModule: Module = {
+  routes: [
+    implementRoute(eventRoutes.list, listUpcomingEvents),
+    implementRoute(eventRoutes.search, searchEvents),
+    implementRoute(eventRoutes.listHosted, listHostedEvents),
+    implementRoute(eventRoutes.create, createEvent),
+    implementRoute(eventRoutes.get, ({ db, viewerId }, { id }) => loadEvent(db, viewerId, id)),
+    implementRoute(eventRoutes.update, updateEvent),
+    implementRoute(eventRoutes.cancel, cancelEvent),
+    implementRoute(eventRoutes.suggestTimeZones, (_context, { q }) => ({ items: suggestTimeZones(q) })),
+    implementRoute(bookingRoutes.book, bookEvent),
+    implementRoute(bookingRoutes.cancel, cancelBooking),
+    implementRoute(bookingRoutes.listOwn, listBookedEvents),
+    implementRoute(bookingRoutes.listAttendees, listAttendees),
+  ],
+  hooks: {
+    userBlocked: cancelBookingsBetween,
+    async deletionRequested(tx, { userId }) {
+      await cancelHostedEvents(tx, userId);
+      await cancelUserBookings(tx, userId, null);
+    },
+  },
+};

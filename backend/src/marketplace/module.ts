@@ -1,3 +1,36 @@
+import { creditRoutes, enquiryRoutes, listingRoutes } from '@crewfolk/contract/marketplace';
+import { advanceBandsJob } from '../catalog/bandJob';
 import type { Module } from '../core/module';
+import { implementRoute } from '../core/routes';
+import { listCredits, updateCredit } from './credits';
+import { createEnquiry, deleteEnquiriesBetween, deleteWaitingEnquiries, deliverEnquiries } from './enquiries';
+import { listReceivedEnquiries, listSentEnquiries } from './enquiryLists';
+import { agreeHire } from './hires';
+import { closeListing, closeUserListings, createListing, updateListing } from './listings';
+import { listOwnListings, loadListing } from './queries';
+import { listListings, searchListings } from './search';
 
-export const marketplaceModule: Module = { routes: [] };
+export const marketplaceModule: Module = {
+  routes: [
+    implementRoute(listingRoutes.list, listListings),
+    implementRoute(listingRoutes.search, searchListings),
+    implementRoute(listingRoutes.listOwn, listOwnListings),
+    implementRoute(listingRoutes.create, createListing),
+    implementRoute(listingRoutes.get, ({ db, viewerId }, { id }) => loadListing(db, viewerId, id)),
+    implementRoute(listingRoutes.update, updateListing),
+    implementRoute(listingRoutes.close, closeListing),
+    implementRoute(listingRoutes.hire, agreeHire),
+    implementRoute(enquiryRoutes.listReceived, listReceivedEnquiries),
+    implementRoute(enquiryRoutes.listSent, listSentEnquiries),
+    implementRoute(creditRoutes.list, listCredits),
+    implementRoute(creditRoutes.update, updateCredit),
+  ],
+  jobs: [advanceBandsJob],
+  hooks: {
+    listingAttached: createEnquiry,
+    connectionAccepted: deliverEnquiries,
+    requestClosed: deleteWaitingEnquiries,
+    userBlocked: deleteEnquiriesBetween,
+    deletionRequested: closeUserListings,
+  },
+};

@@ -1,0 +1,33 @@
+import type { EventInput } from '@crewfolk/contract/events';
+import { reindexTable, writeCatalogEntry } from '../catalog/entries';
+import { listCatalogTerms } from '../catalog/terms';
+import { queryOptionalRow, type Database, type Transaction } from '../core/database';
+import { buildTerm } from '../search/analyser/terms';
+import { EVENT_CATALOG, EVENT_FLAG } from './search';
+
+type IndexedEvent = Pick<EventInput, 'title' | 'description' | 'venue' | 'city' | 'startsAt'>;
+
+export function listEventTerms({ title, description, venue, city }: IndexedEvent): string[] {
+  return [
+    ...listCatalogTerms({ title, description: `${description}\n${venue}`, city }),
+    // As a word too, so that "events in Pune" matches in full.
+    buildTerm('word', EVENT_FLAG),
+    buildTerm('flag', EVENT_FLAG),
+  ];
+}
+
+/** Rewrites the search terms of an upcoming event. `cancel_event` and the band job remove them. */
+export async function indexEvent(tx: Transaction, id: string): Promise<void> {
+  const event = await queryOptionalRow<IndexedEvent>(
+    tx,
+    `SELECT title, description, venue, city, starts_at AS "startsAt" FROM events
+     WHERE id = $1 AND status = 'scheduled' AND starts_at > now() FOR NO KEY UPDATE`,
+    [id],
+  );
+  if (!event) return;
+  await writeCatalogEntry(tx, EVENT_CATALOG, { id, sortAt: event.startsAt, terms: listEventTerms(event) });
+}
+
+export function reindexEvents(db: Database): Promise<void> {
+  return reindexTable(db, 'events', indexEvent);
+}

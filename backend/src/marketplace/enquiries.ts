@@ -1,0 +1,103 @@
+// An enquiry's life cycle follows its connection request. Every hook here runs under the pair's lock.
+import { randomUUID } from 'node:crypto';
+import { insertMessage } from '../chat/messages';
+import { executeSql, queryRows, type Transaction } from '../core/database';
+import { createNotFoundError } from '../core/errors';
+import type { UserPair } from '../core/hooks';
+import {
+  createNotification,
+  hideNotification,
+  markNotificationRead,
+  type NotificationKey,
+} from '../notifications/notifications';
+import { assertListingOpen } from './listings';
+import { lockListing } from './queries';
+
+/** The requester enquires; the addressee posted the listing. */
+interface RequestParties {
+  requesterId: string;
+  addresseeId: string;
+}
+
+interface EnquiryContent {
+  listingId: string;
+  note: string | null;
+}
+
+const IS_WAITING = 'enquirer_id = $1 AND poster_id = $2 AND is_waiting';
+
+function getNotificationKey(
+  { requesterId, addresseeId }: RequestParties,
+  listingId: string,
+): NotificationKey {
+  return { userId: addresseeId, type: 'enquiry', refId: listingId, actorId: requesterId };
+}
+
+/** Moves the requester's waiting enquiries to the chat, oldest first. */
+export async function deliverEnquiries(
+  tx: Transaction,
+  { threadId, ...parties }: RequestParties & { threadId: string },
+): Promise<void> {
+  const userIds = [parties.requesterId, parties.addresseeId];
+  const enquiries = await queryRows<EnquiryContent>(
+    tx,
+    `SELECT listing_id AS "listingId", note FROM enquiries WHERE ${IS_WAITING} ORDER BY created_at FOR UPDATE`,
+    userIds,
+  );
+  for (const { listingId, note } of enquiries) {
+    await insertMessage(tx, parties.requesterId, {
+      threadId,
+      listingId,
+      body: note ?? '',
+      clientId: randomUUID(),
+    });
+    await markNotificationRead(tx, getNotificationKey(parties, listingId));
+  }
+  await executeSql(tx, `UPDATE enquiries SET is_waiting = false, note = NULL WHERE ${IS_WAITING}`, userIds);
+}
+
+export async function createEnquiry(
+  tx: Transaction,
+  { userId, otherId, listingId, note }: UserPair & EnquiryContent,
+): Promise<void> {
+  const listing = await lockListing(tx, userId, listingId);
+  if (listing.posterId !== otherId) throw createNotFoundError('listing');
+  const { threadId } = listing.poster.relationship;
+  // A repeat changes nothing, unless the connection that carried the first enquiry has ended.
+  if (listing.ownEnquiry && (listing.ownEnquiry.isWaiting || threadId)) return;
+  assertListingOpen(listing);
+
+  await executeSql(
+    tx,
+    `INSERT INTO enquiries (enquirer_id, poster_id, listing_id, note) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (listing_id, enquirer_id) DO UPDATE SET is_waiting = true, note = $4, created_at = now()`,
+    [userId, otherId, listingId, note],
+  );
+  const parties = { requesterId: userId, addresseeId: otherId };
+  if (threadId) {
+    await deliverEnquiries(tx, { ...parties, threadId });
+  } else {
+    // The enquiry's notification offers Accept too, so the poster is alerted once.
+    await hideNotification(tx, {
+      userId: otherId,
+      type: 'connection_request',
+      refId: userId,
+      actorId: userId,
+    });
+  }
+  await createNotification(tx, { ...getNotificationKey(parties, listingId), subject: listing.title });
+}
+
+export function deleteWaitingEnquiries(
+  tx: Transaction,
+  { requesterId, addresseeId }: RequestParties,
+): Promise<number> {
+  return executeSql(tx, `DELETE FROM enquiries WHERE ${IS_WAITING}`, [requesterId, addresseeId]);
+}
+
+export function deleteEnquiriesBetween(tx: Transaction, { userId, otherId }: UserPair): Promise<number> {
+  return executeSql(tx, 'DELETE FROM enquiries WHERE (enquirer_id, poster_id) IN (($1, $2), ($2, $1))', [
+    userId,
+    otherId,
+  ]);
+}

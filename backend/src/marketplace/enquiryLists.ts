@@ -1,0 +1,39 @@
+import type { Enquiry, EnquiryListInput } from '@crewfolk/contract/marketplace';
+import type { Page, PageInput } from '@crewfolk/contract/route';
+import { buildPersonJoinSql } from '../catalog/users';
+import { ENQUIRY_CONTENT_COLUMNS } from '../connections/enquiryColumns';
+import type { UserContext } from '../core/context';
+import { queryRows } from '../core/database';
+import { buildPage, decodeCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
+import { RELATED_PERSON_COLUMNS } from '../people/columns';
+
+function buildListQuery(otherUserId: string, condition: string): string {
+  return `SELECT q.id, ${ENQUIRY_CONTENT_COLUMNS}, q.is_waiting AS "isWaiting", q.created_at AS "createdAt",
+      (SELECT hired_user_id IS NOT DISTINCT FROM q.enquirer_id FROM listings WHERE id = q.listing_id) AS "isAgreed",
+      to_json(person) AS person, concat(q.created_at, '|', q.id) AS cursor
+    FROM enquiries q ${buildPersonJoinSql(RELATED_PERSON_COLUMNS, otherUserId)}
+    WHERE ${condition} AND (q.created_at, q.id) < ($2, $3)
+    ORDER BY q.created_at DESC, q.id DESC LIMIT ${PAGE_QUERY_LIMIT}`;
+}
+
+const SENT_QUERY = buildListQuery('q.poster_id', 'q.enquirer_id = $1');
+const RECEIVED_QUERY = buildListQuery('q.enquirer_id', 'q.poster_id = $1');
+const RECEIVED_FOR_LISTING_QUERY = buildListQuery('q.enquirer_id', 'q.poster_id = $1 AND q.listing_id = $4');
+
+export async function listSentEnquiries(
+  { db, viewerId }: UserContext,
+  { cursor }: PageInput,
+): Promise<Page<Enquiry>> {
+  return buildPage(await queryRows<CursorRow<Enquiry>>(db, SENT_QUERY, [viewerId, ...decodeCursor(cursor)]));
+}
+
+export async function listReceivedEnquiries(
+  { db, viewerId }: UserContext,
+  { cursor, listingId }: EnquiryListInput,
+): Promise<Page<Enquiry>> {
+  const values = [viewerId, ...decodeCursor(cursor)];
+  const rows: CursorRow<Enquiry>[] = listingId
+    ? await queryRows(db, RECEIVED_FOR_LISTING_QUERY, [...values, listingId])
+    : await queryRows(db, RECEIVED_QUERY, values);
+  return buildPage(rows);
+}

@@ -1,0 +1,40 @@
+import type { ListingInput } from '@crewfolk/contract/marketplace';
+import { reindexTable, writeCatalogEntry } from '../catalog/entries';
+import { listCatalogTerms } from '../catalog/terms';
+import { queryOptionalRow, type Database, type Transaction } from '../core/database';
+import { buildTerm } from '../search/analyser/terms';
+import { LISTING_INPUT_COLUMNS } from './queries';
+import { listRateFlags } from './rateFlags';
+import { LISTING_CATALOG } from './search';
+
+export function listListingTerms(listing: ListingInput): string[] {
+  const labels = listing.remote ? [listing.kind, 'remote'] : [listing.kind];
+  // A listing that names no rate matches no budget.
+  const rateFlags = listing.rateMin === null && listing.rateMax === null ? [] : listRateFlags(listing);
+  return [
+    ...listCatalogTerms(listing),
+    ...labels.map((label) => buildTerm('word', label)),
+    ...[...labels, ...rateFlags].map((flag) => buildTerm('flag', flag)),
+  ];
+}
+
+/** Rewrites the search terms of an open listing. A trigger removes them when it closes. */
+export async function indexListing(tx: Transaction, id: string): Promise<void> {
+  // As text, created_at keeps its microseconds.
+  const listing = await queryOptionalRow<ListingInput & { sortAt: string }>(
+    tx,
+    `SELECT ${LISTING_INPUT_COLUMNS}, l.created_at::text AS "sortAt"
+     FROM listings l WHERE l.id = $1 AND l.status = 'open' FOR NO KEY UPDATE`,
+    [id],
+  );
+  if (!listing) return;
+  await writeCatalogEntry(tx, LISTING_CATALOG, {
+    id,
+    sortAt: listing.sortAt,
+    terms: listListingTerms(listing),
+  });
+}
+
+export function reindexListings(db: Database): Promise<void> {
+  return reindexTable(db, 'listings', indexListing);
+}
