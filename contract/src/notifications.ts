@@ -1,3 +1,4 @@
+import Joi from 'joi';
 import type { Timestamp } from './dates';
 import type { EventNotificationType } from './events';
 import type { GroupNotificationType } from './groups';
@@ -37,6 +38,32 @@ export interface Notification {
   subject: string | null;
 }
 
+/**
+ * The types that each toggle mutes. Support replies and changed or cancelled events are in no category,
+ * because missing one could leave a safety question unanswered or send someone to the wrong venue.
+ */
+export const NOTIFICATION_TYPES_BY_CATEGORY = {
+  messages: ['message'],
+  connections: ['connection_request', 'connection_accepted'],
+  follows: ['follow'],
+  invites: ['group_invite'],
+  enquiries: ['enquiry', 'hire'],
+  bookings: ['booking'],
+} satisfies Record<string, NotificationType[]>;
+
+export type NotificationCategory = keyof typeof NOTIFICATION_TYPES_BY_CATEGORY;
+export const NOTIFICATION_CATEGORIES = Object.keys(NOTIFICATION_TYPES_BY_CATEGORY) as NotificationCategory[];
+
+export interface NotificationSettings {
+  /** Their notifications are still listed, but arrive as read and raise no alert. */
+  mutedCategories: NotificationCategory[];
+}
+
+export interface NotificationToggle {
+  category: NotificationCategory;
+  enabled: boolean;
+}
+
 export const notificationRoutes = {
   list: defineRoute<PageInput, Page<Notification>>('get', '/notifications', pageFields),
   countUnread: defineRoute<NoInput, BadgeCount>('get', '/notifications/unread/count', {}),
@@ -44,6 +71,17 @@ export const notificationRoutes = {
   markRead: defineRoute<{ newestId: string }, NoContent>('post', '/notifications/read', {
     newestId: idSchema.required(),
   }),
+  getSettings: defineRoute<NoInput, NotificationSettings>('get', '/me/notification-settings', {}),
+  setToggle: defineRoute<NotificationToggle, NotificationSettings>(
+    'put',
+    '/me/notification-settings/:category',
+    {
+      category: Joi.string()
+        .valid(...NOTIFICATION_CATEGORIES)
+        .required(),
+      enabled: Joi.boolean().required(),
+    },
+  ),
 };
 
 export interface NotificationEvents {

@@ -3,6 +3,7 @@ import type { Module } from '../core/module';
 import { implementRoute } from '../core/routes';
 import { hideNotificationsBetween, markNotificationsRead } from './notifications';
 import { countUnreadNotifications, listNotifications } from './queries';
+import { loadNotificationSettings, setNotificationToggle } from './settings';
 import { notificationCreatedTopic, notificationsChangedTopic } from './topics';
 
 export const notificationsModule: Module = {
@@ -12,6 +13,8 @@ export const notificationsModule: Module = {
     implementRoute(notificationRoutes.markRead, (context, { newestId }) =>
       markNotificationsRead(context, newestId),
     ),
+    implementRoute(notificationRoutes.getSettings, loadNotificationSettings),
+    implementRoute(notificationRoutes.setToggle, setNotificationToggle),
   ],
   topics: [notificationCreatedTopic, notificationsChangedTopic],
   hooks: { userBlocked: hideNotificationsBetween },

@@ -8,7 +8,10 @@ export const notificationCreatedTopic: Topic<{ userId: string; notificationId: s
   async deliver({ db, io }, { userId, notificationId }) {
     if (!isUserConnected(io, userId)) return;
     const notification = await findNotification(db, userId, notificationId);
-    if (notification) io.to(getUserRoom(userId)).emit('notification:new', notification);
+    if (!notification) return;
+    // A trigger stores a notification of a muted type as read, whether the server or SQL created it.
+    if (notification.read) io.to(getUserRoom(userId)).emit('notifications:changed');
+    else io.to(getUserRoom(userId)).emit('notification:new', notification);
   },
 };
 

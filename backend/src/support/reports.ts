@@ -1,0 +1,53 @@
+import { link } from 'node:fs/promises';
+import type { NewReport } from '@crewfolk/contract/support';
+import type { AppContext, UserContext } from '../core/context';
+import { executeSql } from '../core/database';
+import { consumeRateLimit } from '../core/rateLimits';
+import { ignoreMissingFile } from '../media/missingFiles';
+import { createMedia } from '../media/records';
+import { getMediaPaths } from '../media/storage';
+import { loadReportTarget, type ReportFile, type ReportTarget } from './reportTargets';
+
+/**
+ * Gives each file a second media id, so the original and its URL can be removed while the evidence stays.
+ * The copies are hard links, which take no disk space however many people report a profile.
+ */
+async function copyFiles(context: AppContext, files: ReportTarget['files']): Promise<ReportFile[]> {
+  const copies: ReportFile[] = [];
+  for (const { mediaId, label, name, mime } of files) {
+    const copy = await createMedia(context, {
+      ownerId: null,
+      name,
+      isDocument: true,
+      async writeFiles({ filePath }) {
+        await link(getMediaPaths(context.config, mediaId).filePath, filePath);
+        return mime;
+      },
+    }).catch(ignoreMissingFile);
+    if (copy) copies.push({ mediaId: copy.id, label });
+  }
+  return copies;
+}
+
+/** Stores a report with a copy of its target. It publishes no event, so the reported user cannot notice it. */
+export async function createReport(context: UserContext, report: NewReport): Promise<void> {
+  const { db, rateLimiters, viewerId } = context;
+  const { targetType, targetId, reason, details } = report;
+  await consumeRateLimit(rateLimiters.reports, viewerId, 'You have sent a lot of reports.');
+
+  const { authorId, snapshot, files } = await loadReportTarget(context, report);
+  const copies = await copyFiles(context, files);
+  const copyIds = copies.map(({ mediaId }) => mediaId);
+  const labels = copies.map(({ label }) => label);
+  await executeSql(
+    db,
+    `WITH report AS (
+       INSERT INTO reports (reporter_id, reported_user_id, target_type, target_id, reason, details, snapshot)
+       VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT DO NOTHING RETURNING id
+     )
+     INSERT INTO report_files (report_id, media_id, label) SELECT * FROM report, unnest($8::uuid[], $9::text[])`,
+    [viewerId, authorId, targetType, targetId, reason, details, JSON.stringify(snapshot), copyIds, labels],
+  );
+  // A repeated report inserts nothing, which leaves its copies unused.
+  await executeSql(db, 'SELECT delete_media_if_unused(unnest($1::uuid[]))', [copyIds]);
+}
