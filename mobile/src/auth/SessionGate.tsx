@@ -4,6 +4,7 @@ import { getErrorMessage, reportUnexpectedError } from '@/lib/errors';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { SignInScreen } from '@/screens/Auth/SignInScreen';
 import { OnboardingScreen } from '@/screens/Onboarding/OnboardingScreen';
+import { PendingDeletionScreen } from '@/screens/Settings/PendingDeletionScreen';
 import { useSessionStore } from '@/store/sessionStore';
 import { useMutation } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
@@ -33,5 +34,7 @@ export function SessionGate(): ReactNode {
   }
   if (!isSuccess) return null;
   if (!token) return <SignInScreen />;
-  return user ? <AppNavigator /> : <OnboardingScreen />;
+  if (!user) return <OnboardingScreen />;
+  if (user.deletionRequestedAt) return <PendingDeletionScreen requestedAt={user.deletionRequestedAt} />;
+  return <AppNavigator />;
 }

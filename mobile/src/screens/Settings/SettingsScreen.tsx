@@ -1,3 +1,4 @@
+import { useApiMutation } from '@/api/queries';
 import { signOut } from '@/auth/session';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -8,8 +9,11 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
 import { runAction } from '@/lib/errors';
+import { openThread } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/types';
+import { supportRoutes } from '@crewfolk/contract/support';
 import type { ReactNode } from 'react';
+import { NotificationToggles } from './NotificationToggles';
 
 function confirmSignOut(): void {
   showConfirmation({
@@ -22,17 +26,32 @@ function confirmSignOut(): void {
 }
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+  const supportThread = useApiMutation(supportRoutes.openThread, { onSuccess: ({ id }) => openThread(id) });
   return (
     <Screen header={<ScreenHeader title="Settings" />}>
       <ScrollContent>
         <Card>
           <ListRow
+            title="Support"
+            subtitle="Chat with the Crewfolk team"
+            leading={<Icon name="help-buoy-outline" color="accent" />}
+            onPress={() => supportThread.mutate({})}
+          />
+          <ListRow
             title="Blocked users"
+            subtitle="People who can't find or message you"
             leading={<Icon name="ban-outline" color="accent" />}
             onPress={() => navigation.navigate('BlockedUsers')}
           />
         </Card>
+        <NotificationToggles />
         <Button variant="outline" icon="log-out-outline" label="Sign out" onPress={confirmSignOut} />
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          label="Delete my account"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </ScrollContent>
     </Screen>
   );

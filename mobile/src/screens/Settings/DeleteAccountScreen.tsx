@@ -1,0 +1,95 @@
+import { useApiMutation } from '@/api/queries';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Icon, type IconName } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { showConfirmation } from '@/components/overlays/ConfirmDialog';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScrollContent } from '@/components/ScrollContent';
+import { SectionHeader } from '@/components/SectionHeader';
+import { runAction } from '@/lib/errors';
+import { clearSession } from '@/store/sessionStore';
+import { showToast } from '@/store/toastStore';
+import { accountRoutes, PURGE_DELAY_DAYS } from '@crewfolk/contract/account';
+import { DELETED_USER_NAME } from '@crewfolk/contract/people';
+import type { ReactNode } from 'react';
+
+const IMMEDIATE_EFFECTS: { icon: IconName; title: string; subtitle: string }[] = [
+  {
+    icon: 'eye-off-outline',
+    title: 'Your profile is hidden',
+    subtitle: `Chats show you as “${DELETED_USER_NAME}”, and you're signed out on every device.`,
+  },
+  {
+    icon: 'arrow-undo-outline',
+    title: 'Requests and listings end',
+    subtitle: 'Requests and invitations are withdrawn, and your listings close.',
+  },
+  {
+    icon: 'calendar-outline',
+    title: 'Your events are cancelled',
+    subtitle: 'Attendees are told. Seats that you booked are freed.',
+  },
+  {
+    icon: 'people-outline',
+    title: 'Your groups get a new owner',
+    subtitle: 'Each passes to its longest-standing member. A group with nobody else is deleted.',
+  },
+];
+
+async function leaveDeletedAccount(): Promise<void> {
+  await clearSession();
+  showToast(`Your account will be erased in ${PURGE_DELAY_DAYS} days.`);
+}
+
+export function DeleteAccountScreen(): ReactNode {
+  const { mutate, isPending } = useApiMutation(accountRoutes.requestDeletion, {
+    onSuccess: () => runAction(leaveDeletedAccount),
+  });
+
+  function confirmDeletion(): void {
+    showConfirmation({
+      title: 'Delete your account?',
+      message: `Your profile is hidden now and erased in ${PURGE_DELAY_DAYS} days. The changes to your requests, listings, events and groups can't be undone.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+      onConfirm: () => mutate({}),
+    });
+  }
+
+  return (
+    <Screen header={<ScreenHeader title="Delete account" />}>
+      <ScrollContent
+        footer={
+          <Button
+            variant="danger"
+            label="Delete my account"
+            isLoading={isPending}
+            onPress={confirmDeletion}
+          />
+        }
+      >
+        <Card>
+          <SectionHeader title="Right away" />
+          {IMMEDIATE_EFFECTS.map(({ icon, title, subtitle }) => (
+            <ListRow
+              key={title}
+              title={title}
+              subtitle={subtitle}
+              leading={<Icon name={icon} color="accent" />}
+            />
+          ))}
+        </Card>
+        <Card>
+          <SectionHeader title={`After ${PURGE_DELAY_DAYS} days`} />
+          <AppText>
+            Your profile, work, messages, files and everything else of yours are erased for good.
+          </AppText>
+          <AppText color="secondary">Changed your mind? Sign in before then to keep your account.</AppText>
+        </Card>
+      </ScrollContent>
+    </Screen>
+  );
+}
