@@ -93,6 +93,22 @@ describe('pasted post links', () => {
     },
   );
 
+  test.each([
+    ['instagram.com/p/DAb3\\_x-Yz9Q', ['DAb3_x-Yz9Q']],
+    ['_https://instagram.com/p/Abc_', ['Abc']],
+    ['instagram.com/p/Abc/instagram.com/reel/Def', ['Abc', 'Def']],
+    ['1.instagram.com/p/Abc\n2.www.instagram.com/p/Def', ['Abc', 'Def']],
+    ['https://https://instagram.com/p/Abc%20', ['Abc']],
+  ])('%j is read despite its markup', (text, expectedShortcodes) => {
+    expect(listShortcodes(text)).toEqual(expectedShortcodes);
+  });
+
+  test("a private account's long code is the same post as its shortcode", () => {
+    expect(
+      listShortcodes(`instagram.com/p/DAb3_x-Yz9Q instagram.com/p/DAb3_x-Yz9Q${'s'.repeat(28)}`),
+    ).toHaveLength(1);
+  });
+
   test('two forms of one post are merged', () => {
     expect(listShortcodes('instagram.com/p/Abc instagram.com/reel/Abc/?igsh=1')).toEqual(['Abc']);
   });
@@ -140,6 +156,16 @@ describe('handles', () => {
       }),
       PROPERTY_OPTIONS,
     );
+  });
+
+  test.each([
+    'IG: @Isha.Faces',
+    'Isha (@isha.faces) • Instagram photos and videos',
+    '@isha.faces,',
+    'isha.faces?igsh=abc',
+    "I'm on Instagram as @isha.faces. https://www.instagram.com/invites/contact/?igsh=abc",
+  ])('%j gives its one handle', (text) => {
+    expect(parseInstagramHandle(text)).toEqual({ handle: 'isha.faces' });
   });
 
   test('links to two profiles are ambiguous', () => {

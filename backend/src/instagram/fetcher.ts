@@ -1,5 +1,5 @@
 import { parseLink, type PostKind, type PostLink } from '@crewfolk/contract/instagram/links';
-import type { SampleLink } from '@crewfolk/contract/instagram/posts';
+import { getPostKey, type SampleLink } from '@crewfolk/contract/instagram/posts';
 import { fileTypeFromBuffer } from 'file-type';
 import { requestAllowedUrl, type RequestOptions } from './httpClient';
 import { parseAuthorHandle, parseCaption, readPageTags, type PageTags } from './pageTags';
@@ -21,8 +21,6 @@ export type PageResult =
   | { type: 'login_wall' | 'throttled' | 'failed' };
 
 const MAX_IMAGE_BYTES = 2 * 1024 * 1024;
-// A link to a post by a private account is the shortcode plus a suffix of this length.
-const PRIVATE_SUFFIX_LENGTH = 28;
 const LOGIN_WALL_PATH = /^\/(?:accounts\/login|challenge|$)/;
 
 function classifyStatus(status: number): PageResult {
@@ -39,9 +37,7 @@ function classifyPage(link: SampleLink, tags: PageTags): PageResult {
   const pageLink = parseLink(tags['og:url'] ?? '');
   if (pageLink.type !== 'post') return { type: 'failed' };
   if (link.type === 'share') return { type: 'resolved', link: pageLink };
-  if (![link.shortcode, link.shortcode.slice(0, -PRIVATE_SUFFIX_LENGTH)].includes(pageLink.shortcode)) {
-    return { type: 'failed' };
-  }
+  if (getPostKey(pageLink) !== getPostKey(link)) return { type: 'failed' };
   return {
     type: 'post',
     kind: pageLink.kind,

@@ -32,7 +32,7 @@ async function replaceUserShareLink(
        cover_media_id = coalesce(kept.cover_media_id, duplicate.cover_media_id)
      FROM work_samples duplicate
      WHERE duplicate.user_id = $1 AND duplicate.post_key = $2 AND kept.user_id = $1 AND kept.post_key = $3`,
-    [userId, shareKey, post.shortcode],
+    [userId, shareKey, getPostKey(post)],
   );
   if (mergedCount > 0) {
     await executeSql(tx, 'DELETE FROM work_samples WHERE user_id = $1 AND post_key = $2', [userId, shareKey]);
@@ -40,7 +40,7 @@ async function replaceUserShareLink(
     await executeSql(
       tx,
       'UPDATE work_samples SET post_key = $3, post_url = $4 WHERE user_id = $1 AND post_key = $2',
-      [userId, shareKey, post.shortcode, post.url],
+      [userId, shareKey, getPostKey(post), post.url],
     );
   }
 }
@@ -62,14 +62,14 @@ export async function replaceShareLink(
   await executeSql(
     tx,
     'INSERT INTO instagram_share_links (share_key, post_key) VALUES ($1, $2) ON CONFLICT DO NOTHING',
-    [shareKey, post.shortcode],
+    [shareKey, getPostKey(post)],
   );
   for (const userId of ownerIds) {
     await replaceUserShareLink(tx, userId, shareKey, post);
     await runHook('profileChanged', tx, { userId });
   }
-  await requestPreview(tx, config, post.shortcode);
-  await publishEvent(tx, previewChangedTopic, { postKey: post.shortcode });
+  await requestPreview(tx, config, getPostKey(post));
+  await publishEvent(tx, previewChangedTopic, { postKey: getPostKey(post) });
 
   // Another user pasted the share link after the owners were read.
   if ((await listOwners()).length > 0) await scheduleFetch(tx, { postKey: shareKey, failureCount: 0 });

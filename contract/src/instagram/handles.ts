@@ -2,7 +2,7 @@ import Joi from 'joi';
 import { normalizeTypedText } from '../text';
 import { reportInvalid } from '../validation';
 import { getHandleSyntaxError, type HandleSyntaxError } from './handleSyntax';
-import { findLinks } from './links';
+import { findLinks, findMentions, type Link } from './links';
 
 type HandleError = HandleSyntaxError | 'not_a_profile' | 'not_instagram' | 'several_profiles';
 
@@ -23,15 +23,16 @@ function rejectHandle(refused: HandleError): HandleResult {
   return { refused, message: ERROR_MESSAGES[refused] };
 }
 
-/** Reads a handle from `name`, `@name`, or text that contains a profile link. */
-export function parseInstagramHandle(text: string): HandleResult {
-  const links = findLinks(text);
-  if (links.length === 0) {
-    const handle = normalizeTypedText(text).replace(/^@\s*/, '').toLowerCase();
-    const error = getHandleSyntaxError(handle);
-    return error ? rejectHandle(error) : { handle };
-  }
+function parseBareHandle(text: string): HandleResult {
+  // A handle copied from the address bar can keep its slash or query string.
+  const handle = normalizeTypedText(text)
+    .replace(/^@\s*|\/?(?:\?\w+=\S*)?$/g, '')
+    .toLowerCase();
+  const error = getHandleSyntaxError(handle);
+  return error ? rejectHandle(error) : { handle };
+}
 
+function parseProfileLinks(links: Link[]): HandleResult {
   const [handle, otherHandle] = new Set(
     links.flatMap((link) => (link.type === 'profile' ? link.handle : [])),
   );
@@ -40,6 +41,17 @@ export function parseInstagramHandle(text: string): HandleResult {
   return rejectHandle(
     links.every((link) => link.type === 'not_instagram') ? 'not_instagram' : 'not_a_profile',
   );
+}
+
+/** Reads a handle from `name`, or from text that holds one profile link or one `@name`. */
+export function parseInstagramHandle(text: string): HandleResult {
+  const links = findLinks(text);
+  const result = links.length > 0 ? parseProfileLinks(links) : parseBareHandle(text);
+  if ('handle' in result || result.refused === 'bad_dots') return result;
+
+  // Beside a post or another site's link, a mention may be someone else's account.
+  const [mention, otherMention] = links.every((link) => link.type === 'not_a_post') ? findMentions(text) : [];
+  return mention && !otherMention ? { handle: mention } : result;
 }
 
 /** A blank string validates to `null`, which clears the handle. */

@@ -29,7 +29,7 @@ export interface ProfileLink {
 
 export interface UnsupportedLink {
   type: 'story' | 'audio' | 'hashtag' | 'not_a_post' | 'not_instagram';
-  /** The author of a story. */
+  /** The author of a story, or the recipient of an ig.me link. */
   pathHandle?: string | null;
 }
 
@@ -61,7 +61,8 @@ const LINK_START = [
 // Whitespace, quotes, brackets, list separators and non-Latin text end a link.
 const LINK_PATTERN = new RegExp(String.raw`(?:${LINK_START})[\wÀ-ɏ\-.~:/?#@!$&+=%\\]*`, 'gi');
 // Pasting twice leaves no separator. An unencoded `u=` or `next=` value belongs to its wrapper.
-const ADJACENT_LINK_START = /(?<![?&](?:u|next)=)(?=https?:\/\/|(?<!\/\/)www\.instagram\.com\/)/i;
+const ADJACENT_LINK_START =
+  /(?<![?&](?:u|next)=)(?=https?:\/\/|(?<!\/\/)www\.instagram\.com\/|(?<!\/\/)(?<=[/=])instagram\.com\/)/i;
 // Embed code holds an SVG namespace and a script address, which are not links that the user chose.
 const EMBED_BOILERPLATE = /www\.w3\.org\/|instagram\.com\/(?:\w+\/)?embeds?\.js/;
 
@@ -71,7 +72,7 @@ export function buildProfileUrl(handle: string): string {
 
 /** Reads a shortcode or share token, ignoring sentence punctuation after it. */
 function parseIdentifier(segment = ''): string | null {
-  const [, identifier, suffix] = /^([\w-]{1,48})([.!:&].*)?$/.exec(segment) ?? [];
+  const [, identifier, suffix] = /^([\w-]{1,48})((?:[.!:&]|%20|%0A).*)?$/.exec(segment) ?? [];
   if (!identifier) return null;
   const isTruncated = suffix?.startsWith('...') && identifier.length < FULL_SHORTCODE_LENGTH;
   return isTruncated ? null : identifier;
@@ -149,12 +150,33 @@ export function parseLink(address: string, wrapperDepth = 0): Link {
   const wrappedAddress = getWrappedAddress(url);
   if (wrappedAddress && wrapperDepth < MAX_WRAPPER_DEPTH) return parseLink(wrappedAddress, wrapperDepth + 1);
   if (CONTENT_HOST.test(url.hostname)) return parseContentUrl(url);
+  if (url.hostname === 'ig.me' && url.pathname.startsWith('/m/')) {
+    return { ...NOT_A_POST, pathHandle: parsePathHandle(url.pathname.split('/')[2]) };
+  }
   return OTHER_INSTAGRAM_HOST.test(url.hostname) ? NOT_A_POST : { type: 'not_instagram' };
+}
+
+/** Undoes what chat apps, HTML, lists and double pastes do to the links in a text. */
+function removeMarkup(text: string): string {
+  return normalizeTypedText(text)
+    .replaceAll('&amp;', '&')
+    .replace(/\\([_/.-])/g, '$1') // Markdown and JSON escapes
+    .replace(/(^|\s)(__?)((?:http|www\.|instagram\.com\/)\S{1,300})\2(?=[\s.,!?]|$)/gi, '$1$3') // _emphasis_
+    .replace(/(^|\s)\d{1,3}\.(?=(?:www\.|m\.)?instagr)/gi, '$1') // list numbers
+    .replace(/https?:\/\/(?=https?:\/\/)/gi, '');
+}
+
+/** Returns the distinct handles that `text` mentions as `@name`. */
+export function findMentions(text: string): string[] {
+  const mentions = removeMarkup(text)
+    .toLowerCase()
+    .match(/(?<=(?:^|[\s(:])@)[\w.]*\w(?=[.,!?)]*(?:\s|$))/g);
+  return [...new Set(mentions)].filter((handle) => !getHandleSyntaxError(handle));
 }
 
 /** Finds and classifies every link in pasted text, in order. */
 export function findLinks(text: string): FoundLink[] {
-  const matches = normalizeTypedText(text).replaceAll('&amp;', '&').match(LINK_PATTERN) ?? [];
+  const matches = removeMarkup(text).match(LINK_PATTERN) ?? [];
   return matches
     .filter((match) => !EMBED_BOILERPLATE.test(match))
     .flatMap((match) => {

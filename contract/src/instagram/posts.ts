@@ -19,6 +19,9 @@ export interface RejectedLink {
   handle?: string;
 }
 
+// A link copied from a private account is the shortcode plus a suffix of this length.
+const PRIVATE_SUFFIX_LENGTH = 28;
+const MIN_SHORTCODE_LENGTH = 5;
 const MAX_SOURCE_LENGTH = 100;
 const PASTE_POST_HINT = 'Paste a post or reel link instead.';
 const COPY_LINK_HINT = 'On Instagram, open the post, tap Share, then Copy link.';
@@ -41,7 +44,9 @@ export function rejectLink(refused: RejectedLink['refused'], source: string): Re
 
 /** Identifies a post across link forms. Shortcodes never contain `:`, so the two key types cannot collide. */
 export function getPostKey(link: SampleLink): string {
-  return link.type === 'post' ? link.shortcode : `share:${link.token}`;
+  if (link.type === 'share') return `share:${link.token}`;
+  const hasPrivateSuffix = link.shortcode.length >= MIN_SHORTCODE_LENGTH + PRIVATE_SUFFIX_LENGTH;
+  return hasPrivateSuffix ? link.shortcode.slice(0, -PRIVATE_SUFFIX_LENGTH) : link.shortcode;
 }
 
 function checkLink(link: FoundLink): SampleLink | RejectedLink {
