@@ -11,7 +11,6 @@ const hasCrashlytics = Boolean(GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST);
 const crashlyticsPlugins: ExpoConfig['plugins'] = [
   '@react-native-firebase/app',
   '@react-native-firebase/crashlytics',
-  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
 ];
 
 const config: ExpoConfig = {
@@ -34,6 +33,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-font',
     'expo-video',
+    // Firebase's pods are linked with or without its configuration, and need dynamic frameworks.
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',

@@ -46,6 +46,8 @@ export interface ProfileChanges extends Partial<Omit<NewUser, 'dob'>> {
 const RESERVED_HANDLE =
   /^(?:crewfolk.*|support|supportteam|help|helpdesk|admin|administrator|moderator|staff|official|security|safety|system|root|deleted|deleteduser)$/;
 
+const RESERVED_NAME = /crewfolk|^(?:support|deleteduser)$/i;
+
 const handleSchema = Joi.string()
   .label('Handle')
   .custom((text: string, helpers) => {
@@ -68,7 +70,10 @@ const dobSchema = plainDateSchema.label('Date of birth').custom((dob: PlainDate,
     : dob;
 });
 
-const displayNameSchema = buildTextSchema('Name', { maxLength: 60 });
+const displayNameSchema = buildTextSchema('Name', { maxLength: 60 }).custom((name: string, helpers) => {
+  const isReserved = RESERVED_NAME.test(normalizeTypedText(name).replace(/\P{L}/gu, ''));
+  return isReserved ? reportInvalid(helpers, 'That name is reserved. Use your own.') : name;
+});
 export const citySchema = buildNullableTextSchema('City', { maxLength: 80 });
 
 export const profileRoutes = {
@@ -101,3 +106,8 @@ export const profileRoutes = {
   }),
   getProfile: defineRoute<IdInput, Profile>('get', '/users/:id', idFields),
 };
+
+export interface ProfileEvents {
+  /** The user's own profile or samples changed, on another device or because a preview arrived. */
+  'profile:changed': () => void;
+}

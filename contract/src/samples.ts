@@ -82,8 +82,3 @@ export const sampleRoutes = {
   retryPreview: defineRoute<IdInput, WorkSample>('post', '/me/samples/:id/preview', idFields),
   remove: defineRoute<IdInput, NoContent>('delete', '/me/samples/:id', idFields),
 };
-
-export interface SampleEvents {
-  /** One of the user's own samples changed, usually because its preview arrived. */
-  'samples:changed': () => void;
-}

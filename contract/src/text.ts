@@ -1,5 +1,5 @@
 // Direction marks, zero-width characters and variation selectors arrive unseen with pasted text.
-const INVISIBLE_CHARACTERS = /\p{Cf}|\p{Variation_Selector}/gu;
+const INVISIBLE_CHARACTERS = /\p{Cf}|\p{Default_Ignorable_Code_Point}/gu;
 const DECIMAL_DIGIT = /\p{Nd}/u;
 
 /** Counts code points, as PostgreSQL's `char_length` does; `String.length` counts an emoji twice. */

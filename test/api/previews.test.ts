@@ -87,10 +87,10 @@ describe('a public post', () => {
     expect(countRequests('/p/Popular/')).toBe(1);
   });
 
-  test('notifies its owner when the preview arrives', async () => {
+  test('notifies its owner when it is saved and when its preview arrives', async () => {
     const socket = await user.connectSocket();
     await pastePosts(user, ['Live']);
-    await expect.poll(() => socket.getEvents('samples:changed')).toHaveLength(1);
+    await expect.poll(() => socket.getEvents('profile:changed')).toHaveLength(2);
   });
 });
 

@@ -93,6 +93,8 @@ describe('editing', () => {
     ['bio', 'x'.repeat(301)],
     ['hashtags', Array.from({ length: 16 }, (_, index) => `tag${index}`)],
     ['disciplines', []],
+    ['displayName', 'Crewfolk Support'],
+    ['displayName', '\u3164'],
     ['instagramHandle', 'instagram.com/p/Abc'],
   ])('an invalid %s is rejected by name', async (field, value) => {
     const user = await server.createUser();

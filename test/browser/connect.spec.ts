@@ -165,6 +165,12 @@ test("the thumbnail's sheet has the work and the card's buttons", async () => {
   await searchFor(page, '@ruksar.bridal');
   await page.getByRole('button', { name: /^See work by/ }).click();
   const sheet = page.getByRole('dialog');
+  await sheet
+    .getByRole('button')
+    .filter({ has: page.locator('img') })
+    .first()
+    .click();
+  await getButton(page, 'Back').click();
   await getButton(sheet, 'Connect').click();
   await checkScreen(page, 'search-work-sheet');
   await getButton(sheet, 'Close').click();

@@ -46,6 +46,26 @@ test('a request shows its context, note and work', async ({ openApp }) => {
   }
 });
 
+test('a double tap on Accept does not accept the next request too', async ({ openApp }) => {
+  for (const requester of [bodhi, await createUser()])
+    await requester.call(connectionRoutes.request, { id: anya.id });
+  const page = await openApp(anya, '/connections');
+  const { x, y } = await getButton(page, 'Accept').first().boundingBox();
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await page.mouse.click(x + 10, y + 10);
+  await expect(async () => {
+    await page.clock.runFor(10);
+    expect((await getButton(getCard(page, 'Bodhi Roy'), 'Accept').boundingBox()).y).toBe(y);
+  }).toPass({ intervals: [200] });
+  await page.mouse.click(x + 10, y + 10);
+  await page.clock.resume();
+
+  await expect(getButton(getCard(page, 'Bodhi Roy'), 'Accept')).toBeEnabled();
+  expect(await anya.listAll(connectionRoutes.listConnected)).toHaveLength(1);
+});
+
 test('a request is answered in place in Notifications', async ({ openApp }) => {
   const page = await openApp(anya);
   await bodhi.call(followRoutes.follow, { id: anya.id });

@@ -1,4 +1,5 @@
 import { MAX_UPLOAD_BYTES } from '@crewfolk/contract/media';
+import { profileRoutes } from '@crewfolk/contract/profiles';
 import { createImage, readFixture } from '../support/fixtures';
 import { getPostUrl, listOwnSamples, pastePosts } from '../support/samples';
 import { chooseFile, getButton, getTextbox, getVisibleText } from './support/actions';
@@ -32,6 +33,24 @@ test('"How people find you" drops a hint once it is followed', async ({ openApp 
   await getTextbox(page, 'Instagram (optional)').fill('instagram.com/Wall.Works');
   await expect(page.getByRole('article')).toContainText('@wall.works');
   await expect(page.getByText('Add your Instagram')).toBeHidden();
+});
+
+test('saving keeps a field that changed on another device', async ({ openApp }) => {
+  const page = await openApp(user, '/me/edit');
+  await getTextbox(page, 'Bio').fill('Typed here');
+  await page.getByRole('checkbox', { name: 'Writer' }).click();
+  await user.call(profileRoutes.updateMe, { instagramHandle: 'set.elsewhere' });
+  await expect(getTextbox(page, 'Instagram (optional)')).toHaveValue('set.elsewhere');
+
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(() => user.call(profileRoutes.getMe))
+    .toMatchObject({
+      bio: 'Typed here',
+      disciplines: ['artist', 'writer'],
+      instagramHandle: 'set.elsewhere',
+    });
 });
 
 test('leaving with unsaved changes asks first', async ({ openApp }) => {

@@ -70,7 +70,7 @@ test('a row fills in when its preview arrives', async () => {
   await screen.findByText('Getting the preview…');
 
   server.setAnswer(profileRoutes.getProfile, { ...currentUser, samples: [sample] });
-  await act(async () => server.emitEvent('samples:changed'));
+  await act(async () => server.emitEvent('profile:changed'));
 
   expect(await screen.findByText('Rooftop cypher')).toBeOnTheScreen();
 });

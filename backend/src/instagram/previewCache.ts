@@ -16,7 +16,7 @@ export const previewChangedTopic: Topic<{ postKey: string }> = {
       'SELECT user_id AS id FROM work_samples WHERE post_key = $1',
       [postKey],
     );
-    for (const { id } of owners) io.to(getUserRoom(id)).emit('samples:changed');
+    for (const { id } of owners) io.to(getUserRoom(id)).emit('profile:changed');
   },
 };
 

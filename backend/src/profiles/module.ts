@@ -2,6 +2,7 @@ import { profileRoutes } from '@crewfolk/contract/profiles';
 import type { Module } from '../core/module';
 import { implementRoute } from '../core/routes';
 import { requireUserId } from '../core/sessions';
+import { profileChangedTopic } from '../people/ownProfile';
 import { loadProfile } from './profiles';
 import { createUser, isHandleAvailable, loadUser, updateUser } from './users';
 
@@ -17,4 +18,5 @@ export const profilesModule: Module = {
     implementRoute(profileRoutes.updateMe, updateUser),
     implementRoute(profileRoutes.getProfile, (context, { id }) => loadProfile(context, id)),
   ],
+  topics: [profileChangedTopic],
 };

@@ -16,7 +16,7 @@ import {
 } from '../core/database';
 import { resolveOwnImageId } from '../media/records';
 import { PUBLIC_PROFILE_COLUMNS } from '../people/columns';
-import { lockUsers } from '../people/visibility';
+import { changeOwnProfile } from '../people/ownProfile';
 
 export function loadUser(db: Queryable, userId: string): Promise<User> {
   return queryRow<User>(
@@ -61,9 +61,9 @@ export function createUser({ db, runHook }: AppContext, accountId: string, input
   }).catch(rethrowHandleConflict);
 }
 
-export function updateUser({ db, runHook, viewerId }: UserContext, changes: ProfileChanges): Promise<User> {
-  return runTransaction(db, async (tx) => {
-    await lockUsers(tx, [viewerId]);
+export function updateUser(context: UserContext, changes: ProfileChanges): Promise<User> {
+  const { viewerId } = context;
+  return changeOwnProfile(context, async (tx) => {
     const user = { ...(await loadUser(tx, viewerId)), ...changes };
     const avatarMediaId = await resolveOwnImageId(tx, viewerId, user.avatarUrl, 'avatarUrl');
     await executeSql(
@@ -83,7 +83,6 @@ export function updateUser({ db, runHook, viewerId }: UserContext, changes: Prof
         avatarMediaId,
       ],
     );
-    await runHook('profileChanged', tx, { userId: viewerId });
     return loadUser(tx, viewerId);
   }).catch(rethrowHandleConflict);
 }

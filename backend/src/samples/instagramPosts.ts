@@ -11,7 +11,7 @@ import { queryOptionalRow, runTransaction, type Transaction } from '../core/data
 import { consumeRateLimit } from '../core/rateLimits';
 import { ensurePreview, requestPreview } from '../instagram/previewQueue';
 import { resolveKnownShareLink } from '../instagram/shareLinks';
-import { lockUsers } from '../people/visibility';
+import { changeOwnProfile } from '../people/ownProfile';
 import { findPostSample, insertSample, isPortfolioFull, loadOwnSample } from './queries';
 
 const MAX_LINKS_PER_PASTE = 200;
@@ -37,18 +37,16 @@ async function addPost(
 
 /** Saves every post link in `text`. Previews are fetched afterwards by a job. */
 export async function addInstagramPosts(context: UserContext, text: string): Promise<PasteResult[]> {
-  const { db, rateLimiters, runHook, viewerId } = context;
+  const { rateLimiters, viewerId } = context;
   const entries = parsePastedPosts(text);
   if (entries.length > MAX_LINKS_PER_PASTE) {
     throw createValidationError({ text: `That has ${entries.length} links. Paste fewer at a time.` });
   }
   await consumeRateLimit(rateLimiters.previews, viewerId, RATE_LIMIT_REASON, entries.length);
 
-  return runTransaction(db, async (tx) => {
-    await lockUsers(tx, [viewerId]);
+  return changeOwnProfile(context, async (tx) => {
     const results: PasteResult[] = [];
     for (const entry of entries) results.push('refused' in entry ? entry : await addPost(tx, context, entry));
-    await runHook('profileChanged', tx, { userId: viewerId });
     return results;
   });
 }

@@ -6,10 +6,10 @@ import {
   type WorkSample,
 } from '@crewfolk/contract/samples';
 import type { UserContext } from '../core/context';
-import { executeSql, runTransaction } from '../core/database';
+import { executeSql } from '../core/database';
 import { createUnsupportedFileError, type FileCategory } from '../media/fileTypes';
 import { loadOwnUpload, resolveOwnImageId } from '../media/records';
-import { lockUsers } from '../people/visibility';
+import { changeOwnProfile } from '../people/ownProfile';
 import { findUploadSample, insertSample, isPortfolioFull, loadOwnSample } from './queries';
 
 function getSampleKind(category: FileCategory | null): SampleKind {
@@ -19,11 +19,11 @@ function getSampleKind(category: FileCategory | null): SampleKind {
 }
 
 export function addUploadedSample(
-  { db, viewerId }: UserContext,
+  context: UserContext,
   input: SampleChanges & { url: string },
 ): Promise<WorkSample> {
-  return runTransaction(db, async (tx) => {
-    await lockUsers(tx, [viewerId]);
+  const { viewerId } = context;
+  return changeOwnProfile(context, async (tx) => {
     const media = await loadOwnUpload(tx, viewerId, input.url, 'url');
     const existingSample = await findUploadSample(tx, viewerId, media.id);
     if (existingSample) return existingSample;
@@ -46,12 +46,12 @@ export function addUploadedSample(
 }
 
 export function updateSample(
-  { db, viewerId }: UserContext,
+  context: UserContext,
   sampleId: string,
   changes: SampleChanges,
 ): Promise<WorkSample> {
-  return runTransaction(db, async (tx) => {
-    await lockUsers(tx, [viewerId]);
+  const { viewerId } = context;
+  return changeOwnProfile(context, async (tx) => {
     const { caption, coverUrl } = { ...(await loadOwnSample(tx, viewerId, sampleId)), ...changes };
     const coverMediaId = await resolveOwnImageId(tx, viewerId, coverUrl, 'coverUrl');
     await executeSql(tx, 'UPDATE work_samples SET caption = $2, cover_media_id = $3 WHERE id = $1', [
@@ -64,9 +64,9 @@ export function updateSample(
 }
 
 /** Samples missing from `sampleIds`, such as one just added on another device, keep their order at the end. */
-export function reorderSamples({ db, viewerId }: UserContext, sampleIds: string[]): Promise<void> {
-  return runTransaction(db, async (tx) => {
-    await lockUsers(tx, [viewerId]);
+export function reorderSamples(context: UserContext, sampleIds: string[]): Promise<void> {
+  const { viewerId } = context;
+  return changeOwnProfile(context, async (tx) => {
     await executeSql(
       tx,
       `UPDATE work_samples s SET position = ordered.position
@@ -78,11 +78,10 @@ export function reorderSamples({ db, viewerId }: UserContext, sampleIds: string[
   });
 }
 
-export function removeSample({ db, runHook, viewerId }: UserContext, sampleId: string): Promise<void> {
-  return runTransaction(db, async (tx) => {
-    await lockUsers(tx, [viewerId]);
+export function removeSample(context: UserContext, sampleId: string): Promise<void> {
+  const { viewerId } = context;
+  return changeOwnProfile(context, async (tx) => {
     await loadOwnSample(tx, viewerId, sampleId);
     await executeSql(tx, 'DELETE FROM work_samples WHERE id = $1', [sampleId]);
-    await runHook('profileChanged', tx, { userId: viewerId });
   });
 }

@@ -42,7 +42,10 @@ function storeSavedSamples(savedSamples: WorkSample[]): void {
 }
 
 export function useSampleUpdates(): void {
-  useSocketEvent('samples:changed', refetchOwnSamples);
+  useSocketEvent('profile:changed', () => {
+    // A refetch would undo a move that is still being saved; the last move refetches instead.
+    if (queryClient.isMutating({ mutationKey: REORDER_MUTATION_KEY }) === 0) refetchOwnSamples();
+  });
 }
 
 export async function addInstagramPosts(text: string): Promise<PasteResult[]> {
@@ -100,12 +103,13 @@ async function uploadPoster(video: LocalFile): Promise<string | null> {
 export function startSampleUpload(file: LocalFile): void {
   // Kept across retries: the server adds one sample per URL, so a lost response cannot duplicate it.
   let url: string | undefined;
+  let coverUrl: string | null = null;
   startUpload({
     scope: SAMPLE_UPLOAD_SCOPE,
     name: file.name,
     async run(reportProgress) {
       url ??= (await uploadFile(file, reportProgress)).url;
-      const coverUrl = file.mime.startsWith('video/') ? await uploadPoster(file) : null;
+      if (file.mime.startsWith('video/')) coverUrl ??= await uploadPoster(file);
       storeSavedSamples([await callApi(sampleRoutes.addUpload, { url, coverUrl })]);
     },
   });

@@ -12,9 +12,13 @@ import { useNotificationUpdates } from './notifications';
 import { useRelationshipUpdates } from './relationships/queries';
 import { useSampleUpdates } from './samples';
 
+function refetchCurrentUser(): void {
+  refreshCurrentUser().catch(reportUnexpectedError);
+}
+
 function refetchEverything(): void {
   void queryClient.invalidateQueries();
-  refreshCurrentUser().catch(reportUnexpectedError);
+  refetchCurrentUser();
 }
 
 /** Keeps the signed-in user's data current for as long as the calling component is mounted. */
@@ -24,6 +28,7 @@ export function useLiveUpdates(): void {
 
   useSocketEvent('connect', refetchEverything);
   useSocketEvent('sync:required', refetchEverything);
+  useSocketEvent('profile:changed', refetchCurrentUser);
 
   useChatUpdates();
   useEventUpdates();

@@ -11,7 +11,7 @@ interface Options<Input> {
   onSubmit: (input: Input) => Promise<unknown>;
 }
 
-interface SchemaForm<Input> {
+export interface SchemaForm<Input> {
   /** Spread into a `FormProvider`. */
   form: UseFormReturn<FieldValues, unknown, Input>;
   submitForm: () => void;

@@ -24,9 +24,11 @@ async function prepareAsset(asset: ImagePickerAsset): Promise<LocalFile> {
   const isVideo = asset.type === 'video';
   const name = asset.fileName ?? (isVideo ? 'video.mp4' : 'photo.jpg');
   const mime = asset.mimeType ?? (isVideo ? 'video/mp4' : 'image/jpeg');
+  const original = { uri: asset.uri, name, mime, sizeBytes: asset.fileSize };
   // Resizing would drop a GIF's animation.
-  if (isVideo || mime === 'image/gif') return { uri: asset.uri, name, mime, sizeBytes: asset.fileSize };
-  return resizeImage(asset.uri, asset, name);
+  if (isVideo || mime === 'image/gif') return original;
+  // The original of an unreadable picture is sent, so the server's reason shows and the other files go on.
+  return resizeImage(asset.uri, asset, name).catch(() => original);
 }
 
 /** Returns no files if the user cancels or denies access. */

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/Icon';
-import type { WorkSample } from '@crewfolk/contract/samples';
+import type { SampleKind, WorkSample } from '@crewfolk/contract/samples';
 
 /** What the sample is, for example "Instagram reel". */
 export function getSampleType({ kind, preview, file }: WorkSample): { label: string; icon: IconName } {
@@ -9,6 +9,11 @@ export function getSampleType({ kind, preview, file }: WorkSample): { label: str
   return file?.mime.startsWith('audio/')
     ? { label: 'Audio', icon: 'musical-notes-outline' }
     : { label: 'PDF', icon: 'document-text-outline' };
+}
+
+/** A reel's thumbnail gets the play badge. */
+export function getThumbnailKind({ kind, preview }: WorkSample): SampleKind {
+  return preview?.kind === 'reel' ? 'video' : kind;
 }
 
 export function getSampleTitle(sample: WorkSample): string {

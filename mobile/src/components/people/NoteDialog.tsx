@@ -1,7 +1,9 @@
+import { enqueueMessage } from '@/hooks/chatOutbox';
 import { setRequestNote } from '@/hooks/relationships/actions';
 import { useRelationship } from '@/hooks/relationships/cache';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { getFirstName } from '@/lib/format';
+import { openThread } from '@/navigation/actions';
 import { closeDialog } from '@/store/dialogStore';
 import { showToast } from '@/store/toastStore';
 import { connectionRoutes, MAX_NOTE_LENGTH } from '@crewfolk/contract/connections';
@@ -11,21 +13,28 @@ import { FormTextField } from '../forms/TextField';
 import { FormDialog } from '../overlays/FormDialog';
 
 export function NoteDialog({ person }: { person: RelatedPerson }): ReactNode {
+  const { sentNote, threadId } = useRelationship(person) ?? {};
   const { form, submitForm } = useSchemaForm({
     schema: connectionRoutes.setNote.schema,
-    defaultValues: { id: person.id, note: useRelationship(person)?.sentNote ?? '' },
+    defaultValues: { id: person.id, note: sentNote ?? '' },
     async onSubmit({ note }) {
-      await setRequestNote(person, note);
+      if (threadId) {
+        // They accepted while the note was being typed.
+        if (note && form.getFieldState('note').isDirty) enqueueMessage({ threadId, body: note });
+        openThread(threadId);
+      } else {
+        await setRequestNote(person, note);
+        showToast(note ? 'Note added to your request' : 'Your request has no note');
+      }
       closeDialog();
-      showToast(note ? 'Note added to your request' : 'Your request has no note');
     },
   });
 
   return (
     <FormDialog
-      title={`Tell ${getFirstName(person)} why`}
+      title={threadId ? `${getFirstName(person)} has accepted` : `Tell ${getFirstName(person)} why`}
       form={form}
-      submitLabel="Save note"
+      submitLabel={threadId ? 'Send as a message' : 'Save note'}
       onSubmit={submitForm}
     >
       <FormTextField

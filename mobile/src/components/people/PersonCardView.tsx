@@ -21,7 +21,7 @@ interface Props {
   children?: ReactNode;
 }
 
-const MAX_HASHTAG_COUNT = 3;
+const SHOWN_HASHTAG_COUNT = 3;
 const NO_MATCHES: PersonResult['matches'] = { displayName: [], bio: [], hashtags: [] };
 
 const renderNameMatch = (text: string): ReactNode => (
@@ -39,7 +39,7 @@ export function PersonCardView({
   children,
 }: Props): ReactNode {
   const { displayName, bio, instagramHandle, thumbnail } = person;
-  const hashtags = [...new Set([...matches.hashtags, ...person.hashtags])].slice(0, MAX_HASHTAG_COUNT);
+  const hashtags = [...new Set([...matches.hashtags, ...person.hashtags])].slice(0, SHOWN_HASHTAG_COUNT);
 
   return (
     <Card role="article" aria-label={displayName}>

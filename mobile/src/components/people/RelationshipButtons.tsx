@@ -20,10 +20,12 @@ interface Props {
   extraButtons?: ButtonProps[];
 }
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 // A connection tap puts a different button under the finger, so the second tap of a double tap is ignored.
-const useTapGuardStore = create<{ personId: string | null }>(() => ({ personId: null }));
+// An answered request also leaves its list and the next one moves up, so an answer guards every card.
+const ALL_PEOPLE = 'all';
+const useTapGuardStore = create<{ guardedId: string | null }>(() => ({ guardedId: null }));
 let tapGuardTimer: ReturnType<typeof setTimeout> | undefined;
 
 function runWithHaptic(action: () => Promise<void>): void {
@@ -31,11 +33,11 @@ function runWithHaptic(action: () => Promise<void>): void {
   runAction(action);
 }
 
-function runConnectionAction(person: RelatedPerson, action: () => Promise<void>): void {
+function runConnectionAction(guardedId: string, action: () => Promise<void>): void {
   runWithHaptic(action);
-  useTapGuardStore.setState({ personId: person.id });
+  useTapGuardStore.setState({ guardedId });
   clearTimeout(tapGuardTimer);
-  tapGuardTimer = setTimeout(() => useTapGuardStore.setState({ personId: null }), DOUBLE_TAP_INTERVAL_MS);
+  tapGuardTimer = setTimeout(() => useTapGuardStore.setState({ guardedId: null }), DOUBLE_TAP_INTERVAL_MS);
 }
 
 function getFollowButton(person: RelatedPerson, { following }: Relationship): ButtonProps {
@@ -53,7 +55,7 @@ function listConnectionButtons({ person, searchQuery }: Props, relationship: Rel
         {
           label: 'Connect',
           icon: 'person-add-outline',
-          onPress: () => runConnectionAction(person, () => sendRequest(person, searchQuery)),
+          onPress: () => runConnectionAction(person.id, () => sendRequest(person, searchQuery)),
         },
       ];
     case 'sent':
@@ -70,11 +72,11 @@ function listConnectionButtons({ person, searchQuery }: Props, relationship: Rel
         {
           label: 'Decline',
           variant: 'outline',
-          onPress: () => runConnectionAction(person, () => updateConnection(person, 'decline')),
+          onPress: () => runConnectionAction(ALL_PEOPLE, () => updateConnection(person, 'decline')),
         },
         {
           label: 'Accept',
-          onPress: () => runConnectionAction(person, () => acceptRequest(person)),
+          onPress: () => runConnectionAction(ALL_PEOPLE, () => acceptRequest(person)),
         },
       ];
     case 'connected':
@@ -98,7 +100,7 @@ function listConnectionButtons({ person, searchQuery }: Props, relationship: Rel
 export function RelationshipButtons(props: Props): ReactNode {
   const { person, extraButtons = [] } = props;
   const relationship = useRelationship(person);
-  const isGuarded = useTapGuardStore((state) => state.personId === person.id);
+  const isGuarded = useTapGuardStore(({ guardedId }) => guardedId === person.id || guardedId === ALL_PEOPLE);
   if (!relationship) {
     return (
       <IconText icon="eye-off-outline" color="secondary">

@@ -1,9 +1,9 @@
 import { openExternalUrl } from '@/lib/links';
-import { getSampleTitle, getSampleType } from '@/lib/samples';
+import { getSampleTitle, getSampleType, getThumbnailKind } from '@/lib/samples';
 import { navigationRef } from '@/navigation/actions';
 import { SPACING } from '@/theme/layout';
 import type { WorkSample } from '@crewfolk/contract/samples';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -23,7 +23,7 @@ function SampleTile({ sample, isPlaying }: { sample: WorkSample; isPlaying: bool
     );
   }
   return (
-    <Thumbnail kind={sample.kind} url={sample.thumbnailUrl}>
+    <Thumbnail kind={getThumbnailKind(sample)} url={sample.thumbnailUrl}>
       {!sample.thumbnailUrl && (
         <View style={styles.plainCard}>
           <Icon name={getSampleType(sample).icon} size={26} color="accent" />
@@ -44,6 +44,7 @@ function SampleTile({ sample, isPlaying }: { sample: WorkSample; isPlaying: bool
 /** A video's first tap plays it in its tile. Other taps open the viewer, or Instagram for a plain card. */
 export function SampleGrid({ samples }: { samples: WorkSample[] }): ReactNode {
   const [playingId, setPlayingId] = useState<string | null>(null);
+  useEffect(() => navigationRef.addListener('state', () => setPlayingId(null)), []);
 
   function handlePress(sample: WorkSample): void {
     const shouldPlayInline = sample.kind === 'video' && sample.id !== playingId;

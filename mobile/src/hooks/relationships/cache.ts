@@ -7,6 +7,7 @@ import { registerSessionCleanup } from '@/store/sessionStore';
 import { connectionRoutes } from '@crewfolk/contract/connections';
 import type { RelatedPerson, Relationship } from '@crewfolk/contract/people';
 import { skipToken, useQuery, type QueryKey } from '@tanstack/react-query';
+import { refetchRelationshipViews } from './views';
 
 /** The optimistic changes for one person that the server has not answered yet. */
 interface ChangeQueue {
@@ -91,6 +92,7 @@ function publishQueue(userId: string, queue: ChangeQueue): void {
   queryClient.setQueryData(getKey(userId), applyPatches(queue));
   if (queue.patches.length > 0) return;
   changeQueues.delete(userId);
+  refetchRelationshipViews(userId);
   if (queue.needsRefetch) refetchRelationship(userId).catch(reportUnexpectedError);
 }
 

@@ -1,25 +1,11 @@
 import { usePagedQuery, type PagedData, type QueryOptions } from '@/api/queries';
-import { invalidateRoute, invalidateRoutes, queryClient } from '@/api/queryClient';
+import { queryClient } from '@/api/queryClient';
 import { useSocketEvent } from '@/api/socket';
-import { useCurrentUser } from '@/auth/currentUser';
-import { chatRoutes } from '@crewfolk/contract/chat';
-import { connectionRoutes, followRoutes } from '@crewfolk/contract/connections';
 import type { RelatedPerson } from '@crewfolk/contract/people';
-import { profileRoutes } from '@crewfolk/contract/profiles';
 import type { Page, PageInput, Route } from '@crewfolk/contract/route';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { storePushedRelationship, storeRelationships } from './cache';
-
-const DEPENDENT_ROUTES = [
-  connectionRoutes.listReceived,
-  connectionRoutes.countReceived,
-  connectionRoutes.listSent,
-  connectionRoutes.listConnected,
-  followRoutes.listFollowers,
-  followRoutes.listFollowing,
-  chatRoutes.listThreads,
-  chatRoutes.getThread,
-];
+import { refetchRelationshipViews } from './views';
 
 /** A paged list of people whose relationships feed the shared cache. */
 export function usePeopleQuery<Input extends PageInput, PageType extends Page<RelatedPerson>>(
@@ -34,13 +20,10 @@ export function usePeopleQuery<Input extends PageInput, PageType extends Page<Re
 }
 
 export function useRelationshipUpdates(): void {
-  const currentUser = useCurrentUser();
   useSocketEvent('relationship:changed', ({ userId, relationship }) => {
     storePushedRelationship(userId, relationship);
     // Someone who is no longer visible can be in any list.
-    if (!relationship) return void queryClient.invalidateQueries();
-
-    invalidateRoutes(DEPENDENT_ROUTES);
-    for (const id of [userId, currentUser.id]) invalidateRoute(profileRoutes.getProfile, { id });
+    if (relationship) refetchRelationshipViews(userId);
+    else void queryClient.invalidateQueries();
   });
 }

@@ -12,7 +12,7 @@ interface PastedPosts {
   text: string;
   errorMessage: string | undefined;
   isSaving: boolean;
-  /** The samples that were pasted on this screen, whether new or already listed. */
+  /** The samples that were added on this screen. */
   sampleIds: string[];
   rejections: RejectedLink[];
   changeText: (text: string) => void;
@@ -23,6 +23,19 @@ interface PastedPosts {
 // React Native has no paste event. Typing and autocorrect never add this many characters at once.
 const MIN_PASTE_LENGTH = 15;
 
+/** Puts new rejections first, with all links over the sample limit as one row. */
+function mergeRejections(previous: RejectedLink[], latest: RejectedLink[]): RejectedLink[] {
+  const overLimit = latest.filter(({ refused }) => refused === 'sample_limit');
+  const hint = `${formatCount(overLimit.length, 'post')} didn't fit. Remove some samples to make room.`;
+  const isCurrent = (old: RejectedLink): boolean =>
+    old.refused !== 'no_link' && latest.every(({ source }) => source !== old.source);
+  return [
+    ...overLimit.slice(0, 1).map((rejection) => ({ ...rejection, hint })),
+    ...latest.filter((rejection) => !overLimit.includes(rejection)),
+    ...previous.filter(isCurrent),
+  ];
+}
+
 /** The state of the paste box: pasted links are saved at once, and text stays until it is saved. */
 export function usePastedPosts(): PastedPosts {
   const [text, setText] = useState('');
@@ -32,16 +45,15 @@ export function usePastedPosts(): PastedPosts {
   function storeResults(results: PasteResult[], savedText: string): void {
     const saved = results.filter((result) => 'sample' in result);
     const rejected = results.filter((result) => 'refused' in result);
-    const isSuperseded = (old: RejectedLink): boolean =>
-      old.refused === 'no_link' || rejected.some(({ source }) => source === old.source);
-    setSampleIds((ids) => [...ids, ...saved.map(({ sample }) => sample.id)]);
-    setRejections((previous) => [...rejected, ...previous.filter((old) => !isSuperseded(old))]);
-    if (rejected[0]?.refused !== 'no_link')
-      setText((currentText) => currentText.replace(savedText, '').trim());
+    const newIds = saved.filter(({ isDuplicate }) => !isDuplicate).map(({ sample }) => sample.id);
+    setSampleIds((ids) => [...ids, ...newIds]);
+    setRejections((previous) => mergeRejections(previous, rejected));
+    if (rejected[0]?.refused !== 'no_link') setText((current) => current.replace(savedText, '').trim());
 
-    const duplicateCount = saved.filter(({ isDuplicate }) => isDuplicate).length;
-    if (duplicateCount > 0)
+    const duplicateCount = saved.length - newIds.length;
+    if (duplicateCount > 0) {
       showToast(`${formatCount(duplicateCount, 'post was', 'posts were')} already in your work`);
+    }
   }
 
   const { mutate, error, isPending } = useMutation({

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { CityField } from '@/components/forms/CityField';
 import { DisciplinesField } from '@/components/forms/DisciplinesField';
 import { HandleField } from '@/components/forms/HandleField';
-import { formatHashtags, HashtagsField } from '@/components/forms/HashtagsField';
+import { HashtagsField } from '@/components/forms/HashtagsField';
 import { InstagramHandleField } from '@/components/forms/InstagramHandleField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FormTextField } from '@/components/forms/TextField';
@@ -13,35 +13,16 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
 import { updateProfile } from '@/hooks/profiles';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { ScreenProps } from '@/navigation/types';
-import { showToast } from '@/store/toastStore';
-import { MAX_BIO_LENGTH, profileRoutes } from '@crewfolk/contract/profiles';
+import { MAX_BIO_LENGTH } from '@crewfolk/contract/profiles';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { DiscoveryPreview } from './DiscoveryPreview';
+import { useProfileForm } from './useProfileForm';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactNode {
   const user = useCurrentUser();
-  const { form, submitForm } = useSchemaForm({
-    schema: profileRoutes.updateMe.schema,
-    defaultValues: {
-      displayName: user.displayName,
-      handle: user.handle,
-      bio: user.bio,
-      disciplines: user.disciplines,
-      city: user.city ?? '',
-      hashtags: formatHashtags(user.hashtags),
-      instagramHandle: user.instagramHandle ?? '',
-    },
-    async onSubmit(changes) {
-      await updateProfile(changes);
-      showToast('Profile saved');
-      navigation.goBack();
-    },
-  });
-  useDiscardConfirmation(form.formState);
+  const { form, submitForm } = useProfileForm(user);
 
   return (
     <Screen header={<ScreenHeader title="Edit profile" />}>

@@ -7,10 +7,9 @@ import {
   type SearchFilters,
   type SearchPage,
 } from '@crewfolk/contract/search';
-import { useFocusEffect } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ResultRow } from './ResultRow';
 import { WorkSheet } from './WorkSheet';
 
@@ -29,11 +28,8 @@ const CLEAR_FILTERS_ACTION = {
 export function PeopleResults({ results, searchQuery, filters }: Props): ReactNode {
   const listRef = useRef<FlashListRef<PersonResult>>(null);
   const [sheetPerson, setSheetPerson] = useState<PersonResult | null>(null);
-  const closeSheet = useCallback(() => setSheetPerson(null), []);
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [searchQuery, filters]);
-  // The sheet floats above every screen, so it closes when this one loses focus.
-  useFocusEffect(useCallback(() => closeSheet, [closeSheet]));
 
   return (
     <>
@@ -54,7 +50,9 @@ export function PeopleResults({ results, searchQuery, filters }: Props): ReactNo
           />
         )}
       />
-      {sheetPerson && <WorkSheet person={sheetPerson} searchQuery={searchQuery} onClose={closeSheet} />}
+      {sheetPerson && (
+        <WorkSheet person={sheetPerson} searchQuery={searchQuery} onClose={() => setSheetPerson(null)} />
+      )}
     </>
   );
 }

@@ -9,6 +9,7 @@ import { useProfile } from '@/hooks/profiles';
 import { SPACING } from '@/theme/layout';
 import type { PersonCard } from '@crewfolk/contract/people';
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,9 +21,18 @@ interface Props {
 
 /** A person's work and the card's buttons, over the results. */
 export function WorkSheet({ person, searchQuery, onClose }: Props): ReactNode {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const profile = useProfile(person.id);
+
+  // A sheet floats above every screen, so it hides while the viewer or a profile is open, and returns after.
+  if (!isFocused) return null;
+  function handleClose(): void {
+    if (navigation.isFocused()) onClose();
+  }
+
   return (
-    <Sheet label={`Work by ${person.displayName}`} onClose={onClose}>
+    <Sheet label={`Work by ${person.displayName}`} onClose={handleClose}>
       <View style={styles.header}>
         <PersonRow
           person={person}
