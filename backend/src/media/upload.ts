@@ -1,5 +1,4 @@
 import { rename, rm } from 'node:fs/promises';
-import { unescape as decodePercentEscapes } from 'node:querystring';
 import { promisify } from 'node:util';
 import { createValidationError } from '@crewfolk/contract/errors';
 import {
@@ -12,14 +11,13 @@ import multer, { MulterError } from 'multer';
 import { consumeRateLimit } from '../core/rateLimits';
 import type { RequestContext } from '../core/routes';
 import { assertCanAttach, scheduleUnsentAttachmentDeletion } from './attachments';
+import { sanitizeFileName } from './fileNames';
 import { detectAllowedMime, getFileCategory } from './fileTypes';
 import { writeImage } from './images';
 import { createMedia, type StoredMedia } from './records';
 import { signMediaUrl } from './signedUrls';
 import { getIncomingDirectory, type MediaPaths } from './storage';
 import { writeVideo } from './videos';
-
-const MAX_FILE_NAME_LENGTH = 200;
 
 /** Streams the multipart field `file` to a temporary file. */
 async function receiveFile({ config, request, response }: RequestContext): Promise<Express.Multer.File> {
@@ -39,15 +37,6 @@ async function receiveFile({ config, request, response }: RequestContext): Promi
   }
   if (!request.file) throw createValidationError({ file: 'Choose a file to upload.' });
   return request.file;
-}
-
-function sanitizeFileName(originalName: string): string {
-  // React Native percent-encodes file names. Bidirectional controls could disguise an extension.
-  const name = decodePercentEscapes(originalName)
-    .replace(/[\p{Cc}\p{Bidi_Control}/\\]/gu, '')
-    .normalize('NFC');
-  // The end is kept, because it holds the extension.
-  return Array.from(name).slice(-MAX_FILE_NAME_LENGTH).join('').trim() || 'file';
 }
 
 async function writeUnchanged(sourcePath: string, mime: string, paths: MediaPaths): Promise<string> {
