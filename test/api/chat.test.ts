@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { chatRoutes } from '@crewfolk/contract/chat';
 import { blockRoutes, connectionRoutes } from '@crewfolk/contract/connections';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { connectUsers } from '../support/apiClient';
+import { getThread, listMessages } from '../support/chat';
 import { setUpServer } from '../support/testServer';
 
 const server = setUpServer();
@@ -81,4 +82,81 @@ test.each([
 
 test.each(['', '   ', 'x'.repeat(4001), 'a\0b', 42])('invalid body number %# is rejected', async (body) => {
   expect(await sendMessage({ body })).toMatchObject({ error: { code: 'invalid_input' } });
+});
+
+test('a resend after the connection ended still returns the stored message', async () => {
+  const message = await sendMessage({ clientId: 'same' });
+  await recipient.call(connectionRoutes.end, { id: sender.id });
+  expect(await sendMessage({ clientId: 'same' })).toEqual(message);
+});
+
+test('a message cannot carry an unknown listing', async () => {
+  expect(await sendMessage({ listingId: randomUUID() })).toMatchObject({ error: { code: 'not_found' } });
+});
+
+test('history pages back through every message, newest first', async () => {
+  const messages = [];
+  for (let index = 0; index < 60; index += 1) messages.unshift(await sendMessage());
+  expect(await listMessages(recipient, threadId)).toEqual(messages);
+});
+
+describe('after a block', () => {
+  const loadSenderView = () => Promise.all([getThread(sender, threadId), listMessages(sender, threadId)]);
+
+  test('the blocked user sees the same thread as for a deleted account', async () => {
+    await sendMessage({}, await recipient.connectSocket());
+    const setDeletionTime = (time) =>
+      server.queryRows('UPDATE users SET deletion_requested_at = $2 WHERE id = $1', [recipient.id, time]);
+    await setDeletionTime(new Date());
+    const viewAfterDeletion = await loadSenderView();
+    await setDeletionTime(null);
+    const blocker = await server.createSession(recipient.email);
+
+    await blocker.call(blockRoutes.block, { id: sender.id });
+
+    expect(await loadSenderView()).toEqual(viewAfterDeletion);
+  });
+
+  test('the blocker sees whom they blocked', async () => {
+    await recipient.call(blockRoutes.block, { id: sender.id });
+    expect(await getThread(recipient, threadId)).toMatchObject({ blockedPeerName: sender.displayName });
+  });
+});
+
+describe('deleting a message', () => {
+  let message;
+
+  beforeEach(async () => {
+    message = await sendMessage();
+  });
+
+  test('the recipient is told at once', async () => {
+    const socket = await recipient.connectSocket();
+    await sender.call(chatRoutes.deleteMessage, { id: message.id });
+    await expect
+      .poll(() => socket.getEvents('message:deleted'))
+      .toMatchObject([{ id: message.id, body: '' }]);
+  });
+
+  test('catch-up carries the deletion', async () => {
+    await sender.call(chatRoutes.deleteMessage, { id: message.id });
+    const changes = await recipient.listAll(chatRoutes.listMessages, {
+      id: threadId,
+      since: message.changedAt,
+    });
+    expect(changes).toMatchObject([{ id: message.id, body: '', deletedAt: expect.any(String) }]);
+  });
+
+  test('the recipient cannot delete it', async () => {
+    await expect(recipient.call(chatRoutes.deleteMessage, { id: message.id })).rejects.toMatchObject({
+      status: 403,
+    });
+  });
+
+  test('a stranger gets 404', async () => {
+    const stranger = await server.createUser();
+    await expect(stranger.call(chatRoutes.deleteMessage, { id: message.id })).rejects.toMatchObject({
+      status: 404,
+    });
+  });
 });

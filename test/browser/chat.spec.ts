@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { chatRoutes } from '@crewfolk/contract/chat';
 import { connectUsers } from '../support/apiClient';
+import { sendChatMessage } from '../support/chat';
 import { createImage } from '../support/fixtures';
 import { chooseFile, getButton, getTextbox, getVisibleText, scrollList } from './support/actions';
 import { checkScreen } from './support/checkScreen';
@@ -40,6 +41,8 @@ const getBubble = (page, body) => page.getByRole('button', { name: new RegExp(`^
 
 /** A phone has the app's own files without a network, so only those are served. */
 async function restartOffline(page) {
+  // Chromium treats a fulfilled page as a public site, which needs this permission to reach the test's API.
+  await page.context().grantPermissions(['local-network-access']);
   await page.route(`${process.env.APP_URL}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );
@@ -111,7 +114,9 @@ test('a new message raises a notification and a badge, which clears when it is r
   const page = await openApp(anya, '/chats');
   const chatsTab = page.getByRole('tab', { name: /Chats/ });
   await page.getByText('No messages yet').waitFor();
-  await page.waitForLoadState('networkidle');
+  // The list changes only once the app's socket is connected.
+  await sendChatMessage(anya, threadId);
+  await page.getByText('You: Hello').waitFor();
 
   await sendAsBodhi('Found a rooftop');
   await sendAsBodhi('It faces west');

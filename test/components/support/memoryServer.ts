@@ -12,6 +12,8 @@ function matchPath(route, path) {
 class MemoryServer {
   answers = new Map();
   calls = [];
+  /** Receives each `message:send` payload and returns its acknowledgement. A rejection is a timeout. */
+  acknowledgeMessage = jest.fn();
 
   /** `answer` is the response, an `ApiError`, or a function from the validated input to either. */
   setAnswer(route, answer) {
@@ -31,7 +33,12 @@ class MemoryServer {
   }
 
   createSocket() {
-    this.socket = Object.assign(new EventEmitter(), { connect: jest.fn(), disconnect: jest.fn() });
+    this.socket = Object.assign(new EventEmitter(), {
+      connected: true,
+      connect: jest.fn(),
+      disconnect: jest.fn(),
+      timeout: () => ({ emitWithAck: async (_event, message) => this.acknowledgeMessage(message) }),
+    });
     return this.socket;
   }
 
@@ -51,6 +58,7 @@ class MemoryServer {
   reset() {
     this.answers.clear();
     this.calls = [];
+    this.acknowledgeMessage.mockReset();
   }
 }
 
