@@ -18,6 +18,11 @@ interface Props {
   listing: ListingSummary;
 }
 
+/** For example "Gig" or "Service · Closed". */
+export function formatListingLabel({ kind, status }: ListingSummary): string {
+  return joinDetails([LISTING_KIND_LABELS[kind], status !== 'open' && LISTING_STATUS_LABELS[status]]);
+}
+
 /** A link to a listing, shown inside a message, a request or an enquiry. */
 export function ListingSummaryCard({ listing }: Props): ReactNode {
   const colors = useColors();
@@ -29,10 +34,7 @@ export function ListingSummaryCard({ listing }: Props): ReactNode {
       <Icon name="briefcase-outline" color="accent" />
       <View style={styles.texts}>
         <AppText variant="label" color="secondary">
-          {joinDetails([
-            LISTING_KIND_LABELS[listing.kind],
-            listing.status !== 'open' && LISTING_STATUS_LABELS[listing.status],
-          ])}
+          {formatListingLabel(listing)}
         </AppText>
         <AppText variant="bodyBold">{listing.title}</AppText>
         <AppText variant="detail" color="accent">

@@ -5,18 +5,21 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { registerSessionCleanup, USER_STORAGE_PREFIX } from './sessionStore';
 
+export type SearchTab = 'people' | 'listings' | 'events';
+
 interface SearchState {
   /** What the search box holds. */
   text: string;
   /** What is searched for; it follows `text` after a pause in typing. */
   query: string;
   filters: SearchFilters;
+  tab: SearchTab;
   recentQueries: string[];
 }
 
 const DEBOUNCE_DELAY_MS = 120;
 const MAX_RECENT_QUERY_COUNT = 6;
-const INITIAL_STATE: SearchState = { text: '', query: '', filters: {}, recentQueries: [] };
+const INITIAL_STATE: SearchState = { text: '', query: '', filters: {}, tab: 'people', recentQueries: [] };
 
 export const useSearchStore = create<SearchState>()(
   persist(() => INITIAL_STATE, {
@@ -61,6 +64,10 @@ export function removeRecentQuery(query: string): void {
   useSearchStore.setState(({ recentQueries }) => ({
     recentQueries: recentQueries.filter((item) => item !== query),
   }));
+}
+
+export function setSearchTab(tab: SearchTab): void {
+  useSearchStore.setState({ tab });
 }
 
 export function setSearchFilters(filters: SearchFilters): void {

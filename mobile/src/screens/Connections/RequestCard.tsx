@@ -1,6 +1,7 @@
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconText } from '@/components/IconText';
+import { ListingSummaryCard } from '@/components/ListingSummaryCard';
 import { PersonMenuButton } from '@/components/people/PersonMenuButton';
 import { PersonRow } from '@/components/people/PersonRow';
 import { RelationshipButtons } from '@/components/people/RelationshipButtons';
@@ -12,7 +13,9 @@ import { openProfile } from '@/navigation/actions';
 import { useColors } from '@/theme/colors';
 import { RADIUS } from '@/theme/layout';
 import type { ConnectionRequest } from '@crewfolk/contract/connections';
-import type { ReactNode } from 'react';
+import type { Timestamp } from '@crewfolk/contract/dates';
+import type { RelatedPerson } from '@crewfolk/contract/people';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 interface Props {
@@ -20,30 +23,44 @@ interface Props {
   isReceived: boolean;
 }
 
-export function RequestCard({ request, isReceived }: Props): ReactNode {
-  const colors = useColors();
-  const { id, displayName, note, foundUnder, thumbnails, requestedAt } = request;
+export function RequestHeader({ person, sentAt }: { person: RelatedPerson; sentAt: Timestamp }): ReactNode {
   const trailing = (
     <>
       <AppText variant="detail" color="secondary">
-        {formatElapsedTime(requestedAt)}
+        {formatElapsedTime(sentAt)}
       </AppText>
-      <PersonMenuButton person={request} />
+      <PersonMenuButton person={person} />
     </>
   );
+  return <PersonRow person={person} trailing={trailing} />;
+}
 
+export function RequestNote({ note }: { note: string | null }): ReactNode {
+  const colors = useColors();
+  if (!note) return null;
+  return (
+    <View style={[styles.note, { backgroundColor: colors.background }]}>
+      <AppText>{note}</AppText>
+    </View>
+  );
+}
+
+export function RequestCard({ request, isReceived }: Props): ReactNode {
+  const { id, displayName, note, foundUnder, enquiries = [], thumbnails, requestedAt } = request;
   return (
     <Card role="article" aria-label={displayName}>
-      <PersonRow person={request} trailing={trailing} />
+      <RequestHeader person={request} sentAt={requestedAt} />
       {foundUnder && (
         <IconText icon="search-outline">{`${isReceived ? 'Found you under' : 'Found under'} ${foundUnder}`}</IconText>
       )}
       <RelationshipDetails person={request} />
-      {note && (
-        <View style={[styles.note, { backgroundColor: colors.background }]}>
-          <AppText>{note}</AppText>
-        </View>
-      )}
+      <RequestNote note={note} />
+      {enquiries.map((enquiry) => (
+        <Fragment key={enquiry.listing.id}>
+          <ListingSummaryCard listing={enquiry.listing} />
+          <RequestNote note={enquiry.note} />
+        </Fragment>
+      ))}
       {isReceived && thumbnails.length > 0 && (
         <Touchable
           aria-label={`See work by ${displayName}`}

@@ -1,4 +1,21 @@
+import { navigationRef } from '@/navigation/actions';
 import type { EventNotificationType } from '@crewfolk/contract/events';
+import type { Notification } from '@crewfolk/contract/notifications';
 import type { NotificationPresenter } from '../Notifications/presenters';
 
-export const EVENT_PRESENTERS = {} as Record<EventNotificationType, NotificationPresenter>;
+const openEvent = ({ refId }: Notification): void => navigationRef.navigate('Event', { eventId: refId });
+
+export const EVENT_PRESENTERS: Record<EventNotificationType, NotificationPresenter> = {
+  booking: {
+    getText: ({ subject }) => `booked a seat at “${subject}”.`,
+    openTarget: ({ refId }) => navigationRef.navigate('Attendees', { eventId: refId }),
+  },
+  event_changed: {
+    getText: ({ subject }) => `changed the time or venue of “${subject}”.`,
+    openTarget: openEvent,
+  },
+  event_cancelled: {
+    getText: ({ subject }) => `“${subject}” was cancelled, and your booking with it.`,
+    openTarget: openEvent,
+  },
+};

@@ -1,4 +1,16 @@
+import { RelationshipButtons } from '@/components/people/RelationshipButtons';
+import { navigationRef } from '@/navigation/actions';
 import type { MarketplaceNotificationType } from '@crewfolk/contract/marketplace';
 import type { NotificationPresenter } from '../Notifications/presenters';
 
-export const MARKETPLACE_PRESENTERS = {} as Record<MarketplaceNotificationType, NotificationPresenter>;
+export const MARKETPLACE_PRESENTERS: Record<MarketplaceNotificationType, NotificationPresenter> = {
+  enquiry: {
+    getText: ({ subject }) => `enquired about “${subject}”.`,
+    openTarget: ({ refId }) => navigationRef.navigate('ListingEnquiries', { listingId: refId }),
+    renderActions: ({ actor }) => actor && <RelationshipButtons person={actor} />,
+  },
+  hire: {
+    getText: ({ subject }) => `marked “${subject}” as agreed with you.`,
+    openTarget: ({ refId }) => navigationRef.navigate('Listing', { listingId: refId }),
+  },
+};

@@ -9,6 +9,7 @@ import type { Profile } from '@crewfolk/contract/profiles';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ProfileCredits } from '../Marketplace/ProfileCredits';
 
 interface Props {
   profile: Profile;
@@ -36,6 +37,7 @@ export function ProfileWork({ profile, isOwn }: Props): ReactNode {
       />
       {isOwn && <UploadList scope={SAMPLE_UPLOAD_SCOPE} />}
       {profile.samples.length > 0 ? <SampleGrid samples={profile.samples} /> : emptyState}
+      <ProfileCredits userId={profile.id} isOwn={isOwn} />
     </View>
   );
 }

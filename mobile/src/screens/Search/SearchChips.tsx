@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 /** What the query was understood as, then the hard filters. */
 export function SearchChips({ queryChips }: { queryChips: QueryChip[] }): ReactNode {
   const filters = useSearchStore((state) => state.filters);
+  const isPeopleTab = useSearchStore((state) => state.tab === 'people');
   return (
     <ChipRow>
       {queryChips.map(({ label, remainingQuery }) => (
@@ -24,13 +25,15 @@ export function SearchChips({ queryChips }: { queryChips: QueryChip[] }): ReactN
         onChange={(discipline) => setSearchFilters({ ...filters, discipline })}
       />
       <CityFilterChip value={filters.city} onChange={(city) => setSearchFilters({ ...filters, city })} />
-      <Chip
-        variant="toggle"
-        icon="logo-instagram"
-        label="On Instagram"
-        isSelected={filters.instagram}
-        onPress={() => setSearchFilters({ ...filters, instagram: filters.instagram ? undefined : true })}
-      />
+      {isPeopleTab && (
+        <Chip
+          variant="toggle"
+          icon="logo-instagram"
+          label="On Instagram"
+          isSelected={filters.instagram}
+          onPress={() => setSearchFilters({ ...filters, instagram: filters.instagram ? undefined : true })}
+        />
+      )}
     </ChipRow>
   );
 }

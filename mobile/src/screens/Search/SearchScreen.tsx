@@ -1,33 +1,71 @@
+import { usePagedQuery, type QueryOptions } from '@/api/queries';
 import { Screen } from '@/components/Screen';
+import { TabBar } from '@/components/TabBar';
 import { TabHeader } from '@/components/TabHeader';
 import { usePeopleQuery } from '@/hooks/relationships/queries';
-import { useSearchStore } from '@/store/searchStore';
+import { setSearchTab, useSearchStore, type SearchTab } from '@/store/searchStore';
+import { eventRoutes } from '@crewfolk/contract/events';
+import { listingRoutes } from '@crewfolk/contract/marketplace';
 import { searchRoutes } from '@crewfolk/contract/search';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { EventCard } from '../Events/EventCard';
+import { ListingCard } from '../Marketplace/ListingCard';
+import { CatalogResults } from './CatalogResults';
 import { PeopleResults } from './PeopleResults';
 import { SearchBox } from './SearchBox';
 import { SearchChips } from './SearchChips';
 import { SearchStart } from './SearchStart';
 
+const TAB_LABELS: Record<SearchTab, string> = { people: 'People', listings: 'Listings', events: 'Events' };
+
 export function SearchScreen(): ReactNode {
   const query = useSearchStore((state) => state.query);
   const filters = useSearchStore((state) => state.filters);
+  const tab = useSearchStore((state) => state.tab);
   // A lone "#" or "@" is the start of a search, not yet one.
   const isSearching = /[^#@\s]/.test(query) || Object.values(filters).some(Boolean);
-  const results = usePeopleQuery(
-    searchRoutes.searchPeople,
-    { q: query, ...filters },
-    { enabled: isSearching, keepsPreviousData: isSearching },
-  );
+  // The tabs are hidden between searches, so the next one starts on People.
+  useEffect(() => {
+    if (!isSearching) setSearchTab('people');
+  }, [isSearching]);
+
+  const isShown = (name: SearchTab): boolean => isSearching && tab === name;
+  const getOptions = (name: SearchTab): QueryOptions<unknown> => ({
+    enabled: isShown(name),
+    keepsPreviousData: isShown(name),
+  });
+  const input = { q: query, ...filters };
+  const results = {
+    people: usePeopleQuery(searchRoutes.searchPeople, input, getOptions('people')),
+    listings: usePagedQuery(listingRoutes.search, input, getOptions('listings')),
+    events: usePagedQuery(eventRoutes.search, input, getOptions('events')),
+  };
 
   return (
     <Screen header={<TabHeader title="Crewfolk" />}>
       <SearchBox />
-      <SearchChips queryChips={results.data?.firstPage?.chips ?? []} />
+      <SearchChips queryChips={results[tab].data?.firstPage?.chips ?? []} />
       {isSearching ? (
-        <PeopleResults results={results} searchQuery={query} filters={filters} />
+        <TabBar labels={TAB_LABELS} selectedKey={tab} onSelect={setSearchTab} />
       ) : (
         <SearchStart />
+      )}
+      {isShown('people') && <PeopleResults results={results.people} searchQuery={query} filters={filters} />}
+      {isShown('listings') && (
+        <CatalogResults
+          results={results.listings}
+          input={input}
+          pluralNoun="listings"
+          renderCard={(listing) => <ListingCard listing={listing} />}
+        />
+      )}
+      {isShown('events') && (
+        <CatalogResults
+          results={results.events}
+          input={input}
+          pluralNoun="events"
+          renderCard={(event) => <EventCard event={event} />}
+        />
       )}
     </Screen>
   );

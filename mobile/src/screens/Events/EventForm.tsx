@@ -1,0 +1,80 @@
+import { useCurrentUser } from '@/auth/currentUser';
+import { CityField } from '@/components/forms/CityField';
+import { DateField } from '@/components/forms/DateField';
+import { FieldPair } from '@/components/forms/FieldPair';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { FormTextField } from '@/components/forms/TextField';
+import { ScrollContent } from '@/components/ScrollContent';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { MAX_DESCRIPTION_LENGTH } from '@crewfolk/contract/catalog';
+import { MAX_EVENT_TITLE_LENGTH, type EventInput } from '@crewfolk/contract/events';
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import {
+  buildBlankValues,
+  convertToEventInput,
+  convertToFormValues,
+  eventFormSchema,
+} from './eventFormValues';
+import { TimeZoneField } from './TimeZoneField';
+
+interface Props {
+  /** Absent for a new event. */
+  event?: EventInput;
+  onSubmit: (input: EventInput) => Promise<void>;
+}
+
+const TIME_INPUT_PROPS = {
+  keyboardType: 'numbers-and-punctuation',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;
+
+export function EventForm({ event, onSubmit }: Props): ReactNode {
+  const user = useCurrentUser();
+  const { form, submitForm } = useSchemaForm({
+    schema: eventFormSchema,
+    defaultValues: event ? convertToFormValues(event) : buildBlankValues(user.city),
+    onSubmit: (values) => onSubmit(convertToEventInput(values, event)),
+  });
+  useDiscardConfirmation(form.formState);
+
+  return (
+    <FormProvider {...form}>
+      <ScrollContent footer={<SubmitButton label={event ? 'Save' : 'Create event'} onPress={submitForm} />}>
+        <FormTextField
+          name="title"
+          label="Title"
+          placeholder="Rooftop cypher"
+          characterLimit={MAX_EVENT_TITLE_LENGTH}
+        />
+        <FormTextField
+          name="description"
+          label="Description (optional)"
+          placeholder="Who it is for, what to bring, and #hashtags"
+          multiline
+          characterLimit={MAX_DESCRIPTION_LENGTH}
+        />
+        <FormTextField name="venue" label="Venue" placeholder="Name and address" autoCapitalize="words" />
+        <CityField label="City" />
+        <FormTextField
+          name="capacity"
+          label="Capacity"
+          icon="people-outline"
+          inputMode="numeric"
+          hint="The number of seats, not counting you."
+        />
+        <DateField name="startDate" label="Date" />
+        <FieldPair
+          first={
+            <FormTextField name="startsAt" label="Start time" placeholder="7:30 pm" {...TIME_INPUT_PROPS} />
+          }
+          second={<FormTextField name="endsAt" label="End time" placeholder="10 pm" {...TIME_INPUT_PROPS} />}
+        />
+        <DateField name="endDate" label="End date (if a later day)" isOptional />
+        <TimeZoneField />
+      </ScrollContent>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,77 @@
+import { useApiQuery } from '@/api/queries';
+import { AppText } from '@/components/AppText';
+import { Chip, ChipGroup } from '@/components/Chip';
+import { FilterChip } from '@/components/FilterChips';
+import { Field } from '@/components/forms/Field';
+import { TextField } from '@/components/forms/TextField';
+import { Dialog } from '@/components/overlays/Dialog';
+import { QueryView } from '@/components/QueryView';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { closeDialog, openDialog } from '@/store/dialogStore';
+import { eventRoutes } from '@crewfolk/contract/events';
+import { formatTimeZone } from '@crewfolk/contract/timeZones';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+
+const LABEL = "Venue's time zone";
+
+function TimeZoneDialog({ onSelect }: { onSelect: (timeZone: string) => void }): ReactNode {
+  const [text, setText] = useState('');
+  const query = useApiQuery(
+    eventRoutes.suggestTimeZones,
+    { q: useDebouncedValue(text) },
+    { keepsPreviousData: true },
+  );
+
+  function selectTimeZone(timeZone: string): void {
+    closeDialog();
+    onSelect(timeZone);
+  }
+  return (
+    <Dialog title={LABEL}>
+      <TextField
+        label="City or region"
+        placeholder="India, London, Pacific"
+        value={text}
+        onChangeText={setText}
+        maxLength={80}
+        autoCorrect={false}
+        autoFocus
+      />
+      <QueryView query={query}>
+        {({ items }) => (
+          <ChipGroup>
+            {items.map((timeZone) => (
+              <Chip
+                key={timeZone}
+                variant="soft"
+                label={formatTimeZone(timeZone)}
+                onPress={() => selectTimeZone(timeZone)}
+              />
+            ))}
+            {items.length === 0 && (
+              <AppText color="secondary">No match. Try the capital or the largest city.</AppText>
+            )}
+          </ChipGroup>
+        )}
+      </QueryView>
+    </Dialog>
+  );
+}
+
+/** Bound to the form field `timeZone`. */
+export function TimeZoneField(): ReactNode {
+  const { field, fieldState } = useController<{ timeZone: string }>({ name: 'timeZone' });
+  const { value, onChange } = field;
+  return (
+    <Field label={LABEL} error={fieldState.error?.message}>
+      <ChipGroup>
+        <FilterChip
+          name={LABEL}
+          valueLabel={formatTimeZone(value)}
+          onPress={() => openDialog(<TimeZoneDialog onSelect={onChange} />)}
+        />
+      </ChipGroup>
+    </Field>
+  );
+}

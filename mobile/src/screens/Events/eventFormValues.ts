@@ -1,0 +1,73 @@
+import { plainDateSchema, type PlainDate, type Timestamp } from '@crewfolk/contract/dates';
+import { createValidationError } from '@crewfolk/contract/errors';
+import { eventFields, eventRoutes, type EventInput } from '@crewfolk/contract/events';
+import { formatPlainTime, plainTimeSchema } from '@crewfolk/contract/times';
+import { convertToLocalTime, convertToTimestamp } from '@crewfolk/contract/timeZones';
+import { buildObjectSchema, parseInput } from '@crewfolk/contract/validation';
+
+/** `startsAt` and `endsAt` hold the venue's times of day, so an error about an instant appears beside its time. */
+interface EventFormValues extends EventInput {
+  startDate: PlainDate;
+  /** `null` for an event that ends on its start date. */
+  endDate: PlainDate | null;
+}
+
+type TypedValues = Record<keyof EventFormValues, string | null>;
+
+export const eventFormSchema = buildObjectSchema<EventFormValues>({
+  ...eventFields,
+  startDate: plainDateSchema.empty(null).required().label('Date'),
+  startsAt: plainTimeSchema.required().label('Start time'),
+  endDate: plainDateSchema.allow(null),
+  endsAt: plainTimeSchema.required().label('End time'),
+});
+
+export function buildBlankValues(city: string | null): TypedValues {
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  return {
+    title: '',
+    description: '',
+    venue: '',
+    city: city ?? '',
+    capacity: '',
+    timeZone,
+    startDate: null,
+    startsAt: '',
+    endDate: null,
+    endsAt: '',
+  };
+}
+
+export function convertToFormValues(event: EventInput): TypedValues {
+  const start = convertToLocalTime(event.startsAt, event.timeZone);
+  const end = convertToLocalTime(event.endsAt, event.timeZone);
+  return {
+    ...event,
+    capacity: String(event.capacity),
+    startDate: start.date,
+    startsAt: formatPlainTime(start.time),
+    endDate: end.date === start.date ? null : end.date,
+    endsAt: formatPlainTime(end.time),
+  };
+}
+
+/** Throws a 422 that names the field at fault. `savedEvent` is the event being edited, if any. */
+export function convertToEventInput(values: EventFormValues, savedEvent?: EventInput): EventInput {
+  const { startDate, endDate, timeZone } = values;
+
+  function resolveInstant(field: 'startsAt' | 'endsAt', date: PlainDate): Timestamp {
+    const time = values[field];
+    // An unchanged time keeps its exact instant, or attendees would be told of a change that nobody made.
+    const saved = savedEvent && convertToLocalTime(savedEvent[field], timeZone);
+    if (savedEvent && saved?.date === date && saved.time === time) return savedEvent[field];
+
+    const instant = convertToTimestamp({ date, time }, timeZone);
+    if (instant) return instant;
+    throw createValidationError({ [field]: 'The clocks go forward that day and skip this time.' });
+  }
+  return parseInput(eventRoutes.create.schema, {
+    ...values,
+    startsAt: resolveInstant('startsAt', startDate),
+    endsAt: resolveInstant('endsAt', endDate ?? startDate),
+  });
+}

@@ -1,0 +1,26 @@
+import { formatShortDate } from '@/lib/format';
+import type { PlainDate, Timestamp } from '@crewfolk/contract/dates';
+import type { EventInput } from '@crewfolk/contract/events';
+import { formatPlainTime } from '@crewfolk/contract/times';
+import { convertToLocalTime, formatTimeZone, getOffsetMs } from '@crewfolk/contract/timeZones';
+import { format, minutesToMilliseconds, parseISO } from 'date-fns';
+
+function formatEventDate(date: PlainDate): string {
+  return `${format(parseISO(date), 'EEE')} ${formatShortDate(date)}`;
+}
+
+/** Compares offsets, because one zone can have several names. */
+function matchesDeviceTime(timestamp: Timestamp, timeZone: string): boolean {
+  const date = new Date(timestamp);
+  return getOffsetMs(date.getTime(), timeZone) === -minutesToMilliseconds(date.getTimezoneOffset());
+}
+
+/** The venue's time, for example "Sat 14 Mar, 7:30 pm – 9:30 pm". It names the zone if the device's differs. */
+export function formatEventTime({ startsAt, endsAt, timeZone }: EventInput): string {
+  const start = convertToLocalTime(startsAt, timeZone);
+  const end = convertToLocalTime(endsAt, timeZone);
+  const endDateText = end.date === start.date ? '' : `${formatEventDate(end.date)}, `;
+  const text = `${formatEventDate(start.date)}, ${formatPlainTime(start.time)} – ${endDateText}${formatPlainTime(end.time)}`;
+  const isDeviceTime = [startsAt, endsAt].every((timestamp) => matchesDeviceTime(timestamp, timeZone));
+  return isDeviceTime ? text : `${text} (${formatTimeZone(timeZone)})`;
+}
