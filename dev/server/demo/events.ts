@@ -1,3 +1,19 @@
+import { bookEvent } from '@crewfolk/backend/events/bookings';
+import { createEvent } from '@crewfolk/backend/events/events';
+import { convertToLocalTime, convertToTimestamp } from '@crewfolk/contract/timeZones';
 import type { GetActor } from './accounts';
+import eventSchedule from './eventSchedule.json';
 
-export async function seedEvents(_getActor: GetActor): Promise<void> {}
+const HOUR_MS = 3_600_000;
+
+export async function seedEvents(getActor: GetActor): Promise<void> {
+  for (const { host, attendees, daysAhead, time, durationHours, ...fields } of eventSchedule) {
+    const { date } = convertToLocalTime(Date.now() + daysAhead * 24 * HOUR_MS, fields.timeZone);
+    const startsAt = convertToTimestamp({ date, time }, fields.timeZone);
+    if (!startsAt) throw new Error(`${date} ${time} does not exist in ${fields.timeZone}`);
+    const endsAt = new Date(Date.parse(startsAt) + durationHours * HOUR_MS).toISOString();
+
+    const { id } = await createEvent(getActor(host), { ...fields, startsAt, endsAt });
+    for (const handle of attendees) await bookEvent(getActor(handle), { id });
+  }
+}
