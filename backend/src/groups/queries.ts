@@ -68,25 +68,34 @@ export async function listGroupsForInvitee(
   return buildPage(rows);
 }
 
+/** One page of a table that links the viewer to other users, after the keyset `$2`, `$3` and matching `$5`. */
+function buildLinkPageSql(table: string, otherColumn: string, condition: string): string {
+  // With a join in place of the subquery, the planner scans `users` instead of following the link's index.
+  return `(SELECT link.created_at, link.${otherColumn} AS id FROM ${table} link
+    WHERE ${condition} AND (link.created_at, link.${otherColumn}) < ($2, $3)
+      AND (SELECT u.is_active AND ${buildNameMatchSql('$5')} FROM users u WHERE u.id = link.${otherColumn})
+    ORDER BY link.created_at DESC, link.${otherColumn} DESC LIMIT ${PAGE_QUERY_LIMIT})`;
+}
+
+const CONNECTION_PAGE = buildLinkPageSql('connection_edges', 'peer_id', 'link.user_id = $1');
+const UNCONNECTED_FOLLOWEE_PAGE = buildLinkPageSql(
+  'follows',
+  'followee_id',
+  `link.follower_id = $1
+   AND NOT EXISTS (SELECT FROM connection_edges WHERE user_id = $1 AND peer_id = link.followee_id OFFSET 0)`,
+);
+
 export async function listInviteCandidates(
   { db, viewerId }: UserContext,
   { id: groupId, cursor, q = '' }: IdInput & PeopleListInput,
 ): Promise<Page<WithInviteState<PersonSummary>>> {
   await loadGroup(db, viewerId, groupId);
-  // Each branch is ordered, so that the planner merges two index scans and stops after one page.
   const rows = await queryRows<CursorRow<WithInviteState<PersonSummary>>>(
     db,
-    `SELECT ${PERSON_SUMMARY_COLUMNS}, concat(link.created_at, '|', u.id) AS cursor,
+    `SELECT ${PERSON_SUMMARY_COLUMNS}, concat(candidate.created_at, '|', u.id) AS cursor,
        (SELECT ${INVITE_STATE} FROM groups g WHERE g.id = $4) AS "inviteState"
-     FROM (
-       (SELECT created_at, peer_id AS user_id FROM connection_edges WHERE user_id = $1 ORDER BY 1 DESC, 2 DESC)
-       UNION ALL
-       (SELECT created_at, followee_id FROM follows WHERE follower_id = $1
-          AND NOT EXISTS (SELECT FROM connection_edges WHERE user_id = $1 AND peer_id = followee_id OFFSET 0)
-        ORDER BY 1 DESC, 2 DESC)
-     ) link JOIN users u ON u.id = link.user_id AND u.is_active AND ${buildNameMatchSql('$5')}
-     WHERE (link.created_at, link.user_id) < ($2, $3)
-     ORDER BY link.created_at DESC, link.user_id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
+     FROM (${CONNECTION_PAGE} UNION ALL ${UNCONNECTED_FOLLOWEE_PAGE}) candidate JOIN users u USING (id)
+     ORDER BY candidate.created_at DESC, candidate.id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
     [viewerId, ...decodeCursor(cursor), groupId, buildNamePatterns(q)],
   );
   return buildPage(rows);
