@@ -115,6 +115,7 @@ export function DateField({ name, label, isOptional = false }: Props): ReactNode
             date={value ?? undefined}
             onChange={selectDate}
             firstDayOfWeek={MONDAY}
+            monthsFormat="short"
             components={CALENDAR_COMPONENTS}
             styles={buildCalendarStyles(colors)}
           />

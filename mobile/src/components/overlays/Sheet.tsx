@@ -1,6 +1,6 @@
 import { useBackButton } from '@/hooks/useBackButton';
 import { useColors } from '@/theme/colors';
-import { RADIUS } from '@/theme/layout';
+import { RADIUS, SPACING } from '@/theme/layout';
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
@@ -9,7 +9,10 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
 
 interface Props {
   label: string;
@@ -75,8 +78,32 @@ export function Sheet({ label, onClose, children }: Props): ReactNode {
   );
 }
 
+export function SheetHeader({ title, onClose }: { title: string; onClose: () => void }): ReactNode {
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" variant="header" numberOfLines={2} style={styles.content}>
+        {title}
+      </AppText>
+      <IconButton variant="plain" icon="close" label="Close" onPress={onClose} />
+    </View>
+  );
+}
+
+/** Holds a sheet's main action, and stays above the keyboard. */
+export function SheetFooter({ children }: { children: ReactNode }): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <View style={[styles.footer, { backgroundColor: colors.surface }]}>{children}</View>
+    </KeyboardStickyView>
+  );
+}
+
 const styles = StyleSheet.create({
   background: { borderTopLeftRadius: RADIUS.hero, borderTopRightRadius: RADIUS.hero },
   handle: { alignSelf: 'center', width: 40, height: 4, marginVertical: 10, borderRadius: RADIUS.pill },
   content: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md, paddingRight: SPACING.sm },
+  footer: { padding: SPACING.md, paddingTop: SPACING.sm },
 });

@@ -1,4 +1,38 @@
-import type { GroupNotificationType } from '@crewfolk/contract/groups';
+import { useApiQuery } from '@/api/queries';
+import { IconText } from '@/components/IconText';
+import { navigationRef } from '@/navigation/actions';
+import { invitationRoutes, type GroupMember, type GroupNotificationType } from '@crewfolk/contract/groups';
+import { formatCount } from '@crewfolk/contract/text';
+import type { ReactNode } from 'react';
 import type { NotificationPresenter } from '../Notifications/presenters';
+import { InvitationButtons } from './InvitationButtons';
+import { getMemberName } from './MemberRow';
 
-export const GROUP_PRESENTERS = {} as Record<GroupNotificationType, NotificationPresenter>;
+const NAMED_MEMBER_COUNT = 4;
+
+function describeMembers(members: GroupMember[]): string {
+  const names = members.slice(0, NAMED_MEMBER_COUNT).map(getMemberName).join(', ');
+  const otherCount = members.length - NAMED_MEMBER_COUNT;
+  return otherCount > 0 ? `With ${names} and ${formatCount(otherCount, 'other')}` : `With ${names}`;
+}
+
+function InvitationActions({ groupId }: { groupId: string }): ReactNode {
+  const invitation = useApiQuery(invitationRoutes.get, { id: groupId }).data;
+  return (
+    <>
+      <IconText icon="people-outline" color="secondary">
+        {invitation ? describeMembers(invitation.members) : 'Open the invitation to see who is in the group.'}
+      </IconText>
+      <InvitationButtons groupId={groupId} onAccepted={() => navigationRef.navigate('Group', { groupId })} />
+    </>
+  );
+}
+
+export const GROUP_PRESENTERS: Record<GroupNotificationType, NotificationPresenter> = {
+  group_invite: {
+    getText: ({ subject }) => `invited you to ${subject}.`,
+    openTarget: ({ refId }) => navigationRef.navigate('GroupInvitation', { groupId: refId }),
+    // The key resets the buttons' pending state when the list recycles the row.
+    renderActions: ({ refId }) => <InvitationActions key={refId} groupId={refId} />,
+  },
+};

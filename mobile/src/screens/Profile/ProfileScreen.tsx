@@ -1,4 +1,5 @@
 import { useCurrentUser } from '@/auth/currentUser';
+import type { ButtonProps } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { IconButton } from '@/components/IconButton';
 import { PersonMenuButton } from '@/components/people/PersonMenuButton';
@@ -13,8 +14,9 @@ import type { ScreenProps } from '@/navigation/types';
 import { useColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { InviteToGroupSheet } from '../Groups/InviteToGroupSheet';
 import { ProfileSummary } from './ProfileSummary';
 import { ProfileWork } from './ProfileWork';
 
@@ -24,7 +26,14 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
   const refreshProps = usePullToRefresh(query.refetch);
   const isOwn = route.params.userId === useCurrentUser().id;
   const coverUrl = query.data?.samples.find((sample) => sample.imageUrl)?.imageUrl;
+  const [isInviting, setIsInviting] = useState(false);
 
+  const inviteButton: ButtonProps = {
+    label: 'Invite to group',
+    icon: 'albums-outline',
+    variant: 'outline',
+    onPress: () => setIsInviting(true),
+  };
   const headerButton = isOwn ? (
     <IconButton icon="settings-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
   ) : (
@@ -60,7 +69,7 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
                     ]}
                   />
                 ) : (
-                  <RelationshipButtons person={profile} />
+                  <RelationshipButtons person={profile} extraButtons={[inviteButton]} />
                 )}
                 <ProfileWork profile={profile} isOwn={isOwn} />
               </View>
@@ -68,6 +77,9 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
           )}
         </QueryView>
       </View>
+      {isInviting && query.data && (
+        <InviteToGroupSheet person={query.data} onClose={() => setIsInviting(false)} />
+      )}
     </Screen>
   );
 }

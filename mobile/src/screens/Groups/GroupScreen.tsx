@@ -1,0 +1,57 @@
+import { useApiQuery } from '@/api/queries';
+import { useCurrentUser } from '@/auth/currentUser';
+import { IconButton } from '@/components/IconButton';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { TabBar } from '@/components/TabBar';
+import type { ScreenProps } from '@/navigation/types';
+import { SPACING } from '@/theme/layout';
+import { groupRoutes } from '@crewfolk/contract/groups';
+import { Fragment, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ThreadFiles } from '../Chat/ThreadFiles';
+import { ThreadView } from '../Chat/ThreadView';
+import { IdeaList } from './IdeaList';
+import { MembersHeader } from './MembersHeader';
+import { TaskList } from './TaskList';
+
+const TAB_LABELS = { chat: 'Chat', ideas: 'Ideas', files: 'Files', tasks: 'Tasks' };
+
+export function GroupScreen({ route, navigation }: ScreenProps<'Group'>): ReactNode {
+  const { groupId } = route.params;
+  const query = useApiQuery(groupRoutes.get, { id: groupId });
+  const isOwner = useCurrentUser().id === query.data?.ownerId;
+  const [tab, setTab] = useState<keyof typeof TAB_LABELS>('chat');
+
+  const settingsButton = query.data && (
+    <IconButton
+      icon={isOwner ? 'settings-outline' : 'people-outline'}
+      label={isOwner ? 'Group settings' : 'Members'}
+      onPress={() => navigation.navigate('GroupSettings', { groupId })}
+    />
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={query.data?.name ?? 'Group'} trailing={settingsButton} />}>
+      <QueryView query={query}>
+        {(group) => (
+          <Fragment key={group.id}>
+            <View style={styles.members}>
+              <MembersHeader group={group} />
+            </View>
+            <TabBar labels={TAB_LABELS} selectedKey={tab} onSelect={setTab} />
+            {tab === 'chat' && <ThreadView threadId={group.threadId} />}
+            {tab === 'ideas' && <IdeaList group={group} />}
+            {tab === 'files' && <ThreadFiles threadId={group.threadId} />}
+            {tab === 'tasks' && <TaskList group={group} />}
+          </Fragment>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  members: { paddingHorizontal: SPACING.md },
+});

@@ -1,0 +1,84 @@
+import { callApi } from '@/api/client';
+import { useCurrentUser } from '@/auth/currentUser';
+import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { IconText } from '@/components/IconText';
+import { ListRow } from '@/components/ListRow';
+import { showConfirmation } from '@/components/overlays/ConfirmDialog';
+import { showMenu } from '@/components/overlays/MenuDialog';
+import { refetchIdeas } from '@/hooks/groups';
+import { runAction } from '@/lib/errors';
+import { formatElapsedTime } from '@/lib/format';
+import { ideaRoutes, type Idea } from '@crewfolk/contract/ideas';
+import { DELETED_USER_NAME } from '@crewfolk/contract/people';
+import type { ReactNode } from 'react';
+
+interface Props {
+  idea: Idea;
+  groupOwnerId: string;
+}
+
+async function togglePinned(idea: Idea): Promise<void> {
+  await callApi(ideaRoutes.setPinned, { id: idea.groupId, ideaId: idea.id, pinned: !idea.pinned });
+  refetchIdeas(idea);
+}
+
+async function deleteIdea(idea: Idea): Promise<void> {
+  await callApi(ideaRoutes.delete, { id: idea.groupId, ideaId: idea.id });
+  refetchIdeas(idea);
+}
+
+function confirmIdeaDeletion(idea: Idea): void {
+  showConfirmation({
+    title: 'Delete this idea?',
+    message: 'It is deleted for everyone in the group.',
+    confirmLabel: 'Delete',
+    isDestructive: true,
+    onConfirm: () => runAction(() => deleteIdea(idea)),
+  });
+}
+
+function showIdeaMenu(idea: Idea, canPin: boolean): void {
+  showMenu('Idea', [
+    canPin && {
+      label: idea.pinned ? 'Unpin' : 'Pin to top',
+      icon: 'pin-outline',
+      onPress: () => runAction(() => togglePinned(idea)),
+    },
+    {
+      label: 'Delete idea',
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: () => confirmIdeaDeletion(idea),
+    },
+  ]);
+}
+
+export function IdeaCard({ idea, groupOwnerId }: Props): ReactNode {
+  const user = useCurrentUser();
+  const isOwner = user.id === groupOwnerId;
+  const menuButton = (isOwner || user.id === idea.authorId) && (
+    <IconButton
+      variant="plain"
+      icon="ellipsis-horizontal"
+      label="More options for this idea"
+      onPress={() => showIdeaMenu(idea, isOwner)}
+    />
+  );
+
+  return (
+    <Card role="article">
+      {idea.pinned && <IconText icon="pin">Pinned</IconText>}
+      <ListRow
+        title={idea.author?.displayName ?? DELETED_USER_NAME}
+        subtitle={formatElapsedTime(idea.createdAt)}
+        numberOfLines={1}
+        leading={<Avatar person={idea.author} size={36} />}
+        trailing={menuButton}
+      />
+      <AppText selectable>{idea.text}</AppText>
+    </Card>
+  );
+}

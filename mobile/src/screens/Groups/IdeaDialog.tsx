@@ -1,0 +1,33 @@
+import { callApi } from '@/api/client';
+import { FormTextField } from '@/components/forms/TextField';
+import { FormDialog } from '@/components/overlays/FormDialog';
+import { refetchIdeas } from '@/hooks/groups';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { closeDialog } from '@/store/dialogStore';
+import { ideaRoutes, MAX_IDEA_LENGTH } from '@crewfolk/contract/ideas';
+import type { ReactNode } from 'react';
+
+export function IdeaDialog({ groupId }: { groupId: string }): ReactNode {
+  const { form, submitForm } = useSchemaForm({
+    schema: ideaRoutes.create.schema,
+    defaultValues: { id: groupId, text: '' },
+    async onSubmit(idea) {
+      await callApi(ideaRoutes.create, idea);
+      refetchIdeas({ groupId });
+      closeDialog();
+    },
+  });
+
+  return (
+    <FormDialog title="New idea" form={form} submitLabel="Share" onSubmit={submitForm}>
+      <FormTextField
+        name="text"
+        label="Idea"
+        placeholder="A reference, a shot, a line, a what-if"
+        multiline
+        autoFocus
+        characterLimit={MAX_IDEA_LENGTH}
+      />
+    </FormDialog>
+  );
+}

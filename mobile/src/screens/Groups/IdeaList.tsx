@@ -1,0 +1,26 @@
+import { usePagedQuery } from '@/api/queries';
+import { PagedList } from '@/components/PagedList';
+import { openDialog } from '@/store/dialogStore';
+import type { Group } from '@crewfolk/contract/groups';
+import { ideaRoutes } from '@crewfolk/contract/ideas';
+import type { ReactNode } from 'react';
+import { AddButton } from './AddButton';
+import { IdeaCard } from './IdeaCard';
+import { IdeaDialog } from './IdeaDialog';
+
+export function IdeaList({ group }: { group: Group }): ReactNode {
+  return (
+    <>
+      <PagedList
+        query={usePagedQuery(ideaRoutes.list, { id: group.id })}
+        emptyState={{
+          icon: 'bulb-outline',
+          title: 'No ideas yet',
+          message: "Add the notes that shouldn't get lost in the chat. The owner can pin them.",
+        }}
+        renderItem={({ item }) => <IdeaCard idea={item} groupOwnerId={group.ownerId} />}
+      />
+      <AddButton label="Add an idea" onPress={() => openDialog(<IdeaDialog groupId={group.id} />)} />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { useApiQuery } from '@/api/queries';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScrollContent } from '@/components/ScrollContent';
+import { SectionHeader } from '@/components/SectionHeader';
+import { goBack } from '@/navigation/actions';
+import type { ScreenProps } from '@/navigation/types';
+import { SPACING } from '@/theme/layout';
+import { invitationRoutes } from '@crewfolk/contract/groups';
+import { formatCount } from '@crewfolk/contract/text';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GroupCover } from './GroupCover';
+import { InvitationButtons } from './InvitationButtons';
+import { MemberRow } from './MemberRow';
+
+export function InvitationScreen({ route, navigation }: ScreenProps<'GroupInvitation'>): ReactNode {
+  const { groupId } = route.params;
+  const buttons = (
+    <InvitationButtons
+      groupId={groupId}
+      onAccepted={() => navigation.replace('Group', { groupId })}
+      onDeclined={goBack}
+    />
+  );
+
+  return (
+    <Screen header={<ScreenHeader title="Invitation" />}>
+      <QueryView query={useApiQuery(invitationRoutes.get, { id: groupId })}>
+        {(invitation) => (
+          <ScrollContent footer={buttons}>
+            <View style={styles.summary}>
+              <GroupCover group={invitation} size={88} />
+              <AppText variant="title" isCentered>
+                {invitation.name}
+              </AppText>
+              <AppText color="secondary" isCentered>
+                If you join, you share a chat, ideas, files and tasks with these people. You can leave at any
+                time.
+              </AppText>
+            </View>
+            <View>
+              <SectionHeader title={formatCount(invitation.members.length, 'member')} />
+              <Card>
+                {invitation.members.map((member) => (
+                  <MemberRow key={member.userId} member={member} />
+                ))}
+              </Card>
+            </View>
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: SPACING.sm },
+});

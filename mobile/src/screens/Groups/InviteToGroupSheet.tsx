@@ -1,0 +1,87 @@
+import { useApiMutation, usePagedQuery } from '@/api/queries';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ListRow } from '@/components/ListRow';
+import { Sheet, SheetHeader } from '@/components/overlays/Sheet';
+import { PagedList } from '@/components/PagedList';
+import { storeGroup } from '@/hooks/groups';
+import { setFollowing } from '@/hooks/relationships/actions';
+import { useRelationship } from '@/hooks/relationships/cache';
+import { runAction } from '@/lib/errors';
+import { getFirstName } from '@/lib/format';
+import { invitationRoutes } from '@crewfolk/contract/groups';
+import type { RelatedPerson } from '@crewfolk/contract/people';
+import { formatCount } from '@crewfolk/contract/text';
+import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { GroupCover } from './GroupCover';
+import { INVITE_STATE_LABELS } from './inviteStates';
+import { openGroupList } from './openGroupList';
+
+interface Props {
+  person: RelatedPerson;
+  onClose: () => void;
+}
+
+function GroupPicker({ inviteeId }: { inviteeId: string }): ReactNode {
+  const query = usePagedQuery(invitationRoutes.listGroupsForUser, { id: inviteeId });
+  const renderScrollComponent = useBottomSheetScrollableCreator();
+  const sendMutation = useApiMutation(invitationRoutes.send, { onSuccess: storeGroup });
+
+  return (
+    <PagedList
+      query={query}
+      renderScrollComponent={renderScrollComponent}
+      emptyState={{
+        icon: 'albums-outline',
+        title: 'No group to invite to',
+        message: 'Start a group of your own, then invite people to it.',
+        action: { label: 'Go to Groups', onPress: openGroupList },
+      }}
+      renderItem={({ item }) => (
+        <ListRow
+          title={item.name}
+          subtitle={INVITE_STATE_LABELS[item.inviteState] ?? formatCount(item.memberCount, 'member')}
+          numberOfLines={2}
+          leading={<GroupCover group={item} />}
+          trailing={
+            item.inviteState === 'invitable' && (
+              <Button
+                variant="tonal"
+                label="Invite"
+                accessibilityLabel={`Invite to ${item.name}`}
+                isLoading={sendMutation.isPending && sendMutation.variables.id === item.id}
+                onPress={() => sendMutation.mutate({ id: item.id, userIds: [inviteeId] })}
+              />
+            )
+          }
+        />
+      )}
+    />
+  );
+}
+
+/** Invites one person, from their profile, to any of the viewer's groups. */
+export function InviteToGroupSheet({ person, onClose }: Props): ReactNode {
+  const relationship = useRelationship(person);
+  const firstName = getFirstName(person);
+  const title = `Invite ${firstName} to a group`;
+
+  return (
+    <Sheet label={title} onClose={onClose}>
+      <SheetHeader title={title} onClose={onClose} />
+      {relationship?.following || relationship?.connection === 'connected' ? (
+        <GroupPicker inviteeId={person.id} />
+      ) : (
+        <EmptyState
+          icon="people-outline"
+          message="You can invite your connections and people you follow."
+          action={{
+            label: `Follow ${firstName}`,
+            onPress: () => runAction(() => setFollowing(person, true)),
+          }}
+        />
+      )}
+    </Sheet>
+  );
+}

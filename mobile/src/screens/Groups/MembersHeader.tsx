@@ -1,0 +1,28 @@
+import { useCurrentUser } from '@/auth/currentUser';
+import type { ButtonProps } from '@/components/Button';
+import { SectionHeader } from '@/components/SectionHeader';
+import { canInvite, type Group } from '@crewfolk/contract/groups';
+import { formatCount } from '@crewfolk/contract/text';
+import { useState, type ReactNode } from 'react';
+import { InviteSheet } from './InviteSheet';
+
+/** The member count and, for those who may invite, the button that opens the Invite sheet. */
+export function MembersHeader({ group }: { group: Group }): ReactNode {
+  const user = useCurrentUser();
+  const [isInviting, setIsInviting] = useState(false);
+  const inviteButton: ButtonProps = {
+    label: 'Invite',
+    icon: 'person-add-outline',
+    onPress: () => setIsInviting(true),
+  };
+
+  return (
+    <>
+      <SectionHeader
+        title={formatCount(group.memberCount, 'member')}
+        action={canInvite(group, user.id) ? inviteButton : null}
+      />
+      {isInviting && <InviteSheet groupId={group.id} onClose={() => setIsInviting(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import { callApi } from '@/api/client';
+import { Button } from '@/components/Button';
+import { DateField } from '@/components/forms/DateField';
+import { FormTextField } from '@/components/forms/TextField';
+import { showConfirmation } from '@/components/overlays/ConfirmDialog';
+import { FormDialog } from '@/components/overlays/FormDialog';
+import { refetchTasks } from '@/hooks/groupTasks';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { runAction } from '@/lib/errors';
+import { closeDialog } from '@/store/dialogStore';
+import type { GroupDetails } from '@crewfolk/contract/groups';
+import {
+  MAX_TASK_TITLE_LENGTH,
+  TASK_STATUS_LABELS,
+  TASK_STATUSES,
+  taskRoutes,
+  type Task,
+  type TaskFields,
+} from '@crewfolk/contract/tasks';
+import type { ReactNode } from 'react';
+import { ChoiceField } from './ChoiceField';
+
+interface Props {
+  group: GroupDetails;
+  /** The task to edit. Without it, the dialog creates one. */
+  task?: Task;
+}
+
+const EMPTY_FIELDS: TaskFields = { title: '', assigneeId: null, dueDate: null, status: 'todo' };
+const STATUS_OPTIONS = TASK_STATUSES.map((status) => ({ value: status, label: TASK_STATUS_LABELS[status] }));
+
+/** Sends only the edited fields, so that another member's change to the rest is kept. */
+function saveTaskChanges(task: Task, fields: TaskFields): Promise<Task> {
+  const changes = Object.entries(fields).filter(([name, value]) => value !== task[name as keyof TaskFields]);
+  return callApi(taskRoutes.update, { ...Object.fromEntries(changes), id: task.groupId, taskId: task.id });
+}
+
+function confirmTaskDeletion(task: Task): void {
+  async function deleteTask(): Promise<void> {
+    await callApi(taskRoutes.delete, { id: task.groupId, taskId: task.id });
+    refetchTasks(task);
+  }
+  showConfirmation({
+    title: 'Delete this task?',
+    message: `"${task.title}" is deleted for everyone in the group.`,
+    confirmLabel: 'Delete',
+    isDestructive: true,
+    onConfirm: () => runAction(deleteTask),
+  });
+}
+
+export function TaskDialog({ group, task }: Props): ReactNode {
+  const { title, assigneeId, dueDate, status } = task ?? EMPTY_FIELDS;
+  const { form, submitForm } = useSchemaForm({
+    schema: taskRoutes.create.schema,
+    defaultValues: { id: group.id, title, assigneeId, dueDate, status },
+    async onSubmit({ id, ...fields }) {
+      if (task) await saveTaskChanges(task, fields);
+      else await callApi(taskRoutes.create, { id, ...fields });
+      refetchTasks({ groupId: id });
+      closeDialog();
+    },
+  });
+  const memberOptions = group.members.flatMap(({ person }) =>
+    person ? { value: person.id, label: person.displayName } : [],
+  );
+
+  return (
+    <FormDialog title={task ? 'Edit task' : 'New task'} form={form} submitLabel="Save" onSubmit={submitForm}>
+      <FormTextField
+        name="title"
+        label="Title"
+        placeholder="What needs doing?"
+        autoFocus={!task}
+        characterLimit={MAX_TASK_TITLE_LENGTH}
+      />
+      <ChoiceField name="status" label="Status" options={STATUS_OPTIONS} />
+      <DateField name="dueDate" label="Due date" isOptional />
+      <ChoiceField
+        name="assigneeId"
+        label="Assignee"
+        options={[{ value: null, label: 'Unassigned' }, ...memberOptions]}
+      />
+      {task && (
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          label="Delete task"
+          onPress={() => confirmTaskDeletion(task)}
+        />
+      )}
+    </FormDialog>
+  );
+}
