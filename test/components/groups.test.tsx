@@ -1,0 +1,141 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError } from '@crewfolk/contract/errors';
+import { groupRoutes, invitationRoutes } from '@crewfolk/contract/groups';
+import { ideaRoutes } from '@crewfolk/contract/ideas';
+import { notificationRoutes } from '@crewfolk/contract/notifications';
+import { taskRoutes } from '@crewfolk/contract/tasks';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { server } from './support/memoryServer';
+import { buildPerson, TIMESTAMP } from './support/records';
+import { currentUser, renderScreen } from './support/renderApp';
+
+// The library's own mock lacks this hook.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  useBottomSheetScrollableCreator: () => undefined,
+}));
+
+const person = buildPerson();
+const groupId = randomUUID();
+const group = {
+  id: groupId,
+  ownerId: currentUser.id,
+  name: 'Music video',
+  coverUrl: null,
+  membersCanInvite: false,
+  membersCanUpload: true,
+  threadId: randomUUID(),
+  memberCount: 2,
+  members: [
+    { userId: currentUser.id, role: 'owner', person: currentUser },
+    { userId: person.id, role: 'member', person },
+  ],
+  invitees: [],
+};
+const idea = {
+  id: randomUUID(),
+  groupId,
+  author: null,
+  text: 'One take',
+  pinned: false,
+  createdAt: TIMESTAMP,
+};
+const task = {
+  id: randomUUID(),
+  groupId,
+  title: 'Storyboard',
+  assigneeId: person.id,
+  dueDate: '2040-03-15',
+  status: 'todo',
+};
+
+beforeEach(() => {
+  server.setItems(groupRoutes.list, [group]);
+  server.setAnswer(groupRoutes.get, group);
+  server.setAnswer(invitationRoutes.get, group);
+  server.setItems(ideaRoutes.list, [idea]);
+  server.setItems(taskRoutes.list, [task]);
+  server.setItems(notificationRoutes.list, [
+    {
+      id: randomUUID(),
+      type: 'group_invite',
+      refId: groupId,
+      actor: person,
+      read: true,
+      createdAt: TIMESTAMP,
+    },
+  ]);
+});
+
+async function pressTexts(texts) {
+  for (const text of texts) fireEvent.press(await screen.findByText(text));
+}
+
+function waitForInput(route, expectedInput) {
+  return waitFor(() => expect(server.getInputs(route)).toEqual([{ id: groupId, ...expectedInput }]));
+}
+
+test.each([
+  ['Tabs', { screen: 'Groups' }, "2 members · You're the owner"],
+  ['GroupSettings', { groupId }, 'Members can upload files'],
+  ['GroupInvitation', { groupId }, 'Kabir Deshmukh'],
+  ['Notifications', undefined, 'With Rhea Kulkarni, Kabir Deshmukh'],
+])('%s renders the group', async (name, params, expectedText) => {
+  await renderScreen(name, params);
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test("a member sees none of the owner's controls", async () => {
+  server.setAnswer(groupRoutes.get, { ...group, ownerId: person.id });
+  await renderScreen('GroupSettings', { groupId });
+  await screen.findByText('Leave group');
+  expect(screen.queryByText(/^(Invite|Rename|Members can invite|Delete group)$/)).toBeNull();
+});
+
+test('the Invite sheet disables someone who is already invited', async () => {
+  server.setItems(invitationRoutes.listCandidates, [{ ...person, inviteState: 'invited' }]);
+  await renderScreen('Group', { groupId });
+  await pressTexts(['Invite']);
+  expect(await screen.findByLabelText('Kabir Deshmukh · Invited')).toBeDisabled();
+});
+
+test('a new idea is sent trimmed', async () => {
+  server.setAnswer(ideaRoutes.create, idea);
+  await renderScreen('Group', { groupId });
+  await pressTexts(['Ideas', 'Add an idea']);
+  fireEvent.changeText(screen.getByLabelText('Idea'), ' Rain machine ');
+  await pressTexts(['Share']);
+  await waitForInput(ideaRoutes.create, { text: 'Rain machine' });
+});
+
+test('the owner pins an idea from its menu', async () => {
+  server.setAnswer(ideaRoutes.setPinned, idea);
+  await renderScreen('Group', { groupId });
+  await pressTexts(['Ideas']);
+  fireEvent.press(await screen.findByLabelText('More options for this idea'));
+  await pressTexts(['Pin to top']);
+  await waitForInput(ideaRoutes.setPinned, { ideaId: idea.id, pinned: true });
+});
+
+test('editing a task sends only the changed fields', async () => {
+  server.setAnswer(taskRoutes.update, task);
+  await renderScreen('Group', { groupId });
+  await pressTexts(['Tasks', 'Storyboard', 'Thu 15 Mar 2040', '20', 'Save']);
+  await waitForInput(taskRoutes.update, { taskId: task.id, dueDate: '2040-03-20' });
+});
+
+test('a task moves back when the server rejects its new status', async () => {
+  server.setAnswer(taskRoutes.update, new ApiError(500, 'internal_error', 'Something went wrong.'));
+  await renderScreen('Group', { groupId });
+  await pressTexts(['Tasks']);
+  fireEvent.press(await screen.findByLabelText('Done: Storyboard'));
+  await screen.findByText('Something went wrong.');
+  await waitFor(() => expect(screen.getByLabelText('Done: Storyboard')).not.toBeChecked());
+});
+
+test('deleting a group returns to the list', async () => {
+  server.setAnswer(groupRoutes.delete, {});
+  await renderScreen('GroupSettings', { groupId });
+  await pressTexts(['Delete group', 'Delete']);
+  expect(await screen.findByText('New group')).toBeOnTheScreen();
+});
