@@ -37,23 +37,26 @@ CREATE INDEX user_search_terms ON user_search USING gin (terms) WITH (fastupdate
 
 CREATE FUNCTION update_search_popularity() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
+  -- A row changes band as a DELETE and an INSERT. Its terms stay, so the vocabulary trigger is told to skip it.
+  PERFORM set_config('crewfolk.is_changing_band', 'on', true);
   UPDATE user_search
   SET popularity = get_popularity(NEW.follower_count), band = get_search_band(get_popularity(NEW.follower_count), NEW.id)
   WHERE user_id = NEW.id;
+  PERFORM set_config('crewfolk.is_changing_band', 'off', true);
   RETURN NULL;
 END $$;
 CREATE TRIGGER update_search_popularity AFTER UPDATE OF follower_count ON users FOR EACH ROW
   WHEN (get_popularity(OLD.follower_count) <> get_popularity(NEW.follower_count))
   EXECUTE FUNCTION update_search_popularity();
 
--- How many documents use each word (w:), town word (l:) and hashtag (#).
+-- How many documents use each word, hashtag, craft and location. analyser/terms.ts explains the prefixes.
 CREATE TABLE search_vocabulary (
   term text COLLATE "C" PRIMARY KEY,
   document_count integer NOT NULL
 );
 
 CREATE FUNCTION is_vocabulary_term(term text) RETURNS boolean LANGUAGE sql IMMUTABLE AS $$
-  SELECT term LIKE ANY('{w:%,l:%,#%}')
+  SELECT term LIKE ANY('{w:%,l:%,#%,c:%,in:%,x:%,xl:%}')
 $$;
 
 CREATE FUNCTION get_stem(word text) RETURNS text LANGUAGE sql IMMUTABLE AS $$
@@ -111,4 +114,5 @@ BEGIN
   RETURN NULL;
 END $$;
 CREATE TRIGGER update_search_vocabulary AFTER INSERT OR UPDATE OF terms OR DELETE ON user_search
-  FOR EACH ROW EXECUTE FUNCTION update_search_vocabulary();
+  FOR EACH ROW WHEN (current_setting('crewfolk.is_changing_band', true) IS DISTINCT FROM 'on')
+  EXECUTE FUNCTION update_search_vocabulary();

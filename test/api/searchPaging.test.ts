@@ -47,7 +47,16 @@ test('the generated profiles fill every band', async () => {
   expect(emptyPartitions).toEqual([]);
 });
 
+test('the vocabulary counts each profile once after changes of band', async () => {
+  const expectedCounts = await server.queryRows(
+    `SELECT term COLLATE "C", count(*) AS document_count FROM user_search, unnest(tsvector_to_array(terms)) AS term
+     WHERE is_vocabulary_term(term) GROUP BY 1 ORDER BY 1`,
+  );
+  expect(await server.queryRows('SELECT * FROM search_vocabulary ORDER BY term')).toEqual(expectedCounts);
+});
+
 test.each([
+  { q: 'photographer' },
   { q: 'drummer in pune for music videos' },
   { q: 'fashion stylist' },
   { q: '#portrait delhi' },

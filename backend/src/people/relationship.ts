@@ -4,15 +4,16 @@ import { createNotFoundError } from '../core/errors';
 import { USER_IS_VISIBLE } from './visibility';
 
 // Scans the shorter of the two connection lists and probes the other, so one large list costs nothing.
+// Edges are symmetric, so both lists are read by peer_id, which keeps the probes on the same index pages.
 // OFFSET 0 keeps the planner from turning the probe into a join that reads both lists.
 const MUTUAL_COUNT = `CASE WHEN u.id = $1 OR least(u.connection_count, viewer.connection_count) = 0 THEN 0 ELSE (
   SELECT count(*) FROM connection_edges scanned
-  WHERE scanned.user_id = CASE WHEN u.connection_count < viewer.connection_count THEN u.id ELSE $1 END
+  WHERE scanned.peer_id = CASE WHEN u.connection_count < viewer.connection_count THEN u.id ELSE $1 END
     AND EXISTS (
       SELECT FROM connection_edges probed
-      WHERE probed.user_id = CASE WHEN u.connection_count < viewer.connection_count THEN $1 ELSE u.id END
-        AND probed.peer_id = scanned.peer_id
-        AND (SELECT is_active FROM users WHERE id = probed.peer_id)
+      WHERE probed.peer_id = CASE WHEN u.connection_count < viewer.connection_count THEN $1 ELSE u.id END
+        AND probed.user_id = scanned.user_id
+        AND (SELECT is_active FROM users WHERE id = probed.user_id)
       OFFSET 0)) END`;
 
 /** SQL expression: the `Relationship` of the viewer `$1` to the `users` row `u`, as JSON. */

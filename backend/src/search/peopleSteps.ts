@@ -3,6 +3,7 @@ import { getPostKey } from '@crewfolk/contract/instagram/posts';
 import type { SearchFilters } from '@crewfolk/contract/search';
 import type { ParsedQuery, SoughtCraft } from './analyser/queries';
 import {
+  compileStep,
   compileSteps,
   listProseSteps,
   listRequiredConditions,
@@ -127,5 +128,5 @@ export function planCrewSearch(
   const required = listPeopleConditions(query, filters);
   return tiers
     .flatMap((tier) => listTierSteps(tier, query.keywords))
-    .map(({ conditions, heading }) => ({ query: matchAll([...required, ...conditions]), heading }));
+    .map((step) => compileStep(step, required));
 }

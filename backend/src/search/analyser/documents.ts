@@ -1,5 +1,5 @@
 import { DISCIPLINE_LABELS, type Discipline } from '@crewfolk/contract/disciplines';
-import { listCityKeys } from './cities';
+import { cityIndex, listCityKeys } from './cities';
 import { listCraftEvidence, parseCompoundHashtag, type CraftEvidence } from './craftEvidence';
 import { listImpliedCraftIds } from './crafts';
 import { splitCompoundWord } from './english';
@@ -29,7 +29,12 @@ function listCraftIds(evidence: CraftEvidence[], disciplines: string[]): string[
   );
 }
 
-function listCraftTerms(evidence: CraftEvidence[], disciplines: Discipline[], cityKeys: string[]): string[] {
+function listCraftTerms(
+  evidence: CraftEvidence[],
+  disciplines: Discipline[],
+  { cityKeys, townWords }: { cityKeys: string[]; townWords: string[] },
+): string[] {
+  const nonCityWords = townWords.filter((word) => !cityIndex.findExact(word));
   const practised = evidence.filter(({ isPractised }) => isPractised);
   const practisedCraftIds = [...disciplines, ...listCraftIds(practised, disciplines)];
   return [
@@ -49,9 +54,10 @@ function listCraftTerms(evidence: CraftEvidence[], disciplines: Discipline[], ci
       'craftPhrase',
       practised.map(({ words }) => words.join('')),
     ),
-    ...cityKeys.flatMap((cityKey) =>
-      practisedCraftIds.map((craftId) => buildTerm('craftInCity', craftId, cityKey)),
-    ),
+    ...practisedCraftIds.flatMap((craftId) => [
+      ...cityKeys.map((cityKey) => buildTerm('craftInCity', craftId, cityKey)),
+      ...nonCityWords.map((word) => buildTerm('craftInTown', craftId, word)),
+    ]),
   ];
 }
 
@@ -87,10 +93,9 @@ export function listDocumentTerms({
     ...buildTerms('discipline', disciplines),
     ...buildTerms('city', cityKeys),
     ...buildTerms('townWord', townWords),
-    ...listCraftTerms(
-      listCraftEvidence({ tokens, nameTokens, hashtags }, disciplines),
-      disciplines,
+    ...listCraftTerms(listCraftEvidence({ tokens, nameTokens, hashtags }, disciplines), disciplines, {
       cityKeys,
-    ),
+      townWords,
+    }),
   ];
 }

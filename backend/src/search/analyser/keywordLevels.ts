@@ -1,7 +1,7 @@
 // Orders documents by the keywords they match. A level is a list of conditions that must all hold.
 import { isFrequentWord } from './english';
 import type { Keyword } from './keywords';
-import { matchAny, matchTerm, type TermQuery } from './terms';
+import { matchAll, matchAny, matchTerm, type TermQuery } from './terms';
 import { listNumberForms } from './tokens';
 
 const MODIFIER_WEIGHT = 6;
@@ -81,6 +81,8 @@ export function listKeywordLevels(keywords: Keyword[], groupCount: number): Term
   if (!fullLevel) return [];
   if (sorted.length > groupCount) return [fullLevel, ...partialLevels];
 
+  const strictLevel = sorted.map(matchKeywordStrictly);
   const looseLevel = sorted.map((keyword) => matchKeyword(keyword, listAllSpellings(keyword)));
-  return [sorted.map(matchKeywordStrictly), fullLevel, looseLevel, ...partialLevels, [matchAny(looseLevel)]];
+  if (matchAll(looseLevel) === matchAll(fullLevel)) return [strictLevel, fullLevel, ...partialLevels];
+  return [strictLevel, fullLevel, looseLevel, ...partialLevels, [matchAny(looseLevel)]];
 }

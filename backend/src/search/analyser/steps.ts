@@ -13,6 +13,8 @@ export interface Step {
   conditions: TermQuery[];
   /** Set for near misses. */
   heading: string | null;
+  /** The tier that the step is part of. */
+  tier?: Tier;
 }
 
 // Every step is an index scan, so near misses are ranked more coarsely than matches.
@@ -20,7 +22,8 @@ const MATCH_KEYWORD_GROUP_COUNT = 4;
 const NEAR_MISS_KEYWORD_GROUP_COUNT = 2;
 
 /** Orders a tier by keywords. Evidence of the craft orders those who match all of them, or none. */
-export function listTierSteps({ conditions, heading, evidence = [] }: Tier, keywords: Keyword[]): Step[] {
+export function listTierSteps(tier: Tier, keywords: Keyword[]): Step[] {
+  const { conditions, heading, evidence = [] } = tier;
   const keywordLevels = listKeywordLevels(
     keywords,
     heading ? NEAR_MISS_KEYWORD_GROUP_COUNT : MATCH_KEYWORD_GROUP_COUNT,
@@ -32,7 +35,7 @@ export function listTierSteps({ conditions, heading, evidence = [] }: Tier, keyw
     ...evidence.map((condition) => [condition]),
     ...(conditions.length > 0 ? [[]] : []),
   ];
-  return levels.map((level) => ({ conditions: [...conditions, ...level], heading }));
+  return levels.map((level) => ({ conditions: [...conditions, ...level], heading, tier }));
 }
 
 /** The keywords may name a craft that the table lacks, so matching all of them outranks the location alone. */
@@ -81,6 +84,19 @@ export function listRequiredConditions(query: ParsedQuery, { discipline, city }:
 export interface CompiledStep {
   query: TermQuery;
   heading: string | null;
+  /** Set if the size of the step's tier can be estimated. `query` matches the whole tier. */
+  tier?: { query: TermQuery; sizeTerms: string[] };
+}
+
+export function compileStep({ conditions, heading, tier }: Step, required: TermQuery[]): CompiledStep {
+  return {
+    query: matchAll([...required, ...conditions]),
+    heading,
+    tier: tier?.sizeTerms && {
+      query: matchAll([...required, ...tier.conditions]),
+      sizeTerms: tier.sizeTerms,
+    },
+  };
 }
 
 /** Adds `required` to every step, and drops steps that repeat an earlier one. */
@@ -89,14 +105,14 @@ export function compileSteps(query: ParsedQuery, steps: Step[], required: TermQu
   const hasRankedParts = [handles, links, crafts, locations, keywords].some((parts) => parts.length > 0);
   // Prose only ranks the holders of a hashtag, and filters alone browse.
   const listsEveryMatch = hashtags.length > 0 || (required.length > 0 && !hasRankedParts);
-  const finalSteps = listsEveryMatch
+  const finalSteps: Step[] = listsEveryMatch
     ? [{ conditions: [], heading: hasRankedParts ? 'Others with this hashtag' : null }]
     : [];
 
   const compiled = new Map<TermQuery, CompiledStep>();
-  for (const { conditions, heading } of [...steps, ...finalSteps]) {
-    const stepQuery = matchAll([...required, ...conditions]);
-    if (!compiled.has(stepQuery)) compiled.set(stepQuery, { query: stepQuery, heading });
+  for (const step of [...steps, ...finalSteps]) {
+    const compiledStep = compileStep(step, required);
+    if (!compiled.has(compiledStep.query)) compiled.set(compiledStep.query, compiledStep);
   }
   return [...compiled.values()];
 }

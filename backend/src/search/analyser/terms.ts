@@ -20,6 +20,8 @@ const TERM_PREFIXES = {
   townWord: 'l:',
   /** A craft and a city together, which saves intersecting two long lists. */
   craftInCity: 'x:',
+  /** The same for a craft and a town word. */
+  craftInTown: 'xl:',
   discipline: 'd:',
   flag: 'f:',
 } as const;

@@ -2,7 +2,7 @@
 import { listCraftLineage, listQualifierWords, type Craft } from './crafts';
 import type { Location } from './locations';
 import type { SoughtCraft } from './queries';
-import { matchAll, matchAny, matchTerm, type TermQuery, type TermType } from './terms';
+import { buildTerm, matchAll, matchAny, matchTerm, type TermQuery, type TermType } from './terms';
 import { isStopWord, listNumberForms, listWords } from './tokens';
 
 export interface Tier {
@@ -11,21 +11,40 @@ export interface Tier {
   heading: string | null;
   /** Conditions that show the craft more surely than `conditions` do, strongest first. */
   evidence?: TermQuery[];
+  /** Vocabulary terms whose document counts add up to an estimate of the tier's size. */
+  sizeTerms?: string[];
 }
 
-function matchWords(type: TermType, text: string): TermQuery {
+function listIndexedWords(text: string): string[] {
   const words = listWords(text);
-  const indexedWords = words.every(isStopWord) ? words : words.filter((word) => !isStopWord(word));
-  return matchAll(indexedWords.map((word) => matchTerm(type, word)));
+  return words.every(isStopWord) ? words : words.filter((word) => !isStopWord(word));
 }
 
-function matchLocation({ key, isKnownCity }: Location): TermQuery {
-  return isKnownCity ? matchTerm('city', key) : matchWords('townWord', key);
+/** Returns the terms that all hold for someone in the location, or for someone of the craft there. */
+function listLocationTerms({ key, isKnownCity }: Location, craftId?: string): [TermType, ...string[]][] {
+  if (isKnownCity) return [craftId ? ['craftInCity', craftId, key] : ['city', key]];
+  return key.split(' ').map((word) => (craftId ? ['craftInTown', craftId, word] : ['townWord', word]));
+}
+
+function matchLocations(locations: Location[], craftId?: string): TermQuery {
+  return matchAny(
+    locations.map((location) =>
+      matchAll(listLocationTerms(location, craftId).map((term) => matchTerm(...term))),
+    ),
+  );
+}
+
+function listSizeTerms(locations: Location[], craftId?: string): string[] {
+  return locations
+    .flatMap((location) => listLocationTerms(location, craftId))
+    .map((term) => buildTerm(...term));
 }
 
 /** A city can also be a person's name, or where they grew up. */
 function matchLocationMention(locations: Location[]): TermQuery {
-  return matchAny(locations.map(({ name }) => matchWords('word', name)));
+  return matchAny(
+    locations.map(({ name }) => matchAll(listIndexedWords(name).map((word) => matchTerm('word', word)))),
+  );
 }
 
 function formatLocations(locations: Location[]): string {
@@ -33,14 +52,7 @@ function formatLocations(locations: Location[]): string {
 }
 
 function matchCraftId(craftId: string, locations: Location[]): TermQuery {
-  if (locations.length === 0) return matchTerm('craft', craftId);
-  return matchAny(
-    locations.map((location) =>
-      location.isKnownCity
-        ? matchTerm('craftInCity', craftId, location.key)
-        : matchAll([matchTerm('craft', craftId), matchLocation(location)]),
-    ),
-  );
+  return locations.length > 0 ? matchLocations(locations, craftId) : matchTerm('craft', craftId);
 }
 
 function matchNumberForms(word: string): TermQuery {
@@ -55,10 +67,16 @@ function matchCraft({ value: craft, words }: SoughtCraft, locations: Location[] 
   return matchAny([isCraft, matchAll([matchCraftId(craft.discipline, locations), ...qualifiers])]);
 }
 
+function listCraftSizeTerms({ value: craft, words }: SoughtCraft, locations: Location[]): string[] {
+  const hasQualifiers = listQualifierWords(craft, words).length > 0;
+  const craftId = (hasQualifiers && craft.discipline) || craft.id;
+  return locations.length > 0 ? listSizeTerms(locations, craftId) : [buildTerm('craft', craftId)];
+}
+
 export function listLocationTiers(locations: Location[]): Tier[] {
   if (locations.length === 0) return [];
   return [
-    { conditions: [matchAny(locations.map(matchLocation))], heading: null },
+    { conditions: [matchLocations(locations)], heading: null, sizeTerms: listSizeTerms(locations) },
     { conditions: [matchLocationMention(locations)], heading: `Also mention ${formatLocations(locations)}` },
   ];
 }
@@ -81,15 +99,22 @@ export function listCraftTiers(sought: SoughtCraft, locations: Location[]): Tier
   // Someone who writes about a discipline comes before someone who only picked it.
   if (id === discipline) evidence.push(matchTerm('craftMention', id));
   const isCraft = matchCraft(sought);
+  const craftTier = {
+    conditions: [isCraft],
+    heading: null,
+    evidence,
+    sizeTerms: listCraftSizeTerms(sought, []),
+  };
   const mentionTier = { conditions: [matchTerm('craftMention', id)], heading: `Also mention ${plural}` };
-  if (locations.length === 0) return [{ conditions: [isCraft], heading: null, evidence }, mentionTier];
+  if (locations.length === 0) return [craftTier, mentionTier];
 
-  const isInLocation = matchAny(locations.map(matchLocation));
+  const isInLocation = matchLocations(locations);
+  const sizeTerms = listCraftSizeTerms(sought, locations);
   const heading = `${plural} in other cities`;
   return [
-    { conditions: [matchCraft(sought, locations)], heading: null, evidence },
-    { conditions: [isCraft, matchLocationMention(locations)], heading },
-    { conditions: [isCraft], heading, evidence },
+    { conditions: [matchCraft(sought, locations)], heading: null, evidence, sizeTerms },
+    { conditions: [isCraft, matchLocationMention(locations)], heading, sizeTerms },
+    { ...craftTier, heading },
     { ...mentionTier, conditions: [...mentionTier.conditions, isInLocation] },
     mentionTier,
     ...listBroaderCraftTiers(sought.value, locations),
