@@ -18,6 +18,10 @@ describe('chips', () => {
     ['photographer, not a videographer', ['Photographer']],
     ['dance photography', ['Photographer']],
     ['from Delhi, need a Jaipur stylist', ['Stylist', 'Jaipur']],
+    ['any drummers here?', ['Drummer']],
+    ['weddingphotographer', ['Photographer']],
+    ['hair and makeup artist', ['Makeup artist']],
+    ['signer', ['Singer']],
     ['nice photographer', ['Photographer']],
     ['behind', []],
     ['call', []],
@@ -31,6 +35,16 @@ describe('chips', () => {
       { label: 'Pune', remainingQuery: 'drummer #jazz' },
       { label: '#jazz', remainingQuery: 'drummer in Pune' },
     ]);
+  });
+
+  test('a region after a city belongs to its chip', async () => {
+    await createCreators({ ana: { city: 'Nashik, Maharashtra' } });
+    expect((await searchPeople('Pune, Maharashtra')).chips).toEqual([{ label: 'Pune', remainingQuery: '' }]);
+  });
+
+  test('a frequent word of a city field is not a town', async () => {
+    await createCreators({ ana: { city: 'New Paltz' } });
+    expect((await searchPeople('something new')).chips).toEqual([]);
   });
 
   test('an unfinished word that members use is not completed to a craft', async () => {

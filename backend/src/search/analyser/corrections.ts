@@ -4,6 +4,7 @@ import { craftIndex } from './crafts';
 import { isEnglishWord } from './english';
 import { coversIndex, MIN_CORRECTION_LENGTH, type PhraseIndex, type PhraseMatch } from './phraseIndex';
 import { hasLocationCue, selectCrafts, type CityMatch, type CraftMatch } from './selection';
+import { listTranspositions } from './spelling';
 import { isStopWord, type Token } from './tokens';
 import type { WordInfo } from './vocabulary';
 
@@ -43,7 +44,7 @@ function findAroundWord<Entry>(
   return undefined;
 }
 
-/** An English word is never a typo, or "behind" would become the city Bhind. */
+/** An English word is taken as typed, or "behind" would become the city Bhind. */
 function findMisspeltPhrase<Entry>(
   phrases: PhraseIndex<Entry>,
   suspect: SuspectWord,
@@ -84,6 +85,12 @@ function findCorrectedCraft(suspect: SuspectWord): CraftMatch | undefined {
     listRespeltPhrases(craftIndex, suspect, likeliestCompletions)[0] ??
     findUnfinishedPhrase(craftIndex, suspect);
   if (completed) return completed;
+  // The one typo that is accepted in an English word: "signer" for "singer".
+  if (isEnglishWord(word)) {
+    return listRespeltPhrases(craftIndex, suspect, listTranspositions(word)).find(
+      ({ entry }) => entry.isName,
+    );
+  }
 
   // An indexed word, such as the name Singh, is likelier than a topic, such as "sing".
   const misspelt = findMisspeltPhrase(craftIndex, suspect);

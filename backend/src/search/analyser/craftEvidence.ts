@@ -15,7 +15,8 @@ const MIN_CRAFT_SUFFIX_LENGTH = 5;
 // A speciality is often filed under a neighbouring discipline: a henna artist under makeup.
 const NEIGHBOURING_DISCIPLINES: Discipline[][] = [
   ['artist', 'designer', 'illustrator'],
-  ['artist', 'makeup_artist', 'stylist'],
+  ['artist', 'makeup_artist'],
+  ['makeup_artist', 'stylist'],
   ['dancer', 'choreographer'],
   ['filmmaker', 'editor'],
   ['filmmaker', 'photographer'],

@@ -15,7 +15,7 @@ function loadWords(sizes: number[]): Set<string> {
 }
 
 const FREQUENT_WORDS = loadWords([10]);
-// Larger sizes hold rare words that are more often typos: "signer" for "singer".
+// Larger sizes hold rare words that are more often typos than meant.
 const WORDS = loadWords([10, 20, 35]);
 
 /** One of the 4,000 or so commonest English words. */

@@ -1,3 +1,4 @@
+import { isFrequentWord } from './english';
 import { coversIndex, type PhraseMatch } from './phraseIndex';
 import { hasLocationCue, selectCities, type CityMatch } from './selection';
 import type { Token } from './tokens';
@@ -10,25 +11,42 @@ export interface Location {
   isKnownCity: boolean;
 }
 
+/** Returns the share of the word's documents that have it in their city field. */
+function getTownShare(token: Token | undefined, wordInfos: Map<string, WordInfo>): number {
+  const info = wordInfos.get(token?.word ?? '');
+  return info?.townCount ? info.townCount / info.documentCount : 0;
+}
+
+/** Returns the index after the town words, each following `separator`, that start at `index`. */
+function skipTownWords(
+  tokens: Token[],
+  index: number,
+  separator: RegExp,
+  wordInfos: Map<string, WordInfo>,
+): number {
+  const isTownWord =
+    getTownShare(tokens[index], wordInfos) > 0 && separator.test(tokens[index]?.separator ?? '');
+  return isTownWord ? skipTownWords(tokens, index + 1, separator, wordInfos) : index;
+}
+
 /** Finds the first run of words that members use in their city field. */
 function findTown(
   text: string,
   tokens: Token[],
   wordInfos: Map<string, WordInfo>,
 ): PhraseMatch<Location> | null {
-  const getTownShare = (token: Token | undefined): number => {
-    const info = wordInfos.get(token?.word ?? '');
-    return info?.townCount ? info.townCount / info.documentCount : 0;
-  };
-  // Without "in", the word must mostly be used as a town, unlike "street" or "beach".
-  const startIndex = tokens.findIndex(
-    (token, index) => getTownShare(token) > 0.5 || (getTownShare(token) > 0 && hasLocationCue(tokens, index)),
-  );
+  const getEndIndex = (index: number): number => skipTownWords(tokens, index + 1, /^[ -]$/, wordInfos);
+  const startIndex = tokens.findIndex((token, index) => {
+    // Without "in", the word must mostly be used as a town. "New" or "south" alone is never one.
+    const minShare = hasLocationCue(tokens, index) ? 0 : 0.5;
+    return (
+      getTownShare(token, wordInfos) > minShare &&
+      (!isFrequentWord(token.word) || getEndIndex(index) > index + 1)
+    );
+  });
   if (startIndex < 0) return null;
 
-  let endIndex = startIndex + 1;
-  while (getTownShare(tokens[endIndex]) > 0 && /^[ -]$/.test(tokens[endIndex]?.separator ?? ''))
-    endIndex += 1;
+  const endIndex = getEndIndex(startIndex);
   const townTokens = tokens.slice(startIndex, endIndex);
   const entry = {
     name: townTokens
@@ -51,6 +69,8 @@ export function selectLocations(
     hasLocationCue(tokens, match.startIndex, match.endIndex);
   const cities = selectCities(tokens, cityMatches).map((match) => ({
     ...match,
+    // "Pune, Maharashtra" is Pune.
+    endIndex: skipTownWords(tokens, match.endIndex, /^, ?$/, wordInfos),
     entry: { name: match.entry.name, key: match.entry.key, isKnownCity: true },
   }));
   const town = findTown(text, tokens, wordInfos);

@@ -3,7 +3,9 @@ import { normalizeTypedText } from '@crewfolk/contract/text';
 import type { Queryable } from '../../core/database';
 import { cityIndex } from './cities';
 import { applyCorrections, type Recognition } from './corrections';
+import { parseCompoundHashtag } from './craftEvidence';
 import { craftIndex, type Craft } from './crafts';
+import { isEnglishWord } from './english';
 import { listKeywords, type Keyword } from './keywords';
 import { selectLocations, type Location } from './locations';
 import { coversIndex, type PhraseMatch } from './phraseIndex';
@@ -34,6 +36,18 @@ export interface ParsedQuery {
 
 const MAX_TOKEN_COUNT = 120;
 const MAX_LOOKUP_COUNT = 24;
+const MIN_MODIFIER_LENGTH = 4;
+
+/** Splits a hashtag typed without its "#", such as "weddingphotographer", before the craft. */
+function splitCompoundToken(token: Token): Token[] {
+  const modifier = isEnglishWord(token.word) ? '' : (parseCompoundHashtag(token.word)?.modifier ?? '');
+  if (modifier.length < MIN_MODIFIER_LENGTH || !isEnglishWord(modifier)) return [token];
+  const offset = token.start + modifier.length;
+  return [
+    { ...token, word: modifier, end: offset },
+    { ...token, word: token.word.slice(modifier.length), start: offset, separator: '-' },
+  ];
+}
 
 /** Returns the words that are neither filler nor part of a sought craft or city. */
 function listUnrecognizedWords(tokens: Token[], { craftMatches, cityMatches }: Recognition): string[] {
@@ -50,8 +64,9 @@ function locateMatch<Value>(tokens: Token[], match: PhraseMatch<unknown>, value:
 export async function parseQuery(db: Queryable, query: string): Promise<ParsedQuery> {
   const text = normalizeTypedText(query);
   const { prose, ...references } = extractReferences(text);
-  const tokens = tokenizeText(prose).slice(0, MAX_TOKEN_COUNT);
-  const words = tokens.map((token) => token.word);
+  const typedTokens = tokenizeText(prose).slice(0, MAX_TOKEN_COUNT);
+  const words = typedTokens.map((token) => token.word);
+  const tokens = typedTokens.flatMap(splitCompoundToken);
 
   const exact = { craftMatches: craftIndex.findMatches(tokens), cityMatches: cityIndex.findMatches(tokens) };
   const unrecognizedWords = listUnrecognizedWords(tokens, exact);

@@ -13,7 +13,9 @@ const MAX_TERSE_QUERY_LENGTH = 3;
 
 /** Matches words that end in `cue`, or in `cue` and one adjective. */
 function buildCuePattern(cue: string): RegExp {
-  return new RegExp(String.raw`\b(?:${cue})(?: an?| the)?(?: (?!looking|need|seeking|hiring|after)\S+)?$`);
+  return new RegExp(
+    String.raw`\b(?:${cue})(?: an?| the)?(?: (?!look|need|seek|search|want|hiring|missing|after)\S+)?$`,
+  );
 }
 
 // "I'm a director" describes the asker; "for a singer" and "our DJ" describe the job.
@@ -55,11 +57,17 @@ function areListed(
   return LIST_SEPARATOR.test(gapText + (tokens[right.startIndex]?.separator ?? ''));
 }
 
+function findRequestIndex(tokens: Token[]): number {
+  return tokens.findIndex(({ word }) => REQUEST_WORD.test(word));
+}
+
 /** Whether the match is the asker's own craft, in a brief that asks for someone. */
 export function describesAsker(tokens: Token[], match: CraftMatch): boolean {
-  const isIntroduction =
-    ASKER_CUE.test(getPrecedingWords(tokens, match.startIndex, 4)) || tokens[match.endIndex]?.word === 'here';
-  return isIntroduction && match.entry.isName && tokens.some(({ word }) => REQUEST_WORD.test(word));
+  const requestIndex = findRequestIndex(tokens);
+  if (requestIndex < 0 || !match.entry.isName) return false;
+  // "Singer here, need a guitarist", but not "any singer here?".
+  if (tokens[match.endIndex]?.word === 'here' && requestIndex > match.endIndex) return true;
+  return ASKER_CUE.test(getPrecedingWords(tokens, match.startIndex, 4));
 }
 
 function isKindOf(match: CraftMatch, other: CraftMatch): boolean {
@@ -69,12 +77,14 @@ function isKindOf(match: CraftMatch, other: CraftMatch): boolean {
 /** In "dance photography" the first craft only qualifies the second. */
 function qualifiesNextCraft(tokens: Token[], match: CraftMatch, matches: CraftMatch[]): boolean {
   const next = matches.find(({ startIndex }) => startIndex === match.endIndex);
-  return next !== undefined && tokens[next.startIndex]?.separator === ' ' && !isKindOf(match, next);
+  return (
+    next !== undefined && /^[ -]$/.test(tokens[next.startIndex]?.separator ?? '') && !isKindOf(match, next)
+  );
 }
 
 /** Returns the crafts being sought: several for a crew ("drummer, dop and mua"), otherwise at most one. */
 export function selectCrafts(tokens: Token[], matches: CraftMatch[]): CraftMatch[] {
-  const requestIndex = tokens.findIndex(({ word }) => REQUEST_WORD.test(word));
+  const requestIndex = findRequestIndex(tokens);
   const sought = narrowItems(
     matches.filter((match) => !describesAsker(tokens, match)),
     [(match) => !CONTEXT_CUE.test(getPrecedingWords(tokens, match.startIndex, 5))],

@@ -13,6 +13,14 @@ function listDeletions(word: string): string[] {
   return [word, ...Array.from(word, (_letter, index) => word.slice(0, index) + word.slice(index + 1))];
 }
 
+/** Lists the word with each pair of neighbouring letters swapped. */
+export function listTranspositions(word: string): string[] {
+  return Array.from(
+    word.slice(1),
+    (letter, index) => word.slice(0, index) + letter + word.charAt(index) + word.slice(index + 2),
+  );
+}
+
 /** A word and its likely misspellings share at least one of these keys. */
 export function listTypoKeys(word: string): string[] {
   const phoneticKey = getPhoneticKey(word);

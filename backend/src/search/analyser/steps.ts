@@ -21,6 +21,8 @@ export interface Step {
 const MATCH_KEYWORD_GROUP_COUNT = 4;
 const NEAR_MISS_KEYWORD_GROUP_COUNT = 2;
 
+const MAX_UNKNOWN_CRAFT_QUERY_LENGTH = 6;
+
 /** Orders a tier by keywords. Evidence of the craft orders those who match all of them, or none. */
 export function listTierSteps(tier: Tier, keywords: Keyword[]): Step[] {
   const { conditions, heading, evidence = [] } = tier;
@@ -39,7 +41,7 @@ export function listTierSteps(tier: Tier, keywords: Keyword[]): Step[] {
 }
 
 /** The keywords may name a craft that the table lacks, so matching all of them outranks the location alone. */
-function listLocationSteps({ hashtags, locations, keywords }: ParsedQuery): Step[] {
+function listLocationSteps({ hashtags, locations, keywords, words }: ParsedQuery): Step[] {
   const steps = listLocationTiers(locations.map(({ value }) => value)).flatMap((tier) =>
     listTierSteps(tier, keywords),
   );
@@ -47,6 +49,7 @@ function listLocationSteps({ hashtags, locations, keywords }: ParsedQuery): Step
   const locationOnlyStep = steps[locationOnlyIndex];
   const mayNameCraft =
     hashtags.length === 0 &&
+    words.length <= MAX_UNKNOWN_CRAFT_QUERY_LENGTH &&
     keywords.every(isIndexedKeyword) &&
     keywords.some(({ word }) => !isFrequentWord(word));
   if (!locationOnlyStep || !mayNameCraft) return steps;
