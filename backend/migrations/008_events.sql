@@ -120,7 +120,7 @@ END $$;
 CREATE TRIGGER hide_booking_notifications AFTER UPDATE OF status ON bookings
   FOR EACH ROW WHEN (NEW.status = 'cancelled') EXECUTE FUNCTION hide_booking_notifications();
 
--- For support agents. Hides an event from everyone and, unless it has ended, cancels its bookings with notice.
+-- For support agents. Hides an event from everyone and cancels its bookings, with notice unless it has ended.
 CREATE FUNCTION remove_event(target_id uuid) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE events SET removed_at = coalesce(removed_at, now()) WHERE id = target_id;
@@ -128,4 +128,6 @@ BEGIN
     RAISE EXCEPTION 'No event has the id %', target_id;
   END IF;
   PERFORM cancel_event(target_id);
+  -- cancel_event skips an event that has ended, whose notifications must go too.
+  UPDATE bookings SET status = 'cancelled' WHERE event_id = target_id AND status = 'booked';
 END $$;

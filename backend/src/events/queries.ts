@@ -13,7 +13,7 @@ export const VISIBLE_EVENTS = `(SELECT * FROM events WHERE removed_at IS NULL) e
 export const EVENT_COLUMNS = `e.id, e.title, e.description, e.starts_at AS "startsAt", e.ends_at AS "endsAt",
   e.time_zone AS "timeZone", e.venue, e.city, e.capacity, e.booked_count AS "bookedCount", e.status,
   e.host_id AS "hostId", to_json(person) AS host, e.starts_at <= now() AS "hasStarted", e.ends_at <= now() AS "hasEnded",
-  EXISTS (SELECT FROM bookings WHERE event_id = e.id AND user_id = $1 AND status = 'booked' OFFSET 0) AS "isBooked"`;
+  (SELECT status FROM bookings WHERE event_id = e.id AND user_id = $1) IS NOT DISTINCT FROM 'booked' AS "isBooked"`;
 
 export async function loadEvent(db: Queryable, viewerId: string, eventId: string): Promise<HostedEvent> {
   const sql = `SELECT ${EVENT_COLUMNS} FROM ${VISIBLE_EVENTS} WHERE e.id = $2`;

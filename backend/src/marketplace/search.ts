@@ -7,7 +7,7 @@ import { browseCatalog, searchCatalog } from '../catalog/search';
 import type { UserContext } from '../core/context';
 import { matchAny, matchTerm, type TermQuery } from '../search/analyser/terms';
 import { LISTING_COLUMNS, VISIBLE_LISTINGS } from './queries';
-import { listRateFlags } from './rateFlags';
+import { listBudgetFlags } from './rateFlags';
 
 /** `$6` and `$7` are the ends of the budget. A NULL end of either range is unbounded. */
 export const LISTING_CATALOG: Catalog = {
@@ -17,20 +17,16 @@ export const LISTING_CATALOG: Catalog = {
     WHERE l.id = hit.id AND int4range(l.rate_min, l.rate_max, '[]') && int4range($6, $7, '[]')`,
 };
 
-function matchAnyFlag(flags: string[]): TermQuery {
-  return matchAny(flags.map((flag) => matchTerm('flag', flag)));
-}
+const matchFlag = (flag: string): TermQuery => matchTerm('flag', flag);
 
 export function listListings(
   context: UserContext,
   input: ListingFilters & PageInput,
 ): Promise<Page<Listing>> {
-  const { cursor, kind, remote, currency, budgetMin = null, budgetMax = null } = input;
-  const conditions = [matchAnyFlag(kind ? [kind] : Object.keys(LISTING_KIND_LABELS))];
-  if (remote) conditions.push(matchTerm('flag', 'remote'));
-  if (currency && (budgetMin !== null || budgetMax !== null)) {
-    conditions.push(matchAnyFlag(listRateFlags({ rateMin: budgetMin, rateMax: budgetMax, currency })));
-  }
+  const { cursor, kind, remote, budgetMin, budgetMax } = input;
+  const kinds = kind ? [kind] : Object.keys(LISTING_KIND_LABELS);
+  const conditions = [matchAny(kinds.map(matchFlag)), ...listBudgetFlags(input).map(matchFlag)];
+  if (remote) conditions.push(matchFlag('remote'));
   const request = { catalog: LISTING_CATALOG, cursor, itemValues: [budgetMin, budgetMax] };
   return browseCatalog(context, request, input, conditions);
 }
