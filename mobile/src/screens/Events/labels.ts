@@ -1,12 +1,16 @@
 import { formatShortDate } from '@/lib/format';
 import type { PlainDate, Timestamp } from '@crewfolk/contract/dates';
 import type { EventInput } from '@crewfolk/contract/events';
-import { formatPlainTime } from '@crewfolk/contract/times';
+import { formatPlainTime, type PlainTime } from '@crewfolk/contract/times';
 import { convertToLocalTime, formatTimeZone, getOffsetMs } from '@crewfolk/contract/timeZones';
 import { format, minutesToMilliseconds, parseISO } from 'date-fns';
 
 function formatEventDate(date: PlainDate): string {
   return `${format(parseISO(date), 'EEE')} ${formatShortDate(date)}`;
+}
+
+function formatUnbrokenTime(time: PlainTime): string {
+  return formatPlainTime(time).replace(' ', '\u00a0');
 }
 
 /** Compares offsets, because one zone can have several names. */
@@ -20,7 +24,7 @@ export function formatEventTime({ startsAt, endsAt, timeZone }: EventInput): str
   const start = convertToLocalTime(startsAt, timeZone);
   const end = convertToLocalTime(endsAt, timeZone);
   const endDateText = end.date === start.date ? '' : `${formatEventDate(end.date)}, `;
-  const text = `${formatEventDate(start.date)}, ${formatPlainTime(start.time)} – ${endDateText}${formatPlainTime(end.time)}`;
+  const text = `${formatEventDate(start.date)}, ${formatUnbrokenTime(start.time)} – ${endDateText}${formatUnbrokenTime(end.time)}`;
   const isDeviceTime = [startsAt, endsAt].every((timestamp) => matchesDeviceTime(timestamp, timeZone));
   return isDeviceTime ? text : `${text} (${formatTimeZone(timeZone)})`;
 }

@@ -1,11 +1,12 @@
 import { Chip, ChipGroup } from '@/components/Chip';
 import { CityField } from '@/components/forms/CityField';
 import { DisciplinesField } from '@/components/forms/DisciplinesField';
-import { Field } from '@/components/forms/Field';
+import { ErrorText, Field } from '@/components/forms/Field';
 import { formatHashtags, HashtagsField } from '@/components/forms/HashtagsField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FormTextField } from '@/components/forms/TextField';
 import { ScrollContent } from '@/components/ScrollContent';
+import { ToggleRow } from '@/components/ToggleRow';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { MAX_DESCRIPTION_LENGTH } from '@crewfolk/contract/catalog';
@@ -50,15 +51,12 @@ function KindField(): ReactNode {
 function RemoteField(): ReactNode {
   const { value, onChange } = useController<ListingInput, 'remote'>({ name: 'remote' }).field;
   return (
-    <ChipGroup>
-      <Chip
-        variant="toggle"
-        icon={value ? 'checkmark' : 'globe-outline'}
-        label="Can be done remotely"
-        isSelected={value}
-        onPress={() => onChange(!value)}
-      />
-    </ChipGroup>
+    <ToggleRow
+      title="Remote"
+      subtitle="The work can be done from anywhere."
+      value={value}
+      onValueChange={onChange}
+    />
   );
 }
 
@@ -74,10 +72,17 @@ export function ListingForm({ listing, submitLabel, onSubmit }: Props): ReactNod
     onSubmit,
   });
   useDiscardConfirmation(form.formState);
+  const footer = (
+    <>
+      {/* An invalid text field takes the focus, which scrolls to it. Chips cannot. */}
+      <ErrorText message={form.formState.errors.disciplines && 'Pick a discipline above to continue.'} />
+      <SubmitButton label={submitLabel} onPress={submitForm} />
+    </>
+  );
 
   return (
     <FormProvider {...form}>
-      <ScrollContent footer={<SubmitButton label={submitLabel} onPress={submitForm} />}>
+      <ScrollContent footer={footer}>
         <KindField />
         <FormTextField
           name="title"
@@ -92,12 +97,11 @@ export function ListingForm({ listing, submitLabel, onSubmit }: Props): ReactNod
           multiline
           characterLimit={MAX_DESCRIPTION_LENGTH}
         />
+        <DisciplinesField />
         <RateFields noun="rate" />
         <CityField />
         <RemoteField />
         <HashtagsField />
-        {/* Last, because chips take no focus, so their error must already be in view beside the button. */}
-        <DisciplinesField />
       </ScrollContent>
     </FormProvider>
   );
