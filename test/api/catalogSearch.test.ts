@@ -1,0 +1,148 @@
+import { advanceBandsJob } from '@crewfolk/backend/catalog/bandJob';
+import { reindexEvents } from '@crewfolk/backend/events/eventIndex';
+import { reindexListings } from '@crewfolk/backend/marketplace/listingIndex';
+import { eventRoutes } from '@crewfolk/contract/events';
+import { listingRoutes } from '@crewfolk/contract/marketplace';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { buildEventTimes, createEvent, createListing, listTitles } from '../support/catalog';
+import { setUpServer } from '../support/testServer';
+
+const server = setUpServer();
+let user;
+
+beforeEach(async () => {
+  await server.queryRows('DELETE FROM accounts');
+  user = await server.createUser();
+});
+
+const searchListings = (q, filters) => listTitles(user, listingRoutes.search, { q, ...filters });
+const advanceBands = () => advanceBandsJob.run(server.context, {}, new AbortController().signal);
+const rewindClock = () => server.queryRows(`UPDATE catalog_clock SET reference_at = now() - interval '20h'`);
+
+describe('listings', () => {
+  const PUNE_DRUMMER = 'Looking for a drummer';
+  const MUMBAI_DRUMMER = 'Need two drummers';
+  const PUNE_MAKEUP = 'Bridal makeup';
+
+  beforeEach(async () => {
+    await createListing(user, { title: PUNE_DRUMMER, city: 'Pune', hashtags: ['funk'] });
+    await createListing(user, {
+      title: MUMBAI_DRUMMER,
+      city: 'Bombay',
+      description: 'A #Funky rooftop shoot',
+    });
+    await createListing(user, { title: PUNE_MAKEUP, city: 'Pune', disciplines: ['makeup_artist'] });
+  });
+
+  test('craft outranks city, and near misses follow', async () => {
+    expect(await user.listAll(listingRoutes.search, { q: 'drumer in poona' })).toMatchObject([
+      { title: PUNE_DRUMMER, isNearMiss: false },
+      { title: MUMBAI_DRUMMER, isNearMiss: true },
+      { title: PUNE_MAKEUP, isNearMiss: true },
+    ]);
+  });
+
+  test('the query is returned as chips', async () => {
+    const { chips } = await user.call(listingRoutes.search, { q: 'drumer in poona' });
+    expect(chips.map(({ label }) => label)).toEqual(['Drummer', 'Pune']);
+  });
+
+  test.each([
+    ['#funk', {}, [PUNE_DRUMMER]],
+    ['#funky', {}, [MUMBAI_DRUMMER]],
+    ['roftop', {}, [MUMBAI_DRUMMER]],
+    ['MUA', {}, [PUNE_MAKEUP]],
+    ['drummer and mua', { city: 'Pune' }, [PUNE_DRUMMER, PUNE_MAKEUP]],
+    ['drummer', { city: 'Mumbai' }, [MUMBAI_DRUMMER]],
+    ['', { discipline: 'makeup_artist' }, [PUNE_MAKEUP]],
+    ['   ', {}, []],
+    [`'&|!():*\\`, { city: `'\\` }, []],
+  ])('%j with the filters %j finds %j', async (q, filters, expectedTitles) => {
+    expect(await searchListings(q, filters)).toEqual(expectedTitles);
+  });
+
+  test('an edit shows in the next search', async () => {
+    const listing = await createListing(user);
+    await user.call(listingRoutes.update, { ...listing, title: 'Cellist for a jingle' });
+    expect(await searchListings('jingle')).toEqual(['Cellist for a jingle']);
+  });
+
+  test.each(['x', '0.x', '99999.x'])('the cursor %j is rejected', async (cursor) => {
+    await expect(user.call(listingRoutes.list, { cursor })).rejects.toMatchObject({ status: 422 });
+  });
+});
+
+describe('events', () => {
+  beforeEach(async () => {
+    await createEvent(user, {
+      title: 'Kathak workshop',
+      description: 'All levels #Classical',
+      venue: 'Lalit Hall',
+    });
+    await createEvent(user, { title: 'Poetry night #openmic', city: 'Delhi' });
+  });
+
+  test.each([
+    [{ q: '#classical' }, 'Kathak workshop'],
+    [{ q: '#openmic' }, 'Poetry night #openmic'],
+    [{ q: 'lalit' }, 'Kathak workshop'],
+    [{ q: 'dancer' }, 'Kathak workshop'],
+    [{ discipline: 'dancer' }, 'Kathak workshop'],
+    [{ city: 'Delhi' }, 'Poetry night #openmic'],
+  ])('%j finds %j', async (input, expectedTitle) => {
+    expect(await listTitles(user, eventRoutes.search, input)).toEqual([expectedTitle]);
+  });
+
+  test('an event that has started is not listed', async () => {
+    await server.queryRows('UPDATE events SET starts_at = now()');
+    expect(await user.listAll(eventRoutes.list)).toEqual([]);
+  });
+
+  test('the band job drops the entries of past events', async () => {
+    await rewindClock();
+    await server.queryRows(`UPDATE event_search SET sort_at = now() - interval '2h'`);
+    await advanceBands();
+    expect(await server.queryRows('SELECT FROM event_search')).toEqual([]);
+  });
+
+  test('re-indexing rebuilds the entries', async () => {
+    await server.queryRows('DELETE FROM event_search');
+    await reindexEvents(server.context.db);
+    expect(await user.listAll(eventRoutes.list)).toHaveLength(2);
+  });
+});
+
+describe('paging across bands', () => {
+  // The distances grow from under an hour to over a year, so every band has rows.
+  const DISTANCES_HOURS = Array.from({ length: 45 }, (_value, index) => 0.5 * 1.25 ** index);
+  const TITLES = DISTANCES_HOURS.map((_hours, index) => `Drummer ${index}`);
+
+  test('listings are ordered by step, then newest first', async () => {
+    for (const [index, ageHours] of DISTANCES_HOURS.entries()) {
+      const { id } = await createListing(user, { title: TITLES[index], city: index % 2 ? 'Pune' : 'Delhi' });
+      await server.queryRows(`UPDATE listings SET created_at = now() - $2 * interval '1h' WHERE id = $1`, [
+        id,
+        ageHours,
+      ]);
+    }
+    await reindexListings(server.context.db);
+    expect(await searchListings('drummer in Pune')).toEqual([
+      ...TITLES.filter((_title, index) => index % 2 === 1),
+      ...TITLES.filter((_title, index) => index % 2 === 0),
+    ]);
+  });
+
+  test('events created before and after the band job are ordered soonest first', async () => {
+    async function createEvents(parity) {
+      for (const [index, delayHours] of DISTANCES_HOURS.entries()) {
+        if (index % 2 === parity)
+          await createEvent(user, { title: TITLES[index], ...buildEventTimes(delayHours) });
+      }
+    }
+    await rewindClock();
+    await createEvents(0);
+    await advanceBands();
+    await createEvents(1);
+    expect(await listTitles(user, eventRoutes.list)).toEqual(TITLES);
+  });
+});

@@ -1,0 +1,71 @@
+import { formatPlainTime, plainTimeSchema } from '@crewfolk/contract/times';
+import { convertToLocalTime, convertToTimestamp } from '@crewfolk/contract/timeZones';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+describe('typed times', () => {
+  test.each([
+    ['7:30 pm', '19:30'],
+    [' 7.30P.M. ', '19:30'],
+    ['7pm', '19:00'],
+    ['730pm', '19:30'],
+    ['1930', '19:30'],
+    ['19h30', '19:30'],
+    ['07:30', '07:30'],
+    ['12 am', '00:00'],
+    ['12:15 pm', '12:15'],
+    ['१९:३०', '19:30'],
+  ])('%j is %s', (text, expected) => {
+    expect(plainTimeSchema.validate(text)).toEqual({ value: expected });
+  });
+
+  test.each(['7', '7:30', '11:00'])('%j is ambiguous', (text) => {
+    expect(plainTimeSchema.validate(text).error.message).toBe('Add am or pm.');
+  });
+
+  test.each(['25:00', '19:60', '13 am', '7:5 pm', 'evening'])('%j is rejected', (text) => {
+    expect(plainTimeSchema.validate(text).error.message).toMatch(/such as/);
+  });
+
+  test('every formatted time is read back', () => {
+    const property = fc.property(fc.nat(23), fc.nat(59), (...parts) => {
+      const time = parts.map((part) => String(part).padStart(2, '0')).join(':');
+      expect(plainTimeSchema.validate(formatPlainTime(time))).toEqual({ value: time });
+    });
+    fc.assert(property, { seed: 8 });
+  });
+});
+
+describe('time zones', () => {
+  test.each([
+    ['2027-03-14', '19:30', 'Asia/Kolkata', '2027-03-14T14:00:00.000Z'],
+    ['2027-03-14', '00:00', 'America/New_York', '2027-03-14T05:00:00.000Z'],
+    ['2027-03-14', '03:00', 'America/New_York', '2027-03-14T07:00:00.000Z'],
+    ['2027-01-01', '09:00', 'Pacific/Kiritimati', '2026-12-31T19:00:00.000Z'],
+  ])('%s %s in %s is %s', (date, time, timeZone, expected) => {
+    expect(convertToTimestamp({ date, time }, timeZone)).toBe(expected);
+  });
+
+  test('a time that a clock change skips has no instant', () => {
+    expect(convertToTimestamp({ date: '2027-03-14', time: '02:30' }, 'America/New_York')).toBeNull();
+  });
+
+  test('a time that a clock change repeats is its first occurrence', () => {
+    expect(convertToTimestamp({ date: '2027-11-07', time: '01:30' }, 'America/New_York')).toBe(
+      '2027-11-07T05:30:00.000Z',
+    );
+  });
+
+  test('every local time survives conversion to an instant', () => {
+    const instant = fc.integer({ min: Date.UTC(2027, 0), max: Date.UTC(2037, 0) });
+    const property = fc.property(
+      instant,
+      fc.constantFrom(...Intl.supportedValuesOf('timeZone')),
+      (epochMs, timeZone) => {
+        const localTime = convertToLocalTime(epochMs, timeZone);
+        expect(convertToLocalTime(convertToTimestamp(localTime, timeZone), timeZone)).toEqual(localTime);
+      },
+    );
+    fc.assert(property, { seed: 8 });
+  });
+});
