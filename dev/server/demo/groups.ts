@@ -12,7 +12,6 @@ import { formatPlainDate } from '@crewfolk/contract/dates';
 import type { Discipline } from '@crewfolk/contract/disciplines';
 import type { Group } from '@crewfolk/contract/groups';
 import type { TaskStatus } from '@crewfolk/contract/tasks';
-import { addDays } from 'date-fns';
 import type { GetActor } from './accounts';
 import { renderArtwork } from './artwork';
 
@@ -26,6 +25,8 @@ interface DemoGroup extends DemoImage {
   members: string[];
   invitees: string[];
 }
+
+const DAY_MS = 86_400_000;
 
 const PROJECT_GROUP: DemoGroup = {
   name: 'Paper Boats video',
@@ -109,7 +110,7 @@ export async function seedGroups(getActor: GetActor): Promise<void> {
   }
   for (const [title, handle, dueInDays, status] of TASKS) {
     const assignee = getActor(handle);
-    const dueDate = formatPlainDate(addDays(new Date(), dueInDays));
+    const dueDate = formatPlainDate(new Date(Date.now() + dueInDays * DAY_MS));
     await createTask(assignee, { id, title, assigneeId: assignee.viewerId, dueDate, status });
   }
 

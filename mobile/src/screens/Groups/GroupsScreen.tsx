@@ -2,6 +2,7 @@ import { callApi } from '@/api/client';
 import { usePagedQuery } from '@/api/queries';
 import { useCurrentUser } from '@/auth/currentUser';
 import { Card } from '@/components/Card';
+import { ListFooterButtons } from '@/components/ListFooterButtons';
 import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
@@ -13,7 +14,6 @@ import { groupRoutes } from '@crewfolk/contract/groups';
 import { formatCount } from '@crewfolk/contract/text';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { AddButton } from './AddButton';
 import { GroupCover } from './GroupCover';
 import { GroupNameDialog } from './GroupNameDialog';
 
@@ -51,11 +51,15 @@ export function GroupsScreen(): ReactNode {
           </Card>
         )}
       />
-      <AddButton
-        label="New group"
-        onPress={() =>
-          openDialog(<GroupNameDialog title="New group" submitLabel="Create" onSave={createGroup} />)
-        }
+      <ListFooterButtons
+        buttons={[
+          {
+            label: 'New group',
+            icon: 'add',
+            onPress: () =>
+              openDialog(<GroupNameDialog title="New group" submitLabel="Create" onSave={createGroup} />),
+          },
+        ]}
       />
     </Screen>
   );

@@ -1,10 +1,10 @@
 import { usePagedQuery } from '@/api/queries';
+import { ListFooterButtons } from '@/components/ListFooterButtons';
 import { PagedList } from '@/components/PagedList';
 import { openDialog } from '@/store/dialogStore';
 import type { Group } from '@crewfolk/contract/groups';
 import { ideaRoutes } from '@crewfolk/contract/ideas';
 import type { ReactNode } from 'react';
-import { AddButton } from './AddButton';
 import { IdeaCard } from './IdeaCard';
 import { IdeaDialog } from './IdeaDialog';
 
@@ -20,7 +20,11 @@ export function IdeaList({ group }: { group: Group }): ReactNode {
         }}
         renderItem={({ item }) => <IdeaCard idea={item} groupOwnerId={group.ownerId} />}
       />
-      <AddButton label="Add an idea" onPress={() => openDialog(<IdeaDialog groupId={group.id} />)} />
+      <ListFooterButtons
+        buttons={[
+          { label: 'Add an idea', icon: 'add', onPress: () => openDialog(<IdeaDialog groupId={group.id} />) },
+        ]}
+      />
     </>
   );
 }

@@ -1,11 +1,11 @@
 import { usePagedQuery } from '@/api/queries';
+import { ListFooterButtons } from '@/components/ListFooterButtons';
 import { PagedList } from '@/components/PagedList';
 import { SectionHeader } from '@/components/SectionHeader';
 import { openDialog } from '@/store/dialogStore';
 import type { GroupDetails } from '@crewfolk/contract/groups';
 import { TASK_STATUS_LABELS, taskRoutes } from '@crewfolk/contract/tasks';
 import type { ReactNode } from 'react';
-import { AddButton } from './AddButton';
 import { TaskCard } from './TaskCard';
 import { TaskDialog } from './TaskDialog';
 
@@ -31,7 +31,11 @@ export function TaskList({ group }: { group: GroupDetails }): ReactNode {
           </>
         )}
       />
-      <AddButton label="Add a task" onPress={() => openDialog(<TaskDialog group={group} />)} />
+      <ListFooterButtons
+        buttons={[
+          { label: 'Add a task', icon: 'add', onPress: () => openDialog(<TaskDialog group={group} />) },
+        ]}
+      />
     </>
   );
 }
