@@ -1,8 +1,6 @@
 import { ApiError } from '@crewfolk/contract/errors';
-import { millisecondsInWeek } from 'date-fns/constants';
-import { executeSql, queryOptionalRow, type Queryable } from '../core/database';
+import { queryOptionalRow, type Queryable } from '../core/database';
 import { createNotFoundError } from '../core/errors';
-import { enqueueJob, type Job } from '../core/jobs';
 
 export function createNotConnectedError(): ApiError {
   return new ApiError(403, 'not_connected', 'You can only message people you are connected with.');
@@ -23,14 +21,4 @@ export async function assertCanAttach(db: Queryable, viewerId: string, threadId:
   if (!access) throw createNotFoundError('chat');
   if (!access.canSend) throw createNotConnectedError();
   if (!access.canAttach) throw createUploadsDisabledError();
-}
-
-export const deleteUnsentAttachmentJob: Job<{ mediaId: string }> = {
-  name: 'delete_unsent_attachment',
-  run: ({ db }, { mediaId }) => executeSql(db, 'SELECT delete_media_if_unused($1)', [mediaId]),
-};
-
-/** The delay leaves time for a message that waits in an offline device's outbox. */
-export function scheduleUnsentAttachmentDeletion(db: Queryable, mediaId: string): Promise<void> {
-  return enqueueJob(db, deleteUnsentAttachmentJob.name, { mediaId }, { delayMs: millisecondsInWeek });
 }

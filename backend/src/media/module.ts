@@ -2,7 +2,6 @@ import { mediaRoutes } from '@crewfolk/contract/media';
 import type { Job } from '../core/jobs';
 import type { Module } from '../core/module';
 import { implementRoute } from '../core/routes';
-import { deleteUnsentAttachmentJob } from './attachments';
 import { sendMedia } from './download';
 import { deleteMediaFiles } from './storage';
 import { uploadMedia } from './upload';
@@ -19,5 +18,5 @@ export const mediaModule: Module = {
     implementRoute(mediaRoutes.download, (context, input) => sendMedia(context, input, 'original')),
     implementRoute(mediaRoutes.downloadThumbnail, (context, input) => sendMedia(context, input, 'thumbnail')),
   ],
-  jobs: [deleteMediaFilesJob, deleteUnsentAttachmentJob],
+  jobs: [deleteMediaFilesJob],
 };

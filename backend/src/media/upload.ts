@@ -10,7 +10,7 @@ import {
 import multer, { MulterError } from 'multer';
 import { consumeRateLimit } from '../core/rateLimits';
 import type { RequestContext } from '../core/routes';
-import { assertCanAttach, scheduleUnsentAttachmentDeletion } from './attachments';
+import { assertCanAttach } from './attachments';
 import { sanitizeFileName } from './fileNames';
 import { detectAllowedMime, getFileCategory } from './fileTypes';
 import { writeImage } from './images';
@@ -79,8 +79,6 @@ export async function uploadMedia(context: RequestContext, input: UploadInput): 
   if (threadId) await assertCanAttach(db, viewerId, threadId);
   await consumeRateLimit(rateLimiters.uploads, viewerId, 'You have uploaded a lot of files.');
 
-  const { id, ...media } = await storeUpload(context, input);
-  if (!threadId) return media;
-  await scheduleUnsentAttachmentDeletion(db, id);
-  return { ...media, url: signMediaUrl(config, viewerId, media.url) };
+  const { id: _id, ...media } = await storeUpload(context, input);
+  return threadId ? { ...media, url: signMediaUrl(config, viewerId, media.url) } : media;
 }
