@@ -1,4 +1,10 @@
 import Joi from 'joi';
+import {
+  catalogFilterFields,
+  descriptionSchema,
+  type CatalogFilters,
+  type CatalogSearchPage,
+} from './catalog';
 import { currencySchema } from './currencies';
 import type { Timestamp } from './dates';
 import { disciplineListSchema, type Discipline } from './disciplines';
@@ -10,12 +16,6 @@ import { defineRoute, type IdInput, type NoContent, type Page, type PageInput } 
 import { buildTextSchema, idFields, idSchema, pageFields } from './schemas';
 import { searchFields, type SearchInput } from './search';
 import { buildObjectSchema } from './validation';
-import {
-  catalogFilterFields,
-  descriptionSchema,
-  type CatalogFilters,
-  type CatalogSearchPage,
-} from './catalog';
 
 export type MarketplaceNotificationType = 'enquiry' | 'hire';
 

@@ -1,5 +1,5 @@
 import { listingRoutes } from '@crewfolk/contract/marketplace';
-import { createListing } from '../support/catalog';
+import { createListing, sendEnquiry } from '../support/catalog';
 import { getButton, getCard, getTextbox, getVisibleText, searchFor } from './support/actions';
 import { checkScreen } from './support/checkScreen';
 import { createUser, expect, signInAsDemoUser, test } from './support/fixtures';
@@ -60,6 +60,17 @@ test("a stranger's enquiry leads to a chat, a hire and a credit on both profiles
   await bodhiPage.goto(`/people/${bodhi.id}`);
   await expect(bodhiPage.getByText('Worked on this gig for Anya Sen')).toBeVisible();
   await checkScreen(bodhiPage, 'profile-credits');
+});
+
+test('a request in Connections shows the listing and note that it carries', async ({ openApp }) => {
+  const anya = await createUser();
+  const listing = await createListing(anya, { title: 'Mural for a cafe', disciplines: ['artist'] });
+  await sendEnquiry(await createUser({ displayName: 'Bodhi Roy' }), listing, 'How high is the wall?');
+
+  const page = await openApp(anya, '/connections');
+
+  await expect(getCard(page, 'Bodhi Roy')).toContainText(/Mural for a cafe.*How high is the wall/);
+  await checkScreen(page, 'request-with-enquiry');
 });
 
 test('a poster edits a listing, closes it and posts it again', async ({ openApp }) => {
