@@ -1,14 +1,16 @@
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { subHours } from 'date-fns';
+import { subDays } from 'date-fns';
 import type { Config } from '../core/config';
 import type { AppContext } from '../core/context';
 import { executeInBatches, executeSql, queryRows, runTransaction, type Database } from '../core/database';
 import { ignoreMissingFile } from '../media/missingFiles';
 import { getIncomingDirectory } from '../media/storage';
 
-/** How long an account may stay without a profile, and an upload without a use. */
-const GRACE_PERIOD_HOURS = 24;
+const UNFINISHED_ACCOUNT_DAYS = 1;
+const PARTIAL_UPLOAD_DAYS = 1;
+// Leaves time for an attachment whose message waits in an offline device's outbox.
+const UNUSED_UPLOAD_DAYS = 7;
 
 const HAS_NO_PROFILE = 'NOT EXISTS (SELECT FROM users WHERE auth_id = accounts.id)';
 
@@ -51,13 +53,13 @@ async function deleteStaleIncomingFiles(config: Config, cutoffTime: Date): Promi
 }
 
 export async function deleteExpiredData({ db, config }: AppContext): Promise<void> {
-  const cutoffTime = subHours(new Date(), GRACE_PERIOD_HOURS);
+  const now = new Date();
   await executeSql(db, 'DELETE FROM sign_in_codes WHERE expires_at <= now()');
   await executeInBatches(
     db,
     'DELETE FROM sessions WHERE id IN (SELECT id FROM sessions WHERE expires_at <= now() LIMIT 500)',
   );
-  await deleteUnfinishedAccounts(db, cutoffTime);
-  await deleteUnusedUploads(db, cutoffTime);
-  await deleteStaleIncomingFiles(config, cutoffTime);
+  await deleteUnfinishedAccounts(db, subDays(now, UNFINISHED_ACCOUNT_DAYS));
+  await deleteUnusedUploads(db, subDays(now, UNUSED_UPLOAD_DAYS));
+  await deleteStaleIncomingFiles(config, subDays(now, PARTIAL_UPLOAD_DAYS));
 }

@@ -29,8 +29,7 @@ function buildBatchDeleteSql(table: string, condition: string): string {
 
 /** Each handles one batch of the rows of the user `$1`. */
 const BATCH_STATEMENTS = [
-  // A smaller batch, because it holds thread locks and recounts each participant's unread messages.
-  'SELECT erase_message(id) FROM (SELECT id FROM messages WHERE sender_id = $1 ORDER BY thread_id LIMIT 50) batch',
+  `SELECT erase_messages($1, ${BATCH_SIZE})`,
   buildBatchDeleteSql('bookings', 'event_id IN (SELECT id FROM events WHERE host_id = $1)'),
   ...Object.entries(LARGE_TABLES).flatMap(([table, columns]) =>
     columns.map((column) => buildBatchDeleteSql(table, `${column} = $1`)),
