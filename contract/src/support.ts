@@ -18,10 +18,13 @@ export const REPORT_REASON_LABELS = {
   other: 'Something else',
 };
 
+export type ReportReason = keyof typeof REPORT_REASON_LABELS;
+export const REPORT_REASONS = Object.keys(REPORT_REASON_LABELS) as ReportReason[];
+
 export interface NewReport {
   targetType: ReportTargetType;
   targetId: string;
-  reason: keyof typeof REPORT_REASON_LABELS;
+  reason: ReportReason;
   details?: string | null;
 }
 
@@ -34,10 +37,9 @@ export const supportRoutes = {
       .required(),
     targetId: idSchema.required(),
     reason: Joi.string()
-      .valid(...Object.keys(REPORT_REASON_LABELS))
-      .empty('')
-      .required()
-      .messages({ 'any.required': 'Choose a reason.' }),
+      .valid(...REPORT_REASONS)
+      .label('A reason')
+      .required(),
     details: buildNullableTextSchema('Your description', {
       maxLength: MAX_REPORT_DETAILS_LENGTH,
       isMultiline: true,

@@ -4,14 +4,22 @@ import { getFirstName } from '@/lib/format';
 import { closeDialog, openDialog } from '@/store/dialogStore';
 import { showToast } from '@/store/toastStore';
 import type { PersonSummary } from '@crewfolk/contract/people';
-import { MAX_REPORT_DETAILS_LENGTH, supportRoutes, type ReportTargetType } from '@crewfolk/contract/support';
+import {
+  MAX_REPORT_DETAILS_LENGTH,
+  REPORT_REASON_LABELS,
+  REPORT_REASONS,
+  supportRoutes,
+  type ReportReason,
+  type ReportTargetType,
+} from '@crewfolk/contract/support';
 import type { ReactNode } from 'react';
 import { AppText } from './AppText';
 import { FormTextField } from './forms/TextField';
+import type { IconName } from './Icon';
 import { showConfirmation } from './overlays/ConfirmDialog';
 import { FormDialog } from './overlays/FormDialog';
+import { showMenu } from './overlays/MenuDialog';
 import { blockWithUndo } from './people/blockWithUndo';
-import { ReportReasonField } from './ReportReasonField';
 
 interface ReportTarget {
   targetType: ReportTargetType;
@@ -19,6 +27,16 @@ interface ReportTarget {
   /** Offered for blocking once the report is sent. `null` when the reporter can no longer see them. */
   author: PersonSummary | null;
 }
+
+const REASON_ICONS: Record<ReportReason, IconName> = {
+  spam: 'megaphone-outline',
+  harassment: 'sad-outline',
+  sexual_content: 'eye-off-outline',
+  violence: 'warning-outline',
+  child_safety: 'shield-outline',
+  impersonation: 'copy-outline',
+  other: 'ellipsis-horizontal',
+};
 
 function acknowledgeReport(author: PersonSummary | null): void {
   closeDialog();
@@ -33,21 +51,29 @@ function acknowledgeReport(author: PersonSummary | null): void {
   });
 }
 
-function ReportDialog({ targetType, targetId, author }: ReportTarget): ReactNode {
+function ReportDialog({
+  targetType,
+  targetId,
+  author,
+  reason,
+}: ReportTarget & { reason: ReportReason }): ReactNode {
   const { form, submitForm } = useSchemaForm({
     schema: supportRoutes.createReport.schema,
-    defaultValues: { targetType, targetId, reason: '', details: '' },
+    defaultValues: { targetType, targetId, reason, details: '' },
     async onSubmit(report) {
       await callApi(supportRoutes.createReport, report);
       acknowledgeReport(author);
     },
   });
-  const targetName = targetType === 'user' ? (author?.displayName ?? 'this person') : `this ${targetType}`;
 
   return (
-    <FormDialog title={`Report ${targetName}`} form={form} submitLabel="Send report" onSubmit={submitForm}>
+    <FormDialog
+      title={REPORT_REASON_LABELS[reason]}
+      form={form}
+      submitLabel="Send report"
+      onSubmit={submitForm}
+    >
       <AppText color="secondary">Only our support team sees who sent a report.</AppText>
-      <ReportReasonField />
       <FormTextField
         name="details"
         label="What happened? (optional)"
@@ -58,6 +84,16 @@ function ReportDialog({ targetType, targetId, author }: ReportTarget): ReactNode
   );
 }
 
+/** Asks for the reason first, so that the form is short enough to stay above the keyboard. */
 export function showReportDialog(target: ReportTarget): void {
-  openDialog(<ReportDialog {...target} />);
+  const { targetType, author } = target;
+  const targetName = targetType === 'user' ? (author?.displayName ?? 'this person') : `this ${targetType}`;
+  showMenu(
+    `Why are you reporting ${targetName}?`,
+    REPORT_REASONS.map((reason) => ({
+      label: REPORT_REASON_LABELS[reason],
+      icon: REASON_ICONS[reason],
+      onPress: () => openDialog(<ReportDialog {...target} reason={reason} />),
+    })),
+  );
 }
