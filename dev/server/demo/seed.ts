@@ -7,6 +7,7 @@ import { seedGroups } from './groups';
 import { seedMarketplace } from './marketplace';
 import { seedCreator, type DemoCreator } from './profiles';
 import { seedRelationships } from './relationships';
+import { seedSupport } from './support';
 
 /** Loads the demo data once per database, through the same functions that serve real users. */
 export async function seedDemoData(context: AppContext): Promise<void> {
@@ -29,6 +30,7 @@ export async function seedDemoData(context: AppContext): Promise<void> {
   await seedGroups(getActor);
   await seedMarketplace(getActor);
   await seedEvents(getActor);
+  await seedSupport(getActor);
 
   await executeSql(db, 'CREATE TABLE demo_data_marker ()');
 }
