@@ -1,0 +1,47 @@
+import { showReportDialog } from '@/components/ReportDialog';
+import { accountRoutes } from '@crewfolk/contract/account';
+import { notificationRoutes } from '@crewfolk/contract/notifications';
+import { supportRoutes } from '@crewfolk/contract/support';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { server } from './support/memoryServer';
+import { buildPerson, TIMESTAMP } from './support/records';
+import { currentUser, renderApp, renderScreen } from './support/renderApp';
+
+test('Settings shows a muted category as off', async () => {
+  server.setAnswer(notificationRoutes.getSettings, { mutedCategories: ['follows'] });
+  await renderScreen('Settings');
+  expect(await screen.findByRole('switch', { name: 'Messages' })).toBeChecked();
+  expect(screen.getByRole('switch', { name: 'New followers' })).not.toBeChecked();
+});
+
+test('deleting the account removes the token from the device', async () => {
+  const tokenStore = { loadToken: async () => 'token', saveToken: jest.fn(), deleteToken: jest.fn() };
+  server.setAnswer(accountRoutes.requestDeletion, currentUser);
+  await renderScreen('DeleteAccount', undefined, { services: { tokenStore } });
+
+  fireEvent.press(screen.getByText('Delete my account'));
+  fireEvent.press(screen.getByText('Delete'));
+
+  await screen.findByText('Your account will be erased in 28 days.');
+  expect(tokenStore.deleteToken).toHaveBeenCalled();
+});
+
+test('an account awaiting deletion sees its purge date', async () => {
+  renderApp({ user: { ...currentUser, deletionRequestedAt: TIMESTAMP } });
+  expect(await screen.findByText(/erased on 2 Feb/)).toBeOnTheScreen();
+});
+
+test('the report dialog sends the chosen reason', async () => {
+  const target = { targetType: 'message', targetId: buildPerson().id };
+  server.setAnswer(supportRoutes.createReport, undefined);
+  await renderScreen('Settings');
+  act(() => showReportDialog({ ...target, author: null }));
+
+  fireEvent.press(screen.getByText('Bullying or harassment'));
+  fireEvent.press(screen.getByText('Send report'));
+
+  await screen.findByText('Report sent. Our support team will review it.');
+  expect(server.getInputs(supportRoutes.createReport)).toEqual([
+    { ...target, reason: 'harassment', details: null },
+  ]);
+});
