@@ -29,7 +29,7 @@ export function showSentRequestMenu(person: RelatedPerson, { sentNote }: Relatio
   ]);
 }
 
-export function confirmBlock(person: PersonSummary): void {
+function confirmBlock(person: PersonSummary): void {
   showConfirmation({
     title: `Block ${person.displayName}?`,
     message:
