@@ -39,9 +39,7 @@ END $$;
 -- Tells the apps of the user's connections and pending requests that the user was hidden or shown.
 CREATE FUNCTION publish_visibility_change(target_id uuid) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
-  PERFORM publish_event('relationship', jsonb_build_object(
-    'userId', CASE requester_id WHEN target_id THEN addressee_id ELSE requester_id END, 'otherId', target_id))
-  FROM connections WHERE target_id IN (requester_id, addressee_id) AND status IN ('pending', 'accepted');
+  PERFORM publish_event('visibility_changed', jsonb_build_object('userId', target_id));
 END $$;
 
 CREATE FUNCTION suspend_account(user_key text) RETURNS void LANGUAGE plpgsql AS $$

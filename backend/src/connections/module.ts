@@ -4,7 +4,6 @@ import { implementRoute } from '../core/routes';
 import { loadRelationship } from '../people/relationship';
 import { blockUser, unblockUser } from './blocks';
 import { relationshipTopic } from './changes';
-import { withdrawDeletedUser } from './deletion';
 import { followUser, removeFollower, unfollowUser } from './follows';
 import {
   countReceivedRequests,
@@ -23,6 +22,7 @@ import {
   setRequestNote,
   withdrawRequest,
 } from './requests';
+import { visibilityChangedTopic, withdrawDeletedUser } from './visibilityChanges';
 
 export const connectionsModule: Module = {
   routes: [
@@ -48,6 +48,6 @@ export const connectionsModule: Module = {
     implementRoute(blockRoutes.unblock, unblockUser),
     implementRoute(blockRoutes.listBlocked, listBlockedUsers),
   ],
-  topics: [relationshipTopic],
+  topics: [relationshipTopic, visibilityChangedTopic],
   hooks: { deletionRequested: withdrawDeletedUser },
 };

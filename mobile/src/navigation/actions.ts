@@ -9,8 +9,8 @@ export function goBack(): void {
   navigationRef.goBack();
 }
 
-export function openProfile(userId: string): void {
-  navigationRef.navigate('Profile', { userId });
+export function openProfile(userId: string, searchQuery?: string): void {
+  navigationRef.navigate('Profile', { userId, searchQuery });
 }
 
 export function openThread(threadId: string): void {

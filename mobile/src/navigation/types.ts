@@ -16,7 +16,8 @@ export type TabParams = {
 
 type DiscoveryParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Profile: { userId: string };
+  /** `searchQuery` explains a connection request that is sent from the profile. */
+  Profile: { userId: string; searchQuery?: string };
   EditProfile: undefined;
   Portfolio: undefined;
   AddInstagramPosts: undefined;

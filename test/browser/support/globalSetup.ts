@@ -8,6 +8,7 @@ export default async function setUpBrowserTests() {
   process.env.APP_URL = webServer.url;
 
   const storage = await createStorage();
+  process.env.API_DATABASE_URL = storage.env.DATABASE_URL;
   const results = await Promise.allSettled([
     startServerProcess({ ...storage.env, DEV_SEED: '1', CORS_ORIGINS: process.env.APP_URL }),
     exportWebApp(),

@@ -69,7 +69,11 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
                     ]}
                   />
                 ) : (
-                  <RelationshipButtons person={profile} extraButtons={[inviteButton]} />
+                  <RelationshipButtons
+                    person={profile}
+                    searchQuery={route.params.searchQuery}
+                    extraButtons={[inviteButton]}
+                  />
                 )}
                 <ProfileWork profile={profile} isOwn={isOwn} />
               </View>

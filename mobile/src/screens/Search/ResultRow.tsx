@@ -34,7 +34,7 @@ export const ResultRow = memo(function ResultRow({
 }: Props): ReactNode {
   function handleOpenProfile(): void {
     saveRecentQuery();
-    openProfile(person.id);
+    openProfile(person.id, searchQuery);
   }
   return (
     <>
