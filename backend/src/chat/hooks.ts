@@ -1,7 +1,7 @@
-import { executeSql, queryRows, type Transaction } from '../core/database';
+import { queryRows, type Transaction } from '../core/database';
 import { publishEvent } from '../core/events';
 import type { Hooks, UserPair } from '../core/hooks';
-import { threadChangedTopic } from './topics';
+import { participantDeletedTopic, threadChangedTopic } from './topics';
 import { recountUnreadMessages } from './unread';
 
 /** In the groups that the pair shares, each user's messages stop counting as unread for the other. */
@@ -23,18 +23,7 @@ async function refreshSharedThreads(tx: Transaction, pair: UserPair): Promise<vo
   }
 }
 
-/** Makes the other participants reload the user's threads, in which the user is now "Deleted user". */
-async function refreshThreadsOfUser(tx: Transaction, { userId }: { userId: string }): Promise<void> {
-  await executeSql(
-    tx,
-    `SELECT publish_event($2, jsonb_build_object('threadId', other.thread_id, 'userId', other.user_id))
-     FROM thread_participants own JOIN thread_participants other USING (thread_id)
-     WHERE own.user_id = $1 AND other.user_id <> $1`,
-    [userId, threadChangedTopic.name],
-  );
-}
-
 export const chatHooks: Hooks = {
   userBlocked: refreshSharedThreads,
-  deletionRequested: refreshThreadsOfUser,
+  deletionRequested: (tx, { userId }) => publishEvent(tx, participantDeletedTopic, { userId }),
 };

@@ -1,7 +1,7 @@
 import type { Message } from '@crewfolk/contract/chat';
 import { queryRows } from '../core/database';
 import type { Topic } from '../core/events';
-import { getUserRoom } from '../core/rooms';
+import { getUserRoom, isUserConnected } from '../core/rooms';
 import { buildMessageColumns, signAttachment, VISIBLE_MESSAGES } from './columns';
 
 const RECIPIENTS_QUERY = `SELECT p.user_id AS "recipientId", ${buildMessageColumns('p.user_id')}
@@ -40,6 +40,24 @@ export const threadReadTopic = createParticipantTopic('thread_read', 'thread:rea
 export const threadChangedTopic = createParticipantTopic('thread_changed', 'thread:changed');
 export const threadRemovedTopic = createParticipantTopic('thread_removed', 'thread:removed');
 
+/** Makes the other participants reload the user's threads, in which the user is now "Deleted user". */
+export const participantDeletedTopic: Topic<{ userId: string }> = {
+  name: 'participant_deleted',
+  getOrderingKey: ({ userId }) => userId,
+  async deliver({ db, io }, { userId }) {
+    const others = await queryRows<{ threadId: string; otherId: string }>(
+      db,
+      `SELECT thread_id AS "threadId", other.user_id AS "otherId"
+       FROM thread_participants own JOIN thread_participants other USING (thread_id)
+       WHERE own.user_id = $1 AND other.user_id <> $1`,
+      [userId],
+    );
+    for (const { threadId, otherId } of others) {
+      if (isUserConnected(io, otherId)) io.to(getUserRoom(otherId)).emit('thread:changed', { threadId });
+    }
+  },
+};
+
 export const CHAT_TOPICS = [
   // Published by the SQL functions insert_message and delete_message.
   createMessageTopic('message_created', 'message:new'),
@@ -47,4 +65,5 @@ export const CHAT_TOPICS = [
   threadReadTopic,
   threadChangedTopic,
   threadRemovedTopic,
+  participantDeletedTopic,
 ];

@@ -38,7 +38,7 @@ export type Link = PostLink | ShareLink | ProfileLink | UnsupportedLink;
 /** `source` is the link as it appears in the normalized text. */
 export type FoundLink = Link & { source: string };
 
-export const INSTAGRAM_ORIGIN = 'https://www.instagram.com';
+const INSTAGRAM_ORIGIN = 'https://www.instagram.com';
 
 const CONTENT_HOST = /^(?:www\.|m\.)?(?:instagram\.com|instagr\.am)\.?$/;
 const OTHER_INSTAGRAM_HOST = /(?:^|\.)(?:instagram\.com|ig\.me)$/;

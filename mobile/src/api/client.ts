@@ -8,7 +8,7 @@ import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 const REQUEST_TIMEOUT_MS = 15_000;
 
 /** The `status` of an `ApiError` for which no response arrived. */
-export const NO_RESPONSE_STATUS = 0;
+const NO_RESPONSE_STATUS = 0;
 
 export function createUnreachableError(): ApiError {
   return new ApiError(NO_RESPONSE_STATUS, 'unreachable', "Can't reach the server, try again");
