@@ -3,18 +3,16 @@ import { reindexTable, writeCatalogEntry } from '../catalog/entries';
 import { listCatalogTerms } from '../catalog/terms';
 import { queryOptionalRow, type Database, type Transaction } from '../core/database';
 import { buildTerm } from '../search/analyser/terms';
+import { listFilterTerms } from './filterTerms';
 import { LISTING_INPUT_COLUMNS } from './queries';
-import { listRateFlags } from './rateFlags';
 import { LISTING_CATALOG } from './search';
 
 export function listListingTerms(listing: ListingInput): string[] {
   const labels = listing.remote ? [listing.kind, 'remote'] : [listing.kind];
-  // A listing that names no rate matches no budget.
-  const rateFlags = listing.rateMin === null && listing.rateMax === null ? [] : listRateFlags(listing);
   return [
     ...listCatalogTerms(listing),
     ...labels.map((label) => buildTerm('word', label)),
-    ...[...labels, ...rateFlags].map((flag) => buildTerm('flag', flag)),
+    ...listFilterTerms(listing),
   ];
 }
 
