@@ -76,6 +76,12 @@ describe('content', () => {
     expect(await downloadBytes(await deliverFile({ name, content }))).toEqual(content);
   });
 
+  test('an image that the server cannot decode arrives as a document', async () => {
+    const content = readFixture('layers.psd');
+
+    expect(await downloadBytes(await deliverFile({ content, as: 'document' }))).toEqual(content);
+  });
+
   test('a download keeps its name', async () => {
     const response = await recipient.downloadFile((await deliverFile({ name: 'योजना.pdf' })).url);
     expect(response.headers.get('Content-Disposition')).toContain(encodeURIComponent('योजना.pdf'));

@@ -1,8 +1,9 @@
-import { readdir } from 'node:fs/promises';
+import { readdir, readlink } from 'node:fs/promises';
 import { MAX_UPLOAD_BYTES, parseMediaId } from '@crewfolk/contract/media';
 import { profileRoutes } from '@crewfolk/contract/profiles';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { createPdf } from '../support/chat';
 import { createImage, readFixture, VIDEO_LATITUDE } from '../support/fixtures';
 import { setUpServer } from '../support/testServer';
 
@@ -14,7 +15,6 @@ beforeAll(async () => {
 });
 
 const downloadBytes = async (url) => Buffer.from(await (await user.downloadFile(url)).arrayBuffer());
-const createPdf = (sizeBytes) => Buffer.alloc(sizeBytes, '%PDF-1.7\n');
 
 describe('uploads', () => {
   test.each(['jpeg', 'png', 'webp'])('a %s loses its EXIF data', async (format) => {
@@ -46,6 +46,26 @@ describe('uploads', () => {
       true,
       true,
     ]);
+  });
+
+  test('a WebM file with Opus audio loses its location and keeps its tracks', async () => {
+    const stored = await downloadBytes((await user.uploadFile(readFixture('located.webm'))).url);
+
+    expect([VIDEO_LATITUDE, 'V_VP8', 'A_OPUS'].map((text) => stored.includes(text))).toEqual([
+      false,
+      true,
+      true,
+    ]);
+  });
+
+  test.runIf(process.platform === 'linux')('a rejected video leaks no file descriptor', async () => {
+    await expect(user.uploadFile(readFixture('located.mp4').subarray(0, 200))).rejects.toThrow();
+
+    const descriptors = await readdir('/proc/self/fd');
+    const openPaths = await Promise.all(
+      descriptors.map((fd) => readlink(`/proc/self/fd/${fd}`).catch(() => '')),
+    );
+    expect(openPaths.filter((path) => path.startsWith(server.storage.env.MEDIA_DIR))).toEqual([]);
   });
 
   test('the type comes from the bytes, not the name', async () => {

@@ -4,7 +4,7 @@ import { fileTypeFromFile } from 'file-type';
 export type FileCategory = 'image' | 'video' | 'audio' | 'pdf' | 'zip';
 
 const CATEGORY_PATTERNS: [FileCategory, RegExp][] = [
-  ['image', /^image\/(?:jpeg|png|apng|gif|webp|avif|tiff|heic|heif)$/],
+  ['image', /^image\//],
   ['video', /^video\//],
   ['audio', /^audio\//],
   ['pdf', /^application\/pdf$/],
