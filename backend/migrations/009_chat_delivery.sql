@@ -20,9 +20,21 @@ BEGIN
       AND (SELECT is_active FROM users WHERE id = e.peer_id));
 END $$;
 
-CREATE FUNCTION can_attach_files(thread threads, user_id uuid) RETURNS boolean LANGUAGE sql STABLE AS $$
-  SELECT NOT EXISTS (SELECT FROM groups WHERE id = thread.group_id AND NOT members_can_upload AND owner_id <> user_id)
-$$;
+-- Returns the error code that stops the user from posting to the thread, or NULL. Uploads and sends both use it.
+CREATE FUNCTION find_posting_error(thread threads, sender_id uuid, has_attachment boolean) RETURNS text
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  IF NOT EXISTS (SELECT FROM thread_participants WHERE thread_id = thread.id AND user_id = sender_id) THEN
+    RETURN 'not_participant';
+  ELSIF NOT is_thread_writable(thread) THEN
+    RETURN 'not_connected';
+  ELSIF has_attachment AND EXISTS (
+    SELECT FROM groups WHERE id = thread.group_id AND NOT members_can_upload AND owner_id <> sender_id
+  ) THEN
+    RETURN 'uploads_disabled';
+  END IF;
+  RETURN NULL;
+END $$;
 
 -- A user has one notification per thread, which alerts again only after it was read.
 -- The caller holds the thread's lock.
@@ -128,10 +140,10 @@ BEGIN
   RETURN message;
 END $$;
 
--- Inserts a user's message or returns the refusal's code. A repeated client_id returns the stored message.
+-- Inserts a user's message or returns an error code. A repeated client_id returns the stored message.
 CREATE FUNCTION send_message(
   thread_id uuid, sender_id uuid, body text, client_id text, media_id uuid, listing_id uuid,
-  OUT message messages, OUT refusal text
+  OUT message messages, OUT error_code text
 ) LANGUAGE plpgsql AS $$
 #variable_conflict use_variable
 DECLARE
@@ -139,25 +151,25 @@ DECLARE
 BEGIN
   -- Whatever revokes access takes this lock too, so the checks below hold until commit.
   SELECT * INTO thread FROM threads t WHERE t.id = thread_id FOR NO KEY UPDATE;
-  IF NOT EXISTS (SELECT FROM thread_participants p WHERE p.thread_id = thread_id AND p.user_id = sender_id) THEN
-    refusal := 'not_participant';
+  error_code := find_posting_error(thread, sender_id, media_id IS NOT NULL);
+  IF error_code = 'not_participant' THEN
     RETURN;
   END IF;
 
   SELECT * INTO message FROM messages m
   WHERE m.sender_id = sender_id AND m.thread_id = thread_id AND m.client_id = client_id;
   IF FOUND THEN
+    -- A retry succeeds even if the sender has lost the permission to post since the first attempt.
+    error_code := NULL;
     RETURN;
   END IF;
 
-  IF NOT is_thread_writable(thread) THEN
-    refusal := 'not_connected';
-  ELSIF media_id IS NOT NULL AND NOT can_attach_files(thread, sender_id) THEN
-    refusal := 'uploads_disabled';
+  IF error_code IS NOT NULL THEN
+    RETURN;
   ELSIF media_id IS NOT NULL AND NOT is_own_attachment(media_id, sender_id, thread) THEN
-    refusal := 'invalid_attachment';
+    error_code := 'invalid_attachment';
   ELSIF listing_id IS NOT NULL AND NOT can_see_listing(sender_id, listing_id) THEN
-    refusal := 'invalid_listing';
+    error_code := 'invalid_listing';
   ELSE
     message := insert_message(thread_id, sender_id, body, client_id, media_id, listing_id);
   END IF;

@@ -1,4 +1,5 @@
 import type { Message } from '@crewfolk/contract/chat';
+import { LISTING_SUMMARY_COLUMNS } from '../connections/enquiryColumns';
 import type { Config } from '../core/config';
 import { signMediaUrl } from '../media/signedUrls';
 import { PERSON_SUMMARY_COLUMNS } from '../people/columns';
@@ -24,8 +25,7 @@ export function buildMessageColumns(viewerId: string): string {
       FROM media WHERE id = m.media_id
     ) attachment) AS attachment,
     (SELECT to_json(listing) FROM (
-      SELECT id, kind, title, rate_min AS "rateMin", rate_max AS "rateMax", currency, status
-      FROM listings WHERE id = m.listing_id AND can_see_listing(${viewerId}, id)
+      SELECT ${LISTING_SUMMARY_COLUMNS} FROM listings l WHERE l.id = m.listing_id AND can_see_listing(${viewerId}, l.id)
     ) listing) AS listing`;
 }
 

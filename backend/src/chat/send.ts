@@ -1,24 +1,12 @@
 import type { Message, NewMessage } from '@crewfolk/contract/chat';
-import { createValidationError } from '@crewfolk/contract/errors';
 import { parseMediaId } from '@crewfolk/contract/media';
 import type { UserContext } from '../core/context';
 import { queryRow } from '../core/database';
-import { createNotFoundError } from '../core/errors';
 import { consumeRateLimit } from '../core/rateLimits';
-import { createNotConnectedError, createUploadsDisabledError } from '../media/attachments';
 import { buildMessageColumns, signAttachment } from './columns';
+import { assertNoPostingError, type PostingResult } from './permissions';
 
-/** Maps each refusal code of the SQL function `send_message` to its error. */
-const REFUSAL_ERRORS = {
-  not_participant: () => createNotFoundError('chat'),
-  not_connected: createNotConnectedError,
-  uploads_disabled: createUploadsDisabledError,
-  invalid_attachment: () =>
-    createValidationError({ attachment: "That file isn't available. Attach it again." }),
-  invalid_listing: () => createNotFoundError('listing'),
-} satisfies Record<string, () => Error>;
-
-const SEND_QUERY = `SELECT result.refusal, ${buildMessageColumns('$2')}
+const SEND_QUERY = `SELECT result.error_code AS "errorCode", ${buildMessageColumns('$2')}
   FROM send_message($1, $2, $3, $4, $5, $6) result, LATERAL (SELECT (result.message).*) m`;
 
 export async function sendMessage(
@@ -27,11 +15,14 @@ export async function sendMessage(
 ): Promise<Message> {
   await consumeRateLimit(rateLimiters.messages, viewerId, 'You have sent a lot of messages.');
   const mediaId = attachment && parseMediaId(attachment.url);
-  const { refusal, ...message } = await queryRow<Message & { refusal: keyof typeof REFUSAL_ERRORS | null }>(
-    db,
-    SEND_QUERY,
-    [threadId, viewerId, body, clientId, mediaId, listingId],
-  );
-  if (refusal) throw REFUSAL_ERRORS[refusal]();
+  const { errorCode, ...message } = await queryRow<Message & PostingResult>(db, SEND_QUERY, [
+    threadId,
+    viewerId,
+    body,
+    clientId,
+    mediaId,
+    listingId,
+  ]);
+  assertNoPostingError(errorCode);
   return signAttachment(config, viewerId, message);
 }

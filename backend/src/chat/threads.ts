@@ -12,10 +12,10 @@ import {
 import { createNotFoundError } from '../core/errors';
 import type { UserPair } from '../core/hooks';
 import { buildPage, decodeCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
-import { createNotConnectedError } from '../media/attachments';
 import { buildPersonJsonSql, PERSON_SUMMARY_COLUMNS } from '../people/columns';
 import { loadRelationship } from '../people/relationship';
 import { buildMessageColumns, signAttachment } from './columns';
+import { createNotConnectedError } from './permissions';
 
 const PEER_ID = 'CASE WHEN t.first_user_id = $1 THEN t.second_user_id ELSE t.first_user_id END';
 

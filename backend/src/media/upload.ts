@@ -8,9 +8,9 @@ import {
   type UploadInput,
 } from '@crewfolk/contract/media';
 import multer, { MulterError } from 'multer';
+import { assertCanAttach } from '../chat/permissions';
 import { consumeRateLimit } from '../core/rateLimits';
 import type { RequestContext } from '../core/routes';
-import { assertCanAttach } from './attachments';
 import { sanitizeFileName } from './fileNames';
 import { detectAllowedMime, getFileCategory } from './fileTypes';
 import { writeImage } from './images';
