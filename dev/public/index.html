@@ -26,6 +26,10 @@
       [aria-hidden='true'][style*='z-index: -1'] {
         visibility: hidden;
       }
+      /* A multiline input grows with its text on a phone. A browser's has two fixed rows by default. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -45,7 +45,7 @@ export function AttachmentTile({ attachment, onLongPress }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 224, borderRadius: RADIUS.control, overflow: 'hidden' },
+  tile: { minWidth: 224, borderRadius: RADIUS.control, overflow: 'hidden' },
   image: { height: 180 },
   file: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 12 },
   texts: { flex: 1 },

@@ -28,6 +28,7 @@ function MessageContent({ thread, message }: Omit<Props, 'previous'>): ReactNode
   const { body, attachment, listing, createdAt } = message;
   const isOwn = message.senderId === viewerId;
   const detailColor = isOwn ? 'onPrimary' : 'secondary';
+  const isCaption = body !== '' && Boolean(attachment ?? listing);
   const openMenu = (): void => showMessageMenu(message, thread, viewerId);
 
   return (
@@ -38,7 +39,7 @@ function MessageContent({ thread, message }: Omit<Props, 'previous'>): ReactNode
         accessibilityHint="Shows message options"
         onPress={openMenu}
         onLongPress={openMenu}
-        style={bubbleStyles.text}
+        style={[bubbleStyles.text, isCaption && styles.caption]}
       >
         {body !== '' && <AppText color={isOwn ? 'onPrimary' : 'text'}>{body}</AppText>}
         {!body && !attachment && !listing && (
@@ -99,6 +100,7 @@ export function MessageRow({ thread, message, previous }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  caption: { paddingTop: SPACING.sm },
   day: { paddingVertical: SPACING.md },
   sender: { marginTop: SPACING.sm, paddingHorizontal: SPACING.xs },
 });

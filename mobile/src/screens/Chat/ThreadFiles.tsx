@@ -1,9 +1,9 @@
 import { useApiQuery, usePagedQuery } from '@/api/queries';
 import { useCurrentUser } from '@/auth/currentUser';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
+import { ListFooterButtons } from '@/components/ListFooterButtons';
 import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { QueryView } from '@/components/QueryView';
@@ -11,7 +11,7 @@ import { RemoteImage } from '@/components/RemoteImage';
 import { formatDay, joinDetails } from '@/lib/format';
 import { useOutboxStore } from '@/store/outboxStore';
 import { useColors } from '@/theme/colors';
-import { RADIUS, SPACING } from '@/theme/layout';
+import { RADIUS } from '@/theme/layout';
 import { chatRoutes, type Message, type Thread } from '@crewfolk/contract/chat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -87,11 +87,8 @@ export function ThreadFiles({ threadId }: { threadId: string }): ReactNode {
             />
           </View>
           <ThreadUploads threadId={threadId} />
-          <Button
-            icon="add"
-            label="Add a file"
-            onPress={() => showAttachMenu(threadId)}
-            style={styles.addButton}
+          <ListFooterButtons
+            buttons={[{ label: 'Add a file', icon: 'add', onPress: () => showAttachMenu(threadId) }]}
           />
         </>
       )}
@@ -109,5 +106,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     overflow: 'hidden',
   },
-  addButton: { marginHorizontal: SPACING.md, marginVertical: SPACING.sm },
 });
