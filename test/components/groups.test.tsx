@@ -9,12 +9,6 @@ import { server } from './support/memoryServer';
 import { buildPerson, TIMESTAMP } from './support/records';
 import { currentUser, renderScreen } from './support/renderApp';
 
-// The library's own mock lacks this hook.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-  useBottomSheetScrollableCreator: () => undefined,
-}));
-
 const person = buildPerson();
 const groupId = randomUUID();
 const group = {

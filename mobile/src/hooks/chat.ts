@@ -1,11 +1,12 @@
-import { deleteOfflineCopy } from '@/api/offlineCache';
+import { clearImageCache, evictListItem, evictRoutes } from '@/api/offlineCache';
 import { usePagedQuery, type PagedQuery } from '@/api/queries';
 import { getQueryKey, invalidateRoutes, queryClient } from '@/api/queryClient';
 import { useSocketEvent } from '@/api/socket';
+import { reportUnexpectedError } from '@/lib/errors';
 import { removeOutboxEntries } from '@/store/outboxStore';
 import { chatRoutes, type Thread, type ThreadEvent } from '@crewfolk/contract/chat';
 import type { Page } from '@crewfolk/contract/route';
-import { refetchThreadSummary, reloadHistory, storeMessage } from './chatMessages';
+import { refetchThreadSummary, refreshRecentHistories, reloadHistory, storeMessage } from './chatMessages';
 import { useOutboxSender } from './chatOutbox';
 
 /** Lets a listed thread open, and take messages, offline even if it was never opened before. */
@@ -26,13 +27,12 @@ function reloadThread({ threadId }: ThreadEvent): void {
   refetchThreadSummary(threadId);
 }
 
-function dropThread({ threadId }: ThreadEvent): void {
+/** Discards everything that the device holds of a thread that the user can no longer access. */
+export function dropThread({ threadId }: ThreadEvent): void {
   removeOutboxEntries((entry) => entry.threadId === threadId);
-  for (const route of [chatRoutes.getThread, chatRoutes.listMessages, chatRoutes.listFiles]) {
-    const queryKey = getQueryKey(route, { id: threadId });
-    deleteOfflineCopy(queryKey);
-    void queryClient.resetQueries({ queryKey });
-  }
+  evictRoutes([chatRoutes.getThread, chatRoutes.listMessages, chatRoutes.listFiles], threadId);
+  evictListItem(chatRoutes.listThreads, threadId);
+  clearImageCache();
   invalidateRoutes([chatRoutes.listThreads, chatRoutes.countUnread]);
 }
 
@@ -44,6 +44,7 @@ function catchUpOnThreads(): void {
     chatRoutes.listThreads,
     chatRoutes.countUnread,
   ]);
+  refreshRecentHistories().catch(reportUnexpectedError);
 }
 
 export function useChatUpdates(): void {

@@ -1,5 +1,6 @@
 import { callApi } from '@/api/client';
 import { getQueryKey, invalidateRoute, invalidateRoutes, queryClient } from '@/api/queryClient';
+import { reportUnexpectedError } from '@/lib/errors';
 import {
   applyChanges,
   getLatestChangeTime,
@@ -10,6 +11,7 @@ import {
 import { removeOutboxEntries } from '@/store/outboxStore';
 import { chatRoutes, type Message } from '@crewfolk/contract/chat';
 import type { Timestamp } from '@crewfolk/contract/dates';
+import type { IdInput } from '@crewfolk/contract/route';
 import {
   useMutation,
   useQuery,
@@ -18,6 +20,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
+
+/** Limits the requests that one reconnection makes for closed threads. */
+const MAX_REFRESHED_HISTORY_COUNT = 10;
 
 const getHistoryKey = (threadId: string): QueryKey => getQueryKey(chatRoutes.listMessages, { id: threadId });
 
@@ -29,12 +34,21 @@ function updateCachedHistory(threadId: string, update: (history: MessageHistory)
   queryClient.setQueryData<MessageHistory>(getHistoryKey(threadId), (history) => history && update(history));
 }
 
+/** A thread can be open on two screens at once: its own and Group home. */
+function isThreadOpen(threadId: string): boolean {
+  return queryClient.getQueriesData({ queryKey: getHistoryKey(threadId), type: 'active' }).length > 0;
+}
+
+function truncateClosedHistory(threadId: string): void {
+  if (!isThreadOpen(threadId)) updateCachedHistory(threadId, truncateHistory);
+}
+
 /** A message can reach the server although its acknowledgement is lost. */
 function removeDeliveredEntries(messages: Message[]): void {
   removeOutboxEntries((entry) => messages.some(({ clientId }) => clientId === entry.clientId));
 }
 
-async function fetchNewestPage(threadId: string, signal: AbortSignal): Promise<MessageHistory> {
+async function fetchNewestPage(threadId: string, signal?: AbortSignal): Promise<MessageHistory> {
   const getCachedMessages = (): Message[] => getCachedHistory(threadId)?.items ?? [];
   const changeTimeBeforeRequest = getLatestChangeTime(getCachedMessages()) ?? '';
   const page = await callApi(chatRoutes.listMessages, { id: threadId }, { signal });
@@ -64,11 +78,27 @@ async function fetchHistory(threadId: string, signal: AbortSignal): Promise<Mess
   return { ...history, since: getLatestChangeTime(changes) ?? cached.since };
 }
 
+/** Replaces the offline copy of a closed thread with its newest page. On failure, the copy is kept. */
+async function refreshClosedHistory(threadId: string): Promise<void> {
+  if (isThreadOpen(threadId) || !getCachedHistory(threadId)) return;
+  const history = await fetchNewestPage(threadId).catch(reportUnexpectedError);
+  // A thread that was opened during the request fetches its own history.
+  if (history && !isThreadOpen(threadId)) updateCachedHistory(threadId, () => truncateHistory(history));
+}
+
+/** Refreshes the most recently used closed threads, one request at a time. */
+export async function refreshRecentHistories(): Promise<void> {
+  const recentQueries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: getQueryKey(chatRoutes.listMessages, {}), type: 'inactive' })
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .slice(0, MAX_REFRESHED_HISTORY_COUNT);
+  for (const { queryKey } of recentQueries) await refreshClosedHistory((queryKey[1] as IdInput).id);
+}
+
 /** Loads the newest page on mount. Each later fetch, on reconnect or on focus, catches up with `since`. */
 export function useMessageHistory(threadId: string): UseQueryResult<MessageHistory> {
-  // Names, listing cards and signed URLs change without a new `changedAt`, so a reopened thread reloads.
-  useEffect(() => () => updateCachedHistory(threadId, truncateHistory), [threadId]);
-  return useQuery({
+  const query = useQuery({
     queryKey: getHistoryKey(threadId),
     queryFn: async ({ signal }) => {
       const history = await fetchHistory(threadId, signal);
@@ -77,6 +107,10 @@ export function useMessageHistory(threadId: string): UseQueryResult<MessageHisto
     },
     staleTime: 0,
   });
+  // Names, listing cards and signed URLs change without a new `changedAt`, so a reopened thread reloads.
+  // This effect follows `useQuery`, so that its cleanup runs after the query's observer is removed.
+  useEffect(() => () => truncateClosedHistory(threadId), [threadId]);
+  return query;
 }
 
 /** The mutation takes the history's `next` cursor. */
@@ -96,6 +130,7 @@ export function reloadHistory(threadId: string): void {
   updateCachedHistory(threadId, truncateHistory);
   invalidateRoute(chatRoutes.listMessages, { id: threadId });
   invalidateRoute(chatRoutes.listFiles, { id: threadId });
+  void refreshClosedHistory(threadId);
 }
 
 export function refetchThreadSummary(threadId: string): void {
@@ -103,12 +138,23 @@ export function refetchThreadSummary(threadId: string): void {
   invalidateRoutes([chatRoutes.listThreads, chatRoutes.countUnread]);
 }
 
+function addToClosedHistory(message: Message): void {
+  const { threadId } = message;
+  // An invalidated history may lack earlier messages, which would leave a gap before this one.
+  if (queryClient.getQueryState(getHistoryKey(threadId))?.isInvalidated) void refreshClosedHistory(threadId);
+  updateCachedHistory(threadId, (history) => truncateHistory(applyChanges(history, [message])));
+}
+
 /** Stores a new or deleted message that came in a socket event or a response. */
 export function storeMessage(message: Message): void {
   const { threadId } = message;
-  if (getCachedHistory(threadId))
+  if (!getCachedHistory(threadId)) {
+    invalidateRoute(chatRoutes.listMessages, { id: threadId });
+  } else if (isThreadOpen(threadId)) {
     updateCachedHistory(threadId, (history) => applyChanges(history, [message]));
-  else invalidateRoute(chatRoutes.listMessages, { id: threadId });
+  } else {
+    addToClosedHistory(message);
+  }
   if (message.attachment || message.deletedAt) invalidateRoute(chatRoutes.listFiles, { id: threadId });
   removeDeliveredEntries([message]);
   refetchThreadSummary(threadId);

@@ -67,7 +67,7 @@ async function attemptSend(entry: OutboxEntry): Promise<void> {
   if (!result) {
     if (onlineManager.isOnline()) await recordFailedAttempt(entry);
   } else if ('error' in result) {
-    updateOutboxEntries(isSameEntry, { status: 'refused', refusalReason: result.error.message });
+    updateOutboxEntries(isSameEntry, { status: 'rejected', rejectionReason: result.error.message });
   } else {
     storeMessage(result);
   }

@@ -1,5 +1,5 @@
 import { callApi } from '@/api/client';
-import { deleteOfflineCopy } from '@/api/offlineCache';
+import { evictListItem, evictRoutes } from '@/api/offlineCache';
 import { getQueryKey, invalidateRoute, invalidateRoutes, queryClient } from '@/api/queryClient';
 import { useSocketEvent } from '@/api/socket';
 import { reportUnexpectedError } from '@/lib/errors';
@@ -8,13 +8,11 @@ import { groupRoutes, invitationRoutes, type GroupDetails } from '@crewfolk/cont
 import { ideaRoutes } from '@crewfolk/contract/ideas';
 import type { IdInput, Route } from '@crewfolk/contract/route';
 import { taskRoutes } from '@crewfolk/contract/tasks';
+import { dropThread } from './chat';
 import { refetchTasks } from './groupTasks';
 
 /** Routes whose `id` is a group's id. */
 const GROUP_ROUTES = [groupRoutes.get, invitationRoutes.listCandidates, ideaRoutes.list, taskRoutes.list];
-
-/** Routes whose `id` is a thread's id. */
-const THREAD_ROUTES = [chatRoutes.getThread, chatRoutes.listMessages, chatRoutes.listFiles];
 
 /** Other routes that show a group's name, cover, owner or members. */
 const DEPENDENT_ROUTES = [
@@ -39,16 +37,10 @@ export function storeGroup(group: GroupDetails): void {
   refetchGroup(group.id);
 }
 
-function evictRoutes(routes: { path: string }[], id: string): void {
-  for (const queryKey of routes.map((route) => getQueryKey(route, { id }))) {
-    deleteOfflineCopy(queryKey);
-    void queryClient.resetQueries({ queryKey });
-  }
-}
-
 /** Discards the cached copy. An open screen refetches, and shows the server's reason for the rejection. */
 export function evictGroup(groupId: string): void {
   evictRoutes(GROUP_ROUTES, groupId);
+  evictListItem(groupRoutes.list, groupId);
   invalidateRoutes(DEPENDENT_ROUTES);
 }
 
@@ -74,7 +66,7 @@ async function evictFormerGroups(): Promise<void> {
   const currentGroupIds = new Set(await fetchGroupIds());
   for (const [groupId, threadId] of threadIdsByGroupId) {
     if (currentGroupIds.has(groupId)) continue;
-    evictRoutes(THREAD_ROUTES, threadId);
+    dropThread({ threadId });
     evictGroup(groupId);
   }
 }

@@ -7,10 +7,10 @@ import { registerSessionCleanup, USER_STORAGE_PREFIX } from './sessionStore';
 
 export interface OutboxEntry extends NewMessage {
   attachment?: UploadedMedia;
-  /** `failed` has used up its attempts; `refused` was rejected by the server for `refusalReason`. */
-  status: 'pending' | 'failed' | 'refused';
+  /** `failed` has used up its attempts; `rejected` got a permanent error, whose text is `rejectionReason`. */
+  status: 'pending' | 'failed' | 'rejected';
   failedAttemptCount: number;
-  refusalReason?: string;
+  rejectionReason?: string;
 }
 
 type EntryFilter = (entry: OutboxEntry) => boolean;

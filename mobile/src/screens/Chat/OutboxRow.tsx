@@ -42,7 +42,7 @@ export function OutboxRow({ entry }: { entry: OutboxEntry }): ReactNode {
         <View style={bubbleStyles.text}>
           {text}
           <IconText icon="alert-circle-outline" color="error">
-            {entry.status === 'refused' ? `Not sent. ${entry.refusalReason}` : 'Not sent – tap to retry'}
+            {entry.status === 'rejected' ? `Not sent. ${entry.rejectionReason}` : 'Not sent – tap to retry'}
           </IconText>
         </View>
       </Touchable>
