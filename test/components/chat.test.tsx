@@ -68,7 +68,7 @@ async function sendText(body) {
 
 beforeEach(() => {
   onlineManager.setOnline(true);
-  server.setAnswer(chatRoutes.getThread, thread);
+  server.setResponse(chatRoutes.getThread, thread);
   server.setItems(chatRoutes.listMessages, [firstMessage]);
 });
 
@@ -80,7 +80,7 @@ describe('screens', () => {
   });
 
   test('a group thread names its senders', async () => {
-    server.setAnswer(chatRoutes.getThread, {
+    server.setResponse(chatRoutes.getThread, {
       ...thread,
       type: 'group',
       group: { id: threadId, name: 'Crew' },
@@ -106,7 +106,7 @@ describe('screens', () => {
   });
 
   test('a file over 25 MB is refused before the upload starts', async () => {
-    server.setAnswer(mediaRoutes.upload, {});
+    server.setResponse(mediaRoutes.upload, {});
     getDocumentAsync.mockResolvedValue({
       assets: [{ uri: 'file:///a', name: 'a.zip', size: MAX_UPLOAD_BYTES + 1 }],
     });
@@ -190,7 +190,7 @@ describe('cache', () => {
     await renderThread();
     await screen.findByText('First take');
     await emitEvent('message:new', received);
-    server.setAnswer(chatRoutes.listMessages, ({ since }) => ({
+    server.setResponse(chatRoutes.listMessages, ({ since }) => ({
       items: [missed, received].filter(({ changedAt }) => changedAt > since),
       next: null,
     }));
@@ -242,7 +242,7 @@ describe('a closed thread', () => {
   test('has no gap between its stale history and a new message', async () => {
     const missed = buildMessage({ body: 'Missed' });
     const received = buildMessage({ body: 'Received' });
-    server.setAnswer(chatRoutes.listMessages, new ApiError(500, 'internal_error', 'Something went wrong.'));
+    server.setResponse(chatRoutes.listMessages, new ApiError(500, 'internal_error', 'Something went wrong.'));
     await emitEvent('connect');
     server.setItems(chatRoutes.listMessages, [received, missed, firstMessage]);
 
@@ -281,22 +281,22 @@ describe("a group's thread", () => {
 
   function revokeMembership() {
     for (const route of [groupRoutes.get, chatRoutes.getThread, chatRoutes.listMessages]) {
-      server.setAnswer(route, new ApiError(404, 'not_found', 'Not found.'));
+      server.setResponse(route, new ApiError(404, 'not_found', 'Not found.'));
     }
     server.setItems(groupRoutes.list, []);
     server.setItems(chatRoutes.listThreads, []);
   }
 
   beforeEach(() => {
-    server.setAnswer(groupRoutes.get, group);
+    server.setResponse(groupRoutes.get, group);
     server.setItems(groupRoutes.list, [group]);
-    server.setAnswer(chatRoutes.getThread, groupThread);
+    server.setResponse(chatRoutes.getThread, groupThread);
     server.setItems(chatRoutes.listThreads, [groupThread]);
   });
 
   test('still pages back after Group home was opened over it and closed', async () => {
     const newestPage = { items: buildMessagePage(), next: 'older' };
-    server.setAnswer(chatRoutes.listMessages, ({ cursor }) =>
+    server.setResponse(chatRoutes.listMessages, ({ cursor }) =>
       cursor ? { items: [firstMessage], next: null } : newestPage,
     );
     await renderThread();
@@ -363,7 +363,7 @@ describe('push', () => {
     ['a granted permission registers the token', 'device-token', [{ token: 'device-token' }]],
     ['a denied permission registers nothing', null, []],
   ])('%s', async (_description, token, expectedInputs) => {
-    server.setAnswer(pushRoutes.registerToken, {});
+    server.setResponse(pushRoutes.registerToken, {});
     const push = { register: async () => token, onReceive: () => jest.fn() };
     await renderScreen('Thread', { threadId }, { services: { push } });
     await screen.findByText('First take');

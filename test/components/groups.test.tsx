@@ -45,8 +45,8 @@ const task = {
 
 beforeEach(() => {
   server.setItems(groupRoutes.list, [group]);
-  server.setAnswer(groupRoutes.get, group);
-  server.setAnswer(invitationRoutes.get, group);
+  server.setResponse(groupRoutes.get, group);
+  server.setResponse(invitationRoutes.get, group);
   server.setItems(ideaRoutes.list, [idea]);
   server.setItems(taskRoutes.list, [task]);
   server.setItems(notificationRoutes.list, [
@@ -80,7 +80,7 @@ test.each([
 });
 
 test("a member sees none of the owner's controls", async () => {
-  server.setAnswer(groupRoutes.get, { ...group, ownerId: person.id });
+  server.setResponse(groupRoutes.get, { ...group, ownerId: person.id });
   await renderScreen('GroupSettings', { groupId });
   await screen.findByText('Leave group');
   expect(screen.queryByText(/^(Invite|Rename|Members can invite|Delete group)$/)).toBeNull();
@@ -94,7 +94,7 @@ test('the Invite sheet disables someone who is already invited', async () => {
 });
 
 test('a new idea is sent trimmed', async () => {
-  server.setAnswer(ideaRoutes.create, idea);
+  server.setResponse(ideaRoutes.create, idea);
   await renderScreen('Group', { groupId });
   await pressTexts(['Ideas', 'Add an idea']);
   fireEvent.changeText(screen.getByLabelText('Idea'), ' Rain machine ');
@@ -103,7 +103,7 @@ test('a new idea is sent trimmed', async () => {
 });
 
 test('the owner pins an idea from its menu', async () => {
-  server.setAnswer(ideaRoutes.setPinned, idea);
+  server.setResponse(ideaRoutes.setPinned, idea);
   await renderScreen('Group', { groupId });
   await pressTexts(['Ideas']);
   fireEvent.press(await screen.findByLabelText('More options for this idea'));
@@ -112,14 +112,14 @@ test('the owner pins an idea from its menu', async () => {
 });
 
 test('editing a task sends only the changed fields', async () => {
-  server.setAnswer(taskRoutes.update, task);
+  server.setResponse(taskRoutes.update, task);
   await renderScreen('Group', { groupId });
   await pressTexts(['Tasks', 'Storyboard', 'Thu 15 Mar 2040', '20', 'Save']);
   await waitForInput(taskRoutes.update, { taskId: task.id, dueDate: '2040-03-20' });
 });
 
 test('a task moves back when the server rejects its new status', async () => {
-  server.setAnswer(taskRoutes.update, new ApiError(500, 'internal_error', 'Something went wrong.'));
+  server.setResponse(taskRoutes.update, new ApiError(500, 'internal_error', 'Something went wrong.'));
   await renderScreen('Group', { groupId });
   await pressTexts(['Tasks']);
   fireEvent.press(await screen.findByLabelText('Done: Storyboard'));
@@ -128,7 +128,7 @@ test('a task moves back when the server rejects its new status', async () => {
 });
 
 test('deleting a group returns to the list', async () => {
-  server.setAnswer(groupRoutes.delete, {});
+  server.setResponse(groupRoutes.delete, {});
   await renderScreen('GroupSettings', { groupId });
   await pressTexts(['Delete group', 'Delete']);
   expect(await screen.findByText('New group')).toBeOnTheScreen();

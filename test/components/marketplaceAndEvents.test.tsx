@@ -55,16 +55,16 @@ test.each([
   ['Attendees', { eventId: id }, 'Kabir Deshmukh'],
 ])('%s renders its data (case %#)', async (name, params, expectedText) => {
   server.setItems(listingRoutes.list, [listing]);
-  server.setAnswer(listingRoutes.get, listing);
+  server.setResponse(listingRoutes.get, listing);
   server.setItems(enquiryRoutes.listReceived, [
     { ...sharedFields, listing, person, note: 'Free on Saturday' },
   ]);
-  server.setAnswer(profileRoutes.getProfile, person);
+  server.setResponse(profileRoutes.getProfile, person);
   server.setItems(creditRoutes.list, [
     { ...sharedFields, kind: 'service', role: 'freelancer', partner: null },
   ]);
   server.setItems(eventRoutes.list, [event]);
-  server.setAnswer(eventRoutes.get, event);
+  server.setResponse(eventRoutes.get, event);
   server.setItems(bookingRoutes.listAttendees, [person]);
 
   await renderScreen(name, params);

@@ -25,7 +25,7 @@ test.each([
   ['Notifications', undefined, /started following you/],
   ['BlockedUsers', undefined, 'Unblock'],
 ])('%s renders its data', async (name, params, expectedText) => {
-  server.setAnswer(profileRoutes.getProfile, person);
+  server.setResponse(profileRoutes.getProfile, person);
   server.setItems(connectionRoutes.listReceived, [
     { ...person, foundUnder: 'Director', thumbnails: [], requestedAt: TIMESTAMP },
   ]);
@@ -41,8 +41,8 @@ test.each([
 
 test('sign-in saves the token in the token store', async () => {
   const tokenStore = { loadToken: async () => null, saveToken: jest.fn(), deleteToken: jest.fn() };
-  server.setAnswer(authRoutes.requestCode, {});
-  server.setAnswer(authRoutes.verifyCode, { token: 'new-token', user: null });
+  server.setResponse(authRoutes.requestCode, {});
+  server.setResponse(authRoutes.verifyCode, { token: 'new-token', user: null });
   renderApp({ user: null, services: { tokenStore } });
 
   fireEvent.changeText(await screen.findByLabelText('E-mail address'), 'rhea@example.test');
@@ -55,32 +55,32 @@ test('sign-in saves the token in the token store', async () => {
 });
 
 test('without an SMS gateway, sign-in offers e-mail only', async () => {
-  server.setAnswer(authRoutes.getMethods, { email: true, phone: false });
+  server.setResponse(authRoutes.getMethods, { email: true, phone: false });
   renderApp({ user: null });
   await screen.findByText('Send code');
   expect(screen.queryByText('Use phone instead')).toBeNull();
 });
 
 test('a row fills in when its preview arrives', async () => {
-  server.setAnswer(profileRoutes.getProfile, {
+  server.setResponse(profileRoutes.getProfile, {
     ...currentUser,
     samples: [{ ...sample, preview: { status: 'pending', kind: 'reel' } }],
   });
   await renderScreen('Portfolio');
   await screen.findByText('Getting the preview…');
 
-  server.setAnswer(profileRoutes.getProfile, { ...currentUser, samples: [sample] });
+  server.setResponse(profileRoutes.getProfile, { ...currentUser, samples: [sample] });
   await act(async () => server.emitEvent('profile:changed'));
 
   expect(await screen.findByText('Rooftop cypher')).toBeOnTheScreen();
 });
 
 test('a failed load can be retried', async () => {
-  server.setAnswer(profileRoutes.getProfile, new ApiError(500, 'internal_error', 'Something went wrong.'));
+  server.setResponse(profileRoutes.getProfile, new ApiError(500, 'internal_error', 'Something went wrong.'));
   await renderScreen('Profile', { userId: person.id });
   const retryButton = await screen.findByText('Retry');
 
-  server.setAnswer(profileRoutes.getProfile, person);
+  server.setResponse(profileRoutes.getProfile, person);
   fireEvent.press(retryButton);
 
   expect(await screen.findByText('Kabir Deshmukh')).toBeOnTheScreen();

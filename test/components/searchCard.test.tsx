@@ -19,7 +19,7 @@ beforeEach(async () => {
 });
 
 async function connectWithFirstResult(requestsLeft = 49) {
-  server.setAnswer(connectionRoutes.request, { ...sent, requestsLeft });
+  server.setResponse(connectionRoutes.request, { ...sent, requestsLeft });
   await act(async () => fireEvent.press(screen.getAllByText('Connect')[0]));
   await screen.findByText('Requested');
 }
@@ -61,7 +61,7 @@ test.each([
 
 test('a list that was requested before the tap does not undo it', async () => {
   let sendStaleList;
-  server.setAnswer(searchRoutes.searchPeople, () => new Promise((resolve) => (sendStaleList = resolve)));
+  server.setResponse(searchRoutes.searchPeople, () => new Promise((resolve) => (sendStaleList = resolve)));
   await act(async () => void queryClient.invalidateQueries());
   await connectWithFirstResult();
 

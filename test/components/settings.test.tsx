@@ -8,7 +8,7 @@ import { buildPerson, TIMESTAMP } from './support/records';
 import { currentUser, renderApp, renderScreen } from './support/renderApp';
 
 test('Settings shows a muted category as off', async () => {
-  server.setAnswer(notificationRoutes.getSettings, { mutedCategories: ['follows'] });
+  server.setResponse(notificationRoutes.getSettings, { mutedCategories: ['follows'] });
   await renderScreen('Settings');
   expect(await screen.findByRole('switch', { name: 'Messages' })).toBeChecked();
   expect(screen.getByRole('switch', { name: 'New followers' })).not.toBeChecked();
@@ -16,7 +16,7 @@ test('Settings shows a muted category as off', async () => {
 
 test('deleting the account removes the token from the device', async () => {
   const tokenStore = { loadToken: async () => 'token', saveToken: jest.fn(), deleteToken: jest.fn() };
-  server.setAnswer(accountRoutes.requestDeletion, currentUser);
+  server.setResponse(accountRoutes.requestDeletion, currentUser);
   await renderScreen('DeleteAccount', undefined, { services: { tokenStore } });
 
   fireEvent.press(screen.getByText('Delete my account'));
@@ -33,7 +33,7 @@ test('an account awaiting deletion sees its purge date', async () => {
 
 test('the report dialog sends the chosen reason', async () => {
   const target = { targetType: 'message', targetId: buildPerson().id };
-  server.setAnswer(supportRoutes.createReport, undefined);
+  server.setResponse(supportRoutes.createReport, undefined);
   await renderScreen('Settings');
   act(() => showReportDialog({ ...target, author: null }));
 

@@ -8,20 +8,20 @@ function matchPath(route, path) {
   return match && { ...match.groups };
 }
 
-/** Serves the contract's routes from the answers that a test sets. It holds no business rule. */
+/** Serves the contract's routes from the responses that a test sets. It holds no business rule. */
 class MemoryServer {
-  answers = new Map();
+  responses = new Map();
   calls = [];
   /** Receives each `message:send` payload and returns its acknowledgement. A rejection is a timeout. */
   acknowledgeMessage = jest.fn();
 
-  /** `answer` is the response, an `ApiError`, or a function from the validated input to either. */
-  setAnswer(route, answer) {
-    this.answers.set(route, answer);
+  /** `response` is the body, an `ApiError`, or a function from the validated input to either. */
+  setResponse(route, response) {
+    this.responses.set(route, response);
   }
 
   setItems(route, items, otherFields) {
-    this.setAnswer(route, { items, next: null, ...otherFields });
+    this.setResponse(route, { items, next: null, ...otherFields });
   }
 
   getInputs(route) {
@@ -42,21 +42,21 @@ class MemoryServer {
     return this.socket;
   }
 
-  async answerRequest({ method, url, params, data }) {
-    const route = [...this.answers.keys()].find(
+  async handleRequest({ method, url, params, data }) {
+    const route = [...this.responses.keys()].find(
       (candidate) => candidate.method === method && matchPath(candidate, url),
     );
-    if (!route) return new ApiError(404, 'not_found', `No answer is set for ${method} ${url}`);
+    if (!route) return new ApiError(404, 'not_found', `No response is set for ${method} ${url}`);
 
     const body = typeof data === 'string' ? JSON.parse(data) : {};
     const input = parseInput(route.schema, { ...params, ...body, ...matchPath(route, url) });
     this.calls.push({ route, input, data });
-    const answer = this.answers.get(route);
-    return typeof answer === 'function' ? answer(input) : answer;
+    const response = this.responses.get(route);
+    return typeof response === 'function' ? response(input) : response;
   }
 
   reset() {
-    this.answers.clear();
+    this.responses.clear();
     this.calls = [];
     this.acknowledgeMessage.mockReset();
   }
@@ -65,7 +65,7 @@ class MemoryServer {
 export const server = new MemoryServer();
 
 axios.defaults.adapter = async (config) => {
-  const data = await server.answerRequest(config);
+  const data = await server.handleRequest(config);
   if (!(data instanceof ApiError)) return { status: 200, data, headers: {}, config };
   throw new AxiosError(data.message, data.code, config, null, {
     status: data.status,

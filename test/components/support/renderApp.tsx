@@ -21,7 +21,7 @@ afterEach(async () => {
 
 /** Renders the whole app against the in-memory server, signed in as `user` unless that is `null`. */
 export function renderApp({ user = currentUser, services } = {}) {
-  server.setAnswer(profileRoutes.getMe, user);
+  server.setResponse(profileRoutes.getMe, user);
   const App = createApp({
     ...deviceServices,
     apiUrl: 'https://api.crewfolk.test',
