@@ -1,9 +1,14 @@
 import Joi from 'joi';
 import { disciplineSchema, type Discipline } from './disciplines';
+import { findLinks } from './instagram/links';
 import type { PersonCard } from './people';
 import { citySchema } from './profiles';
 import { defineRoute, defineSessionRoute, type Page, type PageInput } from './route';
 import { buildTextSchema, pageFields } from './schemas';
+import { collapseWhitespace } from './text';
+
+const MAX_QUERY_LENGTH = 1000;
+const MAX_SHORTENED_LINK_COUNT = 3;
 
 export const NO_CREATORS_MESSAGE = 'No creators match. Try fewer words or a broader hashtag.';
 
@@ -53,7 +58,20 @@ export interface Suggestions {
   items: string[];
 }
 
-export const searchTextSchema = buildTextSchema('A search', { minLength: 0, maxLength: 1000 });
+export const searchTextSchema = buildTextSchema('A search', { minLength: 0, maxLength: MAX_QUERY_LENGTH });
+
+/** Reduces an overlong paste, such as embed code or a post with its caption, to its Instagram links. */
+export function shortenSearchText(text: string): string {
+  const query = collapseWhitespace(text);
+  if (query.length <= MAX_QUERY_LENGTH) return query;
+  const links = findLinks(query).filter(({ type }) => type !== 'not_instagram');
+  return (
+    links
+      .slice(0, MAX_SHORTENED_LINK_COUNT)
+      .map(({ source }) => source)
+      .join(' ') || query
+  );
+}
 
 export const searchFields = {
   ...pageFields,

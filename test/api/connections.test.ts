@@ -218,6 +218,14 @@ describe('blocks', () => {
     ]).toEqual([[], []]);
   });
 
+  test('blocking back reveals nothing about someone who blocked first', async () => {
+    await drummer.call(blockRoutes.block, { id: director.id });
+    await director.call(blockRoutes.block, { id: drummer.id });
+    expect(await director.listAll(blockRoutes.listBlocked)).toMatchObject([
+      { displayName: 'Deleted user', handle: 'deleted', city: null },
+    ]);
+  });
+
   test('the blocker can list whom they blocked', async () => {
     await drummer.call(blockRoutes.block, { id: director.id });
     expect(await drummer.listAll(blockRoutes.listBlocked)).toMatchObject([{ id: director.id }]);

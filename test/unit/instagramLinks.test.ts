@@ -1,5 +1,6 @@
 import { parseInstagramHandle } from '@crewfolk/contract/instagram/handles';
 import { parsePastedPosts } from '@crewfolk/contract/instagram/posts';
+import { shortenSearchText } from '@crewfolk/contract/search';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { readCases } from '../support/fixtures';
@@ -133,6 +134,10 @@ describe('pasted post links', () => {
       { refused: 'profile', handle: 'some.one' },
     ]);
   });
+});
+
+test('an overlong search is reduced to its Instagram link', () => {
+  expect(shortenSearchText(`${'caption '.repeat(200)} instagram.com/p/Abc`)).toBe('instagram.com/p/Abc');
 });
 
 describe('handles', () => {

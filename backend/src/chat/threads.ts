@@ -14,6 +14,7 @@ import type { UserPair } from '../core/hooks';
 import { buildPage, decodeCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
 import { buildPersonJsonSql, PERSON_SUMMARY_COLUMNS } from '../people/columns';
 import { loadRelationship } from '../people/relationship';
+import { USER_IS_NAMEABLE } from '../people/visibility';
 import { buildMessageColumns, signAttachment } from './columns';
 import { createNotConnectedError } from './permissions';
 
@@ -28,7 +29,7 @@ const THREAD_COLUMNS = `t.id, t.type, t.group_id AS "groupId", p.last_message_at
   p.unread_count AS "unreadCount", is_thread_writable(t) AS "canSend",
   ARRAY(SELECT user_id FROM thread_participants WHERE thread_id = t.id ORDER BY user_id) AS "participantIds",
   ${buildPersonJsonSql(PERSON_SUMMARY_COLUMNS, PEER_ID)} AS peer,
-  (SELECT u.display_name FROM blocks b JOIN users u ON u.id = b.blocked_id AND u.is_active
+  (SELECT u.display_name FROM blocks b JOIN users u ON u.id = b.blocked_id AND ${USER_IS_NAMEABLE}
    WHERE b.blocker_id = $1 AND b.blocked_id = ${PEER_ID}) AS "blockedPeerName",
   (SELECT to_json(summary) FROM (
     SELECT id, name, build_thumbnail_url(cover_media_id) AS "coverUrl", owner_id AS "ownerId"

@@ -1,12 +1,23 @@
-import type { IdInput } from '@crewfolk/contract/route';
+import { DELETED_USER_NAME, type PersonSummary } from '@crewfolk/contract/people';
+import type { IdInput, Page, PageInput } from '@crewfolk/contract/route';
 import type { UserContext } from '../core/context';
-import { executeSql, runTransaction } from '../core/database';
+import { executeSql, queryRows, runTransaction } from '../core/database';
 import { publishEvent } from '../core/events';
+import { buildPage, decodeCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
+import { PERSON_SUMMARY_COLUMNS } from '../people/columns';
 import { findRelationship } from '../people/relationship';
-import { lockPair } from '../people/visibility';
+import { lockPair, USER_IS_NAMEABLE } from '../people/visibility';
 import { publishRelationship, relationshipTopic } from './changes';
 import { deleteFollow } from './follows';
 import { closeConnection, closeRequest } from './transitions';
+
+const UNAVAILABLE_PERSON = {
+  handle: 'deleted',
+  displayName: DELETED_USER_NAME,
+  avatarUrl: null,
+  disciplines: [],
+  city: null,
+};
 
 /** Does not require visibility: someone who blocks first must not be able to prevent being blocked. */
 export function blockUser(context: UserContext, { id }: IdInput): Promise<void> {
@@ -41,4 +52,22 @@ export function unblockUser({ db, viewerId }: UserContext, { id }: IdInput): Pro
     await executeSql(tx, 'DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2', [viewerId, id]);
     await publishEvent(tx, relationshipTopic, { userId: viewerId, otherId: id });
   });
+}
+
+/** Someone who also blocks the viewer is listed like a deleted account, so the list reveals nothing about them. */
+export async function listBlockedUsers(
+  { db, viewerId }: UserContext,
+  { cursor }: PageInput,
+): Promise<Page<PersonSummary>> {
+  const rows = await queryRows<CursorRow<PersonSummary> & { isNameable: boolean }>(
+    db,
+    `SELECT ${PERSON_SUMMARY_COLUMNS}, ${USER_IS_NAMEABLE} AS "isNameable", concat(b.created_at, '|', u.id) AS cursor
+     FROM blocks b JOIN users u ON u.id = b.blocked_id
+     WHERE b.blocker_id = $1 AND (b.created_at, b.blocked_id) < ($2, $3)
+     ORDER BY b.created_at DESC, b.blocked_id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
+    [viewerId, ...decodeCursor(cursor)],
+  );
+  return buildPage(
+    rows.map(({ isNameable, ...row }) => (isNameable ? row : { ...row, ...UNAVAILABLE_PERSON })),
+  );
 }

@@ -1,10 +1,10 @@
 import type { ConnectionRequest, PeopleListInput } from '@crewfolk/contract/connections';
-import type { PersonSummary, RelatedPerson } from '@crewfolk/contract/people';
+import type { RelatedPerson } from '@crewfolk/contract/people';
 import { MAX_BADGE_COUNT, type BadgeCount, type Page, type PageInput } from '@crewfolk/contract/route';
 import type { UserContext } from '../core/context';
 import { queryRow, queryRows } from '../core/database';
 import { buildPage, decodeCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
-import { PERSON_SUMMARY_COLUMNS, RELATED_PERSON_COLUMNS, THUMBNAILS_QUERY } from '../people/columns';
+import { RELATED_PERSON_COLUMNS, THUMBNAILS_QUERY } from '../people/columns';
 import { buildNameMatchSql, buildNamePatterns } from '../search/nameFilter';
 import { buildStrangerNoteSql, ENQUIRY_CONTENT_COLUMNS } from './enquiryColumns';
 
@@ -64,12 +64,6 @@ const FOLLOWING_QUERY = buildListQuery({
   viewerColumn: 'follower_id',
   otherColumn: 'followee_id',
 });
-const BLOCKED_QUERY = buildListQuery({
-  table: 'blocks',
-  viewerColumn: 'blocker_id',
-  otherColumn: 'blocked_id',
-  columns: PERSON_SUMMARY_COLUMNS,
-});
 const CONNECTED_QUERY = buildListQuery({
   table: 'connection_edges',
   viewerColumn: 'user_id',
@@ -113,10 +107,6 @@ export function listFollowers(context: UserContext, { cursor }: PageInput): Prom
 
 export function listFollowing(context: UserContext, { cursor }: PageInput): Promise<Page<RelatedPerson>> {
   return queryList(context, FOLLOWING_QUERY, cursor);
-}
-
-export function listBlockedUsers(context: UserContext, { cursor }: PageInput): Promise<Page<PersonSummary>> {
-  return queryList(context, BLOCKED_QUERY, cursor);
 }
 
 export function countReceivedRequests({ db, viewerId }: UserContext): Promise<BadgeCount> {

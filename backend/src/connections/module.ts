@@ -2,12 +2,11 @@ import { blockRoutes, connectionRoutes, followRoutes } from '@crewfolk/contract/
 import type { Module } from '../core/module';
 import { implementRoute } from '../core/routes';
 import { loadRelationship } from '../people/relationship';
-import { blockUser, unblockUser } from './blocks';
+import { blockUser, listBlockedUsers, unblockUser } from './blocks';
 import { relationshipTopic } from './changes';
 import { followUser, removeFollower, unfollowUser } from './follows';
 import {
   countReceivedRequests,
-  listBlockedUsers,
   listConnections,
   listFollowers,
   listFollowing,

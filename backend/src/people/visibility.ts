@@ -11,6 +11,9 @@ export function buildNotBlockedSql(userId: string, otherId: string): string {
 /** SQL condition: the viewer `$1` can see the `users` row `u`. */
 export const USER_IS_VISIBLE = `(u.is_active AND ${buildNotBlockedSql('$1', 'u.id')})`;
 
+/** SQL condition: `$1` could see `u` but for a block of their own, so they may still read `u`'s name. */
+export const USER_IS_NAMEABLE = `(u.is_active AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = u.id AND blocked_id = $1))`;
+
 /** Serializes changes that count or compare these users' rows. Locking in id order prevents deadlocks. */
 export function lockUsers(tx: Transaction, userIds: string[]): Promise<number> {
   return executeSql(tx, 'SELECT FROM users WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE', [userIds]);

@@ -4,6 +4,7 @@ import { loadDirectThread } from '@crewfolk/backend/chat/threads';
 import { markThreadRead } from '@crewfolk/backend/chat/unread';
 import { followUser } from '@crewfolk/backend/connections/follows';
 import { acceptRequest, requestConnection } from '@crewfolk/backend/connections/requests';
+import { executeSql, type Database } from '@crewfolk/backend/core/database';
 import type { GetActor } from './accounts';
 
 const CONNECTIONS: Record<string, string[]> = {
@@ -41,6 +42,14 @@ async function seedFollows(getActor: GetActor, handles: string[]): Promise<void>
   }
 }
 
+/** Spreads the notifications so far over the past two weeks, as read. */
+async function backdateNotifications(db: Database): Promise<void> {
+  await executeSql(
+    db,
+    `UPDATE notifications SET is_read = true, created_at = now() - (1 + random() * 13) * interval '1 day'`,
+  );
+}
+
 export async function seedRelationships(getActor: GetActor, handles: string[]): Promise<void> {
   const rhea = getActor('rhea');
   const getId = (handle: string): string => getActor(handle).viewerId;
@@ -54,6 +63,8 @@ export async function seedRelationships(getActor: GetActor, handles: string[]): 
       await acceptRequest(getActor(addressee), { id: getId(requester) });
     }
   }
+
+  await backdateNotifications(rhea.db);
 
   for (const [handle, bodies] of Object.entries(CHATS_WITH_RHEA)) {
     const thread = await loadDirectThread(rhea, getId(handle));

@@ -1,5 +1,6 @@
 import { showError } from '@/lib/errors';
 import type { Page, PageInput, Route } from '@crewfolk/contract/route';
+import { parseInput } from '@crewfolk/contract/validation';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -40,6 +41,8 @@ async function fetchRoute<Input extends object, Output>(
   signal: AbortSignal,
   { onResponse }: QueryOptions<Output>,
 ): Promise<Output> {
+  // An overlong query string would be dropped by the HTTP server before it could be refused in words.
+  parseInput(route.schema, input);
   const requestedAt = Date.now();
   const output = await callApi(route, input, { signal });
   onResponse?.(output, requestedAt);

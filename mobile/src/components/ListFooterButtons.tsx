@@ -14,5 +14,5 @@ export function ListFooterButtons({ buttons }: { buttons: ButtonProps[] }): Reac
 }
 
 const styles = StyleSheet.create({
-  footer: { padding: SPACING.md, paddingTop: SPACING.sm },
+  footer: { marginTop: 'auto', padding: SPACING.md, paddingTop: SPACING.sm },
 });

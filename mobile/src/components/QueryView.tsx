@@ -18,6 +18,9 @@ export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
   if (isClientError(error) && [403, 404].includes(error.status)) {
     return <EmptyState icon="eye-off-outline" message={error.message} />;
   }
+  if (isClientError(error) && error.status === 422) {
+    return <EmptyState icon="alert-circle-outline" message={error.message} />;
+  }
   if (data !== undefined) return children(data);
   if (isPaused) {
     return (

@@ -1,5 +1,4 @@
-import type { SearchFilters } from '@crewfolk/contract/search';
-import { collapseWhitespace } from '@crewfolk/contract/text';
+import { shortenSearchText, type SearchFilters } from '@crewfolk/contract/search';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -34,7 +33,7 @@ registerSessionCleanup(() => void useSearchStore.setState(INITIAL_STATE));
 let debounceTimer: ReturnType<typeof setTimeout> | undefined;
 
 function applySearchText(): void {
-  useSearchStore.setState(({ text }) => ({ query: collapseWhitespace(text) }));
+  useSearchStore.setState(({ text }) => ({ query: shortenSearchText(text) }));
 }
 
 export function typeSearchText(text: string): void {
