@@ -26,7 +26,7 @@ export type RankedPerson = PersonCard & SortKey;
 
 const BAND_COUNT = 12;
 // Scanning the index for one step costs about as much as reading and ranking this many rows.
-const ROWS_PER_STEP = 100;
+const ROWS_PER_STEP = 150;
 const FIRST_SORT_KEY: SortKey = { stepIndex: 0, popularity: 99, id: NIL_UUID };
 const CURSOR_PATTERN = new RegExp(String.raw`^(\d{1,3})\.(\d{1,2})\.(${UUID_PATTERN})$`);
 

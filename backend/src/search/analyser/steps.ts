@@ -18,7 +18,7 @@ export interface Step {
 }
 
 // Every step is an index scan, so near misses are ranked more coarsely than matches.
-const MATCH_KEYWORD_GROUP_COUNT = 4;
+const MATCH_KEYWORD_GROUP_COUNT = 3;
 const NEAR_MISS_KEYWORD_GROUP_COUNT = 2;
 
 const MAX_UNKNOWN_CRAFT_QUERY_LENGTH = 6;
