@@ -1,11 +1,11 @@
-import { PURGE_DELAY_DAYS } from '@crewfolk/contract/account';
+import { buildBatchDeleteSql } from '../core/batchDelete';
 import type { AppContext } from '../core/context';
 import { executeInBatches, executeSql, queryRows, runTransaction } from '../core/database';
 import { lockUsers } from '../people/visibility';
 
-const BATCH_SIZE = 500;
+const MESSAGE_BATCH_SIZE = 500;
 
-const IS_DUE = `deletion_requested_at <= now() - interval '${PURGE_DELAY_DAYS} days'`;
+const IS_DUE = 'deletion_requested_at IS NOT NULL AND get_purge_time(deletion_requested_at) <= now()';
 
 /** Tables in which one user can have too many rows for a single cascade, with the columns that reference them. */
 const LARGE_TABLES = {
@@ -22,14 +22,9 @@ const LARGE_TABLES = {
   events: ['host_id'],
 };
 
-function buildBatchDeleteSql(table: string, condition: string): string {
-  return `DELETE FROM ${table}
-    WHERE ctid = ANY(ARRAY(SELECT ctid FROM ${table} WHERE ${condition} LIMIT ${BATCH_SIZE}))`;
-}
-
 /** Each handles one batch of the rows of the user `$1`. */
 const BATCH_STATEMENTS = [
-  `SELECT erase_messages($1, ${BATCH_SIZE})`,
+  `SELECT erase_messages($1, ${MESSAGE_BATCH_SIZE})`,
   buildBatchDeleteSql('bookings', 'event_id IN (SELECT id FROM events WHERE host_id = $1)'),
   ...Object.entries(LARGE_TABLES).flatMap(([table, columns]) =>
     columns.map((column) => buildBatchDeleteSql(table, `${column} = $1`)),

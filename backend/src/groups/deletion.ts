@@ -1,13 +1,12 @@
 import type { Group } from '@crewfolk/contract/groups';
 import type { IdInput } from '@crewfolk/contract/route';
+import { buildBatchDeleteSql } from '../core/batchDelete';
 import type { UserContext } from '../core/context';
 import { executeInBatches, executeSql, queryRows, type Transaction } from '../core/database';
 import type { Job } from '../core/jobs';
 import { assertOwner, changeGroup } from './access';
 import { deleteInvitations } from './invitationRecords';
 import { revokeAccess } from './members';
-
-const PURGE_BATCH_SIZE = 1000;
 
 /** Ends all access at once. `purgeDeletedGroupsJob` removes the content, which can be large. */
 export async function markGroupDeleted(tx: Transaction, group: Group): Promise<void> {
@@ -30,11 +29,6 @@ export function deleteGroup(context: UserContext, { id }: IdInput): Promise<void
   });
 }
 
-function buildBatchDeleteSql(table: string, parentColumn: string): string {
-  return `DELETE FROM ${table}
-    WHERE id = ANY(ARRAY(SELECT id FROM ${table} WHERE ${parentColumn} = $1 LIMIT ${PURGE_BATCH_SIZE}))`;
-}
-
 /** Deleting a message releases its attachment, and a trigger on `media` then removes the file. */
 export const purgeDeletedGroupsJob: Job<unknown> = {
   name: 'purge_deleted_groups',
@@ -47,9 +41,9 @@ export const purgeDeletedGroupsJob: Job<unknown> = {
     );
     for (const { id, threadId } of groups) {
       if (signal.aborted) return;
-      await executeInBatches(db, buildBatchDeleteSql('messages', 'thread_id'), [threadId]);
-      await executeInBatches(db, buildBatchDeleteSql('ideas', 'group_id'), [id]);
-      await executeInBatches(db, buildBatchDeleteSql('tasks', 'group_id'), [id]);
+      await executeInBatches(db, buildBatchDeleteSql('messages', 'thread_id = $1'), [threadId]);
+      await executeInBatches(db, buildBatchDeleteSql('ideas', 'group_id = $1'), [id]);
+      await executeInBatches(db, buildBatchDeleteSql('tasks', 'group_id = $1'), [id]);
       await executeSql(db, 'DELETE FROM groups WHERE id = $1', [id]);
     }
   },
