@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { link } from 'node:fs/promises';
 import { accountRoutes } from '@crewfolk/contract/account';
 import { chatRoutes } from '@crewfolk/contract/chat';
 import { blockRoutes, connectionRoutes, followRoutes } from '@crewfolk/contract/connections';
 import { notificationRoutes } from '@crewfolk/contract/notifications';
 import { profileRoutes } from '@crewfolk/contract/profiles';
 import { sampleRoutes } from '@crewfolk/contract/samples';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { connectUsers, getDobForAge } from '../support/apiClient';
 import { createEvent, createListing, sendEnquiry } from '../support/catalog';
 import { createPdf, sendAttachment, sendChatMessage } from '../support/chat';
@@ -13,6 +14,8 @@ import { createGroup } from '../support/groups';
 import { runJob } from '../support/retention';
 import { sendReport } from '../support/support';
 import { setUpServer } from '../support/testServer';
+
+vi.mock('node:fs/promises', { spy: true });
 
 const NOT_FOUND = { status: 404, code: 'not_found' };
 
@@ -58,6 +61,13 @@ describe('a report keeps', () => {
     const sample = await author.call(sampleRoutes.addUpload, await author.uploadFile(createPdf(300)));
     await sendReport(reporter, 'user', author);
     await author.call(sampleRoutes.remove, { id: sample.id });
+    expect(await downloadEvidence()).toEqual(createPdf(300));
+  });
+
+  test('a file on a file system without hard links', async () => {
+    await author.call(sampleRoutes.addUpload, await author.uploadFile(createPdf(300)));
+    vi.mocked(link).mockRejectedValueOnce(Object.assign(new Error('link failed'), { code: 'ENOTSUP' }));
+    await sendReport(reporter, 'user', author);
     expect(await downloadEvidence()).toEqual(createPdf(300));
   });
 

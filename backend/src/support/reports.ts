@@ -1,4 +1,4 @@
-import { link } from 'node:fs/promises';
+import { copyFile, link } from 'node:fs/promises';
 import type { NewReport } from '@crewfolk/contract/support';
 import type { AppContext, UserContext } from '../core/context';
 import { executeSql } from '../core/database';
@@ -8,10 +8,12 @@ import { createMedia } from '../media/records';
 import { getMediaPaths } from '../media/storage';
 import { loadReportTarget, type ReportFile, type ReportTarget } from './reportTargets';
 
-/**
- * Gives each file a second media id, so the original and its URL can be removed while the evidence stays.
- * The copies are hard links, which take no disk space however many people report a profile.
- */
+/** A hard link takes no disk space however many people report a profile, but some file systems have none. */
+function linkOrCopyFile(sourcePath: string, targetPath: string): Promise<void> {
+  return link(sourcePath, targetPath).catch(() => copyFile(sourcePath, targetPath));
+}
+
+/** Gives each file a second media id, so the original and its URL can be removed while the evidence stays. */
 async function copyFiles(context: AppContext, files: ReportTarget['files']): Promise<ReportFile[]> {
   const copies: ReportFile[] = [];
   for (const { mediaId, label, name, mime } of files) {
@@ -20,7 +22,7 @@ async function copyFiles(context: AppContext, files: ReportTarget['files']): Pro
       name,
       isDocument: true,
       async writeFiles({ filePath }) {
-        await link(getMediaPaths(context.config, mediaId).filePath, filePath);
+        await linkOrCopyFile(getMediaPaths(context.config, mediaId).filePath, filePath);
         return mime;
       },
     }).catch(ignoreMissingFile);
