@@ -49,6 +49,8 @@ BEGIN
   UPDATE users SET suspended_at = coalesce(suspended_at, now()) WHERE id = target_id;
   DELETE FROM sessions WHERE account_id = (SELECT auth_id FROM users WHERE id = target_id);
   PERFORM publish_visibility_change(target_id);
+  -- Open chats reload, as after a deletion request, to drop the user's name and listing cards.
+  PERFORM publish_event('participant_deleted', jsonb_build_object('userId', target_id));
 END $$;
 
 CREATE FUNCTION restore_account(user_key text) RETURNS void LANGUAGE plpgsql AS $$

@@ -63,6 +63,13 @@ describe('a suspension', () => {
       .toContainEqual({ userId: user.id, relationship: null });
   });
 
+  test("reloads a group member's open chat", async () => {
+    const { threadId } = await createGroup(viewer, [user]);
+    const socket = await viewer.connectSocket();
+    await suspendUser();
+    await expect.poll(() => socket.getEvents('thread:changed')).toContainEqual({ threadId });
+  });
+
   test('is lifted by restore_account', async () => {
     await suspendUser();
     await callFunction('restore_account', user.handle);
