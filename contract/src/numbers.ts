@@ -7,12 +7,13 @@ interface Bounds {
   max: number;
 }
 
+// A number uses one separator throughout, so "5,000 800" is not read as a single amount.
 const WHOLE_NUMBER_PATTERNS = [
   /^\d+$/,
   // Thousands: 1,500,000
-  /^[1-9]\d{0,2}(?:[, '’]\d{3})+$/,
+  /^[1-9]\d{0,2}([, '’])\d{3}(?:\1\d{3})*$/,
   // Lakhs and crores: 1,50,000
-  /^[1-9]\d?(?:[, ]\d{2})+[, ]\d{3}$/,
+  /^[1-9]\d?([, ])(?:\d{2}\1)+\d{3}$/,
   // A single dot could be a decimal point, but several cannot: 1.500.000
   /^[1-9]\d{0,2}(?:\.\d{3}){2,}$/,
 ];

@@ -25,6 +25,8 @@ test.each([
   ['5.000', /more than one way/],
   ['5,00', /more than one way/],
   ['5000 8000', /more than one way/],
+  ['5,000 800', /more than one way/],
+  ['50 10,000', /more than one way/],
   ['49.99', /whole number/],
   ['-5', /negative/],
   ['5000-8000', /one number/],
