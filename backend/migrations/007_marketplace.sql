@@ -88,19 +88,22 @@ END $$;
 CREATE TRIGGER unindex_listing AFTER UPDATE OF status ON listings
   FOR EACH ROW WHEN (NEW.status <> 'open') EXECUTE FUNCTION unindex_listing();
 
+-- Hides the notification with this key. The triggers on enquiries and bookings call it.
+CREATE FUNCTION hide_notification(recipient_id uuid, notification_type text, target_id uuid, sender_id uuid)
+RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE notifications SET is_hidden = true
+  WHERE (user_id, type, ref_id, actor_id) = (recipient_id, notification_type, target_id, sender_id) AND NOT is_hidden;
+  IF FOUND THEN
+    PERFORM publish_event('notifications_changed', jsonb_build_object('userId', recipient_id));
+  END IF;
+END $$;
+
 -- A trigger, so that the notifications also go when an enquiry is deleted by a cascade.
 CREATE FUNCTION hide_enquiry_notifications() RETURNS trigger LANGUAGE plpgsql AS $$
-DECLARE
-  recipient_id uuid;
 BEGIN
-  FOR recipient_id IN
-    UPDATE notifications SET is_hidden = true
-    WHERE (user_id, type, actor_id) IN ((OLD.poster_id, 'enquiry', OLD.enquirer_id), (OLD.enquirer_id, 'hire', OLD.poster_id))
-      AND ref_id = OLD.listing_id AND NOT is_hidden
-    RETURNING user_id
-  LOOP
-    PERFORM publish_event('notifications_changed', jsonb_build_object('userId', recipient_id));
-  END LOOP;
+  PERFORM hide_notification(OLD.poster_id, 'enquiry', OLD.listing_id, OLD.enquirer_id);
+  PERFORM hide_notification(OLD.enquirer_id, 'hire', OLD.listing_id, OLD.poster_id);
   RETURN NULL;
 END $$;
 CREATE TRIGGER hide_enquiry_notifications AFTER DELETE ON enquiries
@@ -114,6 +117,9 @@ BEGIN
     RAISE EXCEPTION 'No listing has the id %', target_id;
   END IF;
   PERFORM delete_message(id) FROM messages WHERE listing_id = target_id AND body = '' AND media_id IS NULL;
+  -- The other messages stay, so apps reload their threads to drop the card.
+  PERFORM publish_event('thread_changed', jsonb_build_object('threadId', thread_id, 'userId', user_id))
+  FROM thread_participants WHERE thread_id IN (SELECT thread_id FROM messages WHERE listing_id = target_id);
   UPDATE messages SET listing_id = NULL, changed_at = (advance_thread_clock(thread_id)).changed_at
   WHERE listing_id = target_id;
   DELETE FROM credits WHERE listing_id = target_id;

@@ -5,6 +5,7 @@ import { notificationRoutes } from '@crewfolk/contract/notifications';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { connectUsers, getDobForAge } from '../support/apiClient';
 import { createListing, sendEnquiry } from '../support/catalog';
+import { sendChatMessage } from '../support/chat';
 import { setUpServer } from '../support/testServer';
 
 const NOTE = 'Free on Saturday';
@@ -110,7 +111,26 @@ describe('from a stranger', () => {
 });
 
 describe('from a connection', () => {
-  beforeEach(async () => void (await connectUsers(enquirer, poster)));
+  let threadId;
+  beforeEach(async () => {
+    threadId = await connectUsers(enquirer, poster);
+  });
+
+  async function listUnreadTypes() {
+    const notifications = await poster.listAll(notificationRoutes.list);
+    return notifications.filter(({ read }) => !read).map(({ type }) => type);
+  }
+
+  test('raises one notification', async () => {
+    await sendEnquiry(enquirer, listing, NOTE);
+    expect(await listUnreadTypes()).toEqual(['enquiry']);
+  });
+
+  test('keeps the notification of an earlier unread message', async () => {
+    await sendChatMessage(enquirer, threadId);
+    await sendEnquiry(enquirer, listing, NOTE);
+    expect(await listUnreadTypes()).toEqual(['enquiry', 'message']);
+  });
 
   test('reaches the chat once, however often it is sent', async () => {
     const [result] = await Promise.all([1, 2, 3].map(() => sendEnquiry(enquirer, listing, NOTE)));

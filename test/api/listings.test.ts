@@ -151,6 +151,15 @@ describe('remove_listing', () => {
     ]);
   });
 
+  test('makes both apps reload a chat whose message keeps its note', async () => {
+    await sendEnquiry(viewer, listing, 'Free on Saturday');
+    const sockets = [await poster.connectSocket(), await viewer.connectSocket()];
+    await removeListing();
+    await expect
+      .poll(() => sockets.map((socket) => socket.getEvents('thread:changed')))
+      .toEqual([[{ threadId }], [{ threadId }]]);
+  });
+
   test('retracts its notifications', async () => {
     await sendEnquiry(viewer, listing);
     await removeListing();

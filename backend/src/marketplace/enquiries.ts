@@ -19,6 +19,10 @@ interface RequestParties {
   addresseeId: string;
 }
 
+interface Delivery extends RequestParties {
+  threadId: string;
+}
+
 interface EnquiryContent {
   listingId: string;
   note: string | null;
@@ -34,10 +38,7 @@ function getNotificationKey(
 }
 
 /** Moves the requester's waiting enquiries to the chat, oldest first. */
-export async function deliverEnquiries(
-  tx: Transaction,
-  { threadId, ...parties }: RequestParties & { threadId: string },
-): Promise<void> {
+export async function deliverEnquiries(tx: Transaction, { threadId, ...parties }: Delivery): Promise<void> {
   const userIds = [parties.requesterId, parties.addresseeId];
   const enquiries = await queryRows<EnquiryContent>(
     tx,
@@ -54,6 +55,19 @@ export async function deliverEnquiries(
     await markNotificationRead(tx, getNotificationKey(parties, listingId));
   }
   await executeSql(tx, `UPDATE enquiries SET is_waiting = false, note = NULL WHERE ${IS_WAITING}`, userIds);
+}
+
+/** Leaves the alert to the enquiry's notification. The thread's stays only if earlier messages left it unread. */
+async function deliverWithoutMessageAlert(tx: Transaction, delivery: Delivery): Promise<void> {
+  const values = [delivery.threadId, delivery.addresseeId];
+  const unreadCount = await executeSql(
+    tx,
+    `SELECT FROM notifications
+     WHERE ref_id = $1 AND user_id = $2 AND type = 'message' AND NOT is_read AND NOT is_hidden`,
+    values,
+  );
+  await deliverEnquiries(tx, delivery);
+  if (unreadCount === 0) await executeSql(tx, 'SELECT hide_thread_notification($1, $2)', values);
 }
 
 export async function createEnquiry(
@@ -75,7 +89,7 @@ export async function createEnquiry(
   );
   const parties = { requesterId: userId, addresseeId: otherId };
   if (threadId) {
-    await deliverEnquiries(tx, { ...parties, threadId });
+    await deliverWithoutMessageAlert(tx, { ...parties, threadId });
   } else {
     // The enquiry's notification offers Accept too, so the poster is alerted once.
     await hideNotification(tx, {
