@@ -43,7 +43,9 @@ CREATE FUNCTION update_booked_count() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
   delta integer := (NEW.status IS NOT DISTINCT FROM 'booked')::integer - (OLD.status IS NOT DISTINCT FROM 'booked')::integer;
 BEGIN
-  UPDATE events SET booked_count = booked_count + delta WHERE id = coalesce(NEW.event_id, OLD.event_id) AND delta <> 0;
+  -- cancel_event resets the count once, because each rewrite of a row in one transaction is slower than the last.
+  UPDATE events SET booked_count = booked_count + delta
+  WHERE id = coalesce(NEW.event_id, OLD.event_id) AND status = 'scheduled' AND delta <> 0;
   RETURN NULL;
 END $$;
 CREATE TRIGGER update_booked_count AFTER INSERT OR UPDATE OF status OR DELETE ON bookings
@@ -82,7 +84,8 @@ $$;
 
 CREATE FUNCTION cancel_event(target_id uuid) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
-  UPDATE events SET status = 'cancelled' WHERE id = target_id AND status = 'scheduled' AND ends_at > now();
+  UPDATE events SET status = 'cancelled', booked_count = 0
+  WHERE id = target_id AND status = 'scheduled' AND ends_at > now();
   IF NOT FOUND THEN
     RETURN;
   END IF;
@@ -105,16 +108,9 @@ CREATE TRIGGER delete_cancellation_notice AFTER DELETE ON bookings
 CREATE FUNCTION hide_booking_notifications() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
   host_id uuid := (SELECT e.host_id FROM events e WHERE e.id = NEW.event_id);
-  recipient_id uuid;
 BEGIN
-  FOR recipient_id IN
-    UPDATE notifications SET is_hidden = true
-    WHERE (user_id, type, actor_id) IN ((host_id, 'booking', NEW.user_id), (NEW.user_id, 'event_changed', host_id))
-      AND ref_id = NEW.event_id AND NOT is_hidden
-    RETURNING user_id
-  LOOP
-    PERFORM publish_event('notifications_changed', jsonb_build_object('userId', recipient_id));
-  END LOOP;
+  PERFORM hide_notification(host_id, 'booking', NEW.event_id, NEW.user_id);
+  PERFORM hide_notification(NEW.user_id, 'event_changed', NEW.event_id, host_id);
   RETURN NULL;
 END $$;
 CREATE TRIGGER hide_booking_notifications AFTER UPDATE OF status ON bookings

@@ -60,6 +60,10 @@ export const timeZoneSchema = Joi.string()
 
 /** For example "Kolkata time". */
 export function formatTimeZone(timeZone: string): string {
+  // The sign in these IANA names is inverted: Etc/GMT+5 is five hours behind UTC.
+  const [, sign, hours] = /^Etc\/GMT([+-])(\d+)$/i.exec(timeZone) ?? [];
+  if (hours) return `UTC${sign === '+' ? '-' : '+'}${hours}`;
+
   const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
   return timeZone.includes('/') ? `${RENAMED_CITIES.get(city) ?? city} time` : timeZone;
 }

@@ -20,6 +20,10 @@ const bookSeat = (user) => user.call(bookingRoutes.book, { id: event.id });
 const cancelSeat = (user) => user.call(bookingRoutes.cancel, { id: event.id });
 const listAttendees = (user) => user.listAll(bookingRoutes.listAttendees, { id: event.id });
 const getBookedCount = async () => (await host.call(eventRoutes.get, { id: event.id })).bookedCount;
+const endEvent = () =>
+  server.queryRows(`UPDATE events SET starts_at = now() - interval '2h', ends_at = now() WHERE id = $1`, [
+    event.id,
+  ]);
 
 test('200 simultaneous bookings for one seat admit one', async () => {
   const users = await server.createUsers(200);
@@ -128,9 +132,12 @@ test('own bookings are listed soonest first', async () => {
 
 test('own bookings omit an event that has ended', async () => {
   await bookSeat(attendee);
-  await server.queryRows(
-    `UPDATE events SET starts_at = now() - interval '2h', ends_at = now() WHERE id = $1`,
-    [event.id],
-  );
+  await endEvent();
   expect(await attendee.listAll(bookingRoutes.listOwn)).toEqual([]);
+});
+
+test('a booking cannot be cancelled after the event has ended', async () => {
+  await bookSeat(attendee);
+  await endEvent();
+  await expect(cancelSeat(attendee)).rejects.toMatchObject({ code: 'event_ended' });
 });

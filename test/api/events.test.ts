@@ -47,9 +47,17 @@ describe('creating', () => {
     });
   });
 
-  test.each(['kolk', 'India'])('%j suggests the Indian time zone', async (q) => {
-    const { items } = await host.call(eventRoutes.suggestTimeZones, { q });
-    expect(items[0]).toMatch(/^Asia\/(Calcutta|Kolkata)$/);
+  test.each(['kolk', 'India', 'Mumbai', 'Bangalore', 'pune'])(
+    '%j suggests the Indian time zone',
+    async (q) => {
+      const { items } = await host.call(eventRoutes.suggestTimeZones, { q });
+      expect(items[0]).toMatch(/^Asia\/(Calcutta|Kolkata)$/);
+    },
+  );
+
+  test('a country suggests its time zones', async () => {
+    const { items } = await host.call(eventRoutes.suggestTimeZones, { q: 'Germany' });
+    expect(items).toContain('Europe/Berlin');
   });
 });
 
@@ -67,6 +75,7 @@ describe('editing', () => {
 
   test.each([
     ['time', buildEventTimes(72)],
+    ['time zone', { timeZone: 'Asia/Dubai' }],
     ['venue', { venue: 'The Box' }],
   ])('a new %s notifies attendees', async (_name, changes) => {
     await updateEvent(changes);
@@ -75,8 +84,11 @@ describe('editing', () => {
     ]);
   });
 
-  test('a new description notifies nobody', async () => {
-    await updateEvent({ description: 'Bring water' });
+  test.each([
+    ['a new description', { description: 'Bring water' }],
+    ['another name for the same time zone', { timeZone: 'Asia/Calcutta' }],
+  ])('%s notifies nobody', async (_name, changes) => {
+    await updateEvent(changes);
     expect(await attendee.listAll(notificationRoutes.list)).toEqual([]);
   });
 
@@ -128,6 +140,15 @@ test.each([
   await hideEvent();
   await expect(attendee.call(eventRoutes.get, { id: event.id })).rejects.toMatchObject({ status: 404 });
   expect(await attendee.listAll(eventRoutes.list)).toEqual([]);
+});
+
+test.each([
+  ['the host hides', () => host, 0],
+  ['someone else keeps', () => server.createUser(), 1],
+])('blocking %s the cancellation notice', async (_name, getBlockedUser, expectedCount) => {
+  await host.call(eventRoutes.cancel, { id: event.id });
+  await attendee.call(blockRoutes.block, { id: (await getBlockedUser()).id });
+  expect(await listNotificationsOfType(attendee, 'event_cancelled')).toHaveLength(expectedCount);
 });
 
 test('a removed event is hidden from its host', async () => {

@@ -1,5 +1,5 @@
 import { formatPlainTime, plainTimeSchema } from '@crewfolk/contract/times';
-import { convertToLocalTime, convertToTimestamp } from '@crewfolk/contract/timeZones';
+import { convertToLocalTime, convertToTimestamp, formatTimeZone } from '@crewfolk/contract/timeZones';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
@@ -44,6 +44,14 @@ describe('time zones', () => {
     ['2027-01-01', '09:00', 'Pacific/Kiritimati', '2026-12-31T19:00:00.000Z'],
   ])('%s %s in %s is %s', (date, time, timeZone, expected) => {
     expect(convertToTimestamp({ date, time }, timeZone)).toBe(expected);
+  });
+
+  test.each([
+    ['Asia/Calcutta', 'Kolkata time'],
+    ['Etc/GMT+5', 'UTC-5'],
+    ['Etc/GMT-10', 'UTC+10'],
+  ])('%s is labelled %j', (timeZone, expected) => {
+    expect(formatTimeZone(timeZone)).toBe(expected);
   });
 
   test('a time that a clock change skips has no instant', () => {

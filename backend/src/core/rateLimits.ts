@@ -11,7 +11,7 @@ import type { Database } from './database';
 import { formatDelay } from './errors';
 
 type SignInLimit = 'codesPerAddress' | 'codesPerIp' | 'codeAttempts' | 'sms';
-type UserLimit = 'searches' | 'uploads' | 'previews' | 'messages' | 'reports';
+type UserLimit = 'searches' | 'uploads' | 'previews' | 'messages' | 'catalogWrites' | 'reports';
 
 export type RateLimiters = Record<SignInLimit | UserLimit, RateLimiterAbstract>;
 
@@ -44,6 +44,7 @@ export function createRateLimiters(db: Database, config: Config): RateLimiters {
     uploads: createHourlyLimiter(500),
     previews: createHourlyLimiter(1000),
     messages: createHourlyLimiter(12_000),
+    catalogWrites: createHourlyLimiter(500),
     reports: createHourlyLimiter(100),
   };
 }

@@ -5,9 +5,8 @@ import type { IdInput } from '@crewfolk/contract/route';
 import { lockActiveUser } from '../catalog/users';
 import type { UserContext } from '../core/context';
 import { executeSql, runTransaction, type Transaction } from '../core/database';
-import type { UserPair } from '../core/hooks';
 import { createNotification } from '../notifications/notifications';
-import { assertUpcoming, loadEvent, lockEvent } from './queries';
+import { assertNotEnded, assertUpcoming, loadEvent, lockEvent } from './queries';
 
 export function bookEvent({ db, viewerId }: UserContext, { id }: IdInput): Promise<HostedEvent> {
   return runTransaction(db, async (tx) => {
@@ -40,6 +39,7 @@ export function cancelBooking({ db, viewerId }: UserContext, { id }: IdInput): P
   return runTransaction(db, async (tx) => {
     const event = await lockEvent(tx, viewerId, id);
     if (!event.isBooked) return event;
+    assertNotEnded(event);
     await executeSql(tx, `UPDATE bookings SET status = 'cancelled' WHERE user_id = $1 AND event_id = $2`, [
       viewerId,
       id,
@@ -63,9 +63,4 @@ export async function cancelUserBookings(
        ORDER BY e.id FOR NO KEY UPDATE OF e))`,
     [userId, hostId],
   );
-}
-
-export async function cancelBookingsBetween(tx: Transaction, { userId, otherId }: UserPair): Promise<void> {
-  await cancelUserBookings(tx, userId, otherId);
-  await cancelUserBookings(tx, otherId, userId);
 }

@@ -1,25 +1,37 @@
-import { ApiError, createValidationError } from '@crewfolk/contract/errors';
+import { createValidationError } from '@crewfolk/contract/errors';
 import type { EventInput, HostedEvent } from '@crewfolk/contract/events';
 import type { IdInput } from '@crewfolk/contract/route';
 import { formatCount } from '@crewfolk/contract/text';
+import { getOffsetMs } from '@crewfolk/contract/timeZones';
 import { lockActiveUser } from '../catalog/users';
+import { consumeWriteLimit } from '../catalog/writeLimit';
 import type { UserContext } from '../core/context';
 import { executeSql, queryRow, runTransaction, type Transaction } from '../core/database';
 import { indexEvent } from './eventIndex';
-import { assertHost, assertUpcoming, loadEvent, lockEvent } from './queries';
+import { assertHost, assertNotEnded, assertUpcoming, loadEvent, lockEvent } from './queries';
 
 const INPUT_COLUMNS = 'title, description, starts_at, ends_at, time_zone, venue, city, capacity';
 const INPUT_PARAMETERS = '$2, $3, $4, $5, $6, $7, $8, $9';
 
-/** A change to any of these notifies the attendees. */
-const NOTIFIED_FIELDS = ['startsAt', 'endsAt', 'timeZone', 'venue', 'city'] as const;
+const TIME_AND_VENUE_FIELDS = ['startsAt', 'endsAt', 'venue', 'city'] as const;
+
+/** Compares time zones by offset, because one zone can have several names. */
+function hasNewTimeOrVenue(event: EventInput, input: EventInput): boolean {
+  const startMs = Date.parse(event.startsAt);
+  return (
+    TIME_AND_VENUE_FIELDS.some((field) => input[field] !== event[field]) ||
+    getOffsetMs(startMs, input.timeZone) !== getOffsetMs(startMs, event.timeZone)
+  );
+}
 
 function listInputValues(input: EventInput): unknown[] {
   const { title, description, startsAt, endsAt, timeZone, venue, city, capacity } = input;
   return [title, description, startsAt, endsAt, timeZone, venue, city, capacity];
 }
 
-export function createEvent({ db, viewerId }: UserContext, input: EventInput): Promise<HostedEvent> {
+export async function createEvent(context: UserContext, input: EventInput): Promise<HostedEvent> {
+  const { db, viewerId } = context;
+  await consumeWriteLimit(context);
   return runTransaction(db, async (tx) => {
     await lockActiveUser(tx, viewerId);
     const { id } = await queryRow<IdInput>(
@@ -32,10 +44,12 @@ export function createEvent({ db, viewerId }: UserContext, input: EventInput): P
   });
 }
 
-export function updateEvent(
-  { db, viewerId }: UserContext,
+export async function updateEvent(
+  context: UserContext,
   { id, ...input }: IdInput & EventInput,
 ): Promise<HostedEvent> {
+  const { db, viewerId } = context;
+  await consumeWriteLimit(context);
   return runTransaction(db, async (tx) => {
     const event = await lockEvent(tx, viewerId, id);
     assertHost(event, viewerId);
@@ -49,7 +63,7 @@ export function updateEvent(
       id,
       ...listInputValues(input),
     ]);
-    if (NOTIFIED_FIELDS.some((field) => input[field] !== event[field])) {
+    if (hasNewTimeOrVenue(event, input)) {
       await executeSql(tx, `SELECT notify_attendees($1, 'event_changed', $2)`, [id, viewerId]);
     }
     await indexEvent(tx, id);
@@ -61,7 +75,7 @@ export function cancelEvent({ db, viewerId }: UserContext, { id }: IdInput): Pro
   return runTransaction(db, async (tx) => {
     const event = await lockEvent(tx, viewerId, id);
     assertHost(event, viewerId);
-    if (event.hasEnded) throw new ApiError(409, 'event_ended', 'This event has already ended.');
+    assertNotEnded(event);
     await executeSql(tx, 'SELECT cancel_event($1)', [id]);
     return loadEvent(tx, viewerId, id);
   });

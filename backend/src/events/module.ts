@@ -1,8 +1,9 @@
 import { bookingRoutes, eventRoutes } from '@crewfolk/contract/events';
 import type { Module } from '../core/module';
 import { implementRoute } from '../core/routes';
-import { bookEvent, cancelBooking, cancelBookingsBetween, cancelUserBookings } from './bookings';
-import { cancelEvent, cancelHostedEvents, createEvent, updateEvent } from './events';
+import { bookEvent, cancelBooking } from './bookings';
+import { cancelEvent, createEvent, updateEvent } from './events';
+import { eventHooks } from './hooks';
 import { listAttendees, listBookedEvents, listHostedEvents } from './lists';
 import { loadEvent } from './queries';
 import { listUpcomingEvents, searchEvents } from './search';
@@ -23,11 +24,5 @@ export const eventsModule: Module = {
     implementRoute(bookingRoutes.listOwn, listBookedEvents),
     implementRoute(bookingRoutes.listAttendees, listAttendees),
   ],
-  hooks: {
-    userBlocked: cancelBookingsBetween,
-    async deletionRequested(tx, { userId }) {
-      await cancelHostedEvents(tx, userId);
-      await cancelUserBookings(tx, userId, null);
-    },
-  },
+  hooks: eventHooks,
 };

@@ -36,3 +36,7 @@ export function assertUpcoming({ status, hasStarted }: HostedEvent): void {
   if (status === 'cancelled') throw new ApiError(409, 'event_cancelled', 'This event was cancelled.');
   if (hasStarted) throw new ApiError(409, 'event_started', 'This event has already started.');
 }
+
+export function assertNotEnded({ hasEnded }: HostedEvent): void {
+  if (hasEnded) throw new ApiError(409, 'event_ended', 'This event has already ended.');
+}

@@ -1,10 +1,17 @@
 // The server lists time zones because Hermes lacks `Intl.supportedValuesOf`.
 import { formatTimeZone } from '@crewfolk/contract/timeZones';
 import { listWords } from '../search/analyser/tokens';
+import cityTable from '../search/data/cities.json';
 
 interface TimeZoneEntry {
   timeZone: string;
   words: string[];
+}
+
+/** Node 20 has the property; later versions replace it with the method. */
+interface LocaleTimeZones {
+  timeZones?: string[];
+  getTimeZones?: () => string[] | undefined;
 }
 
 const SUGGESTION_COUNT = 6;
@@ -12,22 +19,40 @@ const SUGGESTION_COUNT = 6;
 // Built on first use, because loading every zone's name would slow the server's start.
 let entries: TimeZoneEntry[] | undefined;
 
-function buildEntry(timeZone: string): TimeZoneEntry {
+function buildZoneEntry(timeZone: string): TimeZoneEntry {
   const parts = new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longGeneric' }).formatToParts();
   const commonName = parts.find(({ type }) => type === 'timeZoneName')?.value ?? '';
   return { timeZone, words: listWords(`${timeZone} ${formatTimeZone(timeZone)} ${commonName}`) };
 }
 
-/** Finds time zones by the starts of the words of their city or common name: "kolk", "india", "new york". */
+/** The city table has no time zones, so cities are included only where the country has just one. */
+function buildCountryEntries(countryCode: string): TimeZoneEntry[] {
+  const locale = new Intl.Locale('und', { region: countryCode }) as LocaleTimeZones;
+  const timeZones = locale.getTimeZones?.() ?? locale.timeZones ?? [];
+  const countryName = new Intl.DisplayNames('en', { type: 'region' }).of(countryCode) ?? countryCode;
+  const cities = timeZones.length === 1 ? cityTable.filter(({ country }) => country === countryCode) : [];
+  const names = [countryName, ...cities.flatMap(({ name, aliases }) => [name, ...aliases])];
+  return timeZones.flatMap((timeZone) => names.map((name) => ({ timeZone, words: listWords(name) })));
+}
+
+function buildEntries(): TimeZoneEntry[] {
+  const countryCodes = [...new Set(cityTable.map(({ country }) => country))];
+  return [
+    ...Intl.supportedValuesOf('timeZone').map(buildZoneEntry),
+    ...countryCodes.flatMap(buildCountryEntries),
+  ];
+}
+
+/** Finds time zones by the starts of the words of a city, a country or their common name: "pune", "pacific". */
 export function suggestTimeZones(query: string): string[] {
-  entries ??= Intl.supportedValuesOf('timeZone').map(buildEntry);
+  entries ??= buildEntries();
   const prefixes = listWords(query);
   // Whole words rank first, so that India comes before Indiana.
   const countWholeWords = ({ words }: TimeZoneEntry): number =>
     prefixes.filter((prefix) => words.includes(prefix)).length;
-  return entries
+  const timeZones = entries
     .filter(({ words }) => prefixes.every((prefix) => words.some((word) => word.startsWith(prefix))))
     .sort((first, second) => countWholeWords(second) - countWholeWords(first))
-    .slice(0, SUGGESTION_COUNT)
     .map(({ timeZone }) => timeZone);
+  return [...new Set(timeZones)].slice(0, SUGGESTION_COUNT);
 }

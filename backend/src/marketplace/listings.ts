@@ -2,6 +2,7 @@ import { ApiError } from '@crewfolk/contract/errors';
 import type { ListingDetail, ListingInput, ListingSummary } from '@crewfolk/contract/marketplace';
 import type { IdInput } from '@crewfolk/contract/route';
 import { lockActiveUser } from '../catalog/users';
+import { consumeWriteLimit } from '../catalog/writeLimit';
 import type { UserContext } from '../core/context';
 import { executeSql, queryRow, runTransaction, type Transaction } from '../core/database';
 import { indexListing } from './listingIndex';
@@ -32,7 +33,9 @@ export async function lockOwnListing(
   return listing;
 }
 
-export function createListing({ db, viewerId }: UserContext, input: ListingInput): Promise<ListingDetail> {
+export async function createListing(context: UserContext, input: ListingInput): Promise<ListingDetail> {
+  const { db, viewerId } = context;
+  await consumeWriteLimit(context);
   return runTransaction(db, async (tx) => {
     await lockActiveUser(tx, viewerId);
     const { id } = await queryRow<IdInput>(
@@ -45,10 +48,12 @@ export function createListing({ db, viewerId }: UserContext, input: ListingInput
   });
 }
 
-export function updateListing(
-  { db, viewerId }: UserContext,
+export async function updateListing(
+  context: UserContext,
   { id, ...input }: IdInput & ListingInput,
 ): Promise<ListingDetail> {
+  const { db, viewerId } = context;
+  await consumeWriteLimit(context);
   return runTransaction(db, async (tx) => {
     assertListingOpen(await lockOwnListing(tx, viewerId, id));
     await executeSql(tx, `UPDATE listings SET (${INPUT_COLUMNS}) = (${INPUT_PARAMETERS}) WHERE id = $1`, [

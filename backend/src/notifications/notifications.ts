@@ -39,7 +39,8 @@ export async function createNotification(tx: Transaction, notification: NewNotif
   else await publishEvent(tx, notificationsChangedTopic, { userId });
 }
 
-async function updateNotifications(
+/** Runs `sql`, and tells the apps of `userId` if it changed any row. */
+export async function updateNotifications(
   tx: Transaction,
   userId: string,
   sql: string,
