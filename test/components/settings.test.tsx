@@ -3,15 +3,22 @@ import { accountRoutes } from '@crewfolk/contract/account';
 import { notificationRoutes } from '@crewfolk/contract/notifications';
 import { supportRoutes } from '@crewfolk/contract/support';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { server } from './support/memoryServer';
 import { buildPerson, TIMESTAMP } from './support/records';
 import { currentUser, renderApp, renderScreen } from './support/renderApp';
 
+/** Role queries and `toBeChecked` do not recognize Android's native switch, whose value prop is `on`. */
+async function findSwitchValue(label) {
+  const { props } = await screen.findByLabelText(label);
+  return Platform.OS === 'android' ? props.on : props.value;
+}
+
 test('Settings shows a muted category as off', async () => {
   server.setResponse(notificationRoutes.getSettings, { mutedCategories: ['follows'] });
   await renderScreen('Settings');
-  expect(await screen.findByRole('switch', { name: 'Messages' })).toBeChecked();
-  expect(screen.getByRole('switch', { name: 'New followers' })).not.toBeChecked();
+  expect(await findSwitchValue('Messages')).toBe(true);
+  expect(await findSwitchValue('New followers')).toBe(false);
 });
 
 test('deleting the account removes the token from the device', async () => {
