@@ -58,14 +58,18 @@ export const timeZoneSchema = Joi.string()
     isTimeZone(name) ? name : reportInvalid(helpers, 'Choose a time zone, such as Asia/Kolkata.'),
   );
 
+export function getTimeZoneCity(timeZone: string): string {
+  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  return RENAMED_CITIES.get(city) ?? city;
+}
+
 /** For example "Kolkata time". */
 export function formatTimeZone(timeZone: string): string {
   // The sign in these IANA names is inverted: Etc/GMT+5 is five hours behind UTC.
   const [, sign, hours] = /^Etc\/GMT([+-])(\d+)$/i.exec(timeZone) ?? [];
   if (hours) return `UTC${sign === '+' ? '-' : '+'}${hours}`;
 
-  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-  return timeZone.includes('/') ? `${RENAMED_CITIES.get(city) ?? city} time` : timeZone;
+  return timeZone.includes('/') ? `${getTimeZoneCity(timeZone)} time` : timeZone;
 }
 
 export function convertToLocalTime(instant: Timestamp | number, timeZone: string): LocalTime {

@@ -55,9 +55,13 @@ describe('creating', () => {
     },
   );
 
-  test('a country suggests its time zones', async () => {
-    const { items } = await host.call(eventRoutes.suggestTimeZones, { q: 'Germany' });
-    expect(items).toContain('Europe/Berlin');
+  test.each([
+    ['Germany', 'Europe/Berlin'],
+    ['UK', 'Europe/London'],
+    ['United States', 'America/New_York'],
+  ])("%j suggests its largest city's time zone first", async (q, expected) => {
+    const { items } = await host.call(eventRoutes.suggestTimeZones, { q });
+    expect(items[0]).toBe(expected);
   });
 });
 

@@ -1,5 +1,5 @@
 // The server lists time zones because Hermes lacks `Intl.supportedValuesOf`.
-import { formatTimeZone } from '@crewfolk/contract/timeZones';
+import { formatTimeZone, getTimeZoneCity } from '@crewfolk/contract/timeZones';
 import { listWords } from '../search/analyser/tokens';
 import cityTable from '../search/data/cities.json';
 
@@ -29,18 +29,28 @@ function buildZoneEntry(timeZone: string): TimeZoneEntry {
 function buildCountryEntries(countryCode: string): TimeZoneEntry[] {
   const locale = new Intl.Locale('und', { region: countryCode }) as LocaleTimeZones;
   const timeZones = locale.getTimeZones?.() ?? locale.timeZones ?? [];
-  const countryName = new Intl.DisplayNames('en', { type: 'region' }).of(countryCode) ?? countryCode;
+  const countryNames = (['long', 'short'] as const).map(
+    (style) => new Intl.DisplayNames('en', { type: 'region', style }).of(countryCode) ?? countryCode,
+  );
   const cities = timeZones.length === 1 ? cityTable.filter(({ country }) => country === countryCode) : [];
-  const names = [countryName, ...cities.flatMap(({ name, aliases }) => [name, ...aliases])];
+  const names = [...countryNames, ...cities.flatMap(({ name, aliases }) => [name, ...aliases])];
   return timeZones.flatMap((timeZone) => names.map((name) => ({ timeZone, words: listWords(name) })));
+}
+
+/** Zones named after larger cities come first, which is the order of the city table. */
+function sortByCitySize(unsortedEntries: TimeZoneEntry[]): TimeZoneEntry[] {
+  const cityIndexes = new Map(cityTable.map(({ name }, index) => [name, index]));
+  const getRank = ({ timeZone }: TimeZoneEntry): number =>
+    cityIndexes.get(getTimeZoneCity(timeZone)) ?? cityTable.length;
+  return [...unsortedEntries].sort((first, second) => getRank(first) - getRank(second));
 }
 
 function buildEntries(): TimeZoneEntry[] {
   const countryCodes = [...new Set(cityTable.map(({ country }) => country))];
-  return [
+  return sortByCitySize([
     ...Intl.supportedValuesOf('timeZone').map(buildZoneEntry),
     ...countryCodes.flatMap(buildCountryEntries),
-  ];
+  ]);
 }
 
 /** Finds time zones by the starts of the words of a city, a country or their common name: "pune", "pacific". */

@@ -50,7 +50,9 @@ function TimeZoneDialog({ onSelect }: { onSelect: (timeZone: string) => void }):
               />
             ))}
             {items.length === 0 && (
-              <AppText color="secondary">No match. Try the capital or the largest city.</AppText>
+              <AppText color="secondary">
+                No match. Try the country, or a large city in the same time zone.
+              </AppText>
             )}
           </ChipGroup>
         )}
