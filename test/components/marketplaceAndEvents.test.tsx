@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { bookingRoutes, eventRoutes } from '@crewfolk/contract/events';
 import { creditRoutes, enquiryRoutes, listingRoutes } from '@crewfolk/contract/marketplace';
 import { profileRoutes } from '@crewfolk/contract/profiles';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { server } from './support/memoryServer';
 import { buildPerson, TIMESTAMP } from './support/records';
 import { renderScreen } from './support/renderApp';
@@ -70,4 +70,19 @@ test.each([
   await renderScreen(name, params);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('the enquiry chat offers to report the poster', async () => {
+  server.setResponse(listingRoutes.get, listing);
+  await renderScreen('EnquiryChat', { listingId: id });
+  fireEvent.press(await screen.findByLabelText('More options for Kabir Deshmukh'));
+  expect(screen.getByText('Report')).toBeOnTheScreen();
+});
+
+test('an end time after midnight asks for an end date', async () => {
+  server.setResponse(eventRoutes.get, { ...event, endsAt: '2099-03-14T18:00:00.000Z' });
+  await renderScreen('EditEvent', { eventId: id });
+  fireEvent.changeText(await screen.findByLabelText('End time'), '1am');
+  fireEvent.press(screen.getByText('Save'));
+  expect(await screen.findByText('Enter a later time, or choose an end date.')).toBeOnTheScreen();
 });

@@ -54,6 +54,9 @@ export function convertToFormValues(event: EventInput): TypedValues {
 /** Throws a 422 that names the field at fault. `savedEvent` is the event being edited, if any. */
 export function convertToEventInput(values: EventFormValues, savedEvent?: EventInput): EventInput {
   const { startDate, endDate, timeZone } = values;
+  if (!endDate && values.endsAt < values.startsAt) {
+    throw createValidationError({ endsAt: 'Enter a later time, or choose an end date.' });
+  }
 
   function resolveInstant(field: 'startsAt' | 'endsAt', date: PlainDate): Timestamp {
     const time = values[field];

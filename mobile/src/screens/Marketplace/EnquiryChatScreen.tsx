@@ -3,6 +3,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ListingSummaryCard } from '@/components/ListingSummaryCard';
 import { showConfirmation } from '@/components/overlays/ConfirmDialog';
+import { PersonMenuButton } from '@/components/people/PersonMenuButton';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -75,8 +76,10 @@ function EnquiryChat({ listing }: Props): ReactNode {
 /** The chat with a listing's poster, which starts before the two have a thread. */
 export function EnquiryChatScreen({ route }: ScreenProps<'EnquiryChat'>): ReactNode {
   const query = useListing(route.params.listingId);
+  const poster = query.data?.poster;
+  const menuButton = poster && <PersonMenuButton person={poster} />;
   return (
-    <Screen header={<ScreenHeader title={query.data?.poster.displayName ?? 'Chat'} />}>
+    <Screen header={<ScreenHeader title={poster?.displayName ?? 'Chat'} trailing={menuButton} />}>
       <QueryView query={query}>{(listing) => <EnquiryChat listing={listing} />}</QueryView>
     </Screen>
   );
