@@ -4,6 +4,8 @@ import { ENVIRONMENT_VALIDATORS } from './core/config';
 import { createDatabase, queryRows, runTransaction } from './core/database';
 import { createLogger } from './core/logger';
 import { NIL_UUID } from './core/pagination';
+import { reindexEvents } from './events/eventIndex';
+import { reindexListings } from './marketplace/listingIndex';
 import { lockUsers } from './people/visibility';
 import { indexProfile } from './search/profileIndex';
 
@@ -29,5 +31,7 @@ while (lastId) {
   await Promise.all(users.map(reindexUser));
   lastId = users.at(-1)?.id;
 }
+await reindexListings(db);
+await reindexEvents(db);
 await db.end();
 logger.info('search terms rewritten');
