@@ -37,6 +37,10 @@ describe('chips', () => {
     ]);
   });
 
+  test.each(['año nuevo', 'A-list', 'drive-in'])('removing a chip leaves "%s" whole', async (text) => {
+    expect((await searchPeople(`${text} dj`)).chips).toEqual([{ label: 'DJ', remainingQuery: text }]);
+  });
+
   test('a region after a city belongs to its chip', async () => {
     await createCreators({ ana: { city: 'Nashik, Maharashtra' } });
     expect((await searchPeople('Pune, Maharashtra')).chips).toEqual([{ label: 'Pune', remainingQuery: '' }]);
@@ -70,6 +74,19 @@ describe('a crew', () => {
     await createCreators({ ana: {}, ben: {}, cal: {}, dev: { city: 'Delhi' } }, DRUMMER);
     const [{ moreQuery }] = await listSections(CREW_QUERY);
     expect(await findHandles(moreQuery)).toEqual([...(await findHandles(CREW_QUERY)), 'dev']);
+  });
+
+  test('a person named by @handle comes before the crafts', async () => {
+    await createCreators({ ana: {}, ben: DRUMMER });
+    expect((await searchPeople(`@ana ${CREW_QUERY}`)).items).toMatchObject([
+      { handle: 'ana', section: null },
+      { handle: 'ben', section: { title: 'Drummers', moreQuery: 'drummer in pune' } },
+    ]);
+  });
+
+  test('near misses are listed when nobody has any of the crafts', async () => {
+    await createCreators({ ana: { ...DRUMMER, bio: 'Singer' } });
+    expect(await listSections(CREW_QUERY)).toEqual([{ title: 'Other Musicians in Pune', moreQuery: null }]);
   });
 
   test('someone with two of the crafts appears once', async () => {

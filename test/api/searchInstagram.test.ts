@@ -36,6 +36,30 @@ test('a post link finds those who show the post, then the handle in its path', a
   expect(await findHandles('https://www.instagram.com/ochre.lab/reel/Shown_1/')).toEqual(['cal', 'ana']);
 });
 
+test.each([
+  `Watch this reel by @ochre.lab ${getPostUrl('Unlisted')}`,
+  "I'm on Instagram as @ochre.lab. instagram.com/invites/contact/?i=1abc",
+  '@ochre.lab on instagram.com',
+])('"%s" finds exactly the mentioned handle', async (query) => {
+  expect(await findHandles(query)).toEqual(['ana']);
+});
+
+test('a link outranks a mention beside it', async () => {
+  expect(await findHandles('via @ochre.lab.two instagram.com/ochre.lab')).toEqual(['ana', 'ben']);
+});
+
+test.each(['ochrelabtwo', '@OchreLabTwo', 'ochre_lab_two'])(
+  '%s finds the handle ochre.lab.two',
+  async (query) => {
+    expect((await findHandles(query))[0]).toBe('ben');
+  },
+);
+
+test.each(['ochrelab', '@ochrelab'])('%s finds the exact handle before a punctuated one', async (query) => {
+  await createCreators({ ochrelab: {}, ochre_lab: {} });
+  expect(await findHandles(query)).toEqual(['ochrelab', 'ochre_lab', 'ana']);
+});
+
 test('a shortcode is case-sensitive', async () => {
   await pastePosts(cal, ['Shown_2']);
   expect(await findHandles(getPostUrl('shown_2'))).toEqual([]);

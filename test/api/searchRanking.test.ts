@@ -34,6 +34,26 @@ describe('crafts', () => {
   test('writing about a discipline outranks only picking it', () =>
     expectOrder('photographer', [{ hashtags: ['streetphotography'] }, {}], PHOTOGRAPHER));
 
+  test.each(['and', '&', '+'])('"mixing %s mastering" shows a mixing engineer', (conjunction) =>
+    expectOrder(
+      'mixing engineer',
+      [{ bio: `Mixing ${conjunction} mastering` }, { bio: 'I need a mixing engineer' }],
+      MUSICIAN,
+    ),
+  );
+
+  test.each([
+    ['bassist', 'Bass and backing vocals'],
+    ['keyboardist', 'On keys since 2010'],
+  ])('a %s can name only the instrument', (craft, bio) =>
+    expectOrder(craft, [{ bio }, { bio: `I need a ${craft}` }], MUSICIAN),
+  );
+
+  test('the genre drum and bass does not show a bassist', async () => {
+    await createCreators({ ana: { bio: 'Bass' }, ben: { bio: 'Drum & bass' } }, MUSICIAN);
+    expect(await findHandles('bassist')).toEqual(['ana']);
+  });
+
   test('a surname is not a craft', () =>
     expectOrder('barber in leeds', [
       { bio: 'Barber', disciplines: ['stylist'] },
@@ -97,6 +117,9 @@ describe('other words', () => {
     await createCreators({ ana: { bio: 'Klezmer' }, ben: { bio: 'Reggae' }, cal: { bio: 'Reggae' } });
     expect(await findHandles('reggae klezmer')).toEqual(['ana', 'cal', 'ben']);
   });
+
+  test('a word outranks a number', () =>
+    expectOrder('5 klezmer tunes', [{ bio: 'Klezmer' }, { bio: '5 cats' }]));
 
   test('a word outranks another with the same stem', () =>
     expectOrder('organic', [{ bio: 'Organic dyes' }, { bio: 'Organ recitals' }]));

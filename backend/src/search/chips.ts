@@ -1,7 +1,9 @@
 import type { QueryChip, TextRange } from '@crewfolk/contract/search';
 import type { ParsedQuery } from './analyser/queries';
 
-const CONNECTOR = String.raw`[\s,&+/]|\b(?:in|at|near|around|and|or|an?)\b`;
+const SEPARATORS = String.raw`\s,&+/`;
+// Only separators delimit a connecting word: `\b` would also find the "a" of "año" and "A-list".
+const CONNECTOR = `[${SEPARATORS}]|(?<![^${SEPARATORS}])(?:in|at|near|around|and|or|an?)(?![^${SEPARATORS}])`;
 const TRAILING_CONNECTORS = new RegExp(`(?:${CONNECTOR}){1,8}$`, 'i');
 const LEADING_CONNECTORS = new RegExp(`^(?:${CONNECTOR})+`, 'i');
 

@@ -9,7 +9,7 @@ import { parseQuery, type ParsedQuery } from './analyser/queries';
 import { listChips, removeRanges } from './chips';
 import { createHighlighter } from './highlights';
 import { encodeSearchCursor, queryPeople, type RankedPerson } from './peopleQuery';
-import { planCrewSearch, planPeopleSearch } from './peopleSteps';
+import { planCrewSearch, planHandleSearch, planPeopleSearch } from './peopleSteps';
 
 type SectionedPerson = RankedPerson & { section: ResultSection | null };
 
@@ -45,30 +45,40 @@ async function searchOneCraft(
   return { items, next: lastPerson ? encodeSearchCursor(lastPerson) : null };
 }
 
-/** Lists the first few people of each craft. Someone with two of the crafts appears under the first. */
+async function listHandleGroup(
+  context: UserContext,
+  query: ParsedQuery,
+  input: SearchInput,
+): Promise<SectionedPerson[]> {
+  const people = await queryPeople(context, planHandleSearch(query, input), RESULTS_PER_CREW_CRAFT);
+  return people.map((person) => ({ ...person, section: null }));
+}
+
+/** Lists people named by @handle, then the first few of each craft. Nobody appears in two groups. */
 async function searchCrew(
   context: UserContext,
   query: ParsedQuery,
   input: SearchInput,
 ): Promise<Page<SectionedPerson>> {
-  const groups = await Promise.all(
-    query.crafts.map(async (craft, craftIndex) => {
-      const steps = planCrewSearch(query, craft, input);
-      const people = await queryPeople(context, steps, RESULTS_PER_CREW_CRAFT * (craftIndex + 1));
-      const moreQuery = removeRanges(
-        query.text,
-        query.crafts.filter((other) => other !== craft),
-      );
-      return people.map((person) => ({ ...person, section: { title: craft.value.plural, moreQuery } }));
-    }),
-  );
+  const craftGroups = query.crafts.map(async (craft, craftIndex) => {
+    // Each earlier group, the handle group included, can take people from this one.
+    const limit = RESULTS_PER_CREW_CRAFT * (craftIndex + (query.handles.length > 0 ? 2 : 1));
+    const people = await queryPeople(context, planCrewSearch(query, craft, input), limit);
+    const moreQuery = removeRanges(query.text, [
+      ...query.handles,
+      ...query.crafts.filter((other) => other !== craft),
+    ]);
+    return people.map((person) => ({ ...person, section: { title: craft.value.plural, moreQuery } }));
+  });
+  const groups = await Promise.all([listHandleGroup(context, query, input), ...craftGroups]);
   const items: SectionedPerson[] = [];
   for (const people of groups) {
     items.push(
       ...people.filter(({ id }) => items.every((item) => item.id !== id)).slice(0, RESULTS_PER_CREW_CRAFT),
     );
   }
-  return { items, next: null };
+  // With nobody of any craft, the first craft's near misses are listed.
+  return items.length > 0 ? { items, next: null } : searchOneCraft(context, query, input);
 }
 
 export async function searchPeople(

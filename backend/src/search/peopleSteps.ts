@@ -1,4 +1,3 @@
-import type { Link } from '@crewfolk/contract/instagram/links';
 import { getPostKey } from '@crewfolk/contract/instagram/posts';
 import type { SearchFilters } from '@crewfolk/contract/search';
 import type { ParsedQuery, SoughtCraft } from './analyser/queries';
@@ -11,7 +10,14 @@ import {
   type CompiledStep,
   type Step,
 } from './analyser/steps';
-import { matchAll, matchAny, matchTerm, matchTermPrefix, type TermQuery } from './analyser/terms';
+import {
+  matchAll,
+  matchAny,
+  matchTerm,
+  matchTermPrefix,
+  removeHandleSeparators,
+  type TermQuery,
+} from './analyser/terms';
 import { listBroaderCraftTiers, listCraftTiers } from './analyser/tiers';
 import { isStopWord } from './analyser/tokens';
 
@@ -26,8 +32,8 @@ function buildSteps(levels: TermQuery[][]): Step[] {
     .map((level) => ({ conditions: [matchAny(level)], heading: null }));
 }
 
-/** Members who show the post or list the profile, then those who list the handle in a post's path. */
-function listLinkSteps(links: Link[]): Step[] {
+/** Members who show the post or list the profile, then the handle in a post's path, then the @mentions. */
+function listLinkSteps({ links, mentions }: ParsedQuery): Step[] {
   const exactMatches = links.flatMap((link) => {
     if (link.type === 'profile') return matchTerm('instagramHandle', link.handle);
     return link.type === 'post' || link.type === 'share' ? matchTerm('instagramPost', getPostKey(link)) : [];
@@ -35,7 +41,7 @@ function listLinkSteps(links: Link[]): Step[] {
   const authorMatches = links.flatMap((link) =>
     'pathHandle' in link && link.pathHandle ? matchTerm('instagramHandle', link.pathHandle) : [],
   );
-  return buildSteps([exactMatches, authorMatches]);
+  return buildSteps([exactMatches, authorMatches, matchHandles(mentions, matchTerm)]);
 }
 
 function matchHandles(handles: string[], match: typeof matchTermPrefix): TermQuery[] {
@@ -44,12 +50,22 @@ function matchHandles(handles: string[], match: typeof matchTermPrefix): TermQue
     .flatMap((handle) => [match('handle', handle), match('instagramHandle', handle)]);
 }
 
-/** Exact handles, then handles that start with the text. */
+/** Matches handles that differ in dots and underscores: "glambyrutuja" finds glam.by.rutuja. */
+function matchJoinedHandles(handles: string[]): TermQuery[] {
+  return handles
+    .slice(0, MAX_HANDLE_COUNT)
+    .map((handle) => matchTerm('joinedHandle', removeHandleSeparators(handle)));
+}
+
+/** Exact handles, then handles that start with the text or are punctuated differently. */
 function listHandleSteps({ text, handles }: ParsedQuery): Step[] {
   // A handle typed without "@" is recognizable by its dots, underscores or digits.
   const isBareHandle = HANDLE_PATTERN.test(text) && /[\d_]|\.\w/.test(text);
   const typedHandles = isBareHandle ? [text.toLowerCase()] : handles.map(({ value }) => value);
-  return buildSteps([matchHandles(typedHandles, matchTerm), matchHandles(typedHandles, matchTermPrefix)]);
+  return buildSteps([
+    matchHandles(typedHandles, matchTerm),
+    [...matchHandles(typedHandles, matchTermPrefix), ...matchJoinedHandles(typedHandles)],
+  ]);
 }
 
 function matchName(words: string[], lastWordType: 'nameWord' | 'namePrefix' = 'nameWord'): TermQuery {
@@ -66,17 +82,16 @@ function addNameSteps(query: ParsedQuery, proseSteps: Step[]): Step[] {
   // "Austin Barber" may be a name, but a craft or a city alone is taken as one.
   if (isDescription && crafts.length + locations.length === 1) return proseSteps;
 
-  const exactMatches = [
-    matchName(words),
-    ...matchHandles(HANDLE_PATTERN.test(text) ? [text.toLowerCase()] : [], matchTerm),
-  ];
+  const typedHandles = HANDLE_PATTERN.test(text) ? [text.toLowerCase()] : [];
+  const exactMatches = [matchName(words), ...matchHandles(typedHandles, matchTerm)];
   // In "sydney clarke saxophone" the city is a first name.
   const nonCraftWords = words.filter((word) => !crafts[0]?.words.includes(word));
   if (crafts.length > 0 && locations.length > 0 && nonCraftWords.length > 1)
     exactMatches.push(matchName(nonCraftWords));
 
   const exactSteps = buildSteps([exactMatches]);
-  const prefixSteps = isDescription ? [] : buildSteps([[matchName(words, 'namePrefix')]]);
+  const prefixMatches = [matchName(words, 'namePrefix'), ...matchJoinedHandles(typedHandles)];
+  const prefixSteps = isDescription ? [] : buildSteps([prefixMatches]);
   // A complete word is tried as typed first: "rock" finds rock musicians before Rocky.
   const isCompleteWord =
     words.length === 1 && keywords.some(({ word, isSuspect }) => !isSuspect && word.length > 3);
@@ -101,7 +116,7 @@ export interface PeoplePlan {
 export function planPeopleSearch(query: ParsedQuery, filters: SearchFilters): PeoplePlan {
   const craft = query.crafts[0]?.value;
   const primarySteps = [
-    ...listLinkSteps(query.links),
+    ...listLinkSteps(query),
     ...listHandleSteps(query),
     ...addNameSteps(query, listProseSteps(query, craft)),
   ];
@@ -113,6 +128,12 @@ export function planPeopleSearch(query: ParsedQuery, filters: SearchFilters): Pe
     compileSteps(query, listTierSteps(tier, query.keywords), required),
   );
   return { steps: [...steps, ...fallbackSteps], fallbackIndex: steps.length };
+}
+
+/** Ranks the people whom a crew query names by @handle. */
+export function planHandleSearch(query: ParsedQuery, filters: SearchFilters): CompiledStep[] {
+  const required = listPeopleConditions(query, filters);
+  return listHandleSteps(query).map((step) => compileStep(step, required));
 }
 
 /** Ranks the people who practise one craft of a crew, wherever they live. */

@@ -3,7 +3,7 @@ import { executeSql, queryRow, type Transaction } from '../core/database';
 import { PUBLIC_PROFILE_COLUMNS } from '../people/columns';
 import { listDocumentTerms } from './analyser/documents';
 import { blankNegatedPhrases } from './analyser/negation';
-import { buildTerm } from './analyser/terms';
+import { buildTerm, removeHandleSeparators } from './analyser/terms';
 import { listWords } from './analyser/tokens';
 import { buildSearchName } from './nameFilter';
 
@@ -14,6 +14,11 @@ export interface IndexedProfile extends Omit<PublicProfile, 'id' | 'avatarUrl' |
 function listPrefixes(word: string): string[] {
   const letters = Array.from(word);
   return letters.map((_letter, index) => letters.slice(0, index + 1).join(''));
+}
+
+function listJoinedHandles({ handle, instagramHandle }: IndexedProfile): string[] {
+  const handles = instagramHandle ? [handle, instagramHandle] : [handle];
+  return handles.map(removeHandleSeparators).filter((joinedHandle) => !handles.includes(joinedHandle));
 }
 
 export function listProfileTerms(profile: IndexedProfile): string[] {
@@ -27,6 +32,7 @@ export function listProfileTerms(profile: IndexedProfile): string[] {
       buildTerm('word', word),
     ),
     buildTerm('handle', handle),
+    ...listJoinedHandles(profile).map((joinedHandle) => buildTerm('joinedHandle', joinedHandle)),
     ...postKeys.map((postKey) => buildTerm('instagramPost', postKey)),
   ];
   if (instagramHandle) terms.push(buildTerm('instagramHandle', instagramHandle));

@@ -7,6 +7,8 @@ import { listNumberForms } from './tokens';
 const MODIFIER_WEIGHT = 6;
 const DEFAULT_WEIGHT = 5;
 const FREQUENT_WORD_WEIGHT = 3;
+// A number in a brief is usually a quantity or a date.
+const NUMBER_WEIGHT = 1;
 
 export function listAllSpellings({ forms, completions, corrections }: Keyword): string[] {
   return [...new Set([...forms, ...completions, ...corrections])];
@@ -45,6 +47,7 @@ function matchKeywordStrictly(keyword: Keyword): TermQuery {
 /** In a small community a chatty word can be as rare as a telling one, so English frequency counts too. */
 function getWeight({ word, isModifier }: Keyword): number {
   if (isModifier) return MODIFIER_WEIGHT;
+  if (/^\d+$/.test(word)) return NUMBER_WEIGHT;
   return isFrequentWord(word) ? FREQUENT_WORD_WEIGHT : DEFAULT_WEIGHT;
 }
 

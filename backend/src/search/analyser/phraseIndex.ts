@@ -12,7 +12,7 @@ export interface PhraseMatch<Entry> {
 const MAX_PHRASE_LENGTH = 4;
 export const MIN_CORRECTION_LENGTH = 4;
 const MIN_LENGTH_FOR_FIRST_LETTER_TYPO = 7;
-const PHRASE_SEPARATOR = /^(?: *|[-_./]| ?& ?)$/;
+const PHRASE_SEPARATOR = /^(?: *|[-_./]| ?[&+] ?)$/;
 
 export function coversIndex(matches: PhraseMatch<unknown>[], index: number): boolean {
   return matches.some((match) => match.startIndex <= index && index < match.endIndex);
@@ -30,6 +30,9 @@ export class PhraseIndex<Entry> {
       const words = listWords(phrase);
       if (!this.entries.has(words.join(''))) this.addKey(words.join(''), entry);
       if (!this.entries.has(words.join(' '))) this.entries.set(words.join(' '), entry);
+      // "&" and "+" are separators, so "mixing & mastering" has no token for the phrase's "and".
+      const symbolKey = words.filter((word) => word !== 'and').join('');
+      if (!this.entries.has(symbolKey)) this.addKey(symbolKey, entry);
     }
   }
 

@@ -23,6 +23,8 @@ export interface ParsedQuery {
   /** The normalized query; every offset refers to it. */
   text: string;
   links: Link[];
+  /** The @handles beside `links`. Unlike `handles`, they are never read as prefixes. */
+  mentions: string[];
   hashtags: Located<string>[];
   handles: Located<string>[];
   crafts: SoughtCraft[];

@@ -1,5 +1,5 @@
 import { HASHTAG_CHARACTER, normalizeHashtag } from '@crewfolk/contract/hashtags';
-import { findLinks, type Link } from '@crewfolk/contract/instagram/links';
+import { findLinks, findMentions, type Link } from '@crewfolk/contract/instagram/links';
 import type { TextRange } from '@crewfolk/contract/search';
 
 export interface Located<Value> extends TextRange {
@@ -9,6 +9,8 @@ export interface Located<Value> extends TextRange {
 export interface References {
   /** Instagram links only. */
   links: Link[];
+  /** The @handles beside those links. */
+  mentions: string[];
   hashtags: Located<string>[];
   handles: Located<string>[];
   /** The query with those parts blanked out, so offsets stay valid. */
@@ -22,8 +24,8 @@ const HANDLE_PATTERN = /(?<![\w.])@[\w.]*\w/g;
 export function extractReferences(text: string): References {
   const foundLinks = findLinks(text);
   const links = foundLinks.filter((link) => link.type !== 'not_instagram');
-  // Text around a pasted Instagram link is a caption or a greeting, so it neither ranks nor filters.
-  if (links.length > 0) return { links, hashtags: [], handles: [], prose: '' };
+  // Text around a pasted Instagram link is a caption or a greeting, so only its @mentions count.
+  if (links.length > 0) return { links, mentions: findMentions(text), hashtags: [], handles: [], prose: '' };
 
   // Without a scheme, a foreign "link" may be prose such as "dop.editor/colourist".
   const foreignLinks = foundLinks.filter(({ source }) => source.includes('://'));
@@ -47,5 +49,5 @@ export function extractReferences(text: string): References {
   );
   const handles = extractMatches(HANDLE_PATTERN, (match) => match.slice(1, 100).toLowerCase());
 
-  return { links, hashtags, handles, prose };
+  return { links, mentions: [], hashtags, handles, prose };
 }

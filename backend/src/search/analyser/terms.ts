@@ -6,6 +6,8 @@ const TERM_PREFIXES = {
   hashtag: '#',
   handle: '@',
   instagramHandle: 'i@',
+  /** Either handle without its dots and underscores, if it has any. */
+  joinedHandle: 'j@',
   instagramPost: 'ip:',
   /** The document's subject practises the craft. */
   craft: 'c:',
@@ -33,6 +35,10 @@ export type TermQuery = string;
 
 export function buildTerm(type: TermType, ...values: string[]): string {
   return TERM_PREFIXES[type] + values.join('/');
+}
+
+export function removeHandleSeparators(handle: string): string {
+  return handle.replace(/[._]/g, '');
 }
 
 export function matchTerm(type: TermType, ...values: string[]): TermQuery {
