@@ -7,6 +7,7 @@ describe.each([
   { caseSet: 'search', minPassRate: 0.97 },
   { caseSet: 'search-fresh-1', minPassRate: 0.95 },
   { caseSet: 'search-fresh-2', minPassRate: 0.95 },
+  { caseSet: 'search-fresh-3', minPassRate: 0.95 },
 ])('the $caseSet cases', ({ caseSet, minPassRate }) => {
   const server = setUpServer();
   let viewer;
