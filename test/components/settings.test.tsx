@@ -3,7 +3,6 @@ import { accountRoutes } from '@crewfolk/contract/account';
 import { notificationRoutes } from '@crewfolk/contract/notifications';
 import { supportRoutes } from '@crewfolk/contract/support';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { server } from './support/memoryServer';
 import { buildPerson, TIMESTAMP } from './support/records';
 import { currentUser, renderApp, renderScreen } from './support/renderApp';
@@ -11,7 +10,7 @@ import { currentUser, renderApp, renderScreen } from './support/renderApp';
 /** Role queries and `toBeChecked` do not recognize Android's native switch, whose value prop is `on`. */
 async function findSwitchValue(label) {
   const { props } = await screen.findByLabelText(label);
-  return Platform.OS === 'android' ? props.on : props.value;
+  return props.value ?? props.on;
 }
 
 test('Settings shows a muted category as off', async () => {
