@@ -18,9 +18,10 @@ test('a reply typed in the database console appears in the open app', async ({ o
   await page.getByRole('button', { name: /Support/ }).click();
   await getTextbox(page, 'Message').fill('My date of birth is wrong');
   await getButton(page, 'Send').click();
+  const sql = 'SELECT messages FROM waiting_tickets WHERE handle = $1';
   await expect
-    .poll(async () => (await agent.query('SELECT handle, messages FROM waiting_tickets')).rows)
-    .toEqual([{ handle: user.handle, messages: 'My date of birth is wrong' }]);
+    .poll(async () => (await agent.query(sql, [user.handle])).rows)
+    .toEqual([{ messages: 'My date of birth is wrong' }]);
 
   await agent.query('SELECT reply_to_ticket($1, $2)', [user.handle, 'What should it be?']);
 
