@@ -5,6 +5,8 @@ export default defineConfig({
     include: ['test/{api,unit}/**/*.test.ts'],
     // Each worker's server holds about 13 connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,
+    // Each file has its own server and database, so workers can keep their loaded modules.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 20_000, interval: 25 }, requireAssertions: true },

@@ -29,7 +29,7 @@ export async function writeCatalogEntry(
 /** Calls `indexRow` for every row of `table`, each in a transaction of its own. */
 export async function reindexTable(
   db: Database,
-  table: 'listings' | 'events',
+  table: 'users' | 'listings' | 'events',
   indexRow: (tx: Transaction, id: string) => Promise<void>,
 ): Promise<void> {
   const sql = `SELECT id FROM ${table} WHERE id > $1 ORDER BY id LIMIT ${REINDEX_BATCH_SIZE}`;

@@ -22,14 +22,14 @@ const MIN_SECRET_LENGTH = 32;
 
 const splitList = (value: string): string[] => value.split(/[\s,]+/).filter(Boolean);
 
-const list = makeValidator(splitList);
+const validateList = makeValidator(splitList);
 
-const secret = makeValidator((value) => {
+const validateSecret = makeValidator((value) => {
   if (value.length < MIN_SECRET_LENGTH) throw new Error(`must have at least ${MIN_SECRET_LENGTH} characters`);
   return value;
 });
 
-const countryList = makeValidator((value) =>
+const validateCountryList = makeValidator((value) =>
   splitList(value.toUpperCase()).map((code) => {
     if (!isSupportedCountry(code)) throw new Error(`"${code}" is not an ISO 3166-1 alpha-2 country code`);
     return code;
@@ -52,13 +52,13 @@ export const ENVIRONMENT_VALIDATORS = {
   DATABASE_POOL_SIZE: num({ default: 10 }),
   HOST: str({ default: '0.0.0.0' }),
   PORT: num({ default: 4000 }),
-  SECRET_KEY: secret(),
+  SECRET_KEY: validateSecret(),
   MEDIA_DIR: str(),
   LOG_LEVEL: str({ default: 'info', choices: ['debug', 'info', 'warn', 'error', 'silent'] }),
-  CORS_ORIGINS: list({ default: [] }),
+  CORS_ORIGINS: validateList({ default: [] }),
   TRUSTED_PROXY_COUNT: num({ default: 0 }),
   CODES_PER_IP_PER_HOUR: num({ default: 60 }),
-  SMS_COUNTRIES: countryList({ default: ['IN'] }),
+  SMS_COUNTRIES: validateCountryList({ default: ['IN'] }),
   SMS_DAILY_LIMIT: num({ default: 1000 }),
   INSTAGRAM_PREVIEWS: bool({ default: true }),
 };

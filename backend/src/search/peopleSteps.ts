@@ -94,7 +94,7 @@ function addNameSteps(query: ParsedQuery, proseSteps: Step[]): Step[] {
   const prefixSteps = isDescription ? [] : buildSteps([prefixMatches]);
   // A complete word is tried as typed first: "rock" finds rock musicians before Rocky.
   const isCompleteWord =
-    words.length === 1 && keywords.some(({ word, isSuspect }) => !isSuspect && word.length > 3);
+    words.length === 1 && keywords.some(({ word, mayBeMisspelled }) => !mayBeMisspelled && word.length > 3);
   return isCompleteWord
     ? [...exactSteps, ...proseSteps, ...prefixSteps]
     : [...exactSteps, ...prefixSteps, ...proseSteps];

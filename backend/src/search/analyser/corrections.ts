@@ -14,7 +14,7 @@ export interface Recognition {
 }
 
 /** The word `tokens[index]`, with what the documents say about it. */
-interface SuspectWord extends WordInfo {
+interface UnrecognizedWord extends WordInfo {
   tokens: Token[];
   index: number;
   word: string;
@@ -25,7 +25,7 @@ const MIN_CITY_PREFIX_LENGTH = 3;
 
 /** Looks up the word, spelt as `spelling`, together with a neighbouring word and then alone. */
 function findAroundWord<Entry>(
-  { tokens, index }: SuspectWord,
+  { tokens, index }: UnrecognizedWord,
   spelling: string,
   findEntry: (key: string) => Entry | undefined,
 ): PhraseMatch<Entry> | undefined {
@@ -47,7 +47,7 @@ function findAroundWord<Entry>(
 /** An English word is taken as typed, or "behind" would become the city Bhind. */
 function findMisspeltPhrase<Entry>(
   phrases: PhraseIndex<Entry>,
-  suspect: SuspectWord,
+  suspect: UnrecognizedWord,
 ): PhraseMatch<Entry> | undefined {
   if (isEnglishWord(suspect.word)) return undefined;
   return findAroundWord(
@@ -60,7 +60,7 @@ function findMisspeltPhrase<Entry>(
 /** Only for a word that no indexed word completes, so "wedd" finds weddings rather than wedding planners. */
 function findUnfinishedPhrase<Entry>(
   phrases: PhraseIndex<Entry>,
-  suspect: SuspectWord,
+  suspect: UnrecognizedWord,
 ): PhraseMatch<Entry> | undefined {
   const { tokens, index, word, completions } = suspect;
   if (index < tokens.length - 1 || completions.length > 0 || isEnglishWord(word)) return undefined;
@@ -70,7 +70,7 @@ function findUnfinishedPhrase<Entry>(
 /** Lists the phrases that the word would be part of if it were one of `spellings`. */
 function listRespeltPhrases<Entry>(
   phrases: PhraseIndex<Entry>,
-  suspect: SuspectWord,
+  suspect: UnrecognizedWord,
   spellings: string[],
 ): PhraseMatch<Entry>[] {
   return spellings
@@ -78,7 +78,7 @@ function listRespeltPhrases<Entry>(
     .filter((match, index, all) => all.findIndex(({ entry }) => entry === match.entry) === index);
 }
 
-function findCorrectedCraft(suspect: SuspectWord): CraftMatch | undefined {
+function findCorrectedCraft(suspect: UnrecognizedWord): CraftMatch | undefined {
   const { word, completions, corrections } = suspect;
   const likeliestCompletions = word.length >= MIN_CORRECTION_LENGTH ? completions.slice(0, 1) : [];
   const completed =
@@ -99,7 +99,7 @@ function findCorrectedCraft(suspect: SuspectWord): CraftMatch | undefined {
 }
 
 /** Cities that members name come before others in the table. Without "in", so does any likelier word. */
-function listCorrectedCities(suspect: SuspectWord, isCued: boolean): CityMatch[] {
+function listCorrectedCities(suspect: UnrecognizedWord, isCued: boolean): CityMatch[] {
   const { word, completions, corrections } = suspect;
   const spellings = completions.length > 0 || isEnglishWord(word) ? completions : corrections;
   const minLength = isCued ? MIN_CITY_PREFIX_LENGTH : MIN_CORRECTION_LENGTH;
@@ -125,7 +125,7 @@ export function applyCorrections(
 
   for (const [index, { word }] of tokens.entries()) {
     const info = wordInfos.get(word);
-    if (!info?.isSuspect || coversIndex([...craftMatches, ...cityMatches], index)) continue;
+    if (!info?.mayBeMisspelled || coversIndex([...craftMatches, ...cityMatches], index)) continue;
 
     const suspect = { ...info, tokens, index, word };
     const isCued = hasLocationCue(tokens, index);

@@ -10,7 +10,7 @@ import { listKeywords, type Keyword } from './keywords';
 import { selectLocations, type Location } from './locations';
 import { coversIndex, type PhraseMatch } from './phraseIndex';
 import { extractReferences, type Located } from './references';
-import { describesAsker, selectCities, selectCrafts } from './selection';
+import { isSelfDescription, selectCities, selectCrafts } from './selection';
 import { isStopWord, tokenizeText, type Token } from './tokens';
 import { lookUpWords } from './vocabulary';
 
@@ -77,7 +77,7 @@ export async function parseQuery(db: Queryable, query: string): Promise<ParsedQu
 
   const soughtCrafts = selectCrafts(tokens, craftMatches);
   const locations = selectLocations(text, tokens, cityMatches, wordInfos);
-  const excludedMatches = [...locations, ...craftMatches.filter((match) => describesAsker(tokens, match))];
+  const excludedMatches = [...locations, ...craftMatches.filter((match) => isSelfDescription(tokens, match))];
   return {
     text,
     ...references,

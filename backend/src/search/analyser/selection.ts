@@ -19,7 +19,7 @@ function buildCuePattern(cue: string): RegExp {
 }
 
 // "I'm a director" describes the asker; "for a singer" and "our DJ" describe the job.
-const ASKER_CUE = buildCuePattern('im|i am|we are|were');
+const SELF_DESCRIPTION_CUE = buildCuePattern('im|i am|we are|were');
 const CONTEXT_CUE = buildCuePattern(
   '(?<!(?:looking|look|searching|search|recommendations?) )for|as|with|my|our|not|no',
 );
@@ -62,12 +62,12 @@ function findRequestIndex(tokens: Token[]): number {
 }
 
 /** Whether the match is the asker's own craft, in a brief that asks for someone. */
-export function describesAsker(tokens: Token[], match: CraftMatch): boolean {
+export function isSelfDescription(tokens: Token[], match: CraftMatch): boolean {
   const requestIndex = findRequestIndex(tokens);
   if (requestIndex < 0 || !match.entry.isName) return false;
   // "Singer here, need a guitarist", but not "any singer here?".
   if (tokens[match.endIndex]?.word === 'here' && requestIndex > match.endIndex) return true;
-  return ASKER_CUE.test(getPrecedingWords(tokens, match.startIndex, 4));
+  return SELF_DESCRIPTION_CUE.test(getPrecedingWords(tokens, match.startIndex, 4));
 }
 
 function isKindOf(match: CraftMatch, other: CraftMatch): boolean {
@@ -86,7 +86,7 @@ function qualifiesNextCraft(tokens: Token[], match: CraftMatch, matches: CraftMa
 export function selectCrafts(tokens: Token[], matches: CraftMatch[]): CraftMatch[] {
   const requestIndex = findRequestIndex(tokens);
   const sought = narrowItems(
-    matches.filter((match) => !describesAsker(tokens, match)),
+    matches.filter((match) => !isSelfDescription(tokens, match)),
     [(match) => !CONTEXT_CUE.test(getPrecedingWords(tokens, match.startIndex, 5))],
   );
   const anchors = narrowItems(sought, [

@@ -13,7 +13,7 @@ export interface WordInfo {
   /** How many documents have it in their city field. */
   townCount: number;
   /** No document uses it, or a completion or correction is far more common. */
-  isSuspect: boolean;
+  mayBeMisspelled: boolean;
 }
 
 interface Candidate {
@@ -25,7 +25,7 @@ interface Candidate {
 
 // A word this common is taken as typed, and alternatives are not looked up.
 const TRUSTED_DOCUMENT_COUNT = 50;
-const SUSPECT_COUNT_RATIO = 50;
+const MISSPELLING_COUNT_RATIO = 50;
 
 const CANDIDATES_QUERY = `
   SELECT typed.word AS "typedWord", candidate.relation, substr(candidate.term, 3) AS word,
@@ -68,7 +68,7 @@ function buildWordInfo(typedWord: string, candidates: Candidate[]): WordInfo {
     corrections: corrections.map(({ word }) => word),
     documentCount: documentCount || alternativeCount,
     townCount: sumCounts(listRelated('town')),
-    isSuspect: documentCount * SUSPECT_COUNT_RATIO <= alternativeCount,
+    mayBeMisspelled: documentCount * MISSPELLING_COUNT_RATIO <= alternativeCount,
   };
 }
 
