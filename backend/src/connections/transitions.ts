@@ -3,18 +3,13 @@ import { insertMessage } from '../chat/messages';
 import { ensureDirectThread } from '../chat/threads';
 import type { AppContext } from '../core/context';
 import { executeSql, queryOptionalRow, queryRow, type Transaction } from '../core/database';
-import type { UserPair } from '../core/hooks';
+import type { RequestParties, UserPair } from '../core/hooks';
 import {
   createNotification,
   hideNotification,
   markNotificationRead,
   type NotificationKey,
 } from '../notifications/notifications';
-
-interface RequestParties {
-  requesterId: string;
-  addresseeId: string;
-}
 
 interface NewRequest extends RequestParties {
   note: string | null;

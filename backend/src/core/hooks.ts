@@ -6,6 +6,11 @@ export interface UserPair {
   otherId: string;
 }
 
+export interface RequestParties {
+  requesterId: string;
+  addresseeId: string;
+}
+
 /** Domain events that let one area react to another, inside its transaction, without an import cycle. */
 interface HookPayloads {
   /** A profile's fields or Instagram links changed. */
@@ -14,9 +19,9 @@ interface HookPayloads {
   userBlocked: UserPair;
   /** A connection request from `userId` to `otherId` names a listing. It runs after the request is handled. */
   listingAttached: UserPair & { listingId: string; note: string | null };
-  connectionAccepted: { requesterId: string; addresseeId: string; threadId: string };
+  connectionAccepted: RequestParties & { threadId: string };
   /** A pending request was declined or withdrawn, or ended by a block or a deletion. */
-  requestClosed: { requesterId: string; addresseeId: string };
+  requestClosed: RequestParties;
   /** The user is already inactive. Each area applies its immediate effects. */
   deletionRequested: { userId: string };
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { insertMessage } from '../chat/messages';
 import { executeSql, queryRows, type Transaction } from '../core/database';
 import { createNotFoundError } from '../core/errors';
-import type { UserPair } from '../core/hooks';
+import type { RequestParties, UserPair } from '../core/hooks';
 import {
   createNotification,
   hideNotification,
@@ -12,12 +12,6 @@ import {
 } from '../notifications/notifications';
 import { assertListingOpen } from './listings';
 import { lockListing } from './queries';
-
-/** The requester enquires; the addressee posted the listing. */
-interface RequestParties {
-  requesterId: string;
-  addresseeId: string;
-}
 
 interface Delivery extends RequestParties {
   threadId: string;

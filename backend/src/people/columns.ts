@@ -16,8 +16,9 @@ export const SAMPLE_IMAGE_ID = `coalesce(s.cover_media_id, CASE WHEN s.kind = 'i
 
 /** A subquery for the `SampleThumbnail`s of `u`, as JSON, in portfolio order. Callers add a LIMIT. */
 export const THUMBNAILS_QUERY = `
-  SELECT json_build_object('kind', s.kind, 'url', build_thumbnail_url(${SAMPLE_IMAGE_ID}))
-  FROM work_samples s WHERE s.user_id = u.id AND ${SAMPLE_IMAGE_ID} IS NOT NULL ORDER BY s.position`;
+  SELECT json_build_object('kind', s.kind, 'url', build_thumbnail_url(image.id))
+  FROM work_samples s CROSS JOIN LATERAL (SELECT ${SAMPLE_IMAGE_ID} AS id OFFSET 0) image
+  WHERE s.user_id = u.id AND image.id IS NOT NULL ORDER BY s.position`;
 
 export const PERSON_CARD_COLUMNS = `${PUBLIC_PROFILE_COLUMNS}, ${RELATIONSHIP_JSON} AS relationship,
   (${THUMBNAILS_QUERY} LIMIT 1) AS thumbnail`;

@@ -1,8 +1,9 @@
 import { goBack } from '@/navigation/actions';
-import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
+import { MIN_TOUCH_SIZE } from '@/theme/layout';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
+import { HeaderBar } from './HeaderBar';
 import { IconButton } from './IconButton';
 
 interface Props {
@@ -13,7 +14,7 @@ interface Props {
 
 export function ScreenHeader({ title, onBack = goBack, trailing }: Props): ReactNode {
   return (
-    <View style={styles.header}>
+    <HeaderBar>
       <IconButton icon="chevron-back" label="Back" onPress={onBack} />
       <View style={styles.title}>
         {Boolean(title) && (
@@ -23,18 +24,11 @@ export function ScreenHeader({ title, onBack = goBack, trailing }: Props): React
         )}
       </View>
       <View style={styles.trailing}>{trailing}</View>
-    </View>
+    </HeaderBar>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: 12,
-  },
   title: { flex: 1 },
   trailing: { minWidth: MIN_TOUCH_SIZE },
 });

@@ -1,14 +1,15 @@
 import { useApiQuery } from '@/api/queries';
 import { useCurrentUser } from '@/auth/currentUser';
 import { openProfile } from '@/navigation/actions';
-import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
+import { MIN_TOUCH_SIZE } from '@/theme/layout';
 import { connectionRoutes } from '@crewfolk/contract/connections';
 import { notificationRoutes } from '@crewfolk/contract/notifications';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
+import { HeaderBar } from './HeaderBar';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
@@ -23,7 +24,7 @@ export function TabHeader({ title }: Props): ReactNode {
   const unreadCount = useApiQuery(notificationRoutes.countUnread, {}).data?.count;
 
   return (
-    <View style={styles.header}>
+    <HeaderBar>
       <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
         {title}
       </AppText>
@@ -42,17 +43,10 @@ export function TabHeader({ title }: Props): ReactNode {
       <Touchable aria-label="Your profile" onPress={() => openProfile(user.id)}>
         <Avatar person={user} size={MIN_TOUCH_SIZE} />
       </Touchable>
-    </View>
+    </HeaderBar>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: 12,
-  },
   title: { flex: 1 },
 });

@@ -47,12 +47,12 @@ function findAroundWord<Entry>(
 /** An English word is taken as typed, or "behind" would become the city Bhind. */
 function findMisspeltPhrase<Entry>(
   phrases: PhraseIndex<Entry>,
-  suspect: UnrecognizedWord,
+  typed: UnrecognizedWord,
 ): PhraseMatch<Entry> | undefined {
-  if (isEnglishWord(suspect.word)) return undefined;
+  if (isEnglishWord(typed.word)) return undefined;
   return findAroundWord(
-    suspect,
-    suspect.word,
+    typed,
+    typed.word,
     (key) => phrases.findByTypo(key) ?? phrases.findByTypo(key.replace(/s$/, '')),
   );
 }
@@ -60,56 +60,53 @@ function findMisspeltPhrase<Entry>(
 /** Only for a word that no indexed word completes, so "wedd" finds weddings rather than wedding planners. */
 function findUnfinishedPhrase<Entry>(
   phrases: PhraseIndex<Entry>,
-  suspect: UnrecognizedWord,
+  typed: UnrecognizedWord,
 ): PhraseMatch<Entry> | undefined {
-  const { tokens, index, word, completions } = suspect;
+  const { tokens, index, word, completions } = typed;
   if (index < tokens.length - 1 || completions.length > 0 || isEnglishWord(word)) return undefined;
-  return findAroundWord(suspect, word, (key) => phrases.findByPrefix(key));
+  return findAroundWord(typed, word, (key) => phrases.findByPrefix(key));
 }
 
 /** Lists the phrases that the word would be part of if it were one of `spellings`. */
 function listRespeltPhrases<Entry>(
   phrases: PhraseIndex<Entry>,
-  suspect: UnrecognizedWord,
+  typed: UnrecognizedWord,
   spellings: string[],
 ): PhraseMatch<Entry>[] {
   return spellings
-    .flatMap((spelling) => findAroundWord(suspect, spelling, (key) => phrases.findExact(key)) ?? [])
+    .flatMap((spelling) => findAroundWord(typed, spelling, (key) => phrases.findExact(key)) ?? [])
     .filter((match, index, all) => all.findIndex(({ entry }) => entry === match.entry) === index);
 }
 
-function findCorrectedCraft(suspect: UnrecognizedWord): CraftMatch | undefined {
-  const { word, completions, corrections } = suspect;
+function findCorrectedCraft(typed: UnrecognizedWord): CraftMatch | undefined {
+  const { word, completions, corrections } = typed;
   const likeliestCompletions = word.length >= MIN_CORRECTION_LENGTH ? completions.slice(0, 1) : [];
   const completed =
-    listRespeltPhrases(craftIndex, suspect, likeliestCompletions)[0] ??
-    findUnfinishedPhrase(craftIndex, suspect);
+    listRespeltPhrases(craftIndex, typed, likeliestCompletions)[0] ?? findUnfinishedPhrase(craftIndex, typed);
   if (completed) return completed;
   // The one typo that is accepted in an English word: "signer" for "singer".
   if (isEnglishWord(word)) {
-    return listRespeltPhrases(craftIndex, suspect, listTranspositions(word)).find(
-      ({ entry }) => entry.isName,
-    );
+    return listRespeltPhrases(craftIndex, typed, listTranspositions(word)).find(({ entry }) => entry.isName);
   }
 
   // An indexed word, such as the name Singh, is likelier than a topic, such as "sing".
-  const misspelt = findMisspeltPhrase(craftIndex, suspect);
-  const isLikeliest = !corrections[0] || listRespeltPhrases(craftIndex, suspect, [corrections[0]]).length > 0;
+  const misspelt = findMisspeltPhrase(craftIndex, typed);
+  const isLikeliest = !corrections[0] || listRespeltPhrases(craftIndex, typed, [corrections[0]]).length > 0;
   return misspelt?.entry.isName || isLikeliest ? misspelt : undefined;
 }
 
 /** Cities that members name come before others in the table. Without "in", so does any likelier word. */
-function listCorrectedCities(suspect: UnrecognizedWord, isCued: boolean): CityMatch[] {
-  const { word, completions, corrections } = suspect;
+function listCorrectedCities(typed: UnrecognizedWord, isCued: boolean): CityMatch[] {
+  const { word, completions, corrections } = typed;
   const spellings = completions.length > 0 || isEnglishWord(word) ? completions : corrections;
   const minLength = isCued ? MIN_CITY_PREFIX_LENGTH : MIN_CORRECTION_LENGTH;
   const indexedCities = listRespeltPhrases(
     cityIndex,
-    suspect,
+    typed,
     isCued ? spellings : spellings.slice(0, 1),
   ).filter(({ startIndex, endIndex }) => word.length >= minLength || endIndex - startIndex > 1);
   if (spellings.length > 0 && (indexedCities.length > 0 || !isCued)) return indexedCities;
-  const city = findUnfinishedPhrase(cityIndex, suspect) ?? findMisspeltPhrase(cityIndex, suspect);
+  const city = findUnfinishedPhrase(cityIndex, typed) ?? findMisspeltPhrase(cityIndex, typed);
   return city ? [city] : [];
 }
 
@@ -127,14 +124,14 @@ export function applyCorrections(
     const info = wordInfos.get(word);
     if (!info?.mayBeMisspelled || coversIndex([...craftMatches, ...cityMatches], index)) continue;
 
-    const suspect = { ...info, tokens, index, word };
+    const typed = { ...info, tokens, index, word };
     const isCued = hasLocationCue(tokens, index);
-    const craft = canAddCraft ? findCorrectedCraft(suspect) : undefined;
+    const craft = canAddCraft ? findCorrectedCraft(typed) : undefined;
     const canAddCity =
       cityMatches.length === 0 &&
       info.townCount === 0 &&
       (isCued || (isShortQuery && !craft && info.forms.length === 0));
-    const cities = canAddCity ? listCorrectedCities(suspect, isCued) : [];
+    const cities = canAddCity ? listCorrectedCities(typed, isCued) : [];
 
     if (cities.length > 0) {
       cityMatches = cities;

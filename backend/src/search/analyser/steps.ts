@@ -30,9 +30,12 @@ export function listTierSteps(tier: Tier, keywords: Keyword[]): Step[] {
     keywords,
     heading ? NEAR_MISS_KEYWORD_GROUP_COUNT : MATCH_KEYWORD_GROUP_COUNT,
   );
-  const [strictestLevel] = keywordLevels;
+  const [strictestLevel = []] = keywordLevels;
+  // Few people match many keywords at once, so splitting them further would cost a scan and order nobody.
+  const isSplitByEvidence =
+    evidence.length > 0 && strictestLevel.length > 0 && strictestLevel.length < MATCH_KEYWORD_GROUP_COUNT;
   const levels = [
-    ...(strictestLevel && evidence.length > 0 ? [[...strictestLevel, matchAny(evidence)]] : []),
+    ...(isSplitByEvidence ? [[...strictestLevel, matchAny(evidence)]] : []),
     ...keywordLevels,
     ...evidence.map((condition) => [condition]),
     ...(conditions.length > 0 ? [[]] : []),
