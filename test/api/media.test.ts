@@ -97,6 +97,15 @@ describe('uploads', () => {
     await expect(user.uploadFile(content)).rejects.toMatchObject({ status: 415 });
   });
 
+  test('a file in another form field is rejected by name', async () => {
+    const data = new FormData();
+    data.append('photo', new Blob([await createImage()]));
+    await expect(user.sendRequest({ method: 'post', url: '/media', data })).rejects.toMatchObject({
+      status: 422,
+      fields: { file: expect.any(String) },
+    });
+  });
+
   test('a download serves byte ranges', async () => {
     const { url } = await user.uploadFile(readFixture('located.mp4'));
     expect((await user.downloadFile(url, { Range: 'bytes=0-1' })).status).toBe(206);

@@ -45,6 +45,15 @@ test('links beyond the 30th are rejected one by one', async () => {
   ]);
 });
 
+test('a paste of hundreds of links is rejected whole', async () => {
+  await expect(pastePosts(user, createShortcodes('Flood', 201))).rejects.toThrow(/201 links/);
+});
+
+test('a ZIP file cannot be a sample', async () => {
+  const { url } = await user.uploadFile(Buffer.from('PK\x05\x06'.padEnd(22, '\0')), 'empty.zip');
+  await expect(user.call(sampleRoutes.addUpload, { url })).rejects.toMatchObject({ status: 415 });
+});
+
 test('concurrent pastes cannot exceed 30 samples', async () => {
   await Promise.all(['A', 'B', 'C', 'D'].map((prefix) => pastePosts(user, createShortcodes(prefix, 10))));
   expect(await listOwnSamples(user)).toHaveLength(30);

@@ -62,6 +62,13 @@ test('without a gateway, only e-mail is offered', async () => {
   expect(await server.anonymous.call(authRoutes.getMethods)).toEqual({ email: true, phone: false });
 });
 
+test('without a gateway, a phone number is rejected with the cause', async () => {
+  await server.restart({ services: { smsSender: null } });
+  await expect(server.anonymous.call(authRoutes.requestCode, { phone: '+919876543210' })).rejects.toThrow(
+    /Use e-mail/,
+  );
+});
+
 test('a failed delivery is reported to the user', async () => {
   await server.restart({
     services: { mailSender: { sendMail: () => Promise.reject(new Error('connection refused')) } },
