@@ -1,16 +1,17 @@
-import { useColors, type Colors } from '@/theme/colors';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
-import { TEXT_STYLES } from '@/theme/typography';
-import { formatPlainDate, type PlainDate } from '@crewfolk/contract/dates';
+import { closeDialog, openDialog } from '@/store/dialogStore';
+import { useColors } from '@/theme/colors';
+import { RADIUS, SPACING } from '@/theme/layout';
+import type { PlainDate } from '@crewfolk/contract/dates';
 import { format, parseISO } from 'date-fns';
-import { useCallback, useState, type ComponentProps, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import DateTimePicker, { type DateType } from 'react-native-ui-datepicker';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+import { Dialog } from '../overlays/Dialog';
 import { Touchable } from '../Touchable';
+import { Calendar } from './Calendar';
 import { Field } from './Field';
 
 interface Props {
@@ -18,45 +19,12 @@ interface Props {
   label: string;
   /** Adds a button that clears the date. */
   isOptional?: boolean;
+  /** Expands the calendar below the field. Use it inside a dialog, which a second dialog would replace. */
+  isInline?: boolean;
 }
 
-const MONDAY = 1;
-const CALENDAR_COMPONENTS = {
-  IconPrev: <Icon name="chevron-back" color="accent" />,
-  IconNext: <Icon name="chevron-forward" color="accent" />,
-};
-
-function buildCalendarStyles(colors: Colors): ComponentProps<typeof DateTimePicker>['styles'] {
-  const label = { ...TEXT_STYLES.body, color: colors.text };
-  const selectorLabel = { ...TEXT_STYLES.subheader, color: colors.text };
-  const selectedCell = { borderRadius: RADIUS.control, backgroundColor: colors.primary };
-  const selectedLabel = { ...TEXT_STYLES.bodyBold, color: colors.onPrimary };
-  return {
-    button_prev: styles.calendarButton,
-    button_next: styles.calendarButton,
-    month_selector: styles.calendarButton,
-    year_selector: styles.calendarButton,
-    month_selector_label: selectorLabel,
-    year_selector_label: selectorLabel,
-    weekday_label: { ...TEXT_STYLES.detail, color: colors.secondary },
-    day_label: label,
-    month_label: label,
-    year_label: label,
-    today: { borderRadius: RADIUS.control, backgroundColor: colors.selected },
-    selected: selectedCell,
-    selected_month: selectedCell,
-    selected_year: selectedCell,
-    selected_label: selectedLabel,
-    selected_month_label: selectedLabel,
-    selected_year_label: selectedLabel,
-  };
-}
-
-/**
- * Bound to the form field `name`, which holds a `PlainDate` or `null`. The calendar expands inline, so the
- * field also works inside a dialog.
- */
-export function DateField({ name, label, isOptional = false }: Props): ReactNode {
+/** Bound to the form field `name`, which holds a `PlainDate` or `null`. */
+export function DateField({ name, label, isOptional = false, isInline = false }: Props): ReactNode {
   const colors = useColors();
   const [isExpanded, setIsExpanded] = useState(false);
   const {
@@ -66,14 +34,19 @@ export function DateField({ name, label, isOptional = false }: Props): ReactNode
   const dateText = value ? format(parseISO(value), 'EEE d MMM yyyy') : 'Choose a date';
   const validBorderColor = isExpanded ? colors.accent : colors.border;
 
-  // The calendar returns to the selected month whenever this callback's identity changes.
   const selectDate = useCallback(
-    ({ date }: { date: DateType }) => {
-      if (date instanceof Date) onChange(formatPlainDate(date));
-      setIsExpanded(false);
+    (date: PlainDate) => {
+      onChange(date);
+      if (isInline) setIsExpanded(false);
+      else closeDialog();
     },
-    [onChange],
+    [isInline, onChange],
   );
+  const calendar = <Calendar value={value} onSelect={selectDate} />;
+
+  function openCalendarDialog(): void {
+    openDialog(<Dialog title={label}>{calendar}</Dialog>);
+  }
 
   function toggleCalendar(): void {
     Keyboard.dismiss();
@@ -91,8 +64,8 @@ export function DateField({ name, label, isOptional = false }: Props): ReactNode
         <View style={styles.row}>
           <Touchable
             aria-label={`${label}: ${dateText}`}
-            aria-expanded={isExpanded}
-            onPress={toggleCalendar}
+            aria-expanded={isInline ? isExpanded : undefined}
+            onPress={isInline ? toggleCalendar : openCalendarDialog}
             style={[styles.row, styles.toggle]}
           >
             <Icon name="calendar-outline" color="secondary" />
@@ -109,17 +82,7 @@ export function DateField({ name, label, isOptional = false }: Props): ReactNode
             />
           )}
         </View>
-        {isExpanded && (
-          <DateTimePicker
-            mode="single"
-            date={value ?? undefined}
-            onChange={selectDate}
-            firstDayOfWeek={MONDAY}
-            monthsFormat="short"
-            components={CALENDAR_COMPONENTS}
-            styles={buildCalendarStyles(colors)}
-          />
-        )}
+        {isExpanded && calendar}
       </View>
     </Field>
   );
@@ -130,10 +93,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   toggle: { flex: 1, gap: SPACING.sm, minHeight: 46, paddingLeft: 14 },
   dateText: { flex: 1 },
-  calendarButton: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
-  },
 });

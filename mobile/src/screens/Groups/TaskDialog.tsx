@@ -75,7 +75,7 @@ export function TaskDialog({ group, task }: Props): ReactNode {
         characterLimit={MAX_TASK_TITLE_LENGTH}
       />
       <ChoiceField name="status" label="Status" options={STATUS_OPTIONS} />
-      <DateField name="dueDate" label="Due date" isOptional />
+      <DateField name="dueDate" label="Due date" isOptional isInline />
       <ChoiceField
         name="assigneeId"
         label="Assignee"
