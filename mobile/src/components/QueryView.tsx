@@ -10,6 +10,8 @@ interface Props<Data> {
   children: (data: Data) => ReactNode;
 }
 
+const BROKEN_LINK_MESSAGE = "This link doesn't work. Check that you have all of it.";
+
 /** Renders a query's data, or else its loading, offline or error state. */
 export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
   const { data, error, isPaused, refetch } = query;
@@ -19,7 +21,9 @@ export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
     return <EmptyState icon="eye-off-outline" message={error.message} />;
   }
   if (isClientError(error) && error.status === 422) {
-    return <EmptyState icon="alert-circle-outline" message={error.message} />;
+    // Nobody types an `id`, so an invalid one comes from a malformed deep link.
+    const message = error.fields?.id ? BROKEN_LINK_MESSAGE : error.message;
+    return <EmptyState icon="alert-circle-outline" message={message} />;
   }
   if (data !== undefined) return children(data);
   if (isPaused) {

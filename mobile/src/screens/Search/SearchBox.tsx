@@ -42,7 +42,7 @@ export function SearchBox(): ReactNode {
     <>
       <SearchField
         label="Search"
-        placeholder="Craft, city, #hashtag or @instagram"
+        placeholder="Craft, city, #tag, @instagram"
         value={text}
         onChangeText={typeSearchText}
         onSubmitEditing={() => submitSearch(text)}
