@@ -12,7 +12,7 @@ await ensureDatabase(getDevDatabaseUrl()).catch((error: Error) => {
   console.error(error.message);
   process.exit(1);
 });
-console.log(`Crewfolk: open http://localhost:${APP_PORT}. The first bundle takes about a minute.`);
+console.log(`Starting Crewfolk on http://localhost:${APP_PORT}. The first page load takes a minute or two.`);
 
 const { result } = concurrently(
   [
