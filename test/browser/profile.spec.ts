@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { MAX_UPLOAD_BYTES } from '@crewfolk/contract/media';
 import { profileRoutes } from '@crewfolk/contract/profiles';
 import { createImage, readFixture } from '../support/fixtures';
@@ -75,13 +76,15 @@ test('a failed upload can be retried', async ({ openApp }) => {
   await expect(getVisibleText(page, '1 of 30 samples')).toBeVisible();
 });
 
-for (const [description, buffer, expectedMessage] of [
+for (const [description, content, expectedMessage] of [
   ['too large', Buffer.alloc(MAX_UPLOAD_BYTES + 1), 'over 25 MB'],
   ['of a disallowed type', Buffer.from('plain text'), "isn't allowed"],
 ]) {
-  test(`a file that is ${description} shows the reason`, async ({ openApp }) => {
+  test(`a file that is ${description} shows the reason`, async ({ openApp }, testInfo) => {
+    const path = testInfo.outputPath('script.pdf');
+    await writeFile(path, content);
     const page = await openApp(user, '/me/work');
-    await chooseFile(page, 'PDF or audio', { name: 'script.pdf', mimeType: 'application/pdf', buffer });
+    await chooseFile(page, 'PDF or audio', path);
     await expect(page.getByRole('alert')).toContainText(expectedMessage);
   });
 }

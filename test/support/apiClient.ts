@@ -29,6 +29,7 @@ export class ApiClient {
     const { status, data } = await axios.request({
       baseURL: this.baseUrl,
       proxy: false,
+      maxRedirects: 0,
       validateStatus: null,
       ...request,
       headers: { ...(this.token && { Authorization: `Bearer ${this.token}` }), ...request.headers },
