@@ -9,7 +9,12 @@ import { createWorkerLogger } from './core/jobs';
 // This file and the bundle in dist/ are at the same depth, so one relative path serves both.
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 
-export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
+/** Applies the pending migrations, or the first `maxCount` of them. */
+export async function migrateDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  maxCount = Infinity,
+): Promise<void> {
   const client = new pg.Client(buildClientConfig(databaseUrl));
   await client.connect();
   try {
@@ -20,6 +25,7 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
       dbClient: client,
       dir: MIGRATIONS_DIRECTORY,
       direction: 'up',
+      count: maxCount,
       migrationsTable: 'migrations',
       singleTransaction: true,
       noLock: true,

@@ -46,6 +46,7 @@ export async function startServer(
     ),
   };
 
+  const moduleStoppers = modules.flatMap((module) => module.start?.(context) ?? []);
   const stopEventListener = await startEventListener(
     context,
     modules.flatMap((module) => module.topics ?? []),
@@ -75,6 +76,7 @@ export async function startServer(
       const timer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_POLL_MS);
       await Promise.all([context.io.close(), stopJobRunner(), stopEventListener()]);
       clearInterval(timer);
+      await Promise.all(moduleStoppers.map((stopModule) => stopModule()));
       await db.end();
     },
   };

@@ -39,7 +39,7 @@ describe('after the purge of a user who had something of every kind', () => {
       [id, MARKER],
     );
     searchTerms = [id, handle, email, MARKER, ...relatedRows.map((row) => row.id)];
-    tablesBeforePurge = await listTablesWith([id]);
+    tablesBeforePurge = await listTablesWith([id, handle]);
     filesBeforePurge = await searchMediaFiles(server, searchTerms);
     await purgeUser(server, scenario.user);
   });

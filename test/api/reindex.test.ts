@@ -18,7 +18,7 @@ beforeAll(async () => {
   const [creator] = await server.createUsers(CREATOR_COUNT, { hashtags: ['klezmer'] });
   await createListing(creator, { title: 'Klezmer gig' });
   await createEvent(creator, { title: 'Klezmer night' });
-  for (const table of ['user_search', 'listing_search', 'event_search'])
+  for (const table of ['profile_terms', 'listing_search', 'event_search'])
     await server.queryRows(`UPDATE ${table} SET terms = array_to_tsvector('{#outdated}')`);
 
   await promisify(execFile)(process.execPath, ['--import', 'tsx', 'backend/src/reindex.ts'], {

@@ -64,11 +64,12 @@ class TestServer {
   }
 }
 
-/** Runs a server for the tests of the calling file or `describe` block. */
-export function setUpServer(options) {
+/** Runs a server for the tests of the calling file or `describe` block. `prepareDatabase` runs before it starts. */
+export function setUpServer({ prepareDatabase, ...options } = {}) {
   const server = new TestServer();
   beforeAll(async () => {
     server.storage = await createStorage();
+    await prepareDatabase?.(server.storage.env.DATABASE_URL);
     server.instagram = await startFakeInstagram();
     await server.start(options);
   });

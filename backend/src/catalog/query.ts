@@ -8,7 +8,7 @@ import {
   PAGE_QUERY_LIMIT,
   type CursorRow,
 } from '../core/pagination';
-import type { TermQuery } from '../search/analyser/terms';
+import { formatTsquery, type TermQuery } from '../search/analyser/terms';
 import { BAND_COUNT, type Catalog } from './catalog';
 
 export interface CatalogRequest {
@@ -64,7 +64,7 @@ export async function queryCatalog<Item>(
 ): Promise<Page<RankedItem<Item>>> {
   const rows = await queryRows<CursorRow<{ stepIndex: number }>>(db, buildCatalogQuery(request.catalog), [
     viewerId,
-    steps,
+    steps.map(formatTsquery),
     ...decodeCatalogCursor(request),
     ...(request.itemValues ?? []),
   ]);

@@ -4,8 +4,14 @@ import type { SearchInput } from '@crewfolk/contract/search';
 import type { UserContext } from '../core/context';
 import { consumeRateLimit } from '../core/rateLimits';
 import { parseQuery, type ParsedQuery } from '../search/analyser/queries';
-import { compileSteps, listProseSteps, listRequiredConditions, type Step } from '../search/analyser/steps';
-import { matchAll, type TermQuery } from '../search/analyser/terms';
+import {
+  compileSteps,
+  listProseSteps,
+  listRequiredConditions,
+  type CompiledStep,
+  type Step,
+} from '../search/analyser/steps';
+import { formatTsquery, matchAll, type TermQuery } from '../search/analyser/terms';
 import { listChips } from '../search/chips';
 import { queryCatalog, type CatalogRequest } from './query';
 
@@ -18,6 +24,12 @@ function listCatalogSteps(query: ParsedQuery): Step[] {
   return [...steps.filter(({ heading }) => !heading), ...steps.filter(({ heading }) => heading)];
 }
 
+/** A repeated step matches nothing new, but costs an index scan in every band. */
+function removeRepeatedSteps(steps: CompiledStep[]): CompiledStep[] {
+  const tsqueries = steps.map(({ query }) => formatTsquery(query));
+  return steps.filter(({ query }, index) => tsqueries.indexOf(formatTsquery(query)) === index);
+}
+
 export async function searchCatalog<Item>(
   context: UserContext,
   request: CatalogRequest,
@@ -25,7 +37,9 @@ export async function searchCatalog<Item>(
 ): Promise<CatalogSearchPage<Item>> {
   await consumeRateLimit(context.rateLimiters.searches, context.viewerId, 'You have searched a lot.');
   const query = await parseQuery(context.db, input.q ?? '');
-  const steps = compileSteps(query, listCatalogSteps(query), listRequiredConditions(query, input));
+  const steps = removeRepeatedSteps(
+    compileSteps(query, listCatalogSteps(query), listRequiredConditions(query, input)),
+  );
   const stepQueries = steps.map((step) => step.query);
   const { items, next } = await queryCatalog<Item>(context, request, stepQueries);
   return {

@@ -16,6 +16,7 @@ export interface Config {
   smsCountries: CountryCode[];
   smsDailyLimit: number;
   isInstagramFetchEnabled: boolean;
+  searchCacheMegabytes: number;
 }
 
 const MIN_SECRET_LENGTH = 32;
@@ -27,6 +28,11 @@ const validateList = makeValidator(splitList);
 const validateSecret = makeValidator((value) => {
   if (value.length < MIN_SECRET_LENGTH) throw new Error(`must have at least ${MIN_SECRET_LENGTH} characters`);
   return value;
+});
+
+const validatePositiveInteger = makeValidator((value) => {
+  if (!/^[1-9]\d*$/.test(String(value).trim())) throw new Error('must be a positive integer');
+  return Number(value);
 });
 
 const validateCountryList = makeValidator((value) =>
@@ -61,6 +67,7 @@ export const ENVIRONMENT_VALIDATORS = {
   SMS_COUNTRIES: validateCountryList({ default: ['IN'] }),
   SMS_DAILY_LIMIT: num({ default: 1000 }),
   INSTAGRAM_PREVIEWS: bool({ default: true }),
+  SEARCH_CACHE_MB: validatePositiveInteger({ default: 128 }),
 };
 
 export function loadConfig(environment: NodeJS.ProcessEnv): Config {
@@ -79,5 +86,6 @@ export function loadConfig(environment: NodeJS.ProcessEnv): Config {
     smsCountries: env.SMS_COUNTRIES,
     smsDailyLimit: env.SMS_DAILY_LIMIT,
     isInstagramFetchEnabled: env.INSTAGRAM_PREVIEWS,
+    searchCacheMegabytes: env.SEARCH_CACHE_MB,
   };
 }

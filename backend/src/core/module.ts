@@ -1,3 +1,4 @@
+import type { AppContext } from './context';
 import type { Topic } from './events';
 import type { Hooks } from './hooks';
 import type { Job } from './jobs';
@@ -11,4 +12,6 @@ export interface Module {
   topics?: Topic<never>[];
   jobs?: Job<never>[];
   hooks?: Hooks;
+  /** Runs before the server listens. Returns a function that releases what it started. */
+  start?: (context: AppContext) => () => Promise<void>;
 }

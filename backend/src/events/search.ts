@@ -5,7 +5,7 @@ import type { SearchInput } from '@crewfolk/contract/search';
 import { SOONEST_FIRST, type Catalog } from '../catalog/catalog';
 import { browseCatalog, searchCatalog } from '../catalog/search';
 import type { UserContext } from '../core/context';
-import { matchTerm } from '../search/analyser/terms';
+import { buildTerm } from '../search/analyser/terms';
 import { EVENT_COLUMNS, VISIBLE_EVENTS } from './queries';
 
 /** Every event has this search flag, so that a list without filters has a term to look up. */
@@ -23,7 +23,7 @@ export function listUpcomingEvents(
   input: CatalogFilters & PageInput,
 ): Promise<Page<HostedEvent>> {
   const request = { catalog: EVENT_CATALOG, cursor: input.cursor };
-  return browseCatalog(context, request, input, [matchTerm('flag', EVENT_FLAG)]);
+  return browseCatalog(context, request, input, [buildTerm('flag', EVENT_FLAG)]);
 }
 
 export function searchEvents(

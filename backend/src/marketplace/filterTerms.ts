@@ -1,6 +1,6 @@
 // Kind, remote and rate share their search terms, which saves intersecting three long lists.
 import { LISTING_KIND_LABELS, type ListingFilters, type ListingInput } from '@crewfolk/contract/marketplace';
-import { buildTerm, matchAll, matchAny, matchTerm, type TermQuery } from '../search/analyser/terms';
+import { buildTerm, matchAll, matchAny, type TermQuery } from '../search/analyser/terms';
 import { listBudgetFlags, listRateFlags } from './rateFlags';
 
 function combineFlags(kind: string, isRemoteOnly: boolean, rateFlags: string[]): string[] {
@@ -18,7 +18,7 @@ export function listFilterTerms(listing: ListingInput): string[] {
 export function matchFilterTerms(filters: ListingFilters): TermQuery {
   function matchKind(kind: string): TermQuery {
     const flags = combineFlags(kind, filters.remote ?? false, listBudgetFlags(filters));
-    return matchAll(flags.map((flag) => matchTerm('flag', flag)));
+    return matchAll(flags.map((flag) => buildTerm('flag', flag)));
   }
   return filters.kind ? matchKind(filters.kind) : matchAny(Object.keys(LISTING_KIND_LABELS).map(matchKind));
 }

@@ -4,6 +4,7 @@ import { implementRoute } from '../core/routes';
 import { suggestCities } from './analyser/cities';
 import { suggestHashtags } from './hashtags';
 import { searchPeople } from './people';
+import { startPostingCache } from './postings/lifecycle';
 import { indexProfile } from './profileIndex';
 
 const SUGGESTION_COUNT = 8;
@@ -19,4 +20,5 @@ export const searchModule: Module = {
     })),
   ],
   hooks: { profileChanged: indexProfile },
+  start: startPostingCache,
 };

@@ -35,14 +35,14 @@ async function searchOneCraft(
 ): Promise<Page<SectionedPerson>> {
   const { steps, fallbackIndex } = planPeopleSearch(query, input);
   const rankedPeople = await queryPeople(context, steps, PAGE_QUERY_LIMIT, input.cursor);
-  const matchedPeople = rankedPeople.filter(({ stepIndex }) => stepIndex < fallbackIndex);
+  const matchedPeople = rankedPeople.filter(({ rank }) => rank.stepIndex < fallbackIndex);
   const people = matchedPeople.length > 0 ? matchedPeople : rankedPeople;
   const lastPerson = people.length > PAGE_SIZE ? people[PAGE_SIZE - 1] : undefined;
   const items = people.slice(0, PAGE_SIZE).map((person) => {
-    const title = steps[person.stepIndex]?.heading;
+    const title = steps[person.rank.stepIndex]?.heading;
     return { ...person, section: title ? { title, moreQuery: null } : null };
   });
-  return { items, next: lastPerson ? encodeSearchCursor(lastPerson) : null };
+  return { items, next: lastPerson ? encodeSearchCursor(lastPerson.rank) : null };
 }
 
 async function listHandleGroup(
@@ -74,7 +74,9 @@ async function searchCrew(
   const items: SectionedPerson[] = [];
   for (const people of groups) {
     items.push(
-      ...people.filter(({ id }) => items.every((item) => item.id !== id)).slice(0, RESULTS_PER_CREW_CRAFT),
+      ...people
+        .filter(({ card }) => items.every((item) => item.card.id !== card.id))
+        .slice(0, RESULTS_PER_CREW_CRAFT),
     );
   }
   // With nobody of any craft, the first craft's near misses are listed.
@@ -98,10 +100,7 @@ export async function searchPeople(
   const { items, next } = await search(context, query, input);
   const findMatches = createHighlighter(query);
   return {
-    items: items.map(({ stepIndex: _stepIndex, popularity: _popularity, ...person }) => ({
-      ...person,
-      matches: findMatches(person),
-    })),
+    items: items.map(({ card, section }) => ({ ...card, section, matches: findMatches(card) })),
     next,
     chips: listChips(query),
     message: items.length === 0 && links[0] ? getUnmatchedLinkMessage(links[0]) : null,

@@ -10,14 +10,7 @@ import {
   type CompiledStep,
   type Step,
 } from './analyser/steps';
-import {
-  matchAll,
-  matchAny,
-  matchTerm,
-  matchTermPrefix,
-  removeHandleSeparators,
-  type TermQuery,
-} from './analyser/terms';
+import { buildTerm, matchAll, matchAny, removeHandleSeparators, type TermQuery } from './analyser/terms';
 import { listBroaderCraftTiers, listCraftTiers } from './analyser/tiers';
 import { isStopWord } from './analyser/tokens';
 
@@ -35,26 +28,30 @@ function buildSteps(levels: TermQuery[][]): Step[] {
 /** Members who show the post or list the profile, then the handle in a post's path, then the @mentions. */
 function listLinkSteps({ links, mentions }: ParsedQuery): Step[] {
   const exactMatches = links.flatMap((link) => {
-    if (link.type === 'profile') return matchTerm('instagramHandle', link.handle);
-    return link.type === 'post' || link.type === 'share' ? matchTerm('instagramPost', getPostKey(link)) : [];
+    if (link.type === 'profile') return buildTerm('instagramHandle', link.handle);
+    return link.type === 'post' || link.type === 'share' ? buildTerm('instagramPost', getPostKey(link)) : [];
   });
   const authorMatches = links.flatMap((link) =>
-    'pathHandle' in link && link.pathHandle ? matchTerm('instagramHandle', link.pathHandle) : [],
+    'pathHandle' in link && link.pathHandle ? buildTerm('instagramHandle', link.pathHandle) : [],
   );
-  return buildSteps([exactMatches, authorMatches, matchHandles(mentions, matchTerm)]);
+  return buildSteps([exactMatches, authorMatches, matchHandles(mentions)]);
 }
 
-function matchHandles(handles: string[], match: typeof matchTermPrefix): TermQuery[] {
+function matchHandles(handles: string[]): TermQuery[] {
   return handles
     .slice(0, MAX_HANDLE_COUNT)
-    .flatMap((handle) => [match('handle', handle), match('instagramHandle', handle)]);
+    .flatMap((handle) => [buildTerm('handle', handle), buildTerm('instagramHandle', handle)]);
+}
+
+function matchHandlePrefixes(prefixes: string[]): TermQuery[] {
+  return prefixes.slice(0, MAX_HANDLE_COUNT).map((prefix) => buildTerm('handlePrefix', prefix));
 }
 
 /** Matches handles that differ in dots and underscores: "glambyrutuja" finds glam.by.rutuja. */
 function matchJoinedHandles(handles: string[]): TermQuery[] {
   return handles
     .slice(0, MAX_HANDLE_COUNT)
-    .map((handle) => matchTerm('joinedHandle', removeHandleSeparators(handle)));
+    .map((handle) => buildTerm('joinedHandle', removeHandleSeparators(handle)));
 }
 
 /** Exact handles, then handles that start with the text or are punctuated differently. */
@@ -63,14 +60,14 @@ function listHandleSteps({ text, handles }: ParsedQuery): Step[] {
   const isBareHandle = HANDLE_PATTERN.test(text) && /[\d_]|\.\w/.test(text);
   const typedHandles = isBareHandle ? [text.toLowerCase()] : handles.map(({ value }) => value);
   return buildSteps([
-    matchHandles(typedHandles, matchTerm),
-    [...matchHandles(typedHandles, matchTermPrefix), ...matchJoinedHandles(typedHandles)],
+    matchHandles(typedHandles),
+    [...matchHandlePrefixes(typedHandles), ...matchJoinedHandles(typedHandles)],
   ]);
 }
 
 function matchName(words: string[], lastWordType: 'nameWord' | 'namePrefix' = 'nameWord'): TermQuery {
   return matchAll(
-    words.map((word, index) => matchTerm(index === words.length - 1 ? lastWordType : 'nameWord', word)),
+    words.map((word, index) => buildTerm(index === words.length - 1 ? lastWordType : 'nameWord', word)),
   );
 }
 
@@ -83,7 +80,7 @@ function addNameSteps(query: ParsedQuery, proseSteps: Step[]): Step[] {
   if (isDescription && crafts.length + locations.length === 1) return proseSteps;
 
   const typedHandles = HANDLE_PATTERN.test(text) ? [text.toLowerCase()] : [];
-  const exactMatches = [matchName(words), ...matchHandles(typedHandles, matchTerm)];
+  const exactMatches = [matchName(words), ...matchHandles(typedHandles)];
   // In "sydney clarke saxophone" the city is a first name.
   const nonCraftWords = words.filter((word) => !crafts[0]?.words.includes(word));
   if (crafts.length > 0 && locations.length > 0 && nonCraftWords.length > 1)
@@ -103,7 +100,7 @@ function addNameSteps(query: ParsedQuery, proseSteps: Step[]): Step[] {
 function listPeopleConditions(query: ParsedQuery, filters: SearchFilters): TermQuery[] {
   return [
     ...listRequiredConditions(query, filters),
-    ...(filters.instagram ? [matchTerm('flag', 'instagram')] : []),
+    ...(filters.instagram ? [buildTerm('flag', 'instagram')] : []),
   ];
 }
 
@@ -124,8 +121,8 @@ export function planPeopleSearch(query: ParsedQuery, filters: SearchFilters): Pe
   const fallbackTiers = craft && query.hashtags.length === 0 ? listBroaderCraftTiers(craft, []) : [];
   const required = listPeopleConditions(query, filters);
   const steps = compileSteps(query, primarySteps, required);
-  const fallbackSteps = fallbackTiers.flatMap((tier) =>
-    compileSteps(query, listTierSteps(tier, query.keywords), required),
+  const fallbackSteps = listTierSteps(fallbackTiers, query.keywords).map((step) =>
+    compileStep(step, required),
   );
   return { steps: [...steps, ...fallbackSteps], fallbackIndex: steps.length };
 }
@@ -147,7 +144,5 @@ export function planCrewSearch(
     query.locations.map(({ value }) => value),
   ).filter((tier) => tier.evidence);
   const required = listPeopleConditions(query, filters);
-  return tiers
-    .flatMap((tier) => listTierSteps(tier, query.keywords))
-    .map((step) => compileStep(step, required));
+  return listTierSteps(tiers, query.keywords).map((step) => compileStep(step, required));
 }

@@ -16,9 +16,17 @@ function listPrefixes(word: string): string[] {
   return letters.map((_letter, index) => letters.slice(0, index + 1).join(''));
 }
 
-function listJoinedHandles({ handle, instagramHandle }: IndexedProfile): string[] {
+/** The terms that find a handle when it is unfinished or punctuated differently. */
+function listInexactHandleTerms({ handle, instagramHandle }: IndexedProfile): string[] {
   const handles = instagramHandle ? [handle, instagramHandle] : [handle];
-  return handles.map(removeHandleSeparators).filter((joinedHandle) => !handles.includes(joinedHandle));
+  const prefixes = handles.flatMap((ownHandle) => listPrefixes(ownHandle).slice(0, -1));
+  const joinedHandles = handles
+    .map(removeHandleSeparators)
+    .filter((joinedHandle) => !handles.includes(joinedHandle));
+  return [
+    ...prefixes.map((prefix) => buildTerm('handlePrefix', prefix)),
+    ...joinedHandles.map((joinedHandle) => buildTerm('joinedHandle', joinedHandle)),
+  ];
 }
 
 export function listProfileTerms(profile: IndexedProfile): string[] {
@@ -32,7 +40,7 @@ export function listProfileTerms(profile: IndexedProfile): string[] {
       buildTerm('word', word),
     ),
     buildTerm('handle', handle),
-    ...listJoinedHandles(profile).map((joinedHandle) => buildTerm('joinedHandle', joinedHandle)),
+    ...listInexactHandleTerms(profile),
     ...postKeys.map((postKey) => buildTerm('instagramPost', postKey)),
   ];
   if (instagramHandle) terms.push(buildTerm('instagramHandle', instagramHandle));
@@ -51,10 +59,9 @@ export async function indexProfile(tx: Transaction, { userId }: { userId: string
   );
   await executeSql(
     tx,
-    `WITH indexed AS (UPDATE users SET search_name = $3 WHERE id = $1 RETURNING get_popularity(follower_count) AS popularity)
-     INSERT INTO user_search (user_id, band, popularity, terms)
-     SELECT $1, get_search_band(popularity, $1), popularity, array_to_tsvector($2) FROM indexed
-     ON CONFLICT (user_id, band) DO UPDATE SET terms = excluded.terms`,
+    `WITH indexed AS (UPDATE users SET search_name = $3 WHERE id = $1 RETURNING profile_number)
+     INSERT INTO profile_terms (profile_number, terms) SELECT profile_number, array_to_tsvector($2) FROM indexed
+     ON CONFLICT (profile_number) DO UPDATE SET terms = excluded.terms`,
     [userId, listProfileTerms(profile), buildSearchName(profile)],
   );
 }

@@ -18,7 +18,7 @@ export async function describeSearchContext(
   const { crafts, locations, hashtags, handles, links } = await parseQuery(db, queryText);
   const recipient = await queryOptionalRow<{ terms: string[] }>(
     db,
-    'SELECT tsvector_to_array(terms) AS terms FROM user_search WHERE user_id = $1',
+    'SELECT tsvector_to_array(terms) AS terms FROM users JOIN profile_terms USING (profile_number) WHERE id = $1',
     [recipientId],
   );
   const terms = new Set(recipient?.terms);

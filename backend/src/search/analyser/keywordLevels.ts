@@ -1,7 +1,7 @@
 // Orders documents by the keywords they match. A level is a list of conditions that must all hold.
 import { isFrequentWord } from './english';
 import type { Keyword } from './keywords';
-import { matchAll, matchAny, matchTerm, type TermQuery } from './terms';
+import { buildTerm, matchAll, matchAny, type TermQuery } from './terms';
 import { listNumberForms } from './tokens';
 
 const MODIFIER_WEIGHT = 6;
@@ -26,9 +26,9 @@ export function isIndexedKeyword(keyword: Keyword): boolean {
 export function matchKeyword(keyword: Keyword, spellings = listBestSpellings(keyword)): TermQuery {
   const { craft, joinedWord } = keyword;
   return matchAny([
-    ...spellings.map((word) => matchTerm('word', word)),
-    ...(joinedWord ? [matchTerm('word', joinedWord)] : []),
-    ...(craft ? [matchTerm('craft', craft.id)] : []),
+    ...spellings.map((word) => buildTerm('word', word)),
+    ...(joinedWord ? [buildTerm('word', joinedWord)] : []),
+    ...(craft ? [buildTerm('craft', craft.id)] : []),
   ]);
 }
 
@@ -38,9 +38,9 @@ function matchKeywordStrictly(keyword: Keyword): TermQuery {
   const typedForms = listNumberForms(keyword.word)
     .filter((word) => spellings.includes(word))
     .sort();
-  if (typedForms.length > 0) return matchAny(typedForms.map((word) => matchTerm('word', word)));
+  if (typedForms.length > 0) return matchAny(typedForms.map((word) => buildTerm('word', word)));
   return keyword.hasLocationCue && spellings.length > 0
-    ? matchAny(spellings.map((word) => matchTerm('townWord', word)))
+    ? matchAny(spellings.map((word) => buildTerm('townWord', word)))
     : matchKeyword(keyword);
 }
 

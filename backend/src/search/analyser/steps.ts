@@ -5,7 +5,7 @@ import { isFrequentWord } from './english';
 import { isIndexedKeyword, listKeywordLevels, matchKeyword } from './keywordLevels';
 import type { Keyword } from './keywords';
 import type { ParsedQuery } from './queries';
-import { matchAll, matchAny, matchTerm, type TermQuery } from './terms';
+import { buildTerm, matchAll, matchAny, type TermQuery } from './terms';
 import { listCraftTiers, listLocationTiers, type Tier } from './tiers';
 
 /** A document ranks by the first step whose conditions it meets. */
@@ -13,23 +13,16 @@ export interface Step {
   conditions: TermQuery[];
   /** Set for near misses. */
   heading: string | null;
-  /** The tier that the step is part of. */
-  tier?: Tier;
 }
 
-// Every step is an index scan, so near misses are ranked more coarsely than matches.
+// Every step costs an index lookup, so near misses are ranked more coarsely than matches.
 const MATCH_KEYWORD_GROUP_COUNT = 3;
 const NEAR_MISS_KEYWORD_GROUP_COUNT = 2;
 
 const MAX_UNKNOWN_CRAFT_QUERY_LENGTH = 6;
 
 /** Orders a tier by keywords. Evidence of the craft orders those who match all of them, or none. */
-export function listTierSteps(tier: Tier, keywords: Keyword[]): Step[] {
-  const { conditions, heading, evidence = [] } = tier;
-  const keywordLevels = listKeywordLevels(
-    keywords,
-    heading ? NEAR_MISS_KEYWORD_GROUP_COUNT : MATCH_KEYWORD_GROUP_COUNT,
-  );
+function splitTier({ conditions, heading, evidence = [] }: Tier, keywordLevels: TermQuery[][]): Step[] {
   const [strictestLevel = []] = keywordLevels;
   // Few people match many keywords at once, so splitting them further would cost a scan and order nobody.
   const isSplitByEvidence =
@@ -40,14 +33,19 @@ export function listTierSteps(tier: Tier, keywords: Keyword[]): Step[] {
     ...evidence.map((condition) => [condition]),
     ...(conditions.length > 0 ? [[]] : []),
   ];
-  return levels.map((level) => ({ conditions: [...conditions, ...level], heading, tier }));
+  return levels.map((level) => ({ conditions: [...conditions, ...level], heading }));
+}
+
+export function listTierSteps(tiers: Tier[], keywords: Keyword[]): Step[] {
+  if (tiers.length === 0) return [];
+  const matchLevels = listKeywordLevels(keywords, MATCH_KEYWORD_GROUP_COUNT);
+  const nearMissLevels = listKeywordLevels(keywords, NEAR_MISS_KEYWORD_GROUP_COUNT);
+  return tiers.flatMap((tier) => splitTier(tier, tier.heading ? nearMissLevels : matchLevels));
 }
 
 /** The keywords may name a craft that the table lacks, so matching all of them outranks the location alone. */
 function listLocationSteps({ hashtags, locations, keywords, words }: ParsedQuery): Step[] {
-  const steps = listLocationTiers(locations.map(({ value }) => value)).flatMap((tier) =>
-    listTierSteps(tier, keywords),
-  );
+  const steps = listTierSteps(listLocationTiers(locations.map(({ value }) => value)), keywords);
   const locationOnlyIndex = steps.findIndex(({ conditions }) => conditions.length === 1);
   const locationOnlyStep = steps[locationOnlyIndex];
   const mayNameCraft =
@@ -68,44 +66,33 @@ function listLocationSteps({ hashtags, locations, keywords, words }: ParsedQuery
 export function listProseSteps(query: ParsedQuery, craft: Craft | undefined): Step[] {
   const { crafts, locations, keywords } = query;
   const sought = crafts.find(({ value }) => value === craft);
+  const soughtLocations = locations.map(({ value }) => value);
   const steps = sought
-    ? listCraftTiers(
-        sought,
-        locations.map(({ value }) => value),
-      ).flatMap((tier) => listTierSteps(tier, keywords))
+    ? listTierSteps(listCraftTiers(sought, soughtLocations), keywords)
     : listLocationSteps(query);
   const keywordTier = { conditions: [], heading: steps.length > 0 ? 'Other matches' : null };
-  return [...steps, ...listTierSteps(keywordTier, keywords)];
+  return [...steps, ...listTierSteps([keywordTier], keywords)];
 }
 
 /** The hard limits that every result must meet. */
 export function listRequiredConditions(query: ParsedQuery, { discipline, city }: SearchFilters): TermQuery[] {
   return [
-    ...query.hashtags.map(({ value }) => matchTerm('hashtag', value)),
-    ...(discipline ? [matchTerm('discipline', discipline)] : []),
-    ...(city ? [matchAny(listCityKeys(city).map((key) => matchTerm('city', key)))] : []),
+    ...query.hashtags.map(({ value }) => buildTerm('hashtag', value)),
+    ...(discipline ? [buildTerm('discipline', discipline)] : []),
+    ...(city ? [matchAny(listCityKeys(city).map((key) => buildTerm('city', key)))] : []),
   ];
 }
 
 export interface CompiledStep {
   query: TermQuery;
   heading: string | null;
-  /** Set if the size of the step's tier can be estimated. `query` matches the whole tier. */
-  tier?: { query: TermQuery; sizeTerms: string[] };
 }
 
-export function compileStep({ conditions, heading, tier }: Step, required: TermQuery[]): CompiledStep {
-  return {
-    query: matchAll([...required, ...conditions]),
-    heading,
-    tier: tier?.sizeTerms && {
-      query: matchAll([...required, ...tier.conditions]),
-      sizeTerms: tier.sizeTerms,
-    },
-  };
+export function compileStep({ conditions, heading }: Step, required: TermQuery[]): CompiledStep {
+  return { query: matchAll([...required, ...conditions]), heading };
 }
 
-/** Adds `required` to every step, and drops steps that repeat an earlier one. */
+/** Adds `required` to every step, and a last step for those who meet nothing else, if they are results. */
 export function compileSteps(query: ParsedQuery, steps: Step[], required: TermQuery[]): CompiledStep[] {
   const { hashtags, handles, links, crafts, locations, keywords } = query;
   const hasRankedParts = [handles, links, crafts, locations, keywords].some((parts) => parts.length > 0);
@@ -114,11 +101,5 @@ export function compileSteps(query: ParsedQuery, steps: Step[], required: TermQu
   const finalSteps: Step[] = listsEveryMatch
     ? [{ conditions: [], heading: hasRankedParts ? 'Others with this hashtag' : null }]
     : [];
-
-  const compiled = new Map<TermQuery, CompiledStep>();
-  for (const step of [...steps, ...finalSteps]) {
-    const compiledStep = compileStep(step, required);
-    if (!compiled.has(compiledStep.query)) compiled.set(compiledStep.query, compiledStep);
-  }
-  return [...compiled.values()];
+  return [...steps, ...finalSteps].map((step) => compileStep(step, required));
 }

@@ -6,6 +6,8 @@ const TERM_PREFIXES = {
   hashtag: '#',
   handle: '@',
   instagramHandle: 'i@',
+  /** The start of either handle, short of its last character. */
+  handlePrefix: 'hp:',
   /** Either handle without its dots and underscores, if it has any. */
   joinedHandle: 'j@',
   instagramPost: 'ip:',
@@ -26,12 +28,14 @@ const TERM_PREFIXES = {
   craftInTown: 'xl:',
   discipline: 'd:',
   flag: 'f:',
+  /** An active user's follower count, in powers of two. A trigger maintains it. */
+  popularity: 'pop:',
 } as const;
 
 export type TermType = keyof typeof TERM_PREFIXES;
 
-/** The text of a PostgreSQL `tsquery`. */
-export type TermQuery = string;
+/** A term, or a combination of queries. */
+export type TermQuery = string | { operator: '&' | '|'; operands: TermQuery[] };
 
 export function buildTerm(type: TermType, ...values: string[]): string {
   return TERM_PREFIXES[type] + values.join('/');
@@ -41,18 +45,31 @@ export function removeHandleSeparators(handle: string): string {
   return handle.replace(/[._]/g, '');
 }
 
-export function matchTerm(type: TermType, ...values: string[]): TermQuery {
-  return `'${buildTerm(type, ...values).replace(/['\\]/g, '$&$&')}'`;
-}
-
-export function matchTermPrefix(type: TermType, prefix: string): TermQuery {
-  return `${matchTerm(type, prefix)}:*`;
+function combineQueries(operator: '&' | '|', operands: TermQuery[]): TermQuery {
+  const [firstOperand] = operands;
+  return firstOperand && operands.length === 1 ? firstOperand : { operator, operands };
 }
 
 export function matchAll(queries: TermQuery[]): TermQuery {
-  return queries.join('&');
+  return combineQueries('&', queries);
 }
 
 export function matchAny(queries: TermQuery[]): TermQuery {
-  return queries.length === 1 ? queries.join('') : `(${queries.join('|')})`;
+  return combineQueries('|', queries);
+}
+
+/** Adds every term of `queries` to `terms`, and returns it. */
+export function collectTerms(queries: TermQuery[], terms = new Set<string>()): Set<string> {
+  for (const query of queries) {
+    if (typeof query === 'string') terms.add(query);
+    else collectTerms(query.operands, terms);
+  }
+  return terms;
+}
+
+/** Returns the text of the equivalent PostgreSQL `tsquery`. */
+export function formatTsquery(query: TermQuery): string {
+  return typeof query === 'string'
+    ? `'${query.replace(/['\\]/g, '$&$&')}'`
+    : `(${query.operands.map(formatTsquery).join(query.operator)})`;
 }

@@ -2,7 +2,7 @@
 import { listCraftLineage, listQualifierWords, type Craft } from './crafts';
 import type { Location } from './locations';
 import type { SoughtCraft } from './queries';
-import { buildTerm, matchAll, matchAny, matchTerm, type TermQuery, type TermType } from './terms';
+import { buildTerm, matchAll, matchAny, type TermQuery } from './terms';
 import { isStopWord, listNumberForms, listWords } from './tokens';
 
 export interface Tier {
@@ -11,8 +11,6 @@ export interface Tier {
   heading: string | null;
   /** Conditions that show the craft more surely than `conditions` do, strongest first. */
   evidence?: TermQuery[];
-  /** Vocabulary terms whose document counts add up to an estimate of the tier's size. */
-  sizeTerms?: string[];
 }
 
 function listIndexedWords(text: string): string[] {
@@ -21,29 +19,21 @@ function listIndexedWords(text: string): string[] {
 }
 
 /** Returns the terms that all hold for someone in the location, or for someone of the craft there. */
-function listLocationTerms({ key, isKnownCity }: Location, craftId?: string): [TermType, ...string[]][] {
-  if (isKnownCity) return [craftId ? ['craftInCity', craftId, key] : ['city', key]];
-  return key.split(' ').map((word) => (craftId ? ['craftInTown', craftId, word] : ['townWord', word]));
+function listLocationTerms({ key, isKnownCity }: Location, craftId?: string): string[] {
+  if (isKnownCity) return [craftId ? buildTerm('craftInCity', craftId, key) : buildTerm('city', key)];
+  return key
+    .split(' ')
+    .map((word) => (craftId ? buildTerm('craftInTown', craftId, word) : buildTerm('townWord', word)));
 }
 
 function matchLocations(locations: Location[], craftId?: string): TermQuery {
-  return matchAny(
-    locations.map((location) =>
-      matchAll(listLocationTerms(location, craftId).map((term) => matchTerm(...term))),
-    ),
-  );
-}
-
-function listSizeTerms(locations: Location[], craftId?: string): string[] {
-  return locations
-    .flatMap((location) => listLocationTerms(location, craftId))
-    .map((term) => buildTerm(...term));
+  return matchAny(locations.map((location) => matchAll(listLocationTerms(location, craftId))));
 }
 
 /** A city can also be a person's name, or where they grew up. */
 function matchLocationMention(locations: Location[]): TermQuery {
   return matchAny(
-    locations.map(({ name }) => matchAll(listIndexedWords(name).map((word) => matchTerm('word', word)))),
+    locations.map(({ name }) => matchAll(listIndexedWords(name).map((word) => buildTerm('word', word)))),
   );
 }
 
@@ -52,11 +42,11 @@ function formatLocations(locations: Location[]): string {
 }
 
 function matchCraftId(craftId: string, locations: Location[]): TermQuery {
-  return locations.length > 0 ? matchLocations(locations, craftId) : matchTerm('craft', craftId);
+  return locations.length > 0 ? matchLocations(locations, craftId) : buildTerm('craft', craftId);
 }
 
 function matchNumberForms(word: string): TermQuery {
-  return matchAny(listNumberForms(word).map((form) => matchTerm('word', form)));
+  return matchAny(listNumberForms(word).map((form) => buildTerm('word', form)));
 }
 
 /** A designer who writes "posters" is a poster designer, although no phrase of the craft table says so. */
@@ -67,16 +57,10 @@ function matchCraft({ value: craft, words }: SoughtCraft, locations: Location[] 
   return matchAny([isCraft, matchAll([matchCraftId(craft.discipline, locations), ...qualifiers])]);
 }
 
-function listCraftSizeTerms({ value: craft, words }: SoughtCraft, locations: Location[]): string[] {
-  const hasQualifiers = listQualifierWords(craft, words).length > 0;
-  const craftId = (hasQualifiers && craft.discipline) || craft.id;
-  return locations.length > 0 ? listSizeTerms(locations, craftId) : [buildTerm('craft', craftId)];
-}
-
 export function listLocationTiers(locations: Location[]): Tier[] {
   if (locations.length === 0) return [];
   return [
-    { conditions: [matchLocations(locations)], heading: null, sizeTerms: listSizeTerms(locations) },
+    { conditions: [matchLocations(locations)], heading: null },
     { conditions: [matchLocationMention(locations)], heading: `Also mention ${formatLocations(locations)}` },
   ];
 }
@@ -95,25 +79,19 @@ export function listBroaderCraftTiers(craft: Craft, locations: Location[]): Tier
 /** Craft outranks location, and practising a craft outranks mentioning it. */
 export function listCraftTiers(sought: SoughtCraft, locations: Location[]): Tier[] {
   const { id, plural, discipline } = sought.value;
-  const evidence = [matchTerm('craftPhrase', sought.words.join('')), matchTerm('namedCraft', id)];
+  const evidence = [buildTerm('craftPhrase', sought.words.join('')), buildTerm('namedCraft', id)];
   // Someone who writes about a discipline comes before someone who only picked it.
-  if (id === discipline) evidence.push(matchTerm('craftMention', id));
+  if (id === discipline) evidence.push(buildTerm('craftMention', id));
   const isCraft = matchCraft(sought);
-  const craftTier = {
-    conditions: [isCraft],
-    heading: null,
-    evidence,
-    sizeTerms: listCraftSizeTerms(sought, []),
-  };
-  const mentionTier = { conditions: [matchTerm('craftMention', id)], heading: `Also mention ${plural}` };
+  const craftTier = { conditions: [isCraft], heading: null, evidence };
+  const mentionTier = { conditions: [buildTerm('craftMention', id)], heading: `Also mention ${plural}` };
   if (locations.length === 0) return [craftTier, mentionTier];
 
   const isInLocation = matchLocations(locations);
-  const sizeTerms = listCraftSizeTerms(sought, locations);
   const heading = `${plural} in other cities`;
   return [
-    { conditions: [matchCraft(sought, locations)], heading: null, evidence, sizeTerms },
-    { conditions: [isCraft, matchLocationMention(locations)], heading, sizeTerms },
+    { conditions: [matchCraft(sought, locations)], heading: null, evidence },
+    { conditions: [isCraft, matchLocationMention(locations)], heading },
     { ...craftTier, heading },
     { ...mentionTier, conditions: [...mentionTier.conditions, isInLocation] },
     mentionTier,

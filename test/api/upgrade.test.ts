@@ -1,0 +1,57 @@
+import { runTransaction } from '@crewfolk/backend/core/database';
+import { createLogger } from '@crewfolk/backend/core/logger';
+import { migrateDatabase } from '@crewfolk/backend/migrate';
+import { indexProfile } from '@crewfolk/backend/search/profileIndex';
+import { profileRoutes } from '@crewfolk/contract/profiles';
+import { searchRoutes } from '@crewfolk/contract/search';
+import pg from 'pg';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { readFixture } from '../support/fixtures';
+import { setUpServer } from '../support/testServer';
+
+const RELEASED_MIGRATION_COUNT = 13;
+
+async function loadReleasedDatabase(databaseUrl) {
+  await migrateDatabase(databaseUrl, createLogger('silent'), RELEASED_MIGRATION_COUNT);
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  await client.query(readFixture('release-1.0.0.sql').toString()).finally(() => client.end());
+}
+
+describe('a database of release 1.0.0', () => {
+  const server = setUpServer({ prepareDatabase: loadReleasedDatabase });
+  let viewer;
+
+  const findHandles = async (q) =>
+    (await viewer.listAll(searchRoutes.searchPeople, { q })).map(({ handle }) => handle);
+
+  beforeAll(async () => {
+    viewer = await server.createUser();
+  });
+
+  test('ranks its active profiles by followers', async () => {
+    expect(await findHandles('drummer in pune')).toEqual(['kabir', 'asha.rao']);
+  });
+
+  test.each(['#ढोल', 'asha r', 'ahsa', '@asha.r', '@beats_b', 'instagram.com/p/CxAsha12345'])(
+    'finds a profile by "%s" without a re-index',
+    async (query) => {
+      expect(await findHandles(query)).toEqual(['asha.rao']);
+    },
+  );
+
+  test('has the terms that a re-index would write', async () => {
+    const listTerms = () => server.queryRows('SELECT * FROM profile_terms ORDER BY profile_number');
+    const migratedTerms = await listTerms();
+    for (const { id } of await server.queryRows('SELECT id FROM users'))
+      await runTransaction(server.context.db, (tx) => indexProfile(tx, { userId: id }));
+    expect(await listTerms()).toEqual(migratedTerms);
+  });
+
+  test('no longer finds a word that a migrated profile removes', async () => {
+    const owner = await server.createSession('userc1130dfc3f@example.test');
+    expect(await findHandles('jazz')).toEqual(['kabir']);
+    await owner.call(profileRoutes.updateMe, { bio: 'Drummer' });
+    expect(await findHandles('jazz')).toEqual([]);
+  });
+});
