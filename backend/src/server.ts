@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { Server } from 'socket.io';
 import type { Config } from './core/config';
@@ -7,7 +6,7 @@ import type { AppContext, Services } from './core/context';
 import { createDatabase } from './core/database';
 import { startEventListener } from './core/eventListener';
 import { createHookRunner } from './core/hooks';
-import { createHttpApp } from './core/http';
+import { createHttpServer } from './core/http';
 import { startJobRunner } from './core/jobs';
 import type { Module } from './core/module';
 import { createRateLimiters } from './core/rateLimits';
@@ -22,8 +21,6 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-// Longer than the idle timeout of common load balancers, which would otherwise reuse a closing socket.
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const IDLE_CONNECTION_POLL_MS = 50;
 
 export async function startServer(
@@ -60,11 +57,10 @@ export async function startServer(
     modules.flatMap((module) => module.commands ?? []),
   );
 
-  const app = createHttpApp(
+  const httpServer = createHttpServer(
     context,
     modules.flatMap((module) => module.routes),
   );
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   context.io.attach(httpServer);
   await once(httpServer.listen(config.port, config.host), 'listening');
 
