@@ -124,7 +124,7 @@ export function applyCorrections(
     const info = wordInfos.get(word);
     if (!info?.mayBeMisspelled || coversIndex([...craftMatches, ...cityMatches], index)) continue;
 
-    const typed = { ...info, tokens, index, word };
+    const typed = { tokens, index, word, ...info };
     const isCued = hasLocationCue(tokens, index);
     const craft = canAddCraft ? findCorrectedCraft(typed) : undefined;
     const canAddCity =

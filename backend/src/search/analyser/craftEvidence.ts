@@ -1,5 +1,6 @@
 // Decides whether a document's subject practises a craft or only mentions it.
 import type { Discipline } from '@crewfolk/contract/disciplines';
+import { LRUCache } from 'lru-cache';
 import { craftIndex, findSpecificCraft, type Craft, type CraftPhrase } from './crafts';
 import { listSplits } from './english';
 import type { PhraseMatch } from './phraseIndex';
@@ -7,6 +8,10 @@ import { getPrecedingWords, listWords, type Token } from './tokens';
 
 export interface CraftEvidence extends CraftPhrase {
   isPractised: boolean;
+}
+
+interface CompoundHashtag extends CraftPhrase {
+  modifier: string;
 }
 
 // Shorter craft words end too many others: "trap" is not about rap.
@@ -27,8 +32,7 @@ const THIRD_PARTY_CUE =
   /\b(?:(?:looking|searching) for|needs?|seeking|hiring|wanted|not|no|ex|former|retired|used to be|married to|(?:with|for|of|to) (?:a|an|my|the))\b(?: (?!now|turned)\S+){0,2}$/;
 const SELF_DESCRIPTION_CUE = /^(?:(?!my$|our$)\S*|.*\b(?:and|turned|im an?|am an?))$/;
 
-/** Splits a hashtag such as "weddingphotography" into the craft that ends it and the word before. */
-export function parseCompoundHashtag(hashtag: string): (CraftPhrase & { modifier: string }) | null {
+function findCraftSuffix(hashtag: string): CompoundHashtag | null {
   const word = listWords(hashtag).join('');
   const splits = listSplits(word).filter(([, suffix]) => suffix.length >= MIN_CRAFT_SUFFIX_LENGTH);
   for (const [modifier, suffix] of [['', word] as const, ...splits]) {
@@ -36,6 +40,17 @@ export function parseCompoundHashtag(hashtag: string): (CraftPhrase & { modifier
     if (phrase) return { ...phrase, modifier };
   }
   return null;
+}
+
+// A page of results has about a hundred hashtags, and most of them are popular ones.
+const parsedHashtags = new LRUCache<string, { compound: CompoundHashtag | null }>({
+  max: 5000,
+  memoMethod: (hashtag) => ({ compound: findCraftSuffix(hashtag) }),
+});
+
+/** Splits a hashtag such as "weddingphotography" into the craft that ends it and the word before. */
+export function parseCompoundHashtag(hashtag: string): CompoundHashtag | null {
+  return parsedHashtags.memo(hashtag).compound;
 }
 
 function fitsDisciplines({ discipline, parent }: Craft, disciplines: string[]): boolean {

@@ -43,9 +43,16 @@ export function listCraftLineage(craft: Craft): Craft[] {
   return parent ? [craft, ...listCraftLineage(parent)] : [craft];
 }
 
+const IMPLIED_CRAFT_IDS = new Map<string, readonly string[]>(
+  craftTable.map((craft) => [
+    craft.id,
+    listCraftLineage(craft).flatMap(({ id, generic }) => (generic ? [id, generic] : id)),
+  ]),
+);
+
 /** Returns the id of every craft that someone of this craft counts as. */
-export function listImpliedCraftIds(craft: Craft): string[] {
-  return listCraftLineage(craft).flatMap(({ id, generic }) => (generic ? [id, generic] : id));
+export function listImpliedCraftIds(craft: Craft): readonly string[] {
+  return IMPLIED_CRAFT_IDS.get(craft.id) ?? [];
 }
 
 /** Resolves an ambiguous craft: a musician who writes "producer" is a music producer. */

@@ -47,14 +47,14 @@ export function listKeywords(
 
     const isModifier = soughtCrafts.some((match) => modifiesCraft(tokens, index, match));
     keywords.set(word, {
-      ...info,
-      // An English word is taken as typed, unless a craft suggests otherwise: "weeding photographer".
-      corrections: isEnglishWord(word) && !isModifier ? [] : info.corrections,
       word,
       craft: craftMatches.find((match) => match.endIndex === index + 1)?.entry.craft ?? null,
       isModifier,
       hasLocationCue: hasLocationCue(tokens, index),
       joinedWord: joinHyphenatedWords(tokens, index) ?? joinHyphenatedWords(tokens, index + 1),
+      ...info,
+      // An English word is taken as typed, unless a craft suggests otherwise: "weeding photographer".
+      corrections: isEnglishWord(word) && !isModifier ? [] : info.corrections,
     });
   }
   return [...keywords.values()];

@@ -71,16 +71,23 @@ export class PhraseIndex<Entry> {
 
   private findLongestMatch(tokens: Token[], startIndex: number): PhraseMatch<Entry> | null {
     let match: PhraseMatch<Entry> | null = null;
-    const words: string[] = [];
-    for (const token of tokens.slice(startIndex, startIndex + MAX_PHRASE_LENGTH)) {
-      if (words.length > 0 && !PHRASE_SEPARATOR.test(token.separator)) break;
-      words.push(token.word);
+    let joinedKey = '';
+    let spacedKey = '';
+    for (let index = startIndex; index < startIndex + MAX_PHRASE_LENGTH; index += 1) {
+      const token = tokens[index];
+      const isFirstWord = index === startIndex;
+      if (!token || (!isFirstWord && !PHRASE_SEPARATOR.test(token.separator))) break;
+      joinedKey += token.word;
+      const canContinue = this.keysByPrefix.has(joinedKey);
+      // Only a plural can match without being the start of a key.
+      if (!canContinue && !token.word.endsWith('s')) break;
+      spacedKey += isFirstWord ? token.word : ` ${token.word}`;
       // Stop words are never joined, or "go a" would become Goa.
-      const key = words.join(words.some(isStopWord) ? ' ' : '');
+      const key = !isFirstWord && spacedKey.split(' ').some(isStopWord) ? spacedKey : joinedKey;
       const exactEntry = this.entries.get(key);
       const entry = exactEntry ?? this.entries.get(getSingular(key));
-      if (entry) match = { entry, startIndex, endIndex: startIndex + words.length, isPlural: !exactEntry };
-      if (!this.keysByPrefix.has(words.join(''))) break;
+      if (entry) match = { entry, startIndex, endIndex: index + 1, isPlural: !exactEntry };
+      if (!canContinue) break;
     }
     return match;
   }

@@ -82,8 +82,8 @@ export async function parseQuery(db: Queryable, query: string): Promise<ParsedQu
     text,
     ...references,
     crafts: soughtCrafts.map((match) => ({
-      ...locateMatch(tokens, match, match.entry.craft),
       words: match.entry.words,
+      ...locateMatch(tokens, match, match.entry.craft),
     })),
     locations: locations.map((match) => locateMatch(tokens, match, match.entry)),
     keywords: listKeywords(tokens, wordInfos, { craftMatches, soughtCrafts, excludedMatches }),

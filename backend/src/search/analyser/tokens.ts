@@ -16,7 +16,7 @@ const STOP_WORDS = new Set(stopWords);
 
 // Letters include the circled and squared ones, which Unicode classifies as symbols.
 const LETTER = String.raw`\p{L}\p{N}\u24B6-\u24E9\u{1F130}-\u{1F149}`;
-const WORD_PATTERN = new RegExp(String.raw`[${LETTER}](?:[${LETTER}\p{M}\p{Cf}]|['’](?=\p{L}))*`, 'gu');
+const WORD_PATTERN = new RegExp(String.raw`([${LETTER}](?:[${LETTER}\p{M}\p{Cf}]|['’](?=\p{L}))*)`, 'u');
 const UNSPACED_SCRIPT = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}]/u;
 const wordSegmenter = new Intl.Segmenter(undefined, { granularity: 'word' });
 
@@ -45,15 +45,27 @@ function foldWord(text: string): string {
 
 export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = [];
-  for (const { 0: run, index: runStart } of text.matchAll(WORD_PATTERN)) {
-    const segments = UNSPACED_SCRIPT.test(run) ? wordSegmenter.segment(run) : [{ segment: run, index: 0 }];
-    for (const { segment, index } of segments) {
-      const start = runStart + index;
-      const separator = text.slice(tokens.at(-1)?.end ?? 0, start);
-      const word = foldWord(segment);
-      if (word) tokens.push({ word, start, end: start + segment.length, separator });
-    }
+  let previousEnd = 0;
+  function addToken(typedWord: string, start: number): void {
+    const word = foldWord(typedWord);
+    if (!word) return;
+    const end = start + typedWord.length;
+    tokens.push({ word, start, end, separator: text.slice(previousEnd, start) });
+    previousEnd = end;
   }
+
+  const hasUnspacedScript = UNSPACED_SCRIPT.test(text);
+  let offset = 0;
+  // The pattern captures, so separators and words alternate.
+  text.split(WORD_PATTERN).forEach((part, partIndex) => {
+    const isWord = partIndex % 2 === 1;
+    if (isWord && hasUnspacedScript && UNSPACED_SCRIPT.test(part)) {
+      for (const { segment, index } of wordSegmenter.segment(part)) addToken(segment, offset + index);
+    } else if (isWord) {
+      addToken(part, offset);
+    }
+    offset += part.length;
+  });
   return tokens;
 }
 
