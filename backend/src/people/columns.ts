@@ -20,9 +20,6 @@ export const THUMBNAILS_QUERY = `
   FROM work_samples s CROSS JOIN LATERAL (SELECT ${SAMPLE_IMAGE_ID} AS id OFFSET 0) image
   WHERE s.user_id = u.id AND image.id IS NOT NULL ORDER BY s.position`;
 
-export const PERSON_CARD_COLUMNS = `${PUBLIC_PROFILE_COLUMNS}, ${RELATIONSHIP_JSON} AS relationship,
-  (${THUMBNAILS_QUERY} LIMIT 1) AS thumbnail`;
-
 /** SQL expression: `columns` of the user with id `userId` as a JSON object, or NULL if `$1` cannot see them. */
 export function buildPersonJsonSql(columns: string, userId: string): string {
   return `(SELECT to_json(person) FROM (

@@ -3,18 +3,27 @@ import { queryOptionalRow, type Queryable } from '../core/database';
 import { createNotFoundError } from '../core/errors';
 import { USER_IS_VISIBLE } from './visibility';
 
-// Scans the shorter of the two connection lists and probes the other, so one large list costs nothing.
-// Edges are symmetric, so both lists are read by peer_id, which keeps the probes on the same index pages.
-// OFFSET 0 keeps the planner from turning the probe into a join that reads both lists.
-const MUTUAL_COUNT = `CASE WHEN u.id = $1 OR least(u.connection_count, viewer.connection_count) = 0 THEN 0 ELSE (
-  SELECT count(*) FROM connection_edges scanned
-  WHERE scanned.peer_id = CASE WHEN u.connection_count < viewer.connection_count THEN u.id ELSE $1 END
+const MAX_SHORT_LIST_LENGTH = 300;
+const VIEWER_CONNECTION_COUNT = '(SELECT connection_count FROM users WHERE id = $1)';
+
+// The viewer's list is hashed once per statement, which makes this the cheaper way for two short lists.
+const MUTUAL_COUNT_BY_HASH = `
+  SELECT count(*) FILTER (WHERE (SELECT is_active FROM users WHERE id = user_id)) FROM connection_edges
+  WHERE peer_id = u.id AND (user_id IN (SELECT user_id FROM connection_edges WHERE peer_id = $1)) IS TRUE`;
+
+// Scans the shorter list and probes the other, so one long list costs nothing. OFFSET 0 keeps the planner
+// from turning the probe into a join that reads both lists.
+const MUTUAL_COUNT_BY_PROBE = `
+  SELECT count(*) FILTER (WHERE (SELECT is_active FROM users WHERE id = user_id)) FROM connection_edges scanned
+  WHERE peer_id = CASE WHEN u.connection_count < ${VIEWER_CONNECTION_COUNT} THEN u.id ELSE $1 END
     AND EXISTS (
-      SELECT FROM connection_edges probed
-      WHERE probed.peer_id = CASE WHEN u.connection_count < viewer.connection_count THEN $1 ELSE u.id END
-        AND probed.user_id = scanned.user_id
-        AND (SELECT is_active FROM users WHERE id = probed.user_id)
-      OFFSET 0)) END`;
+      SELECT FROM connection_edges
+      WHERE peer_id = CASE scanned.peer_id WHEN u.id THEN $1 ELSE u.id END AND user_id = scanned.user_id OFFSET 0)`;
+
+const MUTUAL_COUNT = `CASE
+  WHEN u.id = $1 OR least(u.connection_count, ${VIEWER_CONNECTION_COUNT}) = 0 THEN 0
+  WHEN greatest(u.connection_count, ${VIEWER_CONNECTION_COUNT}) <= ${MAX_SHORT_LIST_LENGTH} THEN (${MUTUAL_COUNT_BY_HASH})
+  ELSE (${MUTUAL_COUNT_BY_PROBE}) END`;
 
 /** SQL expression: the `Relationship` of the viewer `$1` to the `users` row `u`, as JSON. */
 export const RELATIONSHIP_JSON = `(
@@ -32,13 +41,12 @@ export const RELATIONSHIP_JSON = `(
     'threadId', CASE WHEN active.status = 'accepted' THEN (
       SELECT id FROM threads WHERE first_user_id = least($1, u.id) AND second_user_id = greatest($1, u.id)) END,
     'mutualCount', ${MUTUAL_COUNT})
-  FROM users viewer
+  FROM (SELECT) pair
   LEFT JOIN connections active ON active.status IN ('pending', 'accepted')
     AND least(active.requester_id, active.addressee_id) = least($1, u.id)
     AND greatest(active.requester_id, active.addressee_id) = greatest($1, u.id)
   LEFT JOIN connections declined
-    ON declined.addressee_id = u.id AND declined.requester_id = $1 AND declined.can_request_at > now()
-  WHERE viewer.id = $1)`;
+    ON declined.addressee_id = u.id AND declined.requester_id = $1 AND declined.can_request_at > now())`;
 
 /** Returns `null` when the other user is not visible to the viewer. */
 export async function findRelationship(

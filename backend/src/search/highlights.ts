@@ -1,4 +1,4 @@
-import type { PersonCard } from '@crewfolk/contract/people';
+import type { PublicProfile } from '@crewfolk/contract/people';
 import type { PersonResult, TextRange } from '@crewfolk/contract/search';
 import { parseCompoundHashtag } from './analyser/craftEvidence';
 import { craftIndex, listImpliedCraftIds, listQualifierWords, type Craft } from './analyser/crafts';
@@ -9,12 +9,14 @@ import { coversIndex } from './analyser/phraseIndex';
 import type { ParsedQuery } from './analyser/queries';
 import { isStopWord, listNumberForms, tokenizeText, type Token } from './analyser/tokens';
 
+export type Highlighter = (person: PublicProfile) => PersonResult['matches'];
+
 function listRanges(tokens: Token[]): TextRange[] {
   return tokens.map(({ start, end }) => ({ start, end }));
 }
 
 /** Returns a function that finds the words and hashtags of a card that `query` matched. */
-export function createHighlighter(query: ParsedQuery): (person: PersonCard) => PersonResult['matches'] {
+export function createHighlighter(query: ParsedQuery): Highlighter {
   const words = [
     ...query.keywords.flatMap(listAllSpellings),
     ...query.crafts.flatMap((craft) => listQualifierWords(craft.value, craft.words)).flatMap(listNumberForms),

@@ -6,12 +6,18 @@ import { PAGE_QUERY_LIMIT, PAGE_SIZE } from '../core/pagination';
 import { consumeRateLimit } from '../core/rateLimits';
 import { resolveKnownShareLink } from '../instagram/shareLinks';
 import { parseQuery, type ParsedQuery } from './analyser/queries';
+import type { CompiledStep } from './analyser/steps';
 import { listChips, removeRanges } from './chips';
-import { createHighlighter } from './highlights';
+import { createHighlighter, type Highlighter } from './highlights';
 import { encodeSearchCursor, queryPeople, type RankedPerson } from './peopleQuery';
 import { planCrewSearch, planHandleSearch, planPeopleSearch } from './peopleSteps';
 
-type SectionedPerson = RankedPerson & { section: ResultSection | null };
+interface Search {
+  context: UserContext;
+  input: SearchInput;
+  query: ParsedQuery;
+  findMatches: Highlighter;
+}
 
 const RESULTS_PER_CREW_CRAFT = 3;
 
@@ -28,59 +34,54 @@ function getUnmatchedLinkMessage(link: Link): string {
   }
 }
 
-async function searchOneCraft(
-  context: UserContext,
-  query: ParsedQuery,
-  input: SearchInput,
-): Promise<Page<SectionedPerson>> {
+function addSection({ card }: RankedPerson, section: ResultSection | null): PersonResult {
+  return Object.assign(card, { section });
+}
+
+async function searchOneCraft({ context, input, query, findMatches }: Search): Promise<Page<PersonResult>> {
   const { steps, fallbackIndex } = planPeopleSearch(query, input);
-  const rankedPeople = await queryPeople(context, steps, PAGE_QUERY_LIMIT, input.cursor);
+  const request = { steps, limit: PAGE_QUERY_LIMIT, cursor: input.cursor };
+  const [rankedPeople = []] = await queryPeople(context, [request], findMatches);
   const matchedPeople = rankedPeople.filter(({ rank }) => rank.stepIndex < fallbackIndex);
   const people = matchedPeople.length > 0 ? matchedPeople : rankedPeople;
   const lastPerson = people.length > PAGE_SIZE ? people[PAGE_SIZE - 1] : undefined;
   const items = people.slice(0, PAGE_SIZE).map((person) => {
     const title = steps[person.rank.stepIndex]?.heading;
-    return { ...person, section: title ? { title, moreQuery: null } : null };
+    return addSection(person, title ? { title, moreQuery: null } : null);
   });
   return { items, next: lastPerson ? encodeSearchCursor(lastPerson.rank) : null };
 }
 
-async function listHandleGroup(
-  context: UserContext,
-  query: ParsedQuery,
-  input: SearchInput,
-): Promise<SectionedPerson[]> {
-  const people = await queryPeople(context, planHandleSearch(query, input), RESULTS_PER_CREW_CRAFT);
-  return people.map((person) => ({ ...person, section: null }));
+/** The people named by @handle, if any, and then one group for each craft. */
+function planCrewGroups({
+  input,
+  query,
+}: Search): { steps: CompiledStep[]; section: ResultSection | null }[] {
+  const craftGroups = query.crafts.map((craft) => {
+    const otherParts = [...query.handles, ...query.crafts.filter((other) => other !== craft)];
+    return {
+      steps: planCrewSearch(query, craft, input),
+      section: { title: craft.value.plural, moreQuery: removeRanges(query.text, otherParts) },
+    };
+  });
+  const handleSteps = planHandleSearch(query, input);
+  return handleSteps.length > 0 ? [{ steps: handleSteps, section: null }, ...craftGroups] : craftGroups;
 }
 
-/** Lists people named by @handle, then the first few of each craft. Nobody appears in two groups. */
-async function searchCrew(
-  context: UserContext,
-  query: ParsedQuery,
-  input: SearchInput,
-): Promise<Page<SectionedPerson>> {
-  const craftGroups = query.crafts.map(async (craft, craftIndex) => {
-    // Each earlier group, the handle group included, can take people from this one.
-    const limit = RESULTS_PER_CREW_CRAFT * (craftIndex + (query.handles.length > 0 ? 2 : 1));
-    const people = await queryPeople(context, planCrewSearch(query, craft, input), limit);
-    const moreQuery = removeRanges(query.text, [
-      ...query.handles,
-      ...query.crafts.filter((other) => other !== craft),
-    ]);
-    return people.map((person) => ({ ...person, section: { title: craft.value.plural, moreQuery } }));
-  });
-  const groups = await Promise.all([listHandleGroup(context, query, input), ...craftGroups]);
-  const items: SectionedPerson[] = [];
-  for (const people of groups) {
-    items.push(
-      ...people
-        .filter(({ card }) => items.every((item) => item.card.id !== card.id))
-        .slice(0, RESULTS_PER_CREW_CRAFT),
-    );
+/** Lists the first few people of each group. Nobody appears in two groups. */
+async function searchCrew(search: Search): Promise<Page<PersonResult>> {
+  const groups = planCrewGroups(search);
+  // Each earlier group can take people from a later one.
+  const requests = groups.map(({ steps }, index) => ({ steps, limit: RESULTS_PER_CREW_CRAFT * (index + 1) }));
+  const peopleByGroup = await queryPeople(search.context, requests, search.findMatches);
+
+  const items: PersonResult[] = [];
+  for (const [index, { section }] of groups.entries()) {
+    const people = peopleByGroup[index]?.filter(({ card }) => items.every(({ id }) => id !== card.id)) ?? [];
+    items.push(...people.slice(0, RESULTS_PER_CREW_CRAFT).map((person) => addSection(person, section)));
   }
   // With nobody of any craft, the first craft's near misses are listed.
-  return items.length > 0 ? { items, next: null } : searchOneCraft(context, query, input);
+  return items.length > 0 ? { items, next: null } : searchOneCraft(search);
 }
 
 export async function searchPeople(
@@ -96,11 +97,10 @@ export async function searchPeople(
   );
   const query = { ...typedQuery, links };
 
-  const search = query.crafts.length > 1 ? searchCrew : searchOneCraft;
-  const { items, next } = await search(context, query, input);
-  const findMatches = createHighlighter(query);
+  const search = { context, input, query, findMatches: createHighlighter(query) };
+  const { items, next } = await (query.crafts.length > 1 ? searchCrew(search) : searchOneCraft(search));
   return {
-    items: items.map(({ card, section }) => ({ ...card, section, matches: findMatches(card) })),
+    items,
     next,
     chips: listChips(query),
     message: items.length === 0 && links[0] ? getUnmatchedLinkMessage(links[0]) : null,

@@ -61,14 +61,20 @@ export class PostingCache {
     const terms = new Set<string>();
     const lists = Promise.allSettled([this.lastBatch?.lists]).then(() => {
       this.waitingBatch = null;
-      return this.refreshLists([...terms]);
+      return this.refreshLists(terms);
     });
     this.lastBatch = { terms, lists };
     return this.lastBatch;
   }
 
-  private async refreshLists(terms: string[]): Promise<PostingLists> {
-    const missingTerms = terms.filter((term) => !this.lists.has(term));
+  private async refreshLists(terms: Set<string>): Promise<PostingLists> {
+    const lists = new Map<string, RoaringBitmap32>();
+    const missingTerms: string[] = [];
+    for (const term of terms) {
+      const list = this.lists.get(term);
+      lists.set(term, list ?? new RoaringBitmap32());
+      if (!list) missingTerms.push(term);
+    }
     const { lastChangeId, changes, chunks } = await queryPostingUpdate(
       this.db,
       this.lastChangeId,
@@ -82,14 +88,13 @@ export class PostingCache {
       this.lists.clear();
       return this.refreshLists(terms);
     }
-    for (const change of changes) this.applyChange(change);
 
-    const lists = new Map(terms.map((term) => [term, this.lists.get(term) ?? new RoaringBitmap32()]));
+    for (const change of changes) this.applyChange(change);
     for (const { term, profileNumbers } of chunks) lists.get(term)?.addMany(profileNumbers);
     for (const term of missingTerms) lists.get(term)?.shrinkToFit();
-
-    const changedTerms = new Set([...changes.flatMap(({ addedTerms }) => addedTerms), ...missingTerms]);
-    for (const term of changedTerms) this.storeList(term, lists.get(term) ?? this.lists.peek(term));
+    // Storing can evict a list, which would then miss later changes, so it comes last.
+    const grownTerms = new Set([...changes.flatMap(({ addedTerms }) => addedTerms), ...missingTerms]);
+    for (const term of grownTerms) this.storeList(term, lists.get(term) ?? this.lists.peek(term));
     return lists;
   }
 

@@ -25,7 +25,8 @@ const POPULARITY_LEVELS = Array.from({ length: MAX_POPULARITY + 1 }, (_value, po
 })).reverse();
 const POPULARITY_TERMS = POPULARITY_LEVELS.map(({ term }) => term);
 
-// A query is evaluated within one level while it may have this many times more matches than the level has profiles.
+// Evaluating a query within one level pays only if it may have this many matches, and far more than the level.
+const MIN_COMMON_MATCH_COUNT = 20_000;
 const MIN_MATCH_TO_LEVEL_RATIO = 8;
 
 export const START_RANK: Rank = { stepIndex: 0, popularity: MAX_POPULARITY, profileNumber: 0 };
@@ -43,7 +44,7 @@ function* groupMatchesByPopularity(
   for (const { popularity, term } of POPULARITY_LEVELS) {
     const level = findMatches(lists, term);
     if (level.isEmpty) continue;
-    if (level.size * MIN_MATCH_TO_LEVEL_RATIO < matchCountEstimate) {
+    if (matchCountEstimate > Math.max(MIN_COMMON_MATCH_COUNT, level.size * MIN_MATCH_TO_LEVEL_RATIO)) {
       yield [popularity, findMatches(lists, query, level)];
     } else {
       allMatches ??= findMatches(lists, query);
