@@ -1,9 +1,9 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { request } from 'node:http';
-import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import { beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { readListeningPort } from '../../bench/support/serverProcess';
 import { createStorage } from '../support/database';
 
 const BUNDLE_PATH = 'backend/dist/main.js';
@@ -28,8 +28,7 @@ beforeEach(async () => {
 async function startProductionServer() {
   const child = spawn(process.execPath, [BUNDLE_PATH], { env, stdio: ['ignore', 'pipe', 'inherit'] });
   onTestFinished(() => child.kill('SIGKILL'));
-  const [firstLogLine] = await once(createInterface(child.stdout), 'line');
-  return { child, url: `http://127.0.0.1:${JSON.parse(firstLogLine).port}` };
+  return { child, url: `http://127.0.0.1:${await readListeningPort(child.stdout)}` };
 }
 
 const getStatus = (url) =>
