@@ -1,4 +1,4 @@
-import { blockRoutes, connectionRoutes } from '@crewfolk/contract/connections';
+import { blockRoutes, connectionRoutes, followRoutes } from '@crewfolk/contract/connections';
 import { profileRoutes } from '@crewfolk/contract/profiles';
 import { searchRoutes } from '@crewfolk/contract/search';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -18,6 +18,10 @@ describe('chips', () => {
     ['photographer, not a videographer', ['Photographer']],
     ['dance photography', ['Photographer']],
     ['from Delhi, need a Jaipur stylist', ['Stylist', 'Jaipur']],
+    ['photographer not in Indore', ['Photographer']],
+    ['photographer anywhere but New Delhi or Noida', ['Photographer']],
+    ['not Indore, Bhopal photographer', ['Photographer', 'Bhopal']],
+    ['photographer, fine if not in Indore', ['Photographer', 'Indore']],
     ['any drummers here?', ['Drummer']],
     ['weddingphotographer', ['Photographer']],
     ['hair and makeup artist', ['Makeup artist']],
@@ -173,6 +177,20 @@ describe('the next search', () => {
   test('hides someone who requested deletion', async () => {
     await server.queryRows('UPDATE users SET deletion_requested_at = now() WHERE id = $1', [ana.id]);
     expect(await findHandles('klezmer')).toEqual([]);
+  });
+
+  test('shows someone whose suspension was lifted', async () => {
+    await server.queryRows(`SELECT suspend_account('ana')`);
+    expect(await findHandles('klezmer')).toEqual([]);
+    await server.queryRows(`SELECT restore_account('ana')`);
+    expect(await findHandles('klezmer')).toEqual(['ana']);
+  });
+
+  test('ranks by a new follower', async () => {
+    const ben = await server.createUser({ handle: 'ben', bio: 'Klezmer' });
+    expect(await findHandles('klezmer')).toEqual(['ana', 'ben']);
+    await ana.call(followRoutes.follow, { id: ben.id });
+    expect(await findHandles('klezmer')).toEqual(['ben', 'ana']);
   });
 
   test('shows a connection request sent from a result', async () => {

@@ -90,6 +90,11 @@ describe('locations', () => {
   test('living in a city outranks mentioning it', () =>
     expectOrder('pune', [{ city: 'Poona, India' }, { bio: 'Moved from Pune', city: 'Berlin' }]));
 
+  test('a city that the query rules out gives no advantage', async () => {
+    await createCreators({ ana: { city: 'Indore' }, ben: { city: 'Bhopal' } }, PHOTOGRAPHER);
+    expect(await findHandles('photographer not in indore')).toEqual(await findHandles('photographer'));
+  });
+
   test('a town that the table lacks can have several words', () =>
     expectOrder(
       'photographer in hebden bridge',

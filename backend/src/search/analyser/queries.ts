@@ -10,7 +10,7 @@ import { listKeywords, type Keyword } from './keywords';
 import { selectLocations, type Location } from './locations';
 import { coversIndex, type PhraseMatch } from './phraseIndex';
 import { extractReferences, type Located } from './references';
-import { isSelfDescription, selectCities, selectCrafts } from './selection';
+import { isNegatedCity, isSelfDescription, selectCities, selectCrafts } from './selection';
 import { isStopWord, tokenizeText, type Token } from './tokens';
 import { lookUpWords } from './vocabulary';
 
@@ -51,6 +51,18 @@ function splitCompoundToken(token: Token): Token[] {
   ];
 }
 
+/** Drops the cities that the query rules out, so that they rank nobody, as a location or as a keyword. */
+function removeNegatedCities(tokens: Token[]): Token[] {
+  const negatedCities = cityIndex
+    .findMatches(tokens)
+    .filter((match, _index, all) => isNegatedCity(tokens, match, all));
+  // The clause ends with the city, or the negation would pass to the next word.
+  return tokens.flatMap((token, index) => {
+    if (coversIndex(negatedCities, index)) return [];
+    return coversIndex(negatedCities, index - 1) ? { ...token, separator: ', ' } : token;
+  });
+}
+
 /** Returns the words that are neither filler nor part of a sought craft or city. */
 function listUnrecognizedWords(tokens: Token[], { craftMatches, cityMatches }: Recognition): string[] {
   const selected = [...selectCrafts(tokens, craftMatches), ...selectCities(tokens, cityMatches)];
@@ -68,7 +80,7 @@ export async function parseQuery(db: Queryable, query: string): Promise<ParsedQu
   const { prose, ...references } = extractReferences(text);
   const typedTokens = tokenizeText(prose).slice(0, MAX_TOKEN_COUNT);
   const words = typedTokens.map((token) => token.word);
-  const tokens = typedTokens.flatMap(splitCompoundToken);
+  const tokens = removeNegatedCities(typedTokens.flatMap(splitCompoundToken));
 
   const exact = { craftMatches: craftIndex.findMatches(tokens), cityMatches: cityIndex.findMatches(tokens) };
   const unrecognizedWords = listUnrecognizedWords(tokens, exact);
