@@ -17,7 +17,7 @@ const config: ExpoConfig = {
   name: 'Crewfolk',
   slug: 'crewfolk',
   scheme: 'crewfolk',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -68,13 +68,33 @@ describe('requests', () => {
   test('nobody can request themselves', async () => {
     await expect(director.call(request, { id: director.id })).rejects.toMatchObject({ status: 422 });
   });
+});
 
-  test('mutual connections are counted from either side', async () => {
-    const [first, second, unshared] = await server.createUsers(3);
-    for (const user of [first, second, unshared]) await connectUsers(director, user);
-    for (const user of [first, second]) await connectUsers(user, drummer);
+describe.each([
+  { listLength: 'short', connectionCount: 3 },
+  { listLength: 'long', connectionCount: 5000 },
+])('mutual connections, when one list is $listLength', ({ connectionCount }) => {
+  let mutuals;
+
+  beforeEach(async () => {
+    mutuals = await server.createUsers(2);
+    for (const user of [...mutuals, await server.createUser()]) await connectUsers(director, user);
+    for (const user of mutuals) await connectUsers(user, drummer);
+    // The counter chooses the way of counting.
+    await server.queryRows('UPDATE users SET connection_count = $2 WHERE id = $1', [
+      director.id,
+      connectionCount,
+    ]);
+  });
+
+  test('are counted from either side', async () => {
     expect(await director.call(getRelationship, { id: drummer.id })).toMatchObject({ mutualCount: 2 });
     expect(await drummer.call(getRelationship, { id: director.id })).toMatchObject({ mutualCount: 2 });
+  });
+
+  test('leave out a suspended user', async () => {
+    await server.queryRows('SELECT suspend_account($1)', [mutuals[0].handle]);
+    expect(await director.call(getRelationship, { id: drummer.id })).toMatchObject({ mutualCount: 1 });
   });
 });
 

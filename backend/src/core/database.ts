@@ -8,6 +8,8 @@ export type Queryable = Database | Transaction;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const STATEMENT_TIMEOUT_MS = 15_000;
+// PostgreSQL cannot enforce its timeout over a dead connection, and every search waits for the cache's query.
+const RESPONSE_TIMEOUT_MS = 20_000;
 const MAX_TRANSACTION_ATTEMPTS = 3;
 const DEADLOCK_DETECTED = '40P01';
 const UNIQUE_VIOLATION = '23505';
@@ -38,6 +40,7 @@ export function createDatabase(
     // Connections stay open, because each holds its prepared statements.
     idleTimeoutMillis: 0,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    query_timeout: RESPONSE_TIMEOUT_MS,
     // Every query is a short index lookup, for which planning, JIT and parallel workers only add latency.
     options:
       '-c timezone=UTC -c datestyle=ISO -c jit=off -c max_parallel_workers_per_gather=0 ' +

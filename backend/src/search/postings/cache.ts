@@ -12,8 +12,8 @@ interface Batch {
   lists: Promise<PostingLists>;
 }
 
-// Covers the term, the cache entry and the bitmap's allocations.
-const ENTRY_OVERHEAD_BYTES = 1000;
+// Covers the bitmap's allocations, the term and the cache entry, with the garbage collector's headroom.
+const ENTRY_OVERHEAD_BYTES = 2000;
 
 /**
  * Holds recently used posting lists as bitmaps. Every read first replays the database's change log, so it
