@@ -67,7 +67,7 @@ export const ENVIRONMENT_VALIDATORS = {
   SMS_COUNTRIES: validateCountryList({ default: ['IN'] }),
   SMS_DAILY_LIMIT: num({ default: 1000 }),
   INSTAGRAM_PREVIEWS: bool({ default: true }),
-  SEARCH_CACHE_MB: validatePositiveInteger({ default: 128 }),
+  SEARCH_CACHE_MB: validatePositiveInteger({ default: 112 }),
 };
 
 export function loadConfig(environment: NodeJS.ProcessEnv): Config {

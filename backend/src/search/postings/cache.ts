@@ -1,6 +1,6 @@
-import { LRUCache } from 'lru-cache';
 import { RoaringBitmap32 } from 'roaring-wasm';
 import type { Database } from '../../core/database';
+import { ListStore } from './listStore';
 import { queryPostingUpdate, type PostingChange } from './queries';
 
 /** The numbers of the profiles that have each term. */
@@ -12,17 +12,12 @@ interface Batch {
   lists: Promise<PostingLists>;
 }
 
-// Covers the bitmap's allocations, the term and the cache entry, with the garbage collector's headroom.
-const ENTRY_OVERHEAD_BYTES = 2000;
-
 /**
  * Holds recently used posting lists as bitmaps. Every read first replays the database's change log, so it
  * sees all that was committed before it, on any server.
  */
 export class PostingCache {
-  private readonly lists: LRUCache<string, RoaringBitmap32>;
-  /** Bitmaps live in WebAssembly memory, and are freed once no reader can hold them. */
-  private readonly evictedLists = new Set<RoaringBitmap32>();
+  private readonly store: ListStore;
   private lastChangeId: string | null = null;
   private lastBatch: Batch | null = null;
   private waitingBatch: Batch | null = null;
@@ -31,16 +26,12 @@ export class PostingCache {
     private readonly db: Database,
     maxByteCount: number,
   ) {
-    this.lists = new LRUCache({
-      maxSize: maxByteCount,
-      sizeCalculation: (list) => list.getSerializationSizeInBytes('portable') + ENTRY_OVERHEAD_BYTES,
-      dispose: (list) => this.evictedLists.add(list),
-    });
+    this.store = new ListStore(maxByteCount);
   }
 
   /** The share of the capacity that is in use, from 0 to 1. */
   getFillRatio(): number {
-    return this.lists.calculatedSize / this.lists.maxSize;
+    return this.store.getFillRatio();
   }
 
   /** Calls `reader` with the current lists of `terms`. It must be synchronous, and neither change nor keep them. */
@@ -52,8 +43,8 @@ export class PostingCache {
 
   /** Frees every bitmap. No read may be in progress. */
   dispose(): void {
-    this.lists.clear();
-    this.freeEvictedLists();
+    this.store.clear();
+    this.store.freeRemovedLists();
   }
 
   /** Refreshes run one at a time, so changes apply in order. The reads that arrive meanwhile share the next. */
@@ -71,7 +62,7 @@ export class PostingCache {
     const lists = new Map<string, RoaringBitmap32>();
     const missingTerms: string[] = [];
     for (const term of terms) {
-      const list = this.lists.get(term);
+      const list = this.store.getList(term);
       lists.set(term, list ?? new RoaringBitmap32());
       if (!list) missingTerms.push(term);
     }
@@ -80,12 +71,14 @@ export class PostingCache {
       this.lastChangeId,
       missingTerms,
     );
-    this.freeEvictedLists();
+    // The previous batch's readers have finished by now.
+    this.store.freeRemovedLists();
 
-    const hasMissedChanges = lastChangeId !== this.lastChangeId && changes.length === 0;
+    const hasMissedChanges =
+      this.lastChangeId !== null && lastChangeId !== this.lastChangeId && changes.length === 0;
     this.lastChangeId = lastChangeId;
-    if (hasMissedChanges && this.lists.size > 0) {
-      this.lists.clear();
+    if (hasMissedChanges) {
+      this.store.clear();
       return this.refreshLists(terms);
     }
 
@@ -94,25 +87,15 @@ export class PostingCache {
     for (const term of missingTerms) lists.get(term)?.shrinkToFit();
     // Storing can evict a list, which would then miss later changes, so it comes last.
     const grownTerms = new Set([...changes.flatMap(({ addedTerms }) => addedTerms), ...missingTerms]);
-    for (const term of grownTerms) this.storeList(term, lists.get(term) ?? this.lists.peek(term));
+    for (const term of grownTerms) {
+      const list = lists.get(term) ?? this.store.getList(term);
+      if (list) this.store.setList(term, list);
+    }
     return lists;
   }
 
-  /** The LRU cache measures an entry only when it is added, so a list that grew is removed first. */
-  private storeList(term: string, list: RoaringBitmap32 | undefined): void {
-    if (!list) return;
-    this.lists.delete(term);
-    this.evictedLists.delete(list);
-    this.lists.set(term, list);
-  }
-
   private applyChange({ profileNumber, addedTerms, removedTerms }: PostingChange): void {
-    for (const term of addedTerms) this.lists.peek(term)?.add(profileNumber);
-    for (const term of removedTerms) this.lists.peek(term)?.delete(profileNumber);
-  }
-
-  private freeEvictedLists(): void {
-    for (const list of this.evictedLists) list.dispose();
-    this.evictedLists.clear();
+    for (const term of addedTerms) this.store.getList(term)?.add(profileNumber);
+    for (const term of removedTerms) this.store.getList(term)?.delete(profileNumber);
   }
 }

@@ -4,7 +4,7 @@ import { PostingCache } from './cache';
 import { listFrequentTerms } from './queries';
 
 const BYTES_PER_MEGABYTE = 2 ** 20;
-// The rest is left for the short lists that searches load.
+// The rest is left for the lists that searches load.
 const MAX_PRELOAD_FILL_RATIO = 0.85;
 
 /** Each server has its own pool, so this holds one cache per server. */
