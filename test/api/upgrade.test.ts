@@ -33,6 +33,11 @@ describe('a database of release 1.0.0', () => {
     expect(await findHandles('drummer in pune')).toEqual(['kabir', 'asha.rao']);
   });
 
+  test('numbers its profiles in the order in which they joined', async () => {
+    const users = await server.queryRows('SELECT handle FROM users ORDER BY profile_number');
+    expect(users.map(({ handle }) => handle)).toEqual(['asha.rao', 'kabir', 'spammer', viewer.handle]);
+  });
+
   test.each(['#ढोल', 'asha r', 'ahsa', '@asha.r', '@beats_b', 'instagram.com/p/CxAsha12345'])(
     'finds a profile by "%s" without a re-index',
     async (query) => {
