@@ -32,7 +32,7 @@ export interface QueryChip {
 
 export interface SearchPage<Item> extends Page<Item> {
   chips: QueryChip[];
-  /** Replaces the usual "no results" text, for example for an unknown share link. */
+  /** Without items, it replaces the usual "no results" text. With items, it is a note to show above them. */
   message: string | null;
 }
 
@@ -49,10 +49,14 @@ export interface ResultSection {
   moreQuery: string | null;
 }
 
+export type MatchedField = 'handle' | 'instagramHandle' | 'city';
+
 export interface PersonResult extends PersonCard {
   section: ResultSection | null;
-  matches: { displayName: TextRange[]; bio: TextRange[]; hashtags: string[] };
+  matches: { displayName: TextRange[]; bio: TextRange[]; hashtags: string[]; fields: MatchedField[] };
 }
+
+export const NO_MATCHES: PersonResult['matches'] = { displayName: [], bio: [], hashtags: [], fields: [] };
 
 export interface Suggestions {
   items: string[];

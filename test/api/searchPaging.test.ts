@@ -47,6 +47,7 @@ test.each([
   { q: 'fashion stylist' },
   { q: '#portrait delhi' },
   { q: 'coffee jazz mountains' },
+  { q: 'singer not in mumbai or delhi' },
   { q: 'pri' },
   { q: '@pri' },
   { q: 'travel', discipline: 'musician' },

@@ -54,6 +54,17 @@ describe('crafts', () => {
     expect(await findHandles('bassist')).toEqual(['ana']);
   });
 
+  test('an unlisted craft before "artist" outranks being an artist', () =>
+    expectOrder('lippan artist in pune', [
+      { bio: 'Lippan mirror work', city: 'Pune', disciplines: ['artist'] },
+      { bio: 'Lippan mirror work', city: 'Pune', disciplines: ['designer'] },
+      { bio: 'Lippan mirror work', city: 'Delhi', disciplines: ['designer'] },
+      { bio: 'Artist', city: 'Pune', disciplines: ['artist'] },
+    ]));
+
+  test('an adjective before "artist" is not a craft', () =>
+    expectOrder('affordable artist', [{ disciplines: ['artist'] }, { bio: 'Affordable', ...PHOTOGRAPHER }]));
+
   test('a surname is not a craft', () =>
     expectOrder('barber in leeds', [
       { bio: 'Barber', disciplines: ['stylist'] },
@@ -90,10 +101,8 @@ describe('locations', () => {
   test('living in a city outranks mentioning it', () =>
     expectOrder('pune', [{ city: 'Poona, India' }, { bio: 'Moved from Pune', city: 'Berlin' }]));
 
-  test('a city that the query rules out gives no advantage', async () => {
-    await createCreators({ ana: { city: 'Indore' }, ben: { city: 'Bhopal' } }, PHOTOGRAPHER);
-    expect(await findHandles('photographer not in indore')).toEqual(await findHandles('photographer'));
-  });
+  test('a city that the query rules out comes last', () =>
+    expectOrder('photographer not in indore', [{ city: 'Bhopal' }, { city: 'Indore' }], PHOTOGRAPHER));
 
   test('a town that the table lacks can have several words', () =>
     expectOrder(

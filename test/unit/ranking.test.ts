@@ -1,4 +1,4 @@
-import { buildTerm, matchAll, matchAny } from '@crewfolk/backend/search/analyser/terms';
+import { buildTerm, matchAll, matchAny, matchExcept } from '@crewfolk/backend/search/analyser/terms';
 import { rankProfiles, START_RANK } from '@crewfolk/backend/search/postings/ranking';
 import fc from 'fast-check';
 import { RoaringBitmap32 } from 'roaring-wasm';
@@ -34,12 +34,14 @@ const { query: anyQuery } = fc.letrec((tie) => ({
     fc.constantFrom(...Object.keys(TERM_FREQUENCIES)),
     tie('operands').map(matchAll),
     tie('operands').map(matchAny),
+    tie('operands').map((operands) => matchExcept(...operands)),
   ),
 }));
 
 function matchesQuery(terms, query) {
   if (typeof query === 'string') return terms.includes(query);
   const results = query.operands.map((operand) => matchesQuery(terms, operand));
+  if (query.operator === '&!') return results[0] && !results[1];
   return query.operator === '&' ? results.every(Boolean) : results.some(Boolean);
 }
 

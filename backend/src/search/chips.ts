@@ -3,7 +3,7 @@ import type { ParsedQuery } from './analyser/queries';
 
 const SEPARATORS = String.raw`\s,&+/`;
 // Only separators delimit a connecting word: `\b` would also find the "a" of "año" and "A-list".
-const CONNECTOR = `[${SEPARATORS}]|(?<![^${SEPARATORS}])(?:in|at|near|around|and|or|an?)(?![^${SEPARATORS}])`;
+const CONNECTOR = `[${SEPARATORS}]|(?<![^${SEPARATORS}])(?:in|at|near|around|outside|except|not|and|or|an?)(?![^${SEPARATORS}])`;
 const TRAILING_CONNECTORS = new RegExp(`(?:${CONNECTOR}){1,8}$`, 'i');
 const LEADING_CONNECTORS = new RegExp(`^(?:${CONNECTOR})+`, 'i');
 
@@ -19,10 +19,18 @@ export function removeRanges(text: string, ranges: TextRange[]): string {
     .trim();
 }
 
-export function listChips({ text, crafts, locations, hashtags, handles }: ParsedQuery): QueryChip[] {
+export function listChips({
+  text,
+  crafts,
+  locations,
+  negatedCities,
+  hashtags,
+  handles,
+}: ParsedQuery): QueryChip[] {
   const parts: [string, TextRange][] = [
     ...crafts.map((part): [string, TextRange] => [part.value.label, part]),
     ...locations.map((part): [string, TextRange] => [part.value.name, part]),
+    ...negatedCities.map((part): [string, TextRange] => [`Not in ${part.value.name}`, part]),
     ...hashtags.map((part): [string, TextRange] => [`#${part.value}`, part]),
     ...handles.map((part): [string, TextRange] => [`@${part.value}`, part]),
   ];

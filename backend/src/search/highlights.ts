@@ -1,5 +1,6 @@
 import type { PublicProfile } from '@crewfolk/contract/people';
-import type { PersonResult, TextRange } from '@crewfolk/contract/search';
+import type { MatchedField, PersonResult, TextRange } from '@crewfolk/contract/search';
+import { listCityKeys } from './analyser/cities';
 import { parseCompoundHashtag } from './analyser/craftEvidence';
 import { craftIndex, listImpliedCraftIds, listQualifierWords, type Craft } from './analyser/crafts';
 import { listHashtagWords } from './analyser/documents';
@@ -7,7 +8,9 @@ import { listAllSpellings } from './analyser/keywordLevels';
 import { blankNegatedPhrases } from './analyser/negation';
 import { coversIndex } from './analyser/phraseIndex';
 import type { ParsedQuery } from './analyser/queries';
-import { isStopWord, listNumberForms, tokenizeText, type Token } from './analyser/tokens';
+import { removeHandleSeparators } from './analyser/terms';
+import { isStopWord, listNumberForms, listWords, tokenizeText, type Token } from './analyser/tokens';
+import { listTypedHandles } from './peopleSteps';
 
 export type Highlighter = (person: PublicProfile) => PersonResult['matches'];
 
@@ -15,7 +18,38 @@ function listRanges(tokens: Token[]): TextRange[] {
   return tokens.map(({ start, end }) => ({ start, end }));
 }
 
-/** Returns a function that finds the words and hashtags of a card that `query` matched. */
+/** Returns a function that lists which of a card's handles and city `query` matched. */
+function createFieldMatcher(query: ParsedQuery): (person: PublicProfile) => MatchedField[] {
+  const { text, links, mentions, locations } = query;
+  const linkedHandles = links.map((link) =>
+    'handle' in link ? link.handle : 'pathHandle' in link && link.pathHandle,
+  );
+  const prefixes = listTypedHandles(query).map(removeHandleSeparators);
+
+  function isMatchedHandle(handle: string): boolean {
+    if (linkedHandles.includes(handle) || mentions.includes(handle)) return true;
+    const joinedHandle = removeHandleSeparators(handle);
+    return joinedHandle === text.toLowerCase() || prefixes.some((prefix) => joinedHandle.startsWith(prefix));
+  }
+
+  function isMatchedCity(city: string): boolean {
+    return locations.some(({ value: { key, isKnownCity } }) =>
+      isKnownCity
+        ? listCityKeys(city).includes(key)
+        : key.split(' ').every((word) => listWords(city).includes(word)),
+    );
+  }
+
+  return ({ handle, instagramHandle, city }) => {
+    const fields: MatchedField[] = [];
+    if (isMatchedHandle(handle)) fields.push('handle');
+    if (instagramHandle && isMatchedHandle(instagramHandle)) fields.push('instagramHandle');
+    if (city && isMatchedCity(city)) fields.push('city');
+    return fields;
+  };
+}
+
+/** Returns a function that finds the words, hashtags and fields of a card that `query` matched. */
 export function createHighlighter(query: ParsedQuery): Highlighter {
   const words = [
     ...query.keywords.flatMap(listAllSpellings),
@@ -23,6 +57,7 @@ export function createHighlighter(query: ParsedQuery): Highlighter {
   ];
   const hashtags = new Set(query.hashtags.map(({ value }) => value));
   const craftIds = new Set(query.crafts.map(({ value }) => value.id));
+  const listMatchedFields = createFieldMatcher(query);
   const lastWord = query.words.at(-1);
   const isSoughtCraft = (craft: Craft): boolean => listImpliedCraftIds(craft).some((id) => craftIds.has(id));
 
@@ -58,5 +93,6 @@ export function createHighlighter(query: ParsedQuery): Highlighter {
     displayName: listRanges(findNameTokens(person.displayName)),
     bio: listRanges(findBioTokens(person.bio)),
     hashtags: person.hashtags.filter(isMatchedHashtag),
+    fields: listMatchedFields(person),
   });
 }

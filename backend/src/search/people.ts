@@ -1,25 +1,16 @@
 import type { Link } from '@crewfolk/contract/instagram/links';
 import type { Page } from '@crewfolk/contract/route';
-import type { PersonResult, ResultSection, SearchInput, SearchPage } from '@crewfolk/contract/search';
+import type { PersonResult, SearchInput, SearchPage } from '@crewfolk/contract/search';
 import type { UserContext } from '../core/context';
 import { PAGE_QUERY_LIMIT, PAGE_SIZE } from '../core/pagination';
 import { consumeRateLimit } from '../core/rateLimits';
 import { resolveKnownShareLink } from '../instagram/shareLinks';
 import { parseQuery, type ParsedQuery } from './analyser/queries';
-import type { CompiledStep } from './analyser/steps';
-import { listChips, removeRanges } from './chips';
-import { createHighlighter, type Highlighter } from './highlights';
-import { encodeSearchCursor, queryPeople, type RankedPerson } from './peopleQuery';
-import { planCrewSearch, planHandleSearch, planPeopleSearch } from './peopleSteps';
-
-interface Search {
-  context: UserContext;
-  input: SearchInput;
-  query: ParsedQuery;
-  findMatches: Highlighter;
-}
-
-const RESULTS_PER_CREW_CRAFT = 3;
+import { isStopWord } from './analyser/tokens';
+import { listChips } from './chips';
+import { searchCrew } from './crewSearch';
+import { encodeSearchCursor, loadRankedPeople, type PeopleSearch } from './peopleQuery';
+import { planPeopleSearch } from './peopleSteps';
 
 function getUnmatchedLinkMessage(link: Link): string {
   switch (link.type) {
@@ -34,54 +25,25 @@ function getUnmatchedLinkMessage(link: Link): string {
   }
 }
 
-function addSection({ card }: RankedPerson, section: ResultSection | null): PersonResult {
-  return Object.assign(card, { section });
+/** Returns advice for a query without results, where "try fewer words" would be wrong. */
+function getNoResultsMessage({ links, hashtags, handles, words }: ParsedQuery): string | null {
+  if (links[0]) return getUnmatchedLinkMessage(links[0]);
+  const isOnlyFiller = hashtags.length + handles.length === 0 && words.length > 0 && words.every(isStopWord);
+  return isOnlyFiller ? 'Who do you need? Add a craft, a city, a name or a #hashtag.' : null;
 }
 
-async function searchOneCraft({ context, input, query, findMatches }: Search): Promise<Page<PersonResult>> {
-  const { steps, fallbackIndex } = planPeopleSearch(query, input);
-  const request = { steps, limit: PAGE_QUERY_LIMIT, cursor: input.cursor };
-  const [rankedPeople = []] = await queryPeople(context, [request], findMatches);
+async function loadResultPage(search: PeopleSearch): Promise<Page<PersonResult>> {
+  const { steps, fallbackIndex } = planPeopleSearch(search.query, search.input);
+  const request = { steps, limit: PAGE_QUERY_LIMIT, cursor: search.input.cursor };
+  const [rankedPeople = []] = await loadRankedPeople(search, [request]);
   const matchedPeople = rankedPeople.filter(({ rank }) => rank.stepIndex < fallbackIndex);
   const people = matchedPeople.length > 0 ? matchedPeople : rankedPeople;
   const lastPerson = people.length > PAGE_SIZE ? people[PAGE_SIZE - 1] : undefined;
-  const items = people.slice(0, PAGE_SIZE).map((person) => {
-    const title = steps[person.rank.stepIndex]?.heading;
-    return addSection(person, title ? { title, moreQuery: null } : null);
+  const items = people.slice(0, PAGE_SIZE).map(({ rank, card }) => {
+    const title = steps[rank.stepIndex]?.heading;
+    return Object.assign(card, { section: title ? { title, moreQuery: null } : null });
   });
   return { items, next: lastPerson ? encodeSearchCursor(lastPerson.rank) : null };
-}
-
-/** The people named by @handle, if any, and then one group for each craft. */
-function planCrewGroups({
-  input,
-  query,
-}: Search): { steps: CompiledStep[]; section: ResultSection | null }[] {
-  const craftGroups = query.crafts.map((craft) => {
-    const otherParts = [...query.handles, ...query.crafts.filter((other) => other !== craft)];
-    return {
-      steps: planCrewSearch(query, craft, input),
-      section: { title: craft.value.plural, moreQuery: removeRanges(query.text, otherParts) },
-    };
-  });
-  const handleSteps = planHandleSearch(query, input);
-  return handleSteps.length > 0 ? [{ steps: handleSteps, section: null }, ...craftGroups] : craftGroups;
-}
-
-/** Lists the first few people of each group. Nobody appears in two groups. */
-async function searchCrew(search: Search): Promise<Page<PersonResult>> {
-  const groups = planCrewGroups(search);
-  // Each earlier group can take people from a later one.
-  const requests = groups.map(({ steps }, index) => ({ steps, limit: RESULTS_PER_CREW_CRAFT * (index + 1) }));
-  const peopleByGroup = await queryPeople(search.context, requests, search.findMatches);
-
-  const items: PersonResult[] = [];
-  for (const [index, { section }] of groups.entries()) {
-    const people = peopleByGroup[index]?.filter(({ card }) => items.every(({ id }) => id !== card.id)) ?? [];
-    items.push(...people.slice(0, RESULTS_PER_CREW_CRAFT).map((person) => addSection(person, section)));
-  }
-  // With nobody of any craft, the first craft's near misses are listed.
-  return items.length > 0 ? { items, next: null } : searchOneCraft(search);
 }
 
 export async function searchPeople(
@@ -97,12 +59,13 @@ export async function searchPeople(
   );
   const query = { ...typedQuery, links };
 
-  const search = { context, input, query, findMatches: createHighlighter(query) };
-  const { items, next } = await (query.crafts.length > 1 ? searchCrew(search) : searchOneCraft(search));
-  return {
-    items,
-    next,
-    chips: listChips(query),
-    message: items.length === 0 && links[0] ? getUnmatchedLinkMessage(links[0]) : null,
-  };
+  const search = { context, input, query };
+  const chips = listChips(query);
+  if (query.crafts.length > 1) {
+    const { items, message } = await searchCrew(search);
+    // With nobody of any craft, the first craft's near misses are listed instead.
+    if (items.length > 0) return { items, next: null, chips, message };
+  }
+  const { items, next } = await loadResultPage(search);
+  return { items, next, chips, message: items.length === 0 ? getNoResultsMessage(query) : null };
 }

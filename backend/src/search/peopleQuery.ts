@@ -1,10 +1,18 @@
+import type { SearchInput } from '@crewfolk/contract/search';
 import type { UserContext } from '../core/context';
 import { createInvalidCursorError } from '../core/pagination';
+import type { ParsedQuery } from './analyser/queries';
 import type { CompiledStep } from './analyser/steps';
-import type { Highlighter } from './highlights';
+import { createHighlighter } from './highlights';
 import { getPostingCache } from './postings/lifecycle';
-import { rankProfiles, START_RANK, type Rank } from './postings/ranking';
+import { rankProfiles, START_RANK, type Rank, type RankRequest } from './postings/ranking';
 import { loadResultCards, type ResultCard } from './resultCards';
+
+export interface PeopleSearch {
+  context: UserContext;
+  input: SearchInput;
+  query: ParsedQuery;
+}
 
 export interface RankedPerson {
   rank: Rank;
@@ -18,7 +26,9 @@ interface PeopleRequest {
 }
 
 // The posting lists also hold the viewer and people behind a block, so a few more profiles are ranked than needed.
-const INITIAL_SPARE_COUNT = 2;
+const INITIAL_SPARE_COUNT = 1;
+// Geometric growth keeps the retries few for a viewer who has blocked many of the results.
+const SPARE_GROWTH_FACTOR = 4;
 const CURSOR_PATTERN = /^(\d{1,3})\.(\d{1,2})\.(\d{1,10})$/;
 
 export function encodeSearchCursor({ stepIndex, popularity, profileNumber }: Rank): string {
@@ -35,16 +45,12 @@ function decodeSearchCursor(cursor: string): Rank {
   };
 }
 
-function rankPeople(
-  context: UserContext,
-  { steps, limit, cursor }: PeopleRequest,
-  spareCount: number,
-): Promise<Rank[]> {
-  return rankProfiles(getPostingCache(context), {
+function buildRankRequest({ steps, limit, cursor }: PeopleRequest, spareCount: number): RankRequest {
+  return {
     steps: steps.map(({ query }) => query),
     after: cursor ? decodeSearchCursor(cursor) : START_RANK,
     limit: limit + spareCount,
-  });
+  };
 }
 
 function attachCards(ranks: Rank[], cards: Map<number, ResultCard>): RankedPerson[] {
@@ -55,20 +61,24 @@ function attachCards(ranks: Rank[], cards: Map<number, ResultCard>): RankedPerso
 }
 
 /** Returns, for each request, the first `limit` people after its `cursor` whom the viewer may find. */
-export async function queryPeople(
-  context: UserContext,
+export async function loadRankedPeople(
+  { context, query }: PeopleSearch,
   requests: PeopleRequest[],
-  findMatches: Highlighter,
 ): Promise<RankedPerson[][]> {
+  const cache = getPostingCache(context);
+  const highlightPerson = createHighlighter(query);
   let spareCount = INITIAL_SPARE_COUNT;
   for (;;) {
-    const rankings = await Promise.all(requests.map((request) => rankPeople(context, request, spareCount)));
+    const rankings = await Promise.all(
+      requests.map((request) => rankProfiles(cache, buildRankRequest(request, spareCount))),
+    );
     const profileNumbers = new Set(rankings.flat().map(({ profileNumber }) => profileNumber));
-    const cards = await loadResultCards(context, [...profileNumbers], findMatches);
+    const cards = await loadResultCards(context, [...profileNumbers], highlightPerson);
     const hiddenCount = profileNumbers.size - cards.size;
+    // Then each ranking either still has `limit` people, or held every match.
     if (hiddenCount <= spareCount) {
       return rankings.map((ranks, index) => attachCards(ranks, cards).slice(0, requests[index]?.limit));
     }
-    spareCount = hiddenCount * 4;
+    spareCount = hiddenCount * SPARE_GROWTH_FACTOR;
   }
 }

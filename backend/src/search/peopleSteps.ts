@@ -4,6 +4,7 @@ import type { ParsedQuery, SoughtCraft } from './analyser/queries';
 import {
   compileStep,
   compileSteps,
+  demoteNegatedCities,
   listProseSteps,
   listRequiredConditions,
   listTierSteps,
@@ -54,11 +55,16 @@ function matchJoinedHandles(handles: string[]): TermQuery[] {
     .map((handle) => buildTerm('joinedHandle', removeHandleSeparators(handle)));
 }
 
-/** Exact handles, then handles that start with the text or are punctuated differently. */
-function listHandleSteps({ text, handles }: ParsedQuery): Step[] {
+/** Returns the handles, possibly unfinished, that the query asks for. */
+export function listTypedHandles({ text, handles }: ParsedQuery): string[] {
   // A handle typed without "@" is recognizable by its dots, underscores or digits.
   const isBareHandle = HANDLE_PATTERN.test(text) && /[\d_]|\.\w/.test(text);
-  const typedHandles = isBareHandle ? [text.toLowerCase()] : handles.map(({ value }) => value);
+  return isBareHandle ? [text.toLowerCase()] : handles.map(({ value }) => value);
+}
+
+/** Exact handles, then handles that start with the text or are punctuated differently. */
+function listHandleSteps(query: ParsedQuery): Step[] {
+  const typedHandles = listTypedHandles(query);
   return buildSteps([
     matchHandles(typedHandles),
     [...matchHandlePrefixes(typedHandles), ...matchJoinedHandles(typedHandles)],
@@ -144,5 +150,6 @@ export function planCrewSearch(
     query.locations.map(({ value }) => value),
   ).filter((tier) => tier.evidence);
   const required = listPeopleConditions(query, filters);
-  return listTierSteps(tiers, query.keywords).map((step) => compileStep(step, required));
+  const steps = listTierSteps(tiers, query.keywords).map((step) => compileStep(step, required));
+  return demoteNegatedCities(query, steps);
 }

@@ -29,7 +29,7 @@ const RELATIONSHIPS_QUERY = buildItemsQuery(
 export async function loadResultCards(
   { db, viewerId }: UserContext,
   profileNumbers: number[],
-  findMatches: Highlighter,
+  highlightPerson: Highlighter,
 ): Promise<Map<number, ResultCard>> {
   const cards = new Map<number, ResultCard>();
   if (profileNumbers.length === 0) return cards;
@@ -40,7 +40,7 @@ export async function loadResultCards(
   const [relationships, profiles] = await Promise.all([
     queryItems<Relationship>(RELATIONSHIPS_QUERY),
     queryItems<CardProfile>(PROFILES_QUERY).then((items) =>
-      items.map((profile) => profile && Object.assign(profile, { matches: findMatches(profile) })),
+      items.map((profile) => profile && Object.assign(profile, { matches: highlightPerson(profile) })),
     ),
   ]);
   for (const [index, profileNumber] of profileNumbers.entries()) {

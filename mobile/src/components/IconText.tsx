@@ -7,15 +7,27 @@ import { Icon, type IconName } from './Icon';
 interface Props {
   icon: IconName;
   color?: ColorName;
+  isBold?: boolean;
   numberOfLines?: number;
   children: ReactNode;
 }
 
-export function IconText({ icon, color = 'accent', numberOfLines, children }: Props): ReactNode {
+export function IconText({
+  icon,
+  color = 'accent',
+  isBold = false,
+  numberOfLines,
+  children,
+}: Props): ReactNode {
   return (
     <View style={styles.row}>
       <Icon name={icon} size={15} color={color} />
-      <AppText variant="detail" color={color} numberOfLines={numberOfLines} style={styles.text}>
+      <AppText
+        variant={isBold ? 'detailBold' : 'detail'}
+        color={color}
+        numberOfLines={numberOfLines}
+        style={styles.text}
+      >
         {children}
       </AppText>
     </View>

@@ -33,7 +33,7 @@ export function buildPerson(overrides) {
     samples: [],
     thumbnail: null,
     section: null,
-    matches: { displayName: [], bio: [], hashtags: [] },
+    matches: { displayName: [], bio: [], hashtags: [], fields: [] },
     ...overrides,
   };
 }

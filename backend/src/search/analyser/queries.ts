@@ -1,16 +1,17 @@
 import type { Link } from '@crewfolk/contract/instagram/links';
 import { normalizeTypedText } from '@crewfolk/contract/text';
 import type { Queryable } from '../../core/database';
-import { cityIndex } from './cities';
+import { cityIndex, type City } from './cities';
 import { applyCorrections, type Recognition } from './corrections';
 import { parseCompoundHashtag } from './craftEvidence';
 import { craftIndex, type Craft } from './crafts';
 import { isEnglishWord } from './english';
 import { listKeywords, type Keyword } from './keywords';
 import { selectLocations, type Location } from './locations';
+import { findNegatedCities, removeCityTokens } from './negatedCities';
 import { coversIndex, type PhraseMatch } from './phraseIndex';
 import { extractReferences, type Located } from './references';
-import { isNegatedCity, isSelfDescription, selectCities, selectCrafts } from './selection';
+import { isSelfDescription, MAX_CITY_COUNT, selectCities, selectCrafts } from './selection';
 import { isStopWord, tokenizeText, type Token } from './tokens';
 import { lookUpWords } from './vocabulary';
 
@@ -29,6 +30,7 @@ export interface ParsedQuery {
   handles: Located<string>[];
   crafts: SoughtCraft[];
   locations: Located<Location>[];
+  negatedCities: Located<City>[];
   keywords: Keyword[];
   /** Every word of the prose, for matching a name. */
   words: string[];
@@ -51,18 +53,6 @@ function splitCompoundToken(token: Token): Token[] {
   ];
 }
 
-/** Drops the cities that the query rules out, so that they rank nobody, as a location or as a keyword. */
-function removeNegatedCities(tokens: Token[]): Token[] {
-  const negatedCities = cityIndex
-    .findMatches(tokens)
-    .filter((match, _index, all) => isNegatedCity(tokens, match, all));
-  // The clause ends with the city, or the negation would pass to the next word.
-  return tokens.flatMap((token, index) => {
-    if (coversIndex(negatedCities, index)) return [];
-    return coversIndex(negatedCities, index - 1) ? { ...token, separator: ', ' } : token;
-  });
-}
-
 /** Returns the words that are neither filler nor part of a sought craft or city. */
 function listUnrecognizedWords(tokens: Token[], { craftMatches, cityMatches }: Recognition): string[] {
   const selected = [...selectCrafts(tokens, craftMatches), ...selectCities(tokens, cityMatches)];
@@ -80,7 +70,9 @@ export async function parseQuery(db: Queryable, query: string): Promise<ParsedQu
   const { prose, ...references } = extractReferences(text);
   const typedTokens = tokenizeText(prose).slice(0, MAX_TOKEN_COUNT);
   const words = typedTokens.map((token) => token.word);
-  const tokens = removeNegatedCities(typedTokens.flatMap(splitCompoundToken));
+  const allTokens = typedTokens.flatMap(splitCompoundToken);
+  const negatedCities = findNegatedCities(allTokens);
+  const tokens = removeCityTokens(allTokens, negatedCities);
 
   const exact = { craftMatches: craftIndex.findMatches(tokens), cityMatches: cityIndex.findMatches(tokens) };
   const unrecognizedWords = listUnrecognizedWords(tokens, exact);
@@ -98,6 +90,9 @@ export async function parseQuery(db: Queryable, query: string): Promise<ParsedQu
       ...locateMatch(tokens, match, match.entry.craft),
     })),
     locations: locations.map((match) => locateMatch(tokens, match, match.entry)),
+    negatedCities: negatedCities
+      .slice(0, MAX_CITY_COUNT)
+      .map((match) => locateMatch(allTokens, match, match.entry)),
     keywords: listKeywords(tokens, wordInfos, { craftMatches, soughtCrafts, excludedMatches }),
     words,
     isDescription: unrecognizedWords.length === 0 && soughtCrafts.length + locations.length > 0,

@@ -8,7 +8,7 @@ export type CraftMatch = PhraseMatch<CraftPhrase>;
 export type CityMatch = PhraseMatch<City>;
 
 const MAX_CREW_SIZE = 6;
-const MAX_CITY_COUNT = 4;
+export const MAX_CITY_COUNT = 4;
 const MAX_TERSE_QUERY_LENGTH = 3;
 
 /** Matches words that end in `cue`, or in `cue` and one adjective. */
@@ -29,7 +29,6 @@ const REQUEST_WORD =
 const LOCATION_CUE = /\b(?:in|at|near|around|en|em)(?: (?:north|south|east|west|central|downtown))?$/;
 const LOCATION_POSTPOSITION = /^(?:mein|में|based)$/;
 const OTHER_LOCATION_CUE = /\b(?:not|not in|outside|from)$/;
-const NEGATED_LOCATION_CUE = /\b(?:(?<!(?:if|why) )not|except|anywhere but)(?: based)?(?: in| from)?$/;
 const LIST_SEPARATOR = /[,&+/;]|\b(?:and|or|plus|aur)\b|और/;
 
 export function hasLocationCue(tokens: Token[], startIndex: number, endIndex = startIndex + 1): boolean {
@@ -37,14 +36,6 @@ export function hasLocationCue(tokens: Token[], startIndex: number, endIndex = s
     LOCATION_CUE.test(getPrecedingWords(tokens, startIndex, 2)) ||
     LOCATION_POSTPOSITION.test(tokens[endIndex]?.word ?? '')
   );
-}
-
-/** Whether the query rules the city out, as in "not in Indore" or "except Indore and Bhopal". */
-export function isNegatedCity(tokens: Token[], match: CityMatch, matches: CityMatch[]): boolean {
-  if (NEGATED_LOCATION_CUE.test(getPrecedingWords(tokens, match.startIndex, 4))) return true;
-  const previous = matches.find(({ endIndex }) => endIndex === match.startIndex - 1);
-  const isListed = /^(?:and|n?or)$/.test(getPrecedingWords(tokens, match.startIndex, 1));
-  return previous !== undefined && isListed && isNegatedCity(tokens, previous, matches);
 }
 
 /** Applies each filter in turn, skipping any that would leave nothing. */

@@ -5,8 +5,14 @@ import { isFrequentWord } from './english';
 import { isIndexedKeyword, listKeywordLevels, matchKeyword } from './keywordLevels';
 import type { Keyword } from './keywords';
 import type { ParsedQuery } from './queries';
-import { buildTerm, matchAll, matchAny, type TermQuery } from './terms';
-import { listCraftTiers, listLocationTiers, type Tier } from './tiers';
+import { buildTerm, matchAll, matchAny, matchExcept, type TermQuery } from './terms';
+import {
+  addUnlistedCraftTiers,
+  formatLocations,
+  listCraftTiers,
+  listLocationTiers,
+  type Tier,
+} from './tiers';
 
 /** A document ranks by the first step whose conditions it meets. */
 export interface Step {
@@ -15,7 +21,7 @@ export interface Step {
   heading: string | null;
 }
 
-// Every step costs an index lookup, so near misses are ranked more coarsely than matches.
+// Each further group doubles a tier's steps, so near misses are ranked more coarsely than matches.
 const MATCH_KEYWORD_GROUP_COUNT = 3;
 const NEAR_MISS_KEYWORD_GROUP_COUNT = 2;
 
@@ -24,7 +30,7 @@ const MAX_UNKNOWN_CRAFT_QUERY_LENGTH = 6;
 /** Orders a tier by keywords. Evidence of the craft orders those who match all of them, or none. */
 function splitTier({ conditions, heading, evidence = [] }: Tier, keywordLevels: TermQuery[][]): Step[] {
   const [strictestLevel = []] = keywordLevels;
-  // Few people match many keywords at once, so splitting them further would cost a scan and order nobody.
+  // Few people match many keywords at once, so splitting them further would add a step and order nobody.
   const isSplitByEvidence =
     evidence.length > 0 && strictestLevel.length > 0 && strictestLevel.length < MATCH_KEYWORD_GROUP_COUNT;
   const levels = [
@@ -68,7 +74,7 @@ export function listProseSteps(query: ParsedQuery, craft: Craft | undefined): St
   const sought = crafts.find(({ value }) => value === craft);
   const soughtLocations = locations.map(({ value }) => value);
   const steps = sought
-    ? listTierSteps(listCraftTiers(sought, soughtLocations), keywords)
+    ? listTierSteps(addUnlistedCraftTiers(query, listCraftTiers(sought, soughtLocations)), keywords)
     : listLocationSteps(query);
   const keywordTier = { conditions: [], heading: steps.length > 0 ? 'Other matches' : null };
   return [...steps, ...listTierSteps([keywordTier], keywords)];
@@ -92,6 +98,17 @@ export function compileStep({ conditions, heading }: Step, required: TermQuery[]
   return { query: matchAll([...required, ...conditions]), heading };
 }
 
+/** Runs `steps` without the cities that the query rules out, and then again for the people in them. */
+export function demoteNegatedCities({ negatedCities }: ParsedQuery, steps: CompiledStep[]): CompiledStep[] {
+  if (negatedCities.length === 0) return steps;
+  const cities = negatedCities.map(({ value }) => value);
+  const isInCities = matchAny(cities.map(({ key }) => buildTerm('city', key)));
+  return [
+    ...steps.map(({ query, heading }) => ({ query: matchExcept(query, isInCities), heading })),
+    ...steps.map(({ query }) => ({ query, heading: `In ${formatLocations(cities)}` })),
+  ];
+}
+
 /** Adds `required` to every step, and a last step for those who meet nothing else, if they are results. */
 export function compileSteps(query: ParsedQuery, steps: Step[], required: TermQuery[]): CompiledStep[] {
   const { hashtags, handles, links, crafts, locations, keywords } = query;
@@ -101,5 +118,6 @@ export function compileSteps(query: ParsedQuery, steps: Step[], required: TermQu
   const finalSteps: Step[] = listsEveryMatch
     ? [{ conditions: [], heading: hasRankedParts ? 'Others with this hashtag' : null }]
     : [];
-  return [...steps, ...finalSteps].map((step) => compileStep(step, required));
+  const compiledSteps = [...steps, ...finalSteps].map((step) => compileStep(step, required));
+  return demoteNegatedCities(query, compiledSteps);
 }

@@ -34,8 +34,11 @@ const TERM_PREFIXES = {
 
 export type TermType = keyof typeof TERM_PREFIXES;
 
-/** A term, or a combination of queries. */
-export type TermQuery = string | { operator: '&' | '|'; operands: TermQuery[] };
+/** A term, or queries combined with the `tsquery` operators AND, OR and AND NOT. */
+export type TermQuery =
+  | string
+  | { operator: '&' | '|'; operands: TermQuery[] }
+  | { operator: '&!'; operands: [TermQuery, TermQuery] };
 
 export function buildTerm(type: TermType, ...values: string[]): string {
   return TERM_PREFIXES[type] + values.join('/');
@@ -56,6 +59,10 @@ export function matchAll(queries: TermQuery[]): TermQuery {
 
 export function matchAny(queries: TermQuery[]): TermQuery {
   return combineQueries('|', queries);
+}
+
+export function matchExcept(query: TermQuery, excludedQuery: TermQuery): TermQuery {
+  return { operator: '&!', operands: [query, excludedQuery] };
 }
 
 /** Adds every term of `queries` to `terms`, and returns it. */

@@ -1,7 +1,9 @@
 // Orders documents by craft and then location. Keywords only order the documents within one tier.
 import { listCraftLineage, listQualifierWords, type Craft } from './crafts';
+import { isFrequentWord } from './english';
+import { matchKeyword } from './keywordLevels';
 import type { Location } from './locations';
-import type { SoughtCraft } from './queries';
+import type { ParsedQuery, SoughtCraft } from './queries';
 import { buildTerm, matchAll, matchAny, type TermQuery } from './terms';
 import { isStopWord, listNumberForms, listWords } from './tokens';
 
@@ -12,6 +14,8 @@ export interface Tier {
   /** Conditions that show the craft more surely than `conditions` do, strongest first. */
   evidence?: TermQuery[];
 }
+
+const ADJECTIVE_ENDING = /(?:[ai]ble|ed|ful|ous|ive|al|ly|ing|ent|ance)$/;
 
 function listIndexedWords(text: string): string[] {
   const words = listWords(text);
@@ -37,7 +41,7 @@ function matchLocationMention(locations: Location[]): TermQuery {
   );
 }
 
-function formatLocations(locations: Location[]): string {
+export function formatLocations(locations: { name: string }[]): string {
   return [...new Set(locations.map(({ name }) => name))].join(' or ');
 }
 
@@ -97,5 +101,37 @@ export function listCraftTiers(sought: SoughtCraft, locations: Location[]): Tier
     mentionTier,
     ...listBroaderCraftTiers(sought.value, locations),
     { conditions: [isInLocation], heading: `Others in ${formatLocations(locations)}` },
+  ];
+}
+
+/**
+ * People of any discipline are called artists, so in "lippan artist" the first word is the craft, although the
+ * table lacks it. Returns `artistTiers`, after tiers for such a word if the query has one.
+ */
+export function addUnlistedCraftTiers(
+  { crafts, keywords, locations }: ParsedQuery,
+  artistTiers: Tier[],
+): Tier[] {
+  const modifier = keywords.findLast(({ isModifier }) => isModifier);
+  if (crafts.length > 1 || crafts[0]?.words.join() !== 'artist' || !modifier?.forms.length)
+    return artistTiers;
+  if (isFrequentWord(modifier.word) || ADJECTIVE_ENDING.test(modifier.word)) return artistTiers;
+
+  const soughtLocations = locations.map(({ value }) => value);
+  const craftTier = {
+    conditions: [matchKeyword(modifier)],
+    heading: null,
+    evidence: [matchCraft(crafts[0])],
+  };
+  const suffix = locations.length > 0 ? ` in ${formatLocations(soughtLocations)}` : '';
+  const otherTiers = artistTiers.map((tier) => ({
+    ...tier,
+    heading: tier.heading ?? `Other Artists${suffix}`,
+  }));
+  if (locations.length === 0) return [craftTier, ...otherTiers];
+  return [
+    { ...craftTier, conditions: [...craftTier.conditions, matchLocations(soughtLocations)] },
+    { ...craftTier, heading: 'In other cities' },
+    ...otherTiers,
   ];
 }

@@ -7,11 +7,12 @@ import type { PostingLists } from './cache';
 export function estimateMatchCount(lists: PostingLists, query: TermQuery): number {
   if (typeof query === 'string') return lists.get(query)?.size ?? 0;
   const counts = query.operands.map((operand) => estimateMatchCount(lists, operand));
+  if (query.operator === '&!') return counts[0] ?? 0;
   return query.operator === '&' ? Math.min(...counts) : counts.reduce((sum, count) => sum + count, 0);
 }
 
 /** Returns the profiles that match `query`, among `candidates` if given. */
-export function findMatches(
+export function evaluateQuery(
   lists: PostingLists,
   query: TermQuery,
   candidates?: RoaringBitmap32,
@@ -23,8 +24,12 @@ export function findMatches(
   }
   if (query.operator === '|') {
     return query.operands
-      .map((operand) => findMatches(lists, operand, candidates))
+      .map((operand) => evaluateQuery(lists, operand, candidates))
       .reduce((union, matches) => union.orInPlace(matches), new RoaringBitmap32());
+  }
+  if (query.operator === '&!') {
+    const matches = evaluateQuery(lists, query.operands[0], candidates);
+    return RoaringBitmap32.andNot(matches, evaluateQuery(lists, query.operands[1], matches));
   }
 
   // The rarest operand goes first, so that each intersection has a small side.
@@ -32,6 +37,6 @@ export function findMatches(
     (first, second) => estimateMatchCount(lists, first) - estimateMatchCount(lists, second),
   );
   let matches = candidates;
-  for (const operand of operands) matches = findMatches(lists, operand, matches);
+  for (const operand of operands) matches = evaluateQuery(lists, operand, matches);
   return matches ?? new RoaringBitmap32();
 }

@@ -1,7 +1,7 @@
 import { RoaringArenaAllocator, RoaringBitmap32 } from 'roaring-wasm';
 import { buildTerm, collectTerms, type TermQuery } from '../analyser/terms';
 import type { PostingCache, PostingLists } from './cache';
-import { estimateMatchCount, findMatches } from './matching';
+import { estimateMatchCount, evaluateQuery } from './matching';
 
 /** A position in the results, which are ordered by step, then popularity descending, then profile number. */
 export interface Rank {
@@ -10,7 +10,7 @@ export interface Rank {
   profileNumber: number;
 }
 
-interface RankRequest {
+export interface RankRequest {
   steps: TermQuery[];
   /** Only profiles that follow this position are returned. */
   after: Rank;
@@ -42,12 +42,12 @@ function* groupMatchesByPopularity(
   const matchCountEstimate = estimateMatchCount(lists, query);
   let allMatches: RoaringBitmap32 | undefined;
   for (const { popularity, term } of POPULARITY_LEVELS) {
-    const level = findMatches(lists, term);
+    const level = evaluateQuery(lists, term);
     if (level.isEmpty) continue;
     if (matchCountEstimate > Math.max(MIN_COMMON_MATCH_COUNT, level.size * MIN_MATCH_TO_LEVEL_RATIO)) {
-      yield [popularity, findMatches(lists, query, level)];
+      yield [popularity, evaluateQuery(lists, query, level)];
     } else {
-      allMatches ??= findMatches(lists, query);
+      allMatches ??= evaluateQuery(lists, query);
       if (allMatches.isEmpty) return;
       yield [popularity, RoaringBitmap32.and(allMatches, level)];
     }
@@ -63,9 +63,9 @@ function listRanks(lists: PostingLists, { steps, after, limit }: RankRequest): R
       const newMatches = RoaringBitmap32.andNot(matches, earlierMatches);
       earlierMatches.orInPlace(matches);
 
-      const groupOrder = stepIndex - after.stepIndex || after.popularity - popularity;
-      if (groupOrder < 0) continue;
-      if (groupOrder === 0) newMatches.removeRange(0, after.profileNumber + 1);
+      const isCursorStep = stepIndex === after.stepIndex;
+      if (stepIndex < after.stepIndex || (isCursorStep && popularity > after.popularity)) continue;
+      if (isCursorStep && popularity === after.popularity) newMatches.removeRange(0, after.profileNumber + 1);
       for (const profileNumber of newMatches.toArray(limit - ranks.length))
         ranks.push({ stepIndex, popularity, profileNumber });
       if (ranks.length === limit) return ranks;

@@ -1,7 +1,7 @@
 import { describePerson } from '@/lib/format';
 import { SPACING } from '@/theme/layout';
 import type { PersonCard } from '@crewfolk/contract/people';
-import type { PersonResult } from '@crewfolk/contract/search';
+import { NO_MATCHES, type PersonResult } from '@crewfolk/contract/search';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../AppText';
@@ -22,14 +22,13 @@ interface Props {
 }
 
 const SHOWN_HASHTAG_COUNT = 3;
-const NO_MATCHES: PersonResult['matches'] = { displayName: [], bio: [], hashtags: [] };
 
 const renderNameMatch = (text: string): ReactNode => (
   <AppText variant="subheader" color="accent">
     {text}
   </AppText>
 );
-const renderBioMatch = (text: string): ReactNode => <AppText variant="detailBold">{text}</AppText>;
+const renderDetailMatch = (text: string): ReactNode => <AppText variant="detailBold">{text}</AppText>;
 
 export function PersonCardView({
   person,
@@ -38,8 +37,9 @@ export function PersonCardView({
   onOpenWork,
   children,
 }: Props): ReactNode {
-  const { displayName, bio, instagramHandle, thumbnail } = person;
+  const { displayName, handle, bio, city, instagramHandle, thumbnail } = person;
   const hashtags = [...new Set([...matches.hashtags, ...person.hashtags])].slice(0, SHOWN_HASHTAG_COUNT);
+  const isCityMatched = city !== null && matches.fields.includes('city');
 
   return (
     <Card role="article" aria-label={displayName}>
@@ -55,10 +55,20 @@ export function PersonCardView({
               />
             </AppText>
             <AppText variant="detail" color="secondary" numberOfLines={2}>
-              {describePerson(person)}
+              {describePerson(isCityMatched ? { ...person, city: null } : person)}
+              {isCityMatched && <> · {renderDetailMatch(city)}</>}
             </AppText>
+            {matches.fields.includes('handle') && (
+              <AppText variant="detailBold" numberOfLines={1}>
+                @{handle}
+              </AppText>
+            )}
             {instagramHandle && (
-              <IconText icon="logo-instagram" numberOfLines={1}>
+              <IconText
+                icon="logo-instagram"
+                isBold={matches.fields.includes('instagramHandle')}
+                numberOfLines={1}
+              >
                 @{instagramHandle}
               </IconText>
             )}
@@ -78,7 +88,7 @@ export function PersonCardView({
           onPress={onOpenProfile}
           suppressHighlighting
         >
-          <HighlightedText text={bio} ranges={matches.bio} renderMatch={renderBioMatch} />
+          <HighlightedText text={bio} ranges={matches.bio} renderMatch={renderDetailMatch} />
         </AppText>
       )}
       <HashtagLinks hashtags={hashtags} matchedHashtags={matches.hashtags} isSingleLine />
