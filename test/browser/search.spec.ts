@@ -1,3 +1,4 @@
+import { profileRoutes } from '@crewfolk/contract/profiles';
 import { createUniqueName } from '../support/apiClient';
 import { getButton, getCard, scrollList, searchFor } from './support/actions';
 import { checkScreen } from './support/checkScreen';
@@ -45,6 +46,38 @@ test('More in a crew search searches for that craft alone', async () => {
   await getButton(page, 'More Drummers').click();
   await expect(page.getByRole('searchbox')).toHaveValue('drummer in pune');
 });
+
+test('a crew names the craft that nobody has', async () => {
+  await page.getByRole('checkbox', { name: 'On Instagram' }).click();
+  await searchFor(page, '@kabir drummer and puppeteer in pune');
+  await expect(page.getByText('No Puppeteers match yet.')).toBeVisible();
+  await checkScreen(page, 'search-crew-missing-craft');
+});
+
+test('a filter that is set stays in view beside many chips', async () => {
+  await searchFor(page, 'drummer, dop and mua in pune');
+  await getButton(page, 'Remove Pune').waitFor();
+  await page.getByRole('checkbox', { name: 'On Instagram' }).click();
+  await expect(page.getByRole('checkbox', { name: 'On Instagram', checked: true })).toBeInViewport();
+});
+
+for (const [title, queriesBetween] of [
+  ['submitting the same search again shows an edit', []],
+  ['returning to an earlier search shows an edit', ['#nobodyhasthis']],
+]) {
+  test(title, async () => {
+    const hashtag = createUniqueName('tag');
+    const creator = await createUser({ displayName: 'Old Name', hashtags: [hashtag] });
+    await searchFor(page, `#${hashtag}`);
+    await getCard(page, 'Old Name').waitFor();
+
+    for (const query of queriesBetween) await searchFor(page, query);
+    await creator.call(profileRoutes.updateMe, { displayName: 'New Name' });
+    await searchFor(page, `#${hashtag}`);
+
+    await expect(getCard(page, 'New Name')).toBeVisible();
+  });
+}
 
 test('filters alone browse', async () => {
   await getButton(page, 'Discipline').click();

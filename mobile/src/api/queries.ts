@@ -18,6 +18,8 @@ export interface QueryOptions<Output> {
   enabled?: boolean;
   /** Shows the previous input's data while the new input loads. */
   keepsPreviousData?: boolean;
+  /** Forgets an input's data when the input changes, so that returning to it never shows an old answer. */
+  discardsUnusedData?: boolean;
   /** Receives each response with the time at which its request started. */
   onResponse?: (output: Output, requestedAt: number) => void;
 }
@@ -49,6 +51,18 @@ async function fetchRoute<Input extends object, Output>(
   return output;
 }
 
+function convertOptions({ enabled, keepsPreviousData, discardsUnusedData }: QueryOptions<never>): {
+  enabled?: boolean;
+  placeholderData?: typeof keepPreviousData;
+  gcTime?: number;
+} {
+  return {
+    enabled,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    ...(discardsUnusedData && { gcTime: 0 }),
+  };
+}
+
 export function useApiQuery<Input extends object, Output>(
   route: Route<Input, Output>,
   input: NoInfer<Input>,
@@ -57,8 +71,7 @@ export function useApiQuery<Input extends object, Output>(
   return useQuery({
     queryKey: getQueryKey(route, input),
     queryFn: ({ signal }) => fetchRoute(route, input, signal, options),
-    enabled: options.enabled,
-    placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
+    ...convertOptions(options),
   });
 }
 
@@ -82,8 +95,7 @@ export function usePagedQuery<Input extends PageInput, PageType extends Page<{ i
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next,
     select: flattenPages,
-    enabled: options.enabled,
-    placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
+    ...convertOptions(options),
   });
 }
 

@@ -1,6 +1,6 @@
 import { useColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -59,10 +59,11 @@ export function ChipGroup({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** Chips in one line that scrolls from edge to edge of the screen. */
-export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+export function ChipRow({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }): ReactNode {
   return (
     <View>
       <ScrollView
+        ref={ref}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

@@ -1,4 +1,7 @@
-import { shortenSearchText, type SearchFilters } from '@crewfolk/contract/search';
+import { invalidateRoutes } from '@/api/queryClient';
+import { eventRoutes } from '@crewfolk/contract/events';
+import { listingRoutes } from '@crewfolk/contract/marketplace';
+import { searchRoutes, shortenSearchText, type SearchFilters } from '@crewfolk/contract/search';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -55,6 +58,9 @@ export function saveRecentQuery(): void {
 }
 
 export function submitSearch(text: string): void {
+  // An unchanged query would otherwise send no request.
+  if (shortenSearchText(text) === useSearchStore.getState().query)
+    invalidateRoutes([searchRoutes.searchPeople, listingRoutes.search, eventRoutes.search]);
   setSearchText(text);
   saveRecentQuery();
 }

@@ -1,6 +1,8 @@
 import type { PagedData } from '@/api/queries';
+import { AppText } from '@/components/AppText';
 import { PagedList } from '@/components/PagedList';
 import { setSearchFilters } from '@/store/searchStore';
+import { SPACING } from '@/theme/layout';
 import {
   NO_CREATORS_MESSAGE,
   type PersonResult,
@@ -10,6 +12,7 @@ import {
 import type { FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { ResultRow } from './ResultRow';
 import { WorkSheet } from './WorkSheet';
 
@@ -28,6 +31,8 @@ const CLEAR_FILTERS_ACTION = {
 export function PeopleResults({ results, searchQuery, filters }: Props): ReactNode {
   const listRef = useRef<FlashListRef<PersonResult>>(null);
   const [sheetPerson, setSheetPerson] = useState<PersonResult | null>(null);
+  const message = results.data?.firstPage?.message;
+  const hasResults = Boolean(results.data?.items.length);
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [searchQuery, filters]);
 
@@ -38,9 +43,16 @@ export function PeopleResults({ results, searchQuery, filters }: Props): ReactNo
         query={results}
         emptyState={{
           icon: 'search-outline',
-          message: results.data?.firstPage?.message ?? NO_CREATORS_MESSAGE,
+          message: message ?? NO_CREATORS_MESSAGE,
           action: Object.values(filters).some(Boolean) ? CLEAR_FILTERS_ACTION : undefined,
         }}
+        ListHeaderComponent={
+          message && hasResults ? (
+            <AppText variant="detail" color="secondary" style={styles.message}>
+              {message}
+            </AppText>
+          ) : null
+        }
         renderItem={({ item, index }) => (
           <ResultRow
             person={item}
@@ -56,3 +68,7 @@ export function PeopleResults({ results, searchQuery, filters }: Props): ReactNo
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { paddingBottom: SPACING.xs },
+});

@@ -1,39 +1,59 @@
 import { Chip, ChipRow } from '@/components/Chip';
 import { CityFilterChip, DisciplineFilterChip } from '@/components/FilterChips';
 import { setSearchFilters, setSearchText, useSearchStore } from '@/store/searchStore';
-import type { QueryChip } from '@crewfolk/contract/search';
-import type { ReactNode } from 'react';
+import type { QueryChip, SearchFilters } from '@crewfolk/contract/search';
+import { useEffect, useRef, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 
-/** What the query was understood as, then the hard filters. */
+const FILTER_NAMES = ['discipline', 'city', 'instagram'] as const;
+
+/** The filters that are set come first, so none limits the results unseen; then the query's chips. */
 export function SearchChips({ queryChips }: { queryChips: QueryChip[] }): ReactNode {
   const filters = useSearchStore((state) => state.filters);
   const isPeopleTab = useSearchStore((state) => state.tab === 'people');
-  return (
-    <ChipRow>
-      {queryChips.map(({ label, remainingQuery }) => (
-        <Chip
-          key={label}
-          variant="soft"
-          label={label}
-          accessibilityLabel={`Remove ${label}`}
-          trailingIcon="close"
-          onPress={() => setSearchText(remainingQuery)}
-        />
-      ))}
+  const rowRef = useRef<ScrollView>(null);
+  useEffect(() => rowRef.current?.scrollTo({ x: 0 }), [filters]);
+
+  const filterChips: Record<keyof SearchFilters, ReactNode> = {
+    discipline: (
       <DisciplineFilterChip
+        key="discipline"
         value={filters.discipline}
         onChange={(discipline) => setSearchFilters({ ...filters, discipline })}
       />
-      <CityFilterChip value={filters.city} onChange={(city) => setSearchFilters({ ...filters, city })} />
-      {isPeopleTab && (
-        <Chip
-          variant="toggle"
-          icon="logo-instagram"
-          label="On Instagram"
-          isSelected={filters.instagram}
-          onPress={() => setSearchFilters({ ...filters, instagram: filters.instagram ? undefined : true })}
-        />
-      )}
-    </ChipRow>
-  );
+    ),
+    city: (
+      <CityFilterChip
+        key="city"
+        value={filters.city}
+        onChange={(city) => setSearchFilters({ ...filters, city })}
+      />
+    ),
+    instagram: isPeopleTab && (
+      <Chip
+        key="instagram"
+        variant="toggle"
+        icon="logo-instagram"
+        label="On Instagram"
+        isSelected={filters.instagram}
+        onPress={() => setSearchFilters({ ...filters, instagram: filters.instagram ? undefined : true })}
+      />
+    ),
+  };
+
+  const chips = [
+    ...FILTER_NAMES.filter((name) => filters[name]).map((name) => filterChips[name]),
+    ...queryChips.map(({ label, remainingQuery }) => (
+      <Chip
+        key={label}
+        variant="soft"
+        label={label}
+        accessibilityLabel={`Remove ${label}`}
+        trailingIcon="close"
+        onPress={() => setSearchText(remainingQuery)}
+      />
+    )),
+    ...FILTER_NAMES.filter((name) => !filters[name]).map((name) => filterChips[name]),
+  ];
+  return <ChipRow ref={rowRef}>{chips}</ChipRow>;
 }

@@ -33,6 +33,7 @@ export function SearchScreen(): ReactNode {
   const getOptions = (name: SearchTab): QueryOptions<unknown> => ({
     enabled: isShown(name),
     keepsPreviousData: isShown(name),
+    discardsUnusedData: true,
   });
   const input = { q: query, ...filters };
   const results = {
