@@ -18,7 +18,7 @@ function forbidImports(workspace, forbiddenWorkspaces) {
 }
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '.cache/', '.data/', 'coverage/', 'test-results/']),
+  globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', '.data/', 'coverage/', 'test-results/']),
   expoConfig,
   {
     settings: {

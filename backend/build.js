@@ -1,11 +1,16 @@
 import { readFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
 import { build } from 'esbuild';
 
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+const { positionals, values } = parseArgs({
+  allowPositionals: true,
+  options: { outdir: { type: 'string', default: 'dist' } },
+});
 
 await build({
-  entryPoints: ['src/main.ts', 'src/reindex.ts'],
-  outdir: 'dist',
+  entryPoints: positionals.length > 0 ? positionals : ['src/main.ts', 'src/reindex.ts'],
+  outdir: values.outdir,
   bundle: true,
   platform: 'node',
   format: 'esm',
