@@ -78,6 +78,21 @@ test("a host in another time zone enters the venue's time", async ({ openApp }) 
   ]);
 });
 
+test('a calendar day is a 44-point target on a 320-point screen', async ({ openApp }) => {
+  const page = await openApp(host, '/events/new', { viewport: { width: 320, height: 640 } });
+
+  await getButton(page, 'Date: Choose a date').click();
+
+  // Seven consecutive days cover every column.
+  for (let day = 10; day < 17; day += 1) {
+    const button = getButton(page, String(day));
+    const { width, height } = await button.boundingBox();
+    expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
+    await expect(button).toBeInViewport({ ratio: 1 });
+  }
+  await checkScreen(page, 'event-calendar');
+});
+
 test('a booking, a change and a cancellation each open from their notification', async ({ openApp }) => {
   const { id } = await createEvent(host, EVENING_IN_PUNE);
   await guest.call(bookingRoutes.book, { id });

@@ -13,6 +13,9 @@ interface Props {
   onSelect: (date: PlainDate) => void;
 }
 
+/** Seven touch targets, plus a point because the library's columns add up to 99.9% of the width. */
+export const MIN_CALENDAR_WIDTH = 7 * MIN_TOUCH_SIZE + 1;
+
 const MONDAY = 1;
 const CALENDAR_COMPONENTS = {
   IconPrev: <Icon name="chevron-back" color="accent" />,

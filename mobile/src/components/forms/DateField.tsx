@@ -11,7 +11,7 @@ import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Dialog } from '../overlays/Dialog';
 import { Touchable } from '../Touchable';
-import { Calendar } from './Calendar';
+import { Calendar, MIN_CALENDAR_WIDTH } from './Calendar';
 import { Field } from './Field';
 
 interface Props {
@@ -45,7 +45,11 @@ export function DateField({ name, label, isOptional = false, isInline = false }:
   const calendar = <Calendar value={value} onSelect={selectDate} />;
 
   function openCalendarDialog(): void {
-    openDialog(<Dialog title={label}>{calendar}</Dialog>);
+    openDialog(
+      <Dialog title={label} isWide>
+        <View style={styles.dialogCalendar}>{calendar}</View>
+      </Dialog>,
+    );
   }
 
   function toggleCalendar(): void {
@@ -93,4 +97,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   toggle: { flex: 1, gap: SPACING.sm, minHeight: 46, paddingLeft: 14 },
   dateText: { flex: 1 },
+  // On a narrow screen it extends into the dialog's padding.
+  dialogCalendar: { alignSelf: 'center', width: '100%', minWidth: MIN_CALENDAR_WIDTH },
 });

@@ -12,10 +12,12 @@ interface Props {
   title: string;
   /** `false` while a tap outside or the back button would lose typed text. */
   isDismissible?: boolean;
+  /** Narrows the side margins, for content that needs nearly all of a 320-point screen. */
+  isWide?: boolean;
   children: ReactNode;
 }
 
-export function Dialog({ title, isDismissible = true, children }: Props): ReactNode {
+export function Dialog({ title, isDismissible = true, isWide = false, children }: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   function dismissDialog(): void {
@@ -26,6 +28,7 @@ export function Dialog({ title, isDismissible = true, children }: Props): ReactN
   const panelStyle = {
     marginTop: insets.top + SPACING.md,
     marginBottom: insets.bottom + SPACING.sm,
+    marginHorizontal: isWide ? SPACING.xs : SPACING.sm,
     backgroundColor: colors.card,
     borderColor: colors.border,
   };
@@ -69,6 +72,6 @@ export function DialogHost({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  panel: { flexGrow: 0, marginHorizontal: SPACING.sm, borderWidth: 1, borderRadius: RADIUS.hero },
+  panel: { flexGrow: 0, borderWidth: 1, borderRadius: RADIUS.hero },
   content: { gap: 12, padding: 20 },
 });
