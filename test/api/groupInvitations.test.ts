@@ -224,6 +224,26 @@ describe('candidates', () => {
     await inviteUsers(owner, group, [invitee]);
     expect(await listCandidates()).toMatchObject([{ inviteState: 'invited' }, { inviteState: 'member' }]);
   });
+
+  test('who can be invited precede newer members and invitees, across pages', async () => {
+    const invitableUsers = await server.createUsers(22);
+    const invitedUsers = await server.createUsers(22);
+    for (const user of invitableUsers) await owner.call(followRoutes.follow, { id: user.id });
+    await inviteUsers(owner, group, invitedUsers);
+    await connectUsers(owner, member);
+    const expectedIds = [...invitedUsers, member, ...invitableUsers].map(({ id }) => id).reverse();
+    expect((await listCandidates()).map(({ id }) => id)).toEqual(expectedIds);
+  });
+
+  test('list a former member once', async () => {
+    await removeMember(owner, group, member);
+    expect(await listCandidates()).toMatchObject([{ id: member.id, inviteState: 'invitable' }]);
+  });
+
+  test('exclude a member who is neither a connection nor a followee', async () => {
+    await owner.call(followRoutes.unfollow, { id: member.id });
+    expect(await listCandidates()).toEqual([]);
+  });
 });
 
 test('a profile offers only the groups in which the viewer may invite', async () => {

@@ -10,6 +10,7 @@ import { USER_IS_VISIBLE } from '../people/visibility';
 import { buildNameMatchSql, buildNamePatterns } from '../search/nameFilter';
 import { loadGroup } from './access';
 import { GROUP_COLUMNS, INVITE_STATE, INVITEES_JSON, MEMBERS_JSON } from './columns';
+import { decodeSectionCursor } from './sectionedPages';
 
 const GROUP_LIST_COLUMNS = `${GROUP_COLUMNS}, concat(m.updated_at, '|', m.group_id) AS cursor`;
 
@@ -68,12 +69,21 @@ export async function listGroupsForInvitee(
   return buildPage(rows);
 }
 
-/** One page of a table that links the viewer to other users, after the keyset `$2`, `$3` and matching `$5`. */
+// Candidates are listed by section, highest first. In their SQL, `$4` is the group, `$5` the name filter, and
+// `$6`, `$2`, `$3` the keyset.
+const INVITABLE_SECTION = 1;
+const UNINVITABLE_SECTION = 0;
+
+const CANDIDATE_IS_LISTED = `u.is_active AND ${buildNameMatchSql('$5')}`;
+const CANDIDATE_STATE = `(SELECT ${INVITE_STATE} FROM groups g WHERE g.id = $4)`;
+
+/** One page of the invitable users in a table that links the viewer to other users. */
 function buildLinkPageSql(table: string, otherColumn: string, condition: string): string {
   // With a join in place of the subquery, the planner scans `users` instead of following the link's index.
-  return `(SELECT link.created_at, link.${otherColumn} AS id FROM ${table} link
-    WHERE ${condition} AND (link.created_at, link.${otherColumn}) < ($2, $3)
-      AND (SELECT u.is_active AND ${buildNameMatchSql('$5')} FROM users u WHERE u.id = link.${otherColumn})
+  return `(SELECT ${INVITABLE_SECTION} AS section, link.created_at, link.${otherColumn} AS id FROM ${table} link
+    WHERE $6 >= ${INVITABLE_SECTION} AND ${condition} AND (link.created_at, link.${otherColumn}) < ($2, $3)
+      AND (SELECT ${CANDIDATE_IS_LISTED} AND ${CANDIDATE_STATE} = 'invitable'
+        FROM users u WHERE u.id = link.${otherColumn})
     ORDER BY link.created_at DESC, link.${otherColumn} DESC LIMIT ${PAGE_QUERY_LIMIT})`;
 }
 
@@ -85,18 +95,33 @@ const UNCONNECTED_FOLLOWEE_PAGE = buildLinkPageSql(
    AND NOT EXISTS (SELECT FROM connection_edges WHERE user_id = $1 AND peer_id = link.followee_id OFFSET 0)`,
 );
 
+// Starts from the group's rows, because the viewer can have thousands of links and few of them match.
+const UNINVITABLE_CANDIDATES = `(SELECT * FROM (
+    SELECT ${UNINVITABLE_SECTION} AS section, coalesce(
+      (SELECT created_at FROM connection_edges WHERE user_id = $1 AND peer_id = u.id),
+      (SELECT created_at FROM follows WHERE follower_id = $1 AND followee_id = u.id)) AS created_at, u.id
+    FROM users u
+    WHERE u.id = ANY(ARRAY(
+        SELECT user_id FROM group_members WHERE group_id = $4
+        UNION ALL SELECT invitee_id FROM group_invitations WHERE group_id = $4 AND inviter_id = $1))
+      AND ${CANDIDATE_IS_LISTED} AND ${CANDIDATE_STATE} <> 'invitable'
+  ) link WHERE link.created_at IS NOT NULL)`;
+
 export async function listInviteCandidates(
   { db, viewerId }: UserContext,
   { id: groupId, cursor, q = '' }: IdInput & PeopleListInput,
 ): Promise<Page<WithInviteState<PersonSummary>>> {
   await loadGroup(db, viewerId, groupId);
+  const [section, ...keyset] = decodeSectionCursor(cursor);
   const rows = await queryRows<CursorRow<WithInviteState<PersonSummary>>>(
     db,
-    `SELECT ${PERSON_SUMMARY_COLUMNS}, concat(candidate.created_at, '|', u.id) AS cursor,
-       (SELECT ${INVITE_STATE} FROM groups g WHERE g.id = $4) AS "inviteState"
-     FROM (${CONNECTION_PAGE} UNION ALL ${UNCONNECTED_FOLLOWEE_PAGE}) candidate JOIN users u USING (id)
-     ORDER BY candidate.created_at DESC, candidate.id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
-    [viewerId, ...decodeCursor(cursor), groupId, buildNamePatterns(q)],
+    `SELECT ${PERSON_SUMMARY_COLUMNS}, ${CANDIDATE_STATE} AS "inviteState",
+       concat(candidate.section, '|', candidate.created_at, '|', u.id) AS cursor
+     FROM (${CONNECTION_PAGE} UNION ALL ${UNCONNECTED_FOLLOWEE_PAGE} UNION ALL ${UNINVITABLE_CANDIDATES}) candidate
+     JOIN users u USING (id)
+     WHERE (candidate.section, candidate.created_at, candidate.id) < ($6, $2, $3)
+     ORDER BY candidate.section DESC, candidate.created_at DESC, candidate.id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
+    [viewerId, ...keyset, groupId, buildNamePatterns(q), section],
   );
   return buildPage(rows);
 }

@@ -18,7 +18,9 @@ interface SectionedQuery {
 
 const MAX_SECTION = 9;
 
-function decodeSectionCursor(cursor: string | undefined): [section: number, timestamp: string, id: string] {
+export function decodeSectionCursor(
+  cursor: string | undefined,
+): [section: number, timestamp: string, id: string] {
   if (!cursor) return [MAX_SECTION, ...decodeCursor(undefined)];
   const [, section, keyset] = /^(\d)\|(.+)$/.exec(Buffer.from(cursor, 'base64url').toString()) ?? [];
   if (!section || !keyset) throw createInvalidCursorError();
