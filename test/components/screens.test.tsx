@@ -1,9 +1,10 @@
+import { Icon } from '@/components/Icon';
 import { authRoutes } from '@crewfolk/contract/auth';
 import { blockRoutes, connectionRoutes } from '@crewfolk/contract/connections';
 import { ApiError } from '@crewfolk/contract/errors';
 import { notificationRoutes } from '@crewfolk/contract/notifications';
 import { profileRoutes } from '@crewfolk/contract/profiles';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { server } from './support/memoryServer';
 import { buildPerson, buildRelationship, buildSample, TIMESTAMP } from './support/records';
 import { currentUser, renderApp, renderScreen } from './support/renderApp';
@@ -37,6 +38,21 @@ test.each([
   await renderScreen(name, params);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each([
+  ['support_reply', 'help-buoy-outline'],
+  ['event_cancelled', 'calendar-outline'],
+])("a notification of type %s shows its own icon, not a deleted user's", async (type, expectedIcon) => {
+  server.setItems(notificationRoutes.list, [
+    { id: person.id, type, actor: null, read: true, createdAt: TIMESTAMP },
+  ]);
+
+  await renderScreen('Notifications');
+
+  const row = await screen.findByRole('button', { name: /replied|cancelled/ });
+  const [avatarIcon] = within(row).UNSAFE_getAllByType(Icon);
+  expect(avatarIcon.props.name).toBe(expectedIcon);
 });
 
 test('sign-in saves the token in the token store', async () => {

@@ -3,13 +3,15 @@ import type { PersonSummary } from '@crewfolk/contract/people';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { RemoteImage } from './RemoteImage';
 
 interface Props {
   /** `null` for someone who is no longer available. */
   person: Pick<PersonSummary, 'id' | 'displayName' | 'avatarUrl'> | null;
   size?: number;
+  /** Replaces the silhouette, for something that is not a person. */
+  icon?: IconName;
 }
 
 function getInitials(displayName: string): string {
@@ -17,12 +19,13 @@ function getInitials(displayName: string): string {
   return (first + (others.at(-1) ?? '')).toUpperCase();
 }
 
-export function Avatar({ person, size = 48 }: Props): ReactNode {
+export function Avatar({ person, size = 48, icon }: Props): ReactNode {
   const colors = useColors();
   const initials = getInitials(person?.displayName ?? '');
   const backgroundColor = person
     ? colors.avatars[parseInt(person.id.slice(-2), 16) % colors.avatars.length]
     : colors.raised;
+  const silhouetteColor = person ? 'onPrimary' : 'secondary';
 
   return (
     <View
@@ -39,7 +42,7 @@ export function Avatar({ person, size = 48 }: Props): ReactNode {
           {initials}
         </AppText>
       ) : (
-        <Icon name="person" size={size / 2} color={person ? 'onPrimary' : 'secondary'} />
+        <Icon name={icon ?? 'person'} size={size / 2} color={icon ? 'accent' : silhouetteColor} />
       )}
       {person?.avatarUrl && <RemoteImage url={person.avatarUrl} />}
     </View>

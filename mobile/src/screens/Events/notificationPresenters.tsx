@@ -15,6 +15,7 @@ export const EVENT_PRESENTERS: Record<EventNotificationType, NotificationPresent
     openTarget: openEvent,
   },
   event_cancelled: {
+    icon: 'calendar-outline',
     getText: ({ subject }) => `“${subject}” was cancelled, and your booking with it.`,
     openTarget: openEvent,
   },

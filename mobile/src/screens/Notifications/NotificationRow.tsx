@@ -19,7 +19,7 @@ export function NotificationRow({ notification, isNew }: Props): ReactNode {
   // A newer server can send a type that this version of the app lacks.
   if (!(type in NOTIFICATION_PRESENTERS)) return null;
 
-  const { getText, openTarget, renderActions } = NOTIFICATION_PRESENTERS[type];
+  const { icon, getText, openTarget, renderActions } = NOTIFICATION_PRESENTERS[type];
   const title = (
     <AppText>
       {actor && <AppText variant="bodyBold">{actor.displayName} </AppText>}
@@ -32,7 +32,7 @@ export function NotificationRow({ notification, isNew }: Props): ReactNode {
         title={title}
         subtitle={joinDetails([isNew && 'New', formatElapsedTime(createdAt)])}
         subtitleColor={isNew ? 'accent' : 'secondary'}
-        leading={<Avatar person={actor} />}
+        leading={<Avatar person={actor} icon={icon} />}
         onPress={() => openTarget(notification)}
       />
       {renderActions?.(notification)}

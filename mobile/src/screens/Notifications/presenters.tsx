@@ -1,3 +1,4 @@
+import type { IconName } from '@/components/Icon';
 import { RelationshipButtons } from '@/components/people/RelationshipButtons';
 import { navigationRef, openProfile, openThread } from '@/navigation/actions';
 import type { Notification, NotificationType } from '@crewfolk/contract/notifications';
@@ -8,6 +9,8 @@ import { MARKETPLACE_PRESENTERS } from '../Marketplace/notificationPresenters';
 
 /** How one type of notification reads and behaves. */
 export interface NotificationPresenter {
+  /** The avatar of a type that has no actor. */
+  icon?: IconName;
   /** The sentence that follows the actor's name, or stands alone when there is no actor. */
   getText: (notification: Notification) => string;
   openTarget: (notification: Notification) => void;
@@ -41,6 +44,7 @@ export const NOTIFICATION_PRESENTERS: Record<NotificationType, NotificationPrese
     openTarget: ({ refId }) => openThread(refId),
   },
   support_reply: {
+    icon: 'help-buoy-outline',
     getText: () => 'Crewfolk support replied to you.',
     openTarget: ({ refId }) => openThread(refId),
   },
