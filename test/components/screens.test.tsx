@@ -4,6 +4,7 @@ import { blockRoutes, connectionRoutes } from '@crewfolk/contract/connections';
 import { ApiError } from '@crewfolk/contract/errors';
 import { notificationRoutes } from '@crewfolk/contract/notifications';
 import { profileRoutes } from '@crewfolk/contract/profiles';
+import { pushRoutes } from '@crewfolk/contract/push';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { server } from './support/memoryServer';
 import { buildPerson, buildRelationship, buildSample, TIMESTAMP } from './support/records';
@@ -100,4 +101,16 @@ test('a failed load can be retried', async () => {
   fireEvent.press(retryButton);
 
   expect(await screen.findByText('Kabir Deshmukh')).toBeOnTheScreen();
+});
+
+describe('push', () => {
+  test.each([
+    ['a granted permission registers the token', 'device-token', [{ token: 'device-token' }]],
+    ['a denied permission registers nothing', null, []],
+  ])('%s', async (_description, token, expectedInputs) => {
+    server.setResponse(pushRoutes.registerToken, {});
+    const push = { register: async () => token, onReceive: () => jest.fn() };
+    await renderScreen('Notifications', undefined, { services: { push } });
+    expect(server.getInputs(pushRoutes.registerToken)).toMatchObject(expectedInputs);
+  });
 });
