@@ -58,6 +58,14 @@ test('several changes to one profile apply in order', async () => {
   expect(await readList('#jazz')).toEqual([asha.profileNumber]);
 });
 
+test('a backlog longer than one response is applied whole', async () => {
+  await server.queryRows(
+    'INSERT INTO posting_changes (profile_number) SELECT 0 FROM generate_series(1, 250)',
+  );
+  await kabir.call(profileRoutes.updateMe, { hashtags: ['jazz'] });
+  expect(await readList('#jazz')).toEqual([asha.profileNumber, kabir.profileNumber]);
+});
+
 test('a list stays current while only others are read', async () => {
   await kabir.call(profileRoutes.updateMe, { hashtags: ['jazz'] });
   await readList('#folk');

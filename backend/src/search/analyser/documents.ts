@@ -16,6 +16,9 @@ export interface SearchDocument {
   city: string | null;
 }
 
+// Each is paired with every craft of the document.
+const MAX_PAIRED_TOWN_WORD_COUNT = 6;
+
 function buildTerms(type: TermType, values: string[]): string[] {
   return values.map((value) => buildTerm(type, value));
 }
@@ -34,7 +37,9 @@ function listCraftTerms(
   disciplines: Discipline[],
   { cityKeys, townWords }: { cityKeys: string[]; townWords: string[] },
 ): string[] {
-  const nonCityWords = townWords.filter((word) => !cityIndex.findExact(word));
+  const nonCityWords = townWords
+    .filter((word) => !cityIndex.findExact(word))
+    .slice(0, MAX_PAIRED_TOWN_WORD_COUNT);
   const practised = evidence.filter(({ isPractised }) => isPractised);
   const practisedCraftIds = [...disciplines, ...listCraftIds(practised, disciplines)];
   return [

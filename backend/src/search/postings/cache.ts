@@ -1,7 +1,7 @@
 import { RoaringBitmap32 } from 'roaring-wasm';
 import type { Database } from '../../core/database';
 import { ListStore } from './listStore';
-import { queryPostingUpdate, type PostingChange } from './queries';
+import { queryPostingUpdate, type PostingUpdate } from './queries';
 
 /** The numbers of the profiles that have each term. */
 export type PostingLists = ReadonlyMap<string, RoaringBitmap32>;
@@ -10,6 +10,13 @@ export type PostingLists = ReadonlyMap<string, RoaringBitmap32>;
 interface Batch {
   terms: Set<string>;
   lists: Promise<PostingLists>;
+}
+
+function buildLists(terms: string[], { chunks }: PostingUpdate): PostingLists {
+  const lists = new Map(terms.map((term) => [term, new RoaringBitmap32()]));
+  for (const { term, profileNumbers } of chunks) lists.get(term)?.addMany(profileNumbers);
+  for (const list of lists.values()) list.shrinkToFit();
+  return lists;
 }
 
 /**
@@ -41,8 +48,9 @@ export class PostingCache {
     return this.waitingBatch.lists.then(reader);
   }
 
-  /** Frees every bitmap. No read may be in progress. */
-  dispose(): void {
+  /** Frees every bitmap, after the reads in progress. */
+  async dispose(): Promise<void> {
+    await Promise.allSettled([this.lastBatch?.lists]);
     this.store.clear();
     this.store.freeRemovedLists();
   }
@@ -63,39 +71,45 @@ export class PostingCache {
     const missingTerms: string[] = [];
     for (const term of terms) {
       const list = this.store.getList(term);
-      lists.set(term, list ?? new RoaringBitmap32());
-      if (!list) missingTerms.push(term);
+      if (list) lists.set(term, list);
+      else missingTerms.push(term);
     }
-    const { lastChangeId, changes, chunks } = await queryPostingUpdate(
-      this.db,
-      this.lastChangeId,
-      missingTerms,
-    );
-    // The previous batch's readers have finished by now.
+    const update = await queryPostingUpdate(this.db, this.lastChangeId, missingTerms);
+    // Only after the await, by when the previous batch's readers have finished.
     this.store.freeRemovedLists();
 
-    const hasMissedChanges =
-      this.lastChangeId !== null && lastChangeId !== this.lastChangeId && changes.length === 0;
-    this.lastChangeId = lastChangeId;
-    if (hasMissedChanges) {
-      this.store.clear();
-      return this.refreshLists(terms);
+    if (!this.applyUpdate(update)) {
+      // Catches up without loading any list, and then starts again.
+      const emptyLists = await this.refreshLists(new Set());
+      return terms.size > 0 ? this.refreshLists(terms) : emptyLists;
     }
-
-    for (const change of changes) this.applyChange(change);
-    for (const { term, profileNumbers } of chunks) lists.get(term)?.addMany(profileNumbers);
-    for (const term of missingTerms) lists.get(term)?.shrinkToFit();
-    // Storing can evict a list, which would then miss later changes, so it comes last.
-    const grownTerms = new Set([...changes.flatMap(({ addedTerms }) => addedTerms), ...missingTerms]);
-    for (const term of grownTerms) {
-      const list = lists.get(term) ?? this.store.getList(term);
-      if (list) this.store.setList(term, list);
+    for (const [term, list] of buildLists(missingTerms, update)) {
+      this.store.setList(term, list);
+      lists.set(term, list);
     }
     return lists;
   }
 
-  private applyChange({ profileNumber, addedTerms, removedTerms }: PostingChange): void {
-    for (const term of addedTerms) this.store.getList(term)?.add(profileNumber);
-    for (const term of removedTerms) this.store.getList(term)?.delete(profileNumber);
+  /** Returns whether the lists that the store held before are now as current as `update`. */
+  private applyUpdate({ changes, lastChangeId }: PostingUpdate): boolean {
+    this.lastChangeId ??= lastChangeId;
+    const hasMissedChanges = changes.length === 0 && this.lastChangeId !== lastChangeId;
+    if (hasMissedChanges) {
+      this.store.clear();
+      this.lastChangeId = lastChangeId;
+      return false;
+    }
+
+    for (const { id, profileNumber, addedTerms, removedTerms } of changes) {
+      for (const term of addedTerms) this.store.getList(term)?.add(profileNumber);
+      for (const term of removedTerms) this.store.getList(term)?.delete(profileNumber);
+      this.lastChangeId = id;
+    }
+    // Growth can evict a list, which would then miss later changes, so it is recorded last.
+    for (const term of new Set(changes.flatMap(({ addedTerms }) => addedTerms))) {
+      const list = this.store.getList(term);
+      if (list) this.store.setList(term, list);
+    }
+    return this.lastChangeId === lastChangeId;
   }
 }

@@ -1,24 +1,29 @@
 import { queryRow, queryRows, type Queryable } from '../../core/database';
 
-export interface PostingChange {
+interface PostingChange {
+  id: string;
   profileNumber: number;
   addedTerms: string[];
   removedTerms: string[];
 }
 
-interface PostingUpdate {
+export interface PostingUpdate {
   lastChangeId: string;
-  /** In commit order. Empty if the log no longer holds the change that they should follow. */
+  /** The next changes, in commit order. Empty if the log no longer holds the change that they should follow. */
   changes: PostingChange[];
   chunks: { term: string; profileNumbers: number[] }[];
 }
 
+// Bounds the memory and the event-loop time that one response takes.
+const MAX_CHANGE_COUNT = 100;
+
 const UPDATE_QUERY = `
   SELECT id AS "lastChangeId",
     to_json(ARRAY(
-      SELECT json_build_object('profileNumber', profile_number, 'addedTerms', added_terms, 'removedTerms', removed_terms)
+      SELECT json_build_object(
+        'id', id, 'profileNumber', profile_number, 'addedTerms', added_terms, 'removedTerms', removed_terms)
       FROM posting_changes WHERE sequence_number > (SELECT sequence_number FROM posting_changes WHERE id = $1)
-      ORDER BY sequence_number)) AS changes,
+      ORDER BY sequence_number LIMIT ${MAX_CHANGE_COUNT})) AS changes,
     to_json(ARRAY(
       SELECT json_build_object('term', term, 'profileNumbers', profile_numbers)
       FROM posting_chunks WHERE term = ANY($2))) AS chunks
