@@ -29,7 +29,7 @@ export async function migrateDatabase(
       migrationsTable: 'migrations',
       singleTransaction: true,
       noLock: true,
-      log: (message) => logger.debug(message),
+      logger,
     });
   } finally {
     await client.end();

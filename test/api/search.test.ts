@@ -22,6 +22,8 @@ describe('chips', () => {
     ["photographer who isn't near Indore", ['Photographer', 'Not in Indore']],
     ['dj outside Pune, Mumbai or Goa', ['DJ', 'Not in Pune', 'Not in Mumbai', 'Not in Goa']],
     ['not Indore, Bhopal photographer', ['Photographer', 'Bhopal', 'Not in Indore']],
+    ['photographer, pro or not in Indore', ['Photographer', 'Indore']],
+    ['photographer not in south Delhi', ['Photographer', 'Not in Delhi']],
     ['photographer just outside Indore', ['Photographer', 'Indore']],
     ['photographer, fine if not in Indore', ['Photographer', 'Indore']],
     ['any drummers here?', ['Drummer']],

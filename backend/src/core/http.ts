@@ -46,7 +46,7 @@ function createHttpApp(context: AppContext, routes: RouteHandler[]): Express {
     app[route.method](route.path, (request, response) => {
       // Responses are per user and must not outlive a sign-out in the phone's HTTP cache.
       response.setHeader('Cache-Control', 'no-store');
-      return route.handle({ request, response, ...context });
+      return route.handle({ ...context, request, response });
     });
   }
 

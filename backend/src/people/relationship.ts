@@ -7,6 +7,7 @@ const MAX_SHORT_LIST_LENGTH = 300;
 const VIEWER_CONNECTION_COUNT = '(SELECT connection_count FROM users WHERE id = $1)';
 
 // The viewer's list is hashed once per statement, which makes this the cheaper way for two short lists.
+// IS TRUE keeps the planner from turning the IN into a join, which would run once per row.
 const MUTUAL_COUNT_BY_HASH = `
   SELECT count(*) FILTER (WHERE (SELECT is_active FROM users WHERE id = user_id)) FROM connection_edges
   WHERE peer_id = u.id AND (user_id IN (SELECT user_id FROM connection_edges WHERE peer_id = $1)) IS TRUE`;
@@ -41,7 +42,7 @@ export const RELATIONSHIP_JSON = `(
     'threadId', CASE WHEN active.status = 'accepted' THEN (
       SELECT id FROM threads WHERE first_user_id = least($1, u.id) AND second_user_id = greatest($1, u.id)) END,
     'mutualCount', ${MUTUAL_COUNT})
-  FROM (SELECT) pair
+  FROM (VALUES (1)) single_row
   LEFT JOIN connections active ON active.status IN ('pending', 'accepted')
     AND least(active.requester_id, active.addressee_id) = least($1, u.id)
     AND greatest(active.requester_id, active.addressee_id) = greatest($1, u.id)

@@ -28,7 +28,7 @@ interface PeopleRequest {
 // The posting lists also hold the viewer and people behind a block, so a few more profiles are ranked than needed.
 const INITIAL_SPARE_COUNT = 1;
 // Geometric growth keeps the retries few for a viewer who has blocked many of the results.
-const SPARE_GROWTH_FACTOR = 4;
+const SPARE_GROWTH_FACTOR = 2;
 const CURSOR_PATTERN = /^(\d{1,3})\.(\d{1,2})\.(\d{1,10})$/;
 
 export function encodeSearchCursor({ stepIndex, popularity, profileNumber }: Rank): string {
@@ -74,11 +74,12 @@ export async function loadRankedPeople(
     );
     const profileNumbers = new Set(rankings.flat().map(({ profileNumber }) => profileNumber));
     const cards = await loadResultCards(context, [...profileNumbers], highlightPerson);
-    const hiddenCount = profileNumbers.size - cards.size;
-    // Then each ranking either still has `limit` people, or held every match.
-    if (hiddenCount <= spareCount) {
-      return rankings.map((ranks, index) => attachCards(ranks, cards).slice(0, requests[index]?.limit));
-    }
-    spareCount = hiddenCount * SPARE_GROWTH_FACTOR;
+    const groups = rankings.map((ranks) => attachCards(ranks, cards));
+    const isComplete = requests.every(({ limit }, index) => {
+      const hasEveryMatch = rankings[index]?.length !== limit + spareCount;
+      return hasEveryMatch || (groups[index]?.length ?? 0) >= limit;
+    });
+    if (isComplete) return groups.map((people, index) => people.slice(0, requests[index]?.limit));
+    spareCount = (profileNumbers.size - cards.size) * SPARE_GROWTH_FACTOR;
   }
 }

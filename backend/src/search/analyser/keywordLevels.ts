@@ -1,7 +1,7 @@
 // Orders documents by the keywords they match. A level is a list of conditions that must all hold.
 import { isFrequentWord } from './english';
 import type { Keyword } from './keywords';
-import { buildTerm, matchAll, matchAny, type TermQuery } from './terms';
+import { buildTerm, formatTsquery, matchAll, matchAny, type TermQuery } from './terms';
 import { listNumberForms } from './tokens';
 
 const MODIFIER_WEIGHT = 6;
@@ -86,6 +86,7 @@ export function listKeywordLevels(keywords: Keyword[], groupCount: number): Term
 
   const strictLevel = sorted.map(matchKeywordStrictly);
   const looseLevel = sorted.map((keyword) => matchKeyword(keyword, listAllSpellings(keyword)));
-  if (matchAll(looseLevel) === matchAll(fullLevel)) return [strictLevel, fullLevel, ...partialLevels];
+  const hasOtherSpellings = formatTsquery(matchAll(looseLevel)) !== formatTsquery(matchAll(fullLevel));
+  if (!hasOtherSpellings) return [strictLevel, fullLevel, ...partialLevels];
   return [strictLevel, fullLevel, looseLevel, ...partialLevels, [matchAny(looseLevel)]];
 }

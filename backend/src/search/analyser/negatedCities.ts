@@ -3,9 +3,11 @@ import { coversIndex } from './phraseIndex';
 import type { CityMatch } from './selection';
 import { getPrecedingWords, type Token } from './tokens';
 
-// "Fine if not in Pune", "why not Goa" and "just outside Leeds" rule nothing out.
+// "Fine if not in Pune", "pro or not in Goa" and "just outside Leeds" rule nothing out.
 const NEGATION_CUE =
-  /\b(?:(?<!(?:if|why) )not|isnt|arent|except|excluding|other than|anywhere but|(?<!(?:just|or|and) )outside(?: of)?)(?: based)?(?: in| near| from)?$/;
+  /\b(?:(?<!(?:if|or|why) )not|isnt|arent|except|excluding|other than|anywhere but|(?<!(?:just|or|and) )outside(?: of)?)(?: based)?(?: in| near| from)?(?: north| south| east| west| central)?$/;
+// The cue's other words are stop words.
+const CUE_WORD = /^(?:arent|except|excluding|anywhere|outside)$/;
 
 /** Whether `match` continues a list of cities. A comma counts only if the list goes on to an "or" or "and". */
 function continuesList(tokens: Token[], matches: CityMatch[], matchIndex: number): boolean {
@@ -30,9 +32,10 @@ export function findNegatedCities(tokens: Token[]): CityMatch[] {
   return negatedCities;
 }
 
-/** Drops the tokens of `cities`. Each ends its clause, or the negation would pass to the next word. */
+/** Drops `cities` and their cues. Each city ends its clause, or the negation would pass to the next word. */
 export function removeCityTokens(tokens: Token[], cities: CityMatch[]): Token[] {
+  if (cities.length === 0) return tokens;
   return tokens
     .map((token, index) => (coversIndex(cities, index - 1) ? { ...token, separator: ', ' } : token))
-    .filter((_token, index) => !coversIndex(cities, index));
+    .filter(({ word }, index) => !coversIndex(cities, index) && !CUE_WORD.test(word));
 }
