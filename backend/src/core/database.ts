@@ -6,10 +6,13 @@ export type Database = pg.Pool;
 export type Transaction = pg.PoolClient;
 export type Queryable = Database | Transaction;
 
+interface StatementOptions {
+  /** Also covers a dead connection, over which PostgreSQL cannot report its own timeout. */
+  responseTimeoutMs?: number;
+}
+
 const CONNECTION_TIMEOUT_MS = 10_000;
 const STATEMENT_TIMEOUT_MS = 15_000;
-// PostgreSQL cannot enforce its timeout over a dead connection, and every search waits for the cache's query.
-const RESPONSE_TIMEOUT_MS = 20_000;
 const MAX_TRANSACTION_ATTEMPTS = 3;
 const DEADLOCK_DETECTED = '40P01';
 const UNIQUE_VIOLATION = '23505';
@@ -40,7 +43,6 @@ export function createDatabase(
     // Connections stay open, because each holds its prepared statements.
     idleTimeoutMillis: 0,
     statement_timeout: STATEMENT_TIMEOUT_MS,
-    query_timeout: RESPONSE_TIMEOUT_MS,
     // Every query is a short index lookup, for which planning, JIT and parallel workers only add latency.
     options:
       '-c timezone=UTC -c datestyle=ISO -c jit=off -c max_parallel_workers_per_gather=0 ' +
@@ -62,10 +64,12 @@ function runStatement<Row>(
   db: Queryable,
   sql: string,
   values: unknown[],
+  { responseTimeoutMs }: StatementOptions = {},
 ): Promise<pg.QueryResult<Row & object>> {
   const name = statementNames.get(sql) ?? `statement_${statementNames.size}`;
   statementNames.set(sql, name);
-  return db.query({ name, text: sql, values });
+  const statement = { name, text: sql, values, query_timeout: responseTimeoutMs };
+  return db.query(statement);
 }
 
 /** Returns the number of affected rows. */
@@ -92,8 +96,13 @@ export async function queryOptionalRow<Row>(
   return (await queryRows<Row>(db, sql, values))[0] ?? null;
 }
 
-export async function queryRow<Row>(db: Queryable, sql: string, values: unknown[] = []): Promise<Row> {
-  const row = await queryOptionalRow<Row>(db, sql, values);
+export async function queryRow<Row>(
+  db: Queryable,
+  sql: string,
+  values: unknown[] = [],
+  options?: StatementOptions,
+): Promise<Row> {
+  const [row] = (await runStatement<Row>(db, sql, values, options)).rows;
   if (!row) throw new Error(`Expected one row, got none from: ${sql}`);
   return row;
 }

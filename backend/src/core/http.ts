@@ -46,7 +46,8 @@ function createHttpApp(context: AppContext, routes: RouteHandler[]): Express {
     app[route.method](route.path, (request, response) => {
       // Responses are per user and must not outlive a sign-out in the phone's HTTP cache.
       response.setHeader('Cache-Control', 'no-store');
-      return route.handle({ ...context, request, response });
+      // The spread goes last: in Node 20, a property added after one allocates a hidden class per request.
+      return route.handle({ request, response, ...context });
     });
   }
 

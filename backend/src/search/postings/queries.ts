@@ -16,6 +16,8 @@ export interface PostingUpdate {
 
 // Bounds the memory and the event-loop time that one response takes.
 const MAX_CHANGE_COUNT = 100;
+// Every search on the server waits for this statement, so it must not hang.
+const RESPONSE_TIMEOUT_MS = 20_000;
 
 const UPDATE_QUERY = `
   SELECT id AS "lastChangeId",
@@ -35,7 +37,7 @@ export function queryPostingUpdate(
   changeId: string | null,
   terms: string[],
 ): Promise<PostingUpdate> {
-  return queryRow(db, UPDATE_QUERY, [changeId, terms]);
+  return queryRow(db, UPDATE_QUERY, [changeId, terms], { responseTimeoutMs: RESPONSE_TIMEOUT_MS });
 }
 
 /** Returns the terms whose lists have several chunks, longest first. */
