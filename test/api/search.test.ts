@@ -20,7 +20,7 @@ describe('chips', () => {
     ['from Delhi, need a Jaipur stylist', ['Stylist', 'Jaipur']],
     ['photographer not in Indore', ['Photographer', 'Not in Indore']],
     ["photographer who isn't near Indore", ['Photographer', 'Not in Indore']],
-    ['dj outside Pune, Mumbai or Goa', ['DJ', 'Not in Pune', 'Not in Mumbai', 'Not in Goa']],
+    ['dj outside Pune, Mumbai or Goa', ['DJ', 'Not in Pune or Mumbai or Goa']],
     ['not Indore, Bhopal photographer', ['Photographer', 'Bhopal', 'Not in Indore']],
     ['photographer, pro or not in Indore', ['Photographer', 'Indore']],
     ['photographer not in south Delhi', ['Photographer', 'Not in Delhi']],
@@ -44,6 +44,14 @@ describe('chips', () => {
       { label: '#jazz', remainingQuery: 'drummer in Pune' },
     ]);
   });
+
+  test.each(['not in Pune or Goa', 'outside Pune', 'anywhere but Pune'])(
+    'removing a chip never inverts "%s"',
+    async (negation) => {
+      const { chips } = await searchPeople(`drummer ${negation}`);
+      expect(chips.map(({ remainingQuery }) => remainingQuery)).toEqual([negation, 'drummer']);
+    },
+  );
 
   test.each(['año nuevo', 'A-list', 'drive-in'])('removing a chip leaves "%s" whole', async (text) => {
     expect((await searchPeople(`${text} dj`)).chips).toEqual([{ label: 'DJ', remainingQuery: text }]);
@@ -128,6 +136,7 @@ describe('highlights', () => {
     ['instagram.com/beats_by_ana', ['instagramHandle']],
     ['drummer in poona', ['city']],
     ['drummer in delhi', []],
+    ['drummer @_', []],
   ])('"%s" marks the fields %j', async (query, expectedFields) => {
     await createCreators({ 'ana.drums': { ...DRUMMER, instagramHandle: 'beats_by_ana' } });
     const [{ matches }] = (await searchPeople(query)).items;

@@ -1,11 +1,22 @@
 import type { QueryChip, TextRange } from '@crewfolk/contract/search';
 import type { ParsedQuery } from './analyser/queries';
+import { formatLocations } from './analyser/tiers';
 
 const SEPARATORS = String.raw`\s,&+/`;
+const CONNECTING_WORDS = 'in|at|near|around|and|or|an?';
+const NEGATING_WORDS = "not|(?:is|are)n['’]?t|except|excluding|other than|anywhere but|outside(?: of)?";
+
 // Only separators delimit a connecting word: `\b` would also find the "a" of "año" and "A-list".
-const CONNECTOR = `[${SEPARATORS}]|(?<![^${SEPARATORS}])(?:in|at|near|around|outside|except|not|and|or|an?)(?![^${SEPARATORS}])`;
-const TRAILING_CONNECTORS = new RegExp(`(?:${CONNECTOR}){1,8}$`, 'i');
-const LEADING_CONNECTORS = new RegExp(`^(?:${CONNECTOR})+`, 'i');
+function buildConnectorPattern(words: string): string {
+  return `(?:[${SEPARATORS}]|(?<![^${SEPARATORS}])(?:${words})(?![^${SEPARATORS}]))`;
+}
+
+// A negation goes with the part that follows it, so one at the start of the remaining query stays.
+const TRAILING_CONNECTORS = new RegExp(
+  `${buildConnectorPattern(`${CONNECTING_WORDS}|${NEGATING_WORDS}`)}{1,8}$`,
+  'i',
+);
+const LEADING_CONNECTORS = new RegExp(`^${buildConnectorPattern(CONNECTING_WORDS)}+`, 'i');
 
 /** Removes `ranges` from the query, each with the comma, article or preposition that led to it. */
 export function removeRanges(text: string, ranges: TextRange[]): string {
@@ -27,10 +38,12 @@ export function listChips({
   hashtags,
   handles,
 }: ParsedQuery): QueryChip[] {
+  // One chip for all of them: removing only the first city of a list would end the negation of the others.
+  const negationLabel = `Not in ${formatLocations(negatedCities.map(({ value }) => value))}`;
   const parts: [string, TextRange][] = [
     ...crafts.map((part): [string, TextRange] => [part.value.label, part]),
     ...locations.map((part): [string, TextRange] => [part.value.name, part]),
-    ...negatedCities.map((part): [string, TextRange] => [`Not in ${part.value.name}`, part]),
+    ...negatedCities.map((part): [string, TextRange] => [negationLabel, part]),
     ...hashtags.map((part): [string, TextRange] => [`#${part.value}`, part]),
     ...handles.map((part): [string, TextRange] => [`@${part.value}`, part]),
   ];

@@ -24,12 +24,15 @@ function createFieldMatcher(query: ParsedQuery): (person: PublicProfile) => Matc
   const linkedHandles = links.map((link) =>
     'handle' in link ? link.handle : 'pathHandle' in link && link.pathHandle,
   );
-  const prefixes = listTypedHandles(query).map(removeHandleSeparators);
+  const prefixes = listTypedHandles(query);
+  const joinedHandles = [...prefixes, text.toLowerCase()].map(removeHandleSeparators);
 
   function isMatchedHandle(handle: string): boolean {
     if (linkedHandles.includes(handle) || mentions.includes(handle)) return true;
-    const joinedHandle = removeHandleSeparators(handle);
-    return joinedHandle === text.toLowerCase() || prefixes.some((prefix) => joinedHandle.startsWith(prefix));
+    return (
+      joinedHandles.includes(removeHandleSeparators(handle)) ||
+      prefixes.some((prefix) => handle.startsWith(prefix))
+    );
   }
 
   function isMatchedCity(city: string): boolean {
