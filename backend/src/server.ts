@@ -9,7 +9,7 @@ import { createHookRunner } from './core/hooks';
 import { createHttpServer } from './core/http';
 import { startJobRunner } from './core/jobs';
 import type { Module } from './core/module';
-import { createRateLimiters } from './core/rateLimits';
+import { createRateLimiterRegistry, createRateLimiters } from './core/rateLimits';
 import { acceptSockets } from './core/sockets';
 import { migrateDatabase } from './migrate';
 import { MODULES } from './modules';
@@ -31,12 +31,14 @@ export async function startServer(
   await migrateDatabase(config.databaseUrl, services.logger);
 
   const db = createDatabase(config, services.logger);
+  const getRateLimiter = createRateLimiterRegistry(db, config);
   const context: AppContext = {
     ...services,
     config,
     db,
     io: new Server({ transports: ['websocket'], serveClient: false }),
-    rateLimiters: createRateLimiters(db, config),
+    getRateLimiter,
+    rateLimiters: createRateLimiters(getRateLimiter, config),
     runHook: createHookRunner(
       modules.map((module) => module.hooks ?? {}),
       () => context,

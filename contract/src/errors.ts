@@ -6,6 +6,8 @@ export interface ErrorBody {
   /** Worded for users; the app shows it unchanged. */
   message: string;
   fields?: FieldErrors;
+  /** Set when `code` is `rate_limited`. */
+  retryAfterSeconds?: number;
 }
 
 /** Thrown by the server to reject a request, and rebuilt by the app from the response. */

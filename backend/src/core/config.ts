@@ -11,7 +11,8 @@ export interface Config {
   mediaDirectory: string;
   logLevel: string;
   corsOrigins: string[];
-  trustedProxyCount: number;
+  /** `null` trusts every proxy that has a loopback or private address. */
+  trustedProxyCount: number | null;
   codesPerIpPerHour: number;
   smsCountries: CountryCode[];
   smsDailyLimit: number;
@@ -62,7 +63,7 @@ export const ENVIRONMENT_VALIDATORS = {
   MEDIA_DIR: str(),
   LOG_LEVEL: str({ default: 'info', choices: ['debug', 'info', 'warn', 'error', 'silent'] }),
   CORS_ORIGINS: validateList({ default: [] }),
-  TRUSTED_PROXY_COUNT: num({ default: 0 }),
+  TRUSTED_PROXY_COUNT: num({ default: undefined }),
   CODES_PER_IP_PER_HOUR: num({ default: 60 }),
   SMS_COUNTRIES: validateCountryList({ default: ['IN'] }),
   SMS_DAILY_LIMIT: num({ default: 1000 }),
@@ -81,7 +82,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv): Config {
     mediaDirectory: resolve(env.MEDIA_DIR),
     logLevel: env.LOG_LEVEL,
     corsOrigins: env.CORS_ORIGINS,
-    trustedProxyCount: env.TRUSTED_PROXY_COUNT,
+    trustedProxyCount: env.TRUSTED_PROXY_COUNT ?? null,
     codesPerIpPerHour: env.CODES_PER_IP_PER_HOUR,
     smsCountries: env.SMS_COUNTRIES,
     smsDailyLimit: env.SMS_DAILY_LIMIT,

@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import type { Config } from './config';
 import type { Database } from './database';
 import type { RunHook } from './hooks';
-import type { RateLimiters } from './rateLimits';
+import type { GetRateLimiter, RateLimiters } from './rateLimits';
 import type { SocketServer } from './rooms';
 
 export interface MailSender {
@@ -28,6 +28,7 @@ export interface AppContext extends Services {
   config: Config;
   db: Database;
   io: SocketServer;
+  getRateLimiter: GetRateLimiter;
   rateLimiters: RateLimiters;
   runHook: RunHook;
 }

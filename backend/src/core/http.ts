@@ -4,8 +4,9 @@ import cors from 'cors';
 import express, { type Express, type NextFunction, type Request, type Response } from 'express';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
+import { resolveClientAddress } from './clientAddress';
 import type { AppContext } from './context';
-import { convertToApiError, createNotFoundError } from './errors';
+import { convertToApiError, createNotFoundError, RateLimitError } from './errors';
 import type { RouteHandler } from './routes';
 
 const MAX_JSON_BODY_SIZE = '256kb';
@@ -25,7 +26,7 @@ function convertParseError(error: unknown): unknown {
 function createHttpApp(context: AppContext, routes: RouteHandler[]): Express {
   const { config, logger } = context;
   const app = express();
-  app.set('trust proxy', config.trustedProxyCount);
+  app.set('trust proxy', config.trustedProxyCount ?? 'loopback, linklocal, uniquelocal');
   app.set('etag', false);
 
   app.use(
@@ -46,8 +47,9 @@ function createHttpApp(context: AppContext, routes: RouteHandler[]): Express {
     app[route.method](route.path, (request, response) => {
       // Responses are per user and must not outlive a sign-out in the phone's HTTP cache.
       response.setHeader('Cache-Control', 'no-store');
+      const clientAddress = resolveClientAddress(request, config);
       // The spread goes last: in Node 20, a property added after one allocates a hidden class per request.
-      return route.handle({ request, response, ...context });
+      return route.handle({ request, response, clientAddress, ...context });
     });
   }
 
@@ -56,8 +58,9 @@ function createHttpApp(context: AppContext, routes: RouteHandler[]): Express {
   });
   app.use((error: unknown, _request: Request, response: Response, _next: NextFunction) => {
     const apiError = convertToApiError(convertParseError(error), logger);
-    if (response.headersSent) response.destroy();
-    else response.status(apiError.status).type('json').json(apiError);
+    if (response.headersSent) return void response.destroy();
+    if (apiError instanceof RateLimitError) response.setHeader('Retry-After', apiError.retryAfterSeconds);
+    response.status(apiError.status).type('json').json(apiError);
   });
   return app;
 }

@@ -13,6 +13,8 @@ interface Identities {
 interface HttpContext extends AppContext {
   request: Request;
   response: Response;
+  /** The client's IPv4 address or IPv6 /64. */
+  clientAddress: string;
 }
 
 export type RequestContext<RouteAccess extends Access = 'user'> = HttpContext & Identities[RouteAccess];
