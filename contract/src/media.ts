@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import { ApiError } from './errors';
+import { IMAGE_SIZES, type ImageDetails, type ImageSize } from './images';
 import { definePublicRoute, defineRoute, type IdInput, type NoContent } from './route';
 import { idFields, idSchema, UUID_PATTERN } from './schemas';
 
@@ -13,11 +14,23 @@ export interface UploadedMedia {
   sizeBytes: number;
 }
 
+/** The picture that represents an attachment in a chat. */
+export interface AttachmentPreview {
+  /** Set for an image that was not sent as a document. */
+  thumbnailUrl: string | null;
+  /** Set for a video that was uploaded with a poster. */
+  posterUrl: string | null;
+  /** Describes the image or the poster. */
+  image: ImageDetails | null;
+}
+
 export interface UploadInput {
   /** Makes the file a private attachment of this thread. */
   threadId?: string;
-  /** `document` stores an attachment byte for byte, location data included. */
+  /** `document` keeps an attachment's pixels and sound, and every byte if it has no location. */
   as?: 'document' | 'media';
+  /** For a video attachment: a picture that the sender has uploaded for the same thread. */
+  posterUrl?: string;
 }
 
 /** The query parameters are present in an attachment's signed URL only. */
@@ -46,11 +59,17 @@ export const mediaRoutes = {
   upload: defineRoute<UploadInput, UploadedMedia>('post', '/media', {
     threadId: idSchema.empty(''),
     as: Joi.string().valid('document', 'media').empty(''),
+    posterUrl: mediaUrlSchema.empty(''),
   }),
   download: definePublicRoute<DownloadInput, NoContent>('get', '/media/:id', downloadFields),
-  downloadThumbnail: definePublicRoute<DownloadInput, NoContent>(
+  downloadImage: definePublicRoute<DownloadInput & { size: ImageSize }, NoContent>(
     'get',
-    '/media/:id/thumbnail',
-    downloadFields,
+    '/media/:id/:size',
+    {
+      ...downloadFields,
+      size: Joi.string()
+        .valid(...IMAGE_SIZES)
+        .required(),
+    },
   ),
 };

@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import type { Timestamp } from './dates';
+import type { ImageDetails } from './images';
 import type { PostKind } from './instagram/links';
 import type { RejectedLink } from './instagram/posts';
 import { mediaUrlSchema } from './media';
@@ -30,7 +31,10 @@ export interface WorkSample {
   createdAt: Timestamp;
   /** The image itself, else the owner's cover, else the Instagram preview's image. */
   imageUrl: string | null;
+  /** The `tile` size of `imageUrl`. */
   thumbnailUrl: string | null;
+  /** Describes `imageUrl`. */
+  image: ImageDetails | null;
   coverUrl: string | null;
   /** Set for uploads. */
   file: { name: string; mime: string } | null;
@@ -40,7 +44,9 @@ export interface WorkSample {
 
 export interface SampleThumbnail {
   kind: SampleKind;
+  /** The `card` size of the sample's picture. */
   url: string;
+  thumbHash?: string | null;
 }
 
 export type PasteResult = { sample: WorkSample; isDuplicate: boolean } | RejectedLink;

@@ -16,7 +16,7 @@ export const mediaModule: Module = {
   routes: [
     implementRoute(mediaRoutes.upload, uploadMedia),
     implementRoute(mediaRoutes.download, (context, input) => sendMedia(context, input, 'original')),
-    implementRoute(mediaRoutes.downloadThumbnail, (context, input) => sendMedia(context, input, 'thumbnail')),
+    implementRoute(mediaRoutes.downloadImage, (context, input) => sendMedia(context, input, 'thumbnail')),
   ],
   jobs: [deleteMediaFilesJob],
 };

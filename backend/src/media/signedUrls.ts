@@ -1,6 +1,11 @@
 // Players and external viewers send no bearer token, so an attachment's URL identifies its viewer.
 import { createHmac, timingSafeEqual } from 'node:crypto';
-import { parseMediaId, type DownloadInput } from '@crewfolk/contract/media';
+import {
+  parseMediaId,
+  type AttachmentPreview,
+  type DownloadInput,
+  type UploadedMedia,
+} from '@crewfolk/contract/media';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Config } from '../core/config';
 
@@ -19,6 +24,20 @@ export function signMediaUrl(config: Config, viewerId: string, url: string): str
   const expires = String((Math.ceil(Date.now() / millisecondsInDay) + URL_LIFETIME_DAYS) * millisecondsInDay);
   const signature = computeSignature(config, mediaId, viewerId, expires);
   return `${url}?viewer=${viewerId}&expires=${expires}&signature=${signature}`;
+}
+
+export function signAttachmentUrls(
+  config: Config,
+  viewerId: string,
+  attachment: UploadedMedia & AttachmentPreview,
+): UploadedMedia & AttachmentPreview {
+  const { url, thumbnailUrl, posterUrl } = attachment;
+  return {
+    ...attachment,
+    url: signMediaUrl(config, viewerId, url),
+    thumbnailUrl: thumbnailUrl && signMediaUrl(config, viewerId, thumbnailUrl),
+    posterUrl: posterUrl && signMediaUrl(config, viewerId, posterUrl),
+  };
 }
 
 /** Returns the viewer's id, or `null` if the signature is missing, invalid or expired. */

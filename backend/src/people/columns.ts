@@ -1,14 +1,25 @@
 // Select lists for the contract's person types. Each reads the `users` row `u` for the viewer `$1`.
+import type { ImageSize } from '@crewfolk/contract/images';
 import { RELATIONSHIP_JSON } from './relationship';
 import { USER_IS_VISIBLE } from './visibility';
 
-export const PERSON_SUMMARY_COLUMNS = `u.id, u.handle, u.display_name AS "displayName",
-  build_thumbnail_url(u.avatar_media_id) AS "avatarUrl", u.disciplines, u.city`;
+function buildSummaryColumns(avatarSize: ImageSize): string {
+  return `u.id, u.handle, u.display_name AS "displayName",
+    build_image_url(u.avatar_media_id, '${avatarSize}') AS "avatarUrl", u.disciplines, u.city`;
+}
+
+const PROFILE_DETAIL_COLUMNS = `u.bio, u.hashtags, u.instagram_handle AS "instagramHandle",
+  u.follower_count AS "followerCount"`;
+
+export const PERSON_SUMMARY_COLUMNS = buildSummaryColumns('avatar');
 
 export const RELATED_PERSON_COLUMNS = `${PERSON_SUMMARY_COLUMNS}, ${RELATIONSHIP_JSON} AS relationship`;
 
-export const PUBLIC_PROFILE_COLUMNS = `${PERSON_SUMMARY_COLUMNS}, u.bio, u.hashtags,
-  u.instagram_handle AS "instagramHandle", u.follower_count AS "followerCount"`;
+/** A `PublicProfile` with the large avatar of the profile screen. */
+export const PUBLIC_PROFILE_COLUMNS = `${buildSummaryColumns('tile')}, ${PROFILE_DETAIL_COLUMNS}`;
+
+/** A `PublicProfile` with the small avatar of a card. */
+export const CARD_PROFILE_COLUMNS = `${PERSON_SUMMARY_COLUMNS}, ${PROFILE_DETAIL_COLUMNS}`;
 
 /** The media id of the image that represents the `work_samples` row `s`. */
 export const SAMPLE_IMAGE_ID = `coalesce(s.cover_media_id, CASE WHEN s.kind = 'image' THEN s.media_id END,
@@ -16,7 +27,8 @@ export const SAMPLE_IMAGE_ID = `coalesce(s.cover_media_id, CASE WHEN s.kind = 'i
 
 /** A subquery for the `SampleThumbnail`s of `u`, as JSON, in portfolio order. Callers add a LIMIT. */
 export const THUMBNAILS_QUERY = `
-  SELECT json_build_object('kind', s.kind, 'url', build_thumbnail_url(image.id))
+  SELECT json_build_object('kind', s.kind, 'url', build_image_url(image.id, 'card'),
+    'thumbHash', (SELECT thumb_hash FROM media WHERE id = image.id AND thumb_hash IS NOT NULL))
   FROM work_samples s CROSS JOIN LATERAL (SELECT ${SAMPLE_IMAGE_ID} AS id OFFSET 0) image
   WHERE s.user_id = u.id AND image.id IS NOT NULL ORDER BY s.position`;
 

@@ -8,6 +8,7 @@ import {
   type Transaction,
 } from '../core/database';
 import { createNotFoundError } from '../core/errors';
+import { buildImageDetailsSql } from '../media/columns';
 import { SAMPLE_IMAGE_ID } from '../people/columns';
 
 interface NewSample {
@@ -23,7 +24,8 @@ const SAMPLES_QUERY = `
   SELECT s.id, s.user_id AS "userId", s.kind, coalesce(s.post_url, build_media_url(s.media_id)) AS url,
     s.caption, s.position AS "order", s.created_at AS "createdAt",
     build_media_url(${SAMPLE_IMAGE_ID}) AS "imageUrl",
-    build_thumbnail_url(${SAMPLE_IMAGE_ID}) AS "thumbnailUrl",
+    build_image_url(${SAMPLE_IMAGE_ID}, 'tile') AS "thumbnailUrl",
+    ${buildImageDetailsSql(SAMPLE_IMAGE_ID)} AS image,
     build_media_url(s.cover_media_id) AS "coverUrl",
     (SELECT json_build_object('name', name, 'mime', mime) FROM media WHERE id = s.media_id) AS file,
     (SELECT json_build_object('status', p.status, 'kind', p.kind, 'caption', p.caption, 'authorHandle', p.author_handle)
