@@ -4,6 +4,7 @@ import { disciplineListSchema, type Discipline } from './disciplines';
 import { hashtagListSchema } from './hashtags';
 import { instagramHandleSchema } from './instagram/handles';
 import { mediaUrlSchema } from './media';
+import { buildPublicNameSchema } from './names';
 import type { PublicProfile, RelatedPerson } from './people';
 import { defineRoute, defineSessionRoute, type IdInput, type NoInput } from './route';
 import type { WorkSample } from './samples';
@@ -70,7 +71,7 @@ const dobSchema = plainDateSchema.label('Date of birth').custom((dob: PlainDate,
     : dob;
 });
 
-const displayNameSchema = buildTextSchema('Name', { maxLength: 60 }).custom((name: string, helpers) => {
+const displayNameSchema = buildPublicNameSchema('Name', { maxLength: 60 }).custom((name: string, helpers) => {
   const isReserved = RESERVED_NAME.test(normalizeTypedText(name).replace(/\P{L}/gu, ''));
   return isReserved ? reportInvalid(helpers, 'That name is reserved. Use your own.') : name;
 });
