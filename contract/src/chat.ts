@@ -2,7 +2,7 @@ import Joi from 'joi';
 import { timestampSchema, type Timestamp } from './dates';
 import type { ErrorBody } from './errors';
 import type { ListingSummary } from './marketplace';
-import { mediaUrlSchema, type UploadedMedia } from './media';
+import { mediaUrlSchema, type AttachmentPreview, type UploadedMedia } from './media';
 import type { PersonSummary } from './people';
 import {
   defineRoute,
@@ -19,10 +19,7 @@ import { buildObjectSchema, reportInvalid } from './validation';
 export const MAX_MESSAGE_LENGTH = 4000;
 
 /** Its URLs are signed for the user who received them. */
-export interface Attachment extends UploadedMedia {
-  /** Set for an image that was not sent as a document. */
-  thumbnailUrl: string | null;
-}
+export type Attachment = UploadedMedia & AttachmentPreview;
 
 export interface Message {
   id: string;

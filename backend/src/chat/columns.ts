@@ -1,7 +1,8 @@
 import type { Message } from '@crewfolk/contract/chat';
 import { LISTING_SUMMARY_COLUMNS } from '../connections/enquiryColumns';
 import type { Config } from '../core/config';
-import { signMediaUrl } from '../media/signedUrls';
+import { buildAttachmentSql } from '../media/columns';
+import { signAttachmentUrls } from '../media/signedUrls';
 import { PERSON_SUMMARY_COLUMNS } from '../people/columns';
 
 /** Joins each message `m` and its thread `t` to every participant `p` who can see that message. */
@@ -19,25 +20,13 @@ export function buildMessageColumns(viewerId: string): string {
       SELECT ${PERSON_SUMMARY_COLUMNS} FROM users u
       WHERE u.id = m.sender_id AND u.is_active AND (u.id = ${viewerId} OR NOT has_block_between(${viewerId}, u.id))
     ) sender) AS sender,
-    (SELECT to_json(attachment) FROM (
-      SELECT build_media_url(id) AS url, name, mime, size_bytes AS "sizeBytes",
-        CASE WHEN has_thumbnail THEN build_thumbnail_url(id) END AS "thumbnailUrl"
-      FROM media WHERE id = m.media_id
-    ) attachment) AS attachment,
+    ${buildAttachmentSql('m.media_id')} AS attachment,
     (SELECT to_json(listing) FROM (
       SELECT ${LISTING_SUMMARY_COLUMNS} FROM listings l WHERE l.id = m.listing_id AND can_see_listing(${viewerId}, l.id)
     ) listing) AS listing`;
 }
 
 export function signAttachment(config: Config, viewerId: string, message: Message): Message {
-  if (!message.attachment) return message;
-  const { url, thumbnailUrl } = message.attachment;
-  return {
-    ...message,
-    attachment: {
-      ...message.attachment,
-      url: signMediaUrl(config, viewerId, url),
-      thumbnailUrl: thumbnailUrl && signMediaUrl(config, viewerId, thumbnailUrl),
-    },
-  };
+  const { attachment } = message;
+  return attachment ? { ...message, attachment: signAttachmentUrls(config, viewerId, attachment) } : message;
 }

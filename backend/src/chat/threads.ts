@@ -32,7 +32,7 @@ const THREAD_COLUMNS = `t.id, t.type, t.group_id AS "groupId", p.last_message_at
   (SELECT u.display_name FROM blocks b JOIN users u ON u.id = b.blocked_id AND ${USER_IS_NAMEABLE}
    WHERE b.blocker_id = $1 AND b.blocked_id = ${PEER_ID}) AS "blockedPeerName",
   (SELECT to_json(summary) FROM (
-    SELECT id, name, build_thumbnail_url(cover_media_id) AS "coverUrl", owner_id AS "ownerId"
+    SELECT id, name, build_image_url(cover_media_id, 'avatar') AS "coverUrl", owner_id AS "ownerId"
     FROM groups WHERE id = t.group_id
   ) summary) AS "group",
   (SELECT to_json(message) FROM (

@@ -1,7 +1,7 @@
 // SQL fragments for the contract's group types. Each reads the `groups` row `g` for the viewer `$1`.
 import { buildPersonJsonSql, PERSON_SUMMARY_COLUMNS } from '../people/columns';
 
-export const GROUP_SUMMARY_COLUMNS = 'g.id, g.name, build_thumbnail_url(g.cover_media_id) AS "coverUrl"';
+export const GROUP_SUMMARY_COLUMNS = `g.id, g.name, build_image_url(g.cover_media_id, 'tile') AS "coverUrl"`;
 
 export const GROUP_COLUMNS = `${GROUP_SUMMARY_COLUMNS}, g.owner_id AS "ownerId", g.created_at AS "createdAt",
   g.members_can_invite AS "membersCanInvite", g.members_can_upload AS "membersCanUpload",
