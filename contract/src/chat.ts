@@ -18,6 +18,15 @@ import { buildObjectSchema, reportInvalid } from './validation';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 
+/** Each text follows the member's name. */
+export const MEMBERSHIP_CHANGE_TEXTS = {
+  joined: 'joined the group',
+  left: 'left the group',
+  removed: 'was removed from the group',
+} as const;
+
+export type MembershipChange = keyof typeof MEMBERSHIP_CHANGE_TEXTS;
+
 /** Its URLs are signed for the user who received them. */
 export type Attachment = UploadedMedia & AttachmentPreview;
 
@@ -32,6 +41,8 @@ export interface Message {
   listingId: string | null;
   /** Also `null` when the listing is hidden from the viewer. */
   listing: ListingSummary | null;
+  /** Set on a message that the server wrote because `sender` joined or left the group. */
+  membershipChange: MembershipChange | null;
   clientId: string;
   createdAt: Timestamp;
   /** Strictly increasing within a thread; `since` is compared with it. */

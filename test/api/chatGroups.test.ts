@@ -38,7 +38,7 @@ test('a newcomer sees the history as read', async () => {
   await acceptInvitation(newcomer, group);
   expect(await getThread(newcomer, threadId)).toMatchObject({
     unreadCount: 0,
-    lastMessage: { body: 'Hello' },
+    lastMessage: { membershipChange: 'joined' },
   });
 });
 
@@ -112,7 +112,10 @@ describe('after one member blocks another', () => {
     await sendChatMessage(otherMember, threadId);
     await blockOtherMember();
     await sendChatMessage(otherMember, threadId);
-    expect(await getThread(member, threadId)).toMatchObject({ unreadCount: 0, lastMessage: null });
+    expect(await getThread(member, threadId)).toMatchObject({
+      unreadCount: 0,
+      lastMessage: { membershipChange: 'joined' },
+    });
   });
 
   test('hidden messages are not delivered', async () => {

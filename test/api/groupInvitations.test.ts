@@ -114,7 +114,9 @@ describe('an invitation', () => {
     await socket.emitWithAck('message:send', { threadId: group.threadId, body: 'Call at 5', clientId: '1' });
     await acceptInvitation(invitee, group);
     expect(await invitee.listAll(chatRoutes.listMessages, { id: group.threadId })).toMatchObject([
+      { membershipChange: 'joined' },
       { body: 'Call at 5' },
+      { membershipChange: 'joined' },
     ]);
   });
 

@@ -17,8 +17,10 @@ export async function sendAttachment(sender, threadId, { content = createPdf(), 
   return sendChatMessage(sender, threadId, { body: '', attachment });
 }
 
-export function listMessages(viewer, threadId) {
-  return viewer.listAll(chatRoutes.listMessages, { id: threadId });
+/** Lists the messages that users wrote, without a group's joins and leaves. */
+export async function listMessages(viewer, threadId) {
+  const messages = await viewer.listAll(chatRoutes.listMessages, { id: threadId });
+  return messages.filter(({ membershipChange }) => !membershipChange);
 }
 
 export function getThread(viewer, threadId) {

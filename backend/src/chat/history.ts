@@ -3,7 +3,7 @@ import type { IdInput, Page, PageInput } from '@crewfolk/contract/route';
 import type { UserContext } from '../core/context';
 import { queryRows } from '../core/database';
 import { buildPage, decodeCursor, type CursorRow } from '../core/pagination';
-import { buildMessageColumns, signAttachment } from './columns';
+import { buildMessageColumns, buildMessageIsVisibleSql, signAttachment } from './columns';
 import { loadThreadAccess } from './threads';
 
 const MESSAGE_PAGE_SIZE = 50;
@@ -11,7 +11,7 @@ const MESSAGE_PAGE_SIZE = 50;
 // Both timestamps are unique within a thread, so no query compares ids.
 function buildPageQuery(condition: string, sortColumn: string, direction: 'ASC' | 'DESC'): string {
   return `SELECT ${buildMessageColumns('$1')}, concat(${sortColumn}, '|', m.id) AS cursor
-    FROM messages m WHERE m.thread_id = $2 AND can_see_sender($3, $1, m.sender_id) AND ${condition}
+    FROM messages m WHERE m.thread_id = $2 AND ${buildMessageIsVisibleSql('$3', '$1')} AND ${condition}
     ORDER BY ${sortColumn} ${direction} LIMIT ${MESSAGE_PAGE_SIZE + 1}`;
 }
 

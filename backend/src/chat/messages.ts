@@ -35,7 +35,10 @@ async function loadMessage(db: Queryable, viewerId: string, messageId: string): 
 
 export async function deleteMessage(context: UserContext, { id }: IdInput): Promise<Message> {
   const { db, viewerId } = context;
-  const { senderId, threadId } = await loadMessage(db, viewerId, id);
+  const { senderId, threadId, membershipChange } = await loadMessage(db, viewerId, id);
+  if (membershipChange) {
+    throw new ApiError(403, 'not_deletable', "The record of who joined or left can't be deleted.");
+  }
   const { group } = await loadThread(context, threadId);
   if (senderId !== viewerId && group?.ownerId !== viewerId) {
     throw new ApiError(403, 'not_sender', 'You can only delete your own messages.');

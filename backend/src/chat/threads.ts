@@ -15,7 +15,7 @@ import { buildPage, decodeCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../co
 import { buildPersonJsonSql, PERSON_SUMMARY_COLUMNS } from '../people/columns';
 import { loadRelationship } from '../people/relationship';
 import { USER_IS_NAMEABLE } from '../people/visibility';
-import { buildMessageColumns, signAttachment } from './columns';
+import { buildMessageColumns, buildMessageIsVisibleSql, signAttachment } from './columns';
 import { createNotConnectedError } from './permissions';
 
 const PEER_ID = 'CASE WHEN t.first_user_id = $1 THEN t.second_user_id ELSE t.first_user_id END';
@@ -37,7 +37,7 @@ const THREAD_COLUMNS = `t.id, t.type, t.group_id AS "groupId", p.last_message_at
   ) summary) AS "group",
   (SELECT to_json(message) FROM (
     SELECT ${buildMessageColumns('$1')} FROM messages m
-    WHERE m.thread_id = t.id AND can_see_sender(t.type, $1, m.sender_id) ORDER BY m.created_at DESC LIMIT 1
+    WHERE m.thread_id = t.id AND ${buildMessageIsVisibleSql('t.type', '$1')} ORDER BY m.created_at DESC LIMIT 1
   ) message) AS "lastMessage"`;
 
 function signLastMessage({ config, viewerId }: UserContext, thread: Thread): Thread {

@@ -36,6 +36,7 @@ function createParticipantTopic(
   };
 }
 
+export const messageCreatedTopic = createMessageTopic('message_created', 'message:new');
 export const threadReadTopic = createParticipantTopic('thread_read', 'thread:read');
 export const threadChangedTopic = createParticipantTopic('thread_changed', 'thread:changed');
 export const threadRemovedTopic = createParticipantTopic('thread_removed', 'thread:removed');
@@ -60,7 +61,7 @@ export const participantDeletedTopic: Topic<{ userId: string }> = {
 
 export const CHAT_TOPICS = [
   // Published by the SQL functions insert_message and delete_message.
-  createMessageTopic('message_created', 'message:new'),
+  messageCreatedTopic,
   createMessageTopic('message_deleted', 'message:deleted'),
   threadReadTopic,
   threadChangedTopic,

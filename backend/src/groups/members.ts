@@ -1,5 +1,6 @@
 import { ApiError, createValidationError } from '@crewfolk/contract/errors';
 import type { Group, GroupDetails, MemberInput } from '@crewfolk/contract/groups';
+import { insertMembershipMessage } from '../chat/membershipMessages';
 import { addParticipant, removeParticipant } from '../chat/participants';
 import type { UserContext } from '../core/context';
 import { executeSql, type Transaction } from '../core/database';
@@ -10,7 +11,7 @@ import { isVisibleMember, loadGroupDetails } from './queries';
 import { unassignTasks } from './tasks';
 import { groupChangedTopic, membershipEndedTopic } from './topics';
 
-/** The caller holds the group's lock and has checked the member limit. */
+/** The caller holds the group's lock and has checked the member limit. `invitedBy` is `null` for its creator. */
 export async function addMember(
   tx: Transaction,
   groupId: string,
@@ -25,6 +26,7 @@ export async function addMember(
   );
   const { threadId } = await loadGroup(tx, userId, groupId);
   await addParticipant(tx, threadId, userId);
+  if (invitedBy) await insertMembershipMessage(tx, threadId, userId, 'joined');
   await publishEvent(tx, groupChangedTopic, { groupId });
 }
 
@@ -37,6 +39,7 @@ export async function revokeAccess(tx: Transaction, group: Group, userId: string
 /** Removes a member or an invitee. With the viewer's own id, it leaves the group. */
 export function removeMember(context: UserContext, { id: groupId, userId }: MemberInput): Promise<void> {
   const isLeaving = userId === context.viewerId;
+  const status = isLeaving ? 'left' : 'removed';
   return changeGroup(context, groupId, async (tx, group) => {
     if (!isLeaving) assertOwner(group, context.viewerId, 'remove people');
     if (userId === group.ownerId) {
@@ -47,11 +50,12 @@ export function removeMember(context: UserContext, { id: groupId, userId }: Memb
       tx,
       `UPDATE group_members SET status = $3, updated_at = now()
        WHERE group_id = $1 AND user_id = $2 AND status = 'active'`,
-      [groupId, userId, isLeaving ? 'left' : 'removed'],
+      [groupId, userId, status],
     );
     if (endedCount === 0) return;
 
     await revokeAccess(tx, group, userId);
+    await insertMembershipMessage(tx, group.threadId, userId, status);
     await unassignTasks(tx, groupId, userId);
     await publishEvent(tx, groupChangedTopic, { groupId });
   });

@@ -14,6 +14,7 @@ import { StyleSheet, View } from 'react-native';
 import { AttachmentTile } from './AttachmentTile';
 import { bubbleStyles } from './bubbleStyles';
 import { DELETED_MESSAGE_TEXT, getSenderName, UNAVAILABLE_LISTING_TEXT } from './labels';
+import { MembershipLine } from './MembershipLine';
 import { showMessageMenu } from './messageMenus';
 
 interface Props {
@@ -58,19 +59,44 @@ function MessageContent({ thread, message }: Omit<Props, 'previous'>): ReactNode
   );
 }
 
-export function MessageRow({ thread, message, previous }: Props): ReactNode {
+function MessageBubble({ thread, message }: Omit<Props, 'previous'>): ReactNode {
   const colors = useColors();
   const isOwn = message.senderId === useCurrentUser().id;
-  const startsDay = !previous || !isSameDay(previous.createdAt, message.createdAt);
-  const showsSender =
-    !isOwn && thread.type !== 'direct' && (startsDay || previous.senderId !== message.senderId);
   const backgroundColor = isOwn && !message.deletedAt ? colors.primary : colors.card;
+
+  return (
+    <View
+      style={[
+        bubbleStyles.bubble,
+        isOwn ? bubbleStyles.own : bubbleStyles.other,
+        { backgroundColor, borderColor: colors.border },
+      ]}
+    >
+      {message.deletedAt ? (
+        <View style={bubbleStyles.text}>
+          <IconText icon="trash-outline" color="secondary">
+            {DELETED_MESSAGE_TEXT}
+          </IconText>
+        </View>
+      ) : (
+        <MessageContent thread={thread} message={message} />
+      )}
+    </View>
+  );
+}
+
+export function MessageRow({ thread, message, previous }: Props): ReactNode {
+  const { sender, senderId, membershipChange, createdAt } = message;
+  const isOwn = senderId === useCurrentUser().id;
+  const startsDay = !previous || !isSameDay(previous.createdAt, createdAt);
+  const continuesPrevious = !startsDay && previous.senderId === senderId && !previous.membershipChange;
+  const showsSender = !isOwn && thread.type !== 'direct' && !membershipChange && !continuesPrevious;
 
   return (
     <View>
       {startsDay && (
         <AppText variant="label" color="secondary" isCentered style={styles.day}>
-          {formatDay(message.createdAt)}
+          {formatDay(createdAt)}
         </AppText>
       )}
       {showsSender && (
@@ -78,23 +104,11 @@ export function MessageRow({ thread, message, previous }: Props): ReactNode {
           {getSenderName(message, thread)}
         </AppText>
       )}
-      <View
-        style={[
-          bubbleStyles.bubble,
-          isOwn ? bubbleStyles.own : bubbleStyles.other,
-          { backgroundColor, borderColor: colors.border },
-        ]}
-      >
-        {message.deletedAt ? (
-          <View style={bubbleStyles.text}>
-            <IconText icon="trash-outline" color="secondary">
-              {DELETED_MESSAGE_TEXT}
-            </IconText>
-          </View>
-        ) : (
-          <MessageContent thread={thread} message={message} />
-        )}
-      </View>
+      {membershipChange ? (
+        <MembershipLine person={sender} change={membershipChange} />
+      ) : (
+        <MessageBubble thread={thread} message={message} />
+      )}
     </View>
   );
 }

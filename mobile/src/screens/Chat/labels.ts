@@ -1,5 +1,10 @@
 import { getFirstName } from '@/lib/format';
-import type { Message, Thread } from '@crewfolk/contract/chat';
+import {
+  MEMBERSHIP_CHANGE_TEXTS,
+  type MembershipChange,
+  type Message,
+  type Thread,
+} from '@crewfolk/contract/chat';
 import { DELETED_USER_NAME } from '@crewfolk/contract/people';
 
 const SUPPORT_NAME = 'Crewfolk support';
@@ -17,6 +22,10 @@ export function getSenderName({ sender }: Message, thread: Thread): string {
   return thread.type === 'group' ? DELETED_USER_NAME : getThreadTitle(thread);
 }
 
+export function describeMembershipChange(person: Message['sender'], change: MembershipChange): string {
+  return `${person?.displayName ?? DELETED_USER_NAME} ${MEMBERSHIP_CHANGE_TEXTS[change]}`;
+}
+
 export function getReadOnlyNotice({ blockedPeerName }: Thread): string {
   return blockedPeerName
     ? `This chat is read-only because you blocked ${blockedPeerName}.`
@@ -27,7 +36,8 @@ export function getReadOnlyNotice({ blockedPeerName }: Thread): string {
 export function getThreadPreview({ type, lastMessage, blockedPeerName }: Thread, viewerId: string): string {
   if (blockedPeerName) return 'You blocked this person';
   if (!lastMessage) return 'No messages yet';
-  const { body, attachment, listing, sender, senderId, deletedAt } = lastMessage;
+  const { body, attachment, listing, sender, senderId, deletedAt, membershipChange } = lastMessage;
+  if (membershipChange) return describeMembershipChange(sender, membershipChange);
   if (deletedAt) return DELETED_MESSAGE_TEXT;
 
   const text = body || attachment?.name || listing?.title || UNAVAILABLE_LISTING_TEXT;
