@@ -1,4 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
+import { version } from './package.json';
 
 const { API_URL, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env as Record<
   string,
@@ -17,7 +19,7 @@ const config: ExpoConfig = {
   name: 'Crewfolk',
   slug: 'crewfolk',
   scheme: 'crewfolk',
-  version: '1.1.0',
+  version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -29,19 +31,32 @@ const config: ExpoConfig = {
     googleServicesFile: GOOGLE_SERVICES_JSON,
     // Cached chats must not be copied to a cloud backup.
     allowBackup: false,
+    // expo-image-picker and Expo's template declare these; the app uses neither.
+    blockedPermissions: ['android.permission.CAMERA', 'android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#6D28D9' },
   },
   plugins: [
     'expo-font',
     'expo-video',
-    // Firebase's pods are linked with or without its configuration, and need dynamic frameworks.
-    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    [
+      'expo-build-properties',
+      {
+        ios: {
+          // Firebase's pods are linked with or without its configuration, and need dynamic frameworks.
+          useFrameworks: 'dynamic',
+          // An app built with Xcode 27 does not launch without the scene life cycle.
+          enableSceneSupport: true,
+        },
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',
       {
         photosPermission: 'Crewfolk uses the photos and videos you choose for your profile and chats.',
-        cameraPermission: false,
+        // The library links the camera API, so App Store Connect requires a purpose string.
+        cameraPermission:
+          'Crewfolk uses the camera only if you take a photo or video for your profile or a chat.',
         microphonePermission: false,
       },
     ],
@@ -59,4 +74,9 @@ const config: ExpoConfig = {
   extra: { apiUrl: API_URL, hasCrashlytics },
 };
 
-export default config;
+// A dependency of react-native-compressor declares allowBackup="true", which would fail the manifest merge.
+export default withAndroidManifest(config, (mod) => {
+  AndroidConfig.Manifest.ensureToolsAvailable(mod.modResults);
+  AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$['tools:replace'] = 'android:allowBackup';
+  return mod;
+});
