@@ -1,5 +1,5 @@
 import { callApi } from '@/api/client';
-import { useSocketEvent } from '@/api/socket';
+import { subscribeToSocketEvent, useSocketEvent } from '@/api/socket';
 import { reportUnexpectedError } from '@/lib/errors';
 import { navigationRef } from '@/navigation/actions';
 import { NOTIFICATION_PRESENTERS } from '@/screens/Notifications/presenters';
@@ -31,6 +31,25 @@ function showNotification(notification: Notification): void {
   ]);
 }
 
+/** Shows each notification once, whether the socket, the push service or both deliver it. */
+function subscribeToNotifications(): () => void {
+  const receivedKeys = new Set<string>();
+  function handleNotification(notification: Notification): void {
+    // A repeated notification keeps its `id` and gets a new `createdAt`.
+    const key = `${notification.id} ${notification.createdAt}`;
+    if (receivedKeys.has(key)) return;
+    receivedKeys.add(key);
+    showNotification(notification);
+  }
+
+  const unsubscribeFromSocket = subscribeToSocketEvent('notification:new', handleNotification);
+  const unsubscribeFromPush = getServices().push?.onReceive(handleNotification);
+  return () => {
+    unsubscribeFromSocket();
+    unsubscribeFromPush?.();
+  };
+}
+
 /** Registers the device, and shows each notification that arrives as a toast. */
 export function usePushNotifications(): void {
   const { mutate, isError } = useMutation({ mutationFn: registerDevice, onError: reportUnexpectedError });
@@ -38,5 +57,5 @@ export function usePushNotifications(): void {
   useSocketEvent('connect', () => {
     if (isError) mutate();
   });
-  useEffect(() => getServices().push?.onReceive(showNotification), []);
+  useEffect(() => subscribeToNotifications(), []);
 }
