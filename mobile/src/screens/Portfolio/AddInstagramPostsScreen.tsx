@@ -13,7 +13,7 @@ import { runAction } from '@/lib/errors';
 import { getSampleTitle } from '@/lib/samples';
 import type { ScreenProps } from '@/navigation/types';
 import { showToast } from '@/store/toastStore';
-import { getStringAsync } from 'expo-clipboard';
+import { getStringAsync, hasStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { confirmSampleRemoval } from './confirmSampleRemoval';
@@ -31,7 +31,10 @@ export function AddInstagramPostsScreen({ navigation }: ScreenProps<'AddInstagra
 
   async function pasteFromClipboard(): Promise<void> {
     const clipboardText = await getStringAsync();
-    if (clipboardText.trim()) saveText(clipboardText);
+    // iOS returns an empty string when its prompt is denied. `hasStringAsync` does not prompt.
+    const isDenied = clipboardText === '' && (await hasStringAsync());
+    if (isDenied) showToast("Pasting wasn't allowed. Press and hold the box, then choose Paste.");
+    else if (clipboardText.trim()) saveText(clipboardText);
     else showToast('Nothing to paste. Copy a link in Instagram first.');
   }
 
