@@ -1,6 +1,7 @@
 import { createApp } from '@/App';
 import { deviceServices } from '@/services/deviceServices';
 import { redactError } from '@/services/redactError';
+import { compressVideo } from '@/services/videoCompressor';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 
@@ -18,4 +19,4 @@ function reportError(error: unknown): void {
   else console.error(redactError(error));
 }
 
-registerRootComponent(createApp({ ...deviceServices, apiUrl, reportError }));
+registerRootComponent(createApp({ ...deviceServices, apiUrl, reportError, compressVideo }));

@@ -14,23 +14,42 @@ export interface LocalTime {
 // `Intl` also accepts offsets, and abbreviations such as "IST" that name several zones.
 const IANA_NAME = /^(?:UTC|GMT|[A-Za-z]+(?:\/[\w+-]+){1,2})$/;
 
-// `Intl` reports these zones under former spellings.
-const RENAMED_CITIES = new Map([
-  ['Calcutta', 'Kolkata'],
-  ['Katmandu', 'Kathmandu'],
-  ['Kiev', 'Kyiv'],
-  ['Rangoon', 'Yangon'],
-  ['Saigon', 'Ho Chi Minh'],
-]);
+// Current and former names. Node reports the former, and Hermes accepts only those that the device lists.
+const RENAMED_ZONES = [
+  ['Africa/Asmara', 'Africa/Asmera'],
+  ['America/Argentina/Buenos_Aires', 'America/Buenos_Aires'],
+  ['America/Argentina/Catamarca', 'America/Catamarca'],
+  ['America/Argentina/Cordoba', 'America/Cordoba'],
+  ['America/Argentina/Jujuy', 'America/Jujuy'],
+  ['America/Argentina/Mendoza', 'America/Mendoza'],
+  ['America/Atikokan', 'America/Coral_Harbour'],
+  ['America/Indiana/Indianapolis', 'America/Indianapolis'],
+  ['America/Kentucky/Louisville', 'America/Louisville'],
+  ['America/Nuuk', 'America/Godthab'],
+  ['Asia/Ho_Chi_Minh', 'Asia/Saigon'],
+  ['Asia/Kathmandu', 'Asia/Katmandu'],
+  ['Asia/Kolkata', 'Asia/Calcutta'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['Atlantic/Faroe', 'Atlantic/Faeroe'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['Pacific/Chuuk', 'Pacific/Truk'],
+  ['Pacific/Kanton', 'Pacific/Enderbury'],
+  ['Pacific/Pohnpei', 'Pacific/Ponape'],
+];
 
+const namesByZone = new Map(
+  RENAMED_ZONES.flatMap((names) => names.map((name) => [name.toLowerCase(), names] as const)),
+);
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
-/** Throws a `RangeError` for an unknown `timeZone`. */
-function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  const key = timeZone.toLowerCase();
-  const formatter =
-    formatters.get(key) ??
-    new Intl.DateTimeFormat('en-GB', {
+/** Returns every name of `timeZone`, the current one first. */
+function listZoneNames(timeZone: string): string[] {
+  return namesByZone.get(timeZone.toLowerCase()) ?? [timeZone];
+}
+
+function createFormatter(timeZone: string): Intl.DateTimeFormat | undefined {
+  try {
+    return new Intl.DateTimeFormat('en-GB', {
       timeZone,
       hourCycle: 'h23',
       year: 'numeric',
@@ -39,16 +58,22 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
       hour: '2-digit',
       minute: '2-digit',
     });
-  formatters.set(key, formatter);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Returns `undefined` if the runtime knows `timeZone` under none of its names. */
+function findFormatter(timeZone: string): Intl.DateTimeFormat | undefined {
+  const key = timeZone.toLowerCase();
+  const formatter = formatters.get(key) ?? listZoneNames(timeZone).map(createFormatter).find(Boolean);
+  if (formatter) formatters.set(key, formatter);
   return formatter;
 }
 
-function isTimeZone(name: string): boolean {
-  try {
-    return IANA_NAME.test(name) && Boolean(getFormatter(name));
-  } catch {
-    return false;
-  }
+/** Whether `name` is an IANA time zone that this runtime knows. A phone can know fewer than the server. */
+export function isTimeZone(name: string): boolean {
+  return IANA_NAME.test(name) && findFormatter(name) !== undefined;
 }
 
 export const timeZoneSchema = Joi.string()
@@ -59,8 +84,8 @@ export const timeZoneSchema = Joi.string()
   );
 
 export function getTimeZoneCity(timeZone: string): string {
-  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-  return RENAMED_CITIES.get(city) ?? city;
+  const [name = timeZone] = listZoneNames(timeZone);
+  return name.slice(name.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }
 
 /** For example "Kolkata time". */
@@ -73,8 +98,9 @@ export function formatTimeZone(timeZone: string): string {
 }
 
 export function convertToLocalTime(instant: Timestamp | number, timeZone: string): LocalTime {
-  const text = getFormatter(timeZone).format(new Date(instant));
-  const [day, month, year, hour, minute] = text.split(/\D+/);
+  const formatter = findFormatter(timeZone);
+  if (!formatter) throw new RangeError(`Unknown timeZone: ${timeZone}`);
+  const [day, month, year, hour, minute] = formatter.format(new Date(instant)).split(/\D+/);
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 

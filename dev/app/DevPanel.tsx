@@ -87,7 +87,9 @@ export function DevPanel({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <View style={[styles.fill, isWide && styles.row]}>
-      <View style={styles.fill}>{children}</View>
+      <View role="main" style={styles.fill}>
+        {children}
+      </View>
       {status && (isWide || isSignedOut) && (
         <View role="complementary" aria-label="Development" style={{ backgroundColor: colors.surface }}>
           {isWide ? <SidePanel {...status} /> : <BottomPanel {...status} />}

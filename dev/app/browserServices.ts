@@ -1,5 +1,7 @@
 import type { PlatformServices } from '@/services/services';
 import { showToast } from '@/store/toastStore';
+import { BrowserTimePicker } from './BrowserTimePicker';
+import { extractFrameWithCanvas } from './videoStandIns';
 
 const TOKEN_KEY = 'dev:sessionToken';
 
@@ -14,4 +16,8 @@ export const browserServices: PlatformServices = {
   openSettings: () => Promise.resolve(showToast('On a phone, this opens the system settings.')),
   createFormPart: async ({ uri, name, mime }) =>
     new File([await (await fetch(uri)).blob()], name, { type: mime }),
+  extractFirstFrame: extractFrameWithCanvas,
+  // A browser cannot set headers on a WebSocket.
+  buildSocketCredentials: (token) => ({ auth: { token } }),
+  InlineTimePicker: BrowserTimePicker,
 };

@@ -6,7 +6,9 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { browserServices } from './browserServices';
 import { DevPanel } from './DevPanel';
+import { observeDocument } from './documentObserver';
 import { localPushService } from './localPushService';
+import { rejectCompression } from './videoStandIns';
 
 const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '4000';
 const isBrowser = Platform.OS === 'web';
@@ -20,6 +22,7 @@ function getApiUrl(): string {
 const App = createApp({
   ...(isBrowser ? browserServices : deviceServices),
   apiUrl: getApiUrl(),
+  compressVideo: rejectCompression,
   push: localPushService,
   reportError: (error) => console.error('Reported error:', error),
 });
@@ -32,4 +35,5 @@ function DevApp(): ReactNode {
   );
 }
 
+if (isBrowser) observeDocument();
 registerRootComponent(DevApp);

@@ -30,6 +30,19 @@
       textarea {
         field-sizing: content;
       }
+      /* A text input's container shows the focus with its border. */
+      input,
+      textarea {
+        outline: none;
+      }
+      /* react-native-web ignores `thumbColor` while a switch is on. */
+      div:has(+ [role='switch']:checked) {
+        background-color: white !important;
+      }
+      /* Gesture Handler sets touch-action: none, which would stop a touch from scrolling a strip or the pager. */
+      [data-testid='fitted-image'] * {
+        touch-action: pan-x pan-y !important;
+      }
     </style>
   </head>
   <body>

@@ -13,6 +13,7 @@ import { queryClient } from './api/queryClient';
 import { CurrentUserContext } from './auth/currentUser';
 import { SessionGate } from './auth/SessionGate';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { OfflineAnnouncer } from './components/OfflineBanner';
 import { DialogHost } from './components/overlays/Dialog';
 import { ToastHost } from './components/overlays/ToastHost';
 import { setServices, type Services } from './services/services';
@@ -30,11 +31,12 @@ function App(): ReactNode {
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.background }]}>
       <StatusBar style="auto" />
+      <OfflineAnnouncer />
       <SafeAreaProvider>
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
             <CurrentUserContext value={user}>
-              <View role="main" style={styles.column}>
+              <View style={styles.column}>
                 <ErrorBoundary>
                   <DialogHost>
                     <SessionGate />
@@ -53,7 +55,7 @@ function App(): ReactNode {
 /** Builds the root component from the services that an entry point injects. */
 export function createApp(services: Services): ComponentType {
   setServices(services);
-  trackDeviceState(services.apiUrl);
+  trackDeviceState();
   SplashScreen.preventAutoHideAsync().catch(services.reportError);
   return App;
 }

@@ -4,7 +4,7 @@ import { creditRoutes, enquiryRoutes, listingRoutes } from '@crewfolk/contract/m
 import { profileRoutes } from '@crewfolk/contract/profiles';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { server } from './support/memoryServer';
-import { buildPerson, TIMESTAMP } from './support/records';
+import { buildEvent, buildPerson, TIMESTAMP } from './support/records';
 import { renderScreen } from './support/renderApp';
 
 const id = randomUUID();
@@ -25,18 +25,7 @@ const listing = {
   hiredUserId: null,
   ownEnquiry: null,
 };
-const event = {
-  ...sharedFields,
-  status: 'scheduled',
-  startsAt: '2099-03-14T17:30:00.000Z',
-  endsAt: '2099-03-14T19:30:00.000Z',
-  timeZone: 'Asia/Kolkata',
-  venue: 'The Loft',
-  capacity: 3,
-  bookedCount: 1,
-  hostId: person.id,
-  host: person,
-};
+const event = buildEvent({ id });
 
 test.each([
   ['Tabs', { screen: 'Market' }, 'From ₹5,000'],
@@ -77,12 +66,4 @@ test('the enquiry chat offers to report the poster', async () => {
   await renderScreen('EnquiryChat', { listingId: id });
   fireEvent.press(await screen.findByLabelText('More options for Kabir Deshmukh'));
   expect(screen.getByText('Report')).toBeOnTheScreen();
-});
-
-test('an end time after midnight asks for an end date', async () => {
-  server.setResponse(eventRoutes.get, { ...event, endsAt: '2099-03-14T18:00:00.000Z' });
-  await renderScreen('EditEvent', { eventId: id });
-  fireEvent.changeText(await screen.findByLabelText('End time'), '1am');
-  fireEvent.press(screen.getByText('Save'));
-  expect(await screen.findByText('Enter a later time, or choose an end date.')).toBeOnTheScreen();
 });

@@ -19,10 +19,10 @@ const socketStore = createStore<{ socket: AppSocket | null }>(() => ({ socket: n
 
 /** Keeps a socket connected while the device is online. Returns a function that closes it. */
 export function openSocket(token: string): () => void {
-  const socket: AppSocket = io(getServices().apiUrl, {
+  const { apiUrl, buildSocketCredentials } = getServices();
+  const socket: AppSocket = io(apiUrl, {
     transports: ['websocket'],
-    extraHeaders: { Authorization: `Bearer ${token}` },
-    auth: { token },
+    ...buildSocketCredentials(token),
     autoConnect: false,
     forceNew: true,
   });

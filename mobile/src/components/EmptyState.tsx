@@ -1,3 +1,4 @@
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
 import type { ReactNode } from 'react';
@@ -32,6 +33,12 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       {action && <Button {...action} style={styles.action} />}
     </View>
   );
+}
+
+/** An `EmptyState` for a failure, which screen readers announce. */
+export function ErrorState(props: EmptyStateProps): ReactNode {
+  useAnnouncement(props.message);
+  return <EmptyState {...props} />;
 }
 
 const styles = StyleSheet.create({

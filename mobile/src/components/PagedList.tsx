@@ -2,11 +2,17 @@ import type { PagedQuery } from '@/api/queries';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useColors } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import { useCallback, type ReactNode, type Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { RowErrorBoundary } from './ErrorBoundary';
 import { QueryView } from './QueryView';
 
 type ListProps<Item> = Pick<
@@ -30,6 +36,7 @@ function Separator(): ReactNode {
 export function PagedList<Item extends { id: string }>({
   query,
   emptyState,
+  renderItem,
   ...listProps
 }: Props<Item>): ReactNode {
   const colors = useColors();
@@ -39,6 +46,14 @@ export function PagedList<Item extends { id: string }>({
   function loadNextPage(): void {
     if (hasNextPage && !isFetchingNextPage && !isPlaceholderData) void query.fetchNextPage();
   }
+
+  // FlashList re-renders every row when this function changes.
+  const renderRow = useCallback(
+    (info: ListRenderItemInfo<Item>) => (
+      <RowErrorBoundary item={info.item} renderRow={() => renderItem?.(info)} />
+    ),
+    [renderItem],
+  );
 
   const footer = (
     <View style={styles.footer}>
@@ -56,6 +71,7 @@ export function PagedList<Item extends { id: string }>({
           {...listProps}
           {...refreshProps}
           data={items}
+          renderItem={renderRow}
           keyExtractor={getItemKey}
           ItemSeparatorComponent={Separator}
           ListEmptyComponent={<EmptyState {...emptyState} />}

@@ -2,7 +2,8 @@ import { isClientError } from '@/api/queryClient';
 import { getErrorMessage } from '@/lib/errors';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { EmptyState } from './EmptyState';
+import { EmptyState, ErrorState } from './EmptyState';
+import { ErrorBoundary } from './ErrorBoundary';
 import { Skeleton } from './Skeleton';
 
 interface Props<Data> {
@@ -18,14 +19,14 @@ export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
 
   // Cached data outlasts a network failure, but not the loss of access.
   if (isClientError(error) && [403, 404].includes(error.status)) {
-    return <EmptyState icon="eye-off-outline" message={error.message} />;
+    return <ErrorState icon="eye-off-outline" message={error.message} />;
   }
   if (isClientError(error) && error.status === 422) {
     // Nobody types an `id`, so an invalid one comes from a malformed deep link.
     const message = error.fields?.id ? BROKEN_LINK_MESSAGE : error.message;
-    return <EmptyState icon="alert-circle-outline" message={message} />;
+    return <ErrorState icon="alert-circle-outline" message={message} />;
   }
-  if (data !== undefined) return children(data);
+  if (data !== undefined) return <ErrorBoundary>{children(data)}</ErrorBoundary>;
   if (isPaused) {
     return (
       <EmptyState
@@ -37,7 +38,7 @@ export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
   }
   if (!error) return <Skeleton />;
   return (
-    <EmptyState
+    <ErrorState
       icon="alert-circle-outline"
       message={getErrorMessage(error)}
       action={{ label: 'Retry', variant: 'tonal', onPress: () => void refetch() }}

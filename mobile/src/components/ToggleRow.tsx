@@ -13,8 +13,6 @@ interface Props {
 
 export function ToggleRow({ title, subtitle, value, onValueChange }: Props): ReactNode {
   const colors = useColors();
-  // react-native-web reads the thumb's color for the on state from a prop of its own.
-  const thumbColors = { thumbColor: colors.onPrimary, activeThumbColor: colors.onPrimary };
   const toggle = (
     <View style={styles.toggle}>
       <Switch
@@ -23,7 +21,7 @@ export function ToggleRow({ title, subtitle, value, onValueChange }: Props): Rea
         onValueChange={onValueChange}
         hitSlop={12}
         trackColor={{ false: colors.secondary, true: colors.primary }}
-        {...thumbColors}
+        thumbColor={colors.onPrimary}
       />
     </View>
   );

@@ -3,6 +3,8 @@ import { requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 import type { PlatformServices, TokenStore } from './services';
+import { IosTimePicker } from './timePickers';
+import { extractFirstFrame } from './videoFrame';
 
 const TOKEN_KEY = 'sessionToken';
 const INSTALL_MARKER_KEY = 'installMarker';
@@ -27,4 +29,7 @@ export const deviceServices: PlatformServices = {
   openSettings,
   // React Native streams the file from `uri`; the DOM typings know only Blob.
   createFormPart: ({ uri, name, mime }) => Promise.resolve({ uri, name, type: mime } as unknown as Blob),
+  extractFirstFrame,
+  buildSocketCredentials: (token) => ({ extraHeaders: { Authorization: `Bearer ${token}` } }),
+  InlineTimePicker: IosTimePicker,
 };

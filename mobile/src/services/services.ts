@@ -1,4 +1,9 @@
 import type { Notification } from '@crewfolk/contract/notifications';
+import type { PlainTime } from '@crewfolk/contract/times';
+import type { ComponentType } from 'react';
+import type { ManagerOptions, SocketOptions } from 'socket.io-client';
+import type { VideoCompressor } from './videoCompressor';
+import type { VideoFrame } from './videoFrame';
 
 export interface TokenStore {
   loadToken(): Promise<string | null>;
@@ -14,12 +19,23 @@ export interface LocalFile {
   sizeBytes?: number;
 }
 
+export interface TimePickerProps {
+  value: PlainTime;
+  onChange: (time: PlainTime) => void;
+}
+
 export interface PlatformServices {
   tokenStore: TokenStore;
   requestPhotoAccess: () => Promise<boolean>;
   openSettings: () => Promise<void>;
   /** Returns the value that this platform's `FormData` takes for a file. */
   createFormPart: (file: LocalFile) => Promise<Blob>;
+  /** Resolves with `null` if the device cannot decode the video. */
+  extractFirstFrame: (uri: string) => Promise<VideoFrame | null>;
+  /** Returns the Socket.IO options that send `token` in the handshake. */
+  buildSocketCredentials: (token: string) => Partial<ManagerOptions & SocketOptions>;
+  /** Unused on Android, whose time picker is a system dialog. */
+  InlineTimePicker: ComponentType<TimePickerProps>;
 }
 
 export interface PushService {
@@ -33,7 +49,8 @@ export interface PushService {
 export interface Services extends PlatformServices {
   apiUrl: string;
   reportError: (error: unknown) => void;
-  /** Without it, notifications appear only in the app's own list. */
+  compressVideo: VideoCompressor;
+  /** Without it, notifications reach only an open app. */
   push?: PushService;
 }
 

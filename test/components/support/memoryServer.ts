@@ -32,8 +32,9 @@ class MemoryServer {
     this.socket.emit(name, payload);
   }
 
-  createSocket() {
+  createSocket(options) {
     this.socket = Object.assign(new EventEmitter(), {
+      options,
       connected: true,
       connect: jest.fn(),
       disconnect: jest.fn(),

@@ -52,3 +52,23 @@ export function buildSample(overrides) {
     ...overrides,
   };
 }
+
+export function buildEvent(overrides) {
+  const host = buildPerson();
+  return {
+    id: randomUUID(),
+    title: 'Rooftop jam',
+    description: '',
+    status: 'scheduled',
+    startsAt: '2099-03-14T17:30:00.000Z',
+    endsAt: '2099-03-14T19:30:00.000Z',
+    timeZone: 'Asia/Kolkata',
+    venue: 'The Loft',
+    city: 'Pune',
+    capacity: 3,
+    bookedCount: 1,
+    hostId: host.id,
+    host,
+    ...overrides,
+  };
+}

@@ -1,4 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
+import { NativeModules } from 'react-native';
+
+// The native modules of @react-native-community/datetimepicker on Android.
+for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {
+  NativeModules[name] = { open: jest.fn().mockResolvedValue({ action: 'dismissedAction' }) };
+}
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -23,7 +29,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn().mockResolvedValue(), ImpactFeedbackStyle: {} }));
 jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: () => ({ play: jest.fn() }) }));
 jest.mock('socket.io-client', () => ({
-  io: () => jest.requireActual('./memoryServer').server.createSocket(),
+  io: (_url, options) => jest.requireActual('./memoryServer').server.createSocket(options),
 }));
 
 // FlashList's own Jest setup is broken; it renders rows once it has these measurements.

@@ -1,6 +1,7 @@
 import type { ColorName } from '@/theme/colors';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AlertText } from '../Alert';
 import { AppText } from '../AppText';
 
 export interface FieldProps {
@@ -14,9 +15,9 @@ export interface FieldProps {
 export function ErrorText({ message }: { message: string | undefined }): ReactNode {
   if (!message) return null;
   return (
-    <AppText role="alert" variant="detail" color="error">
+    <AlertText variant="detail" color="error">
       {message}
-    </AppText>
+    </AlertText>
   );
 }
 

@@ -15,7 +15,7 @@ interface FormTextFieldProps extends TextFieldProps {
 export function TextField({ label, error, hint, hintColor, ...inputProps }: TextFieldProps): ReactNode {
   return (
     <Field label={label} error={error} hint={hint} hintColor={hintColor}>
-      <TextInputBox aria-label={label} isInvalid={Boolean(error)} {...inputProps} />
+      <TextInputBox aria-label={label} accessibilityHint={error} isInvalid={Boolean(error)} {...inputProps} />
     </Field>
   );
 }

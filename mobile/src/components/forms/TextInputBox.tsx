@@ -63,14 +63,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 46,
-    paddingVertical: 12,
-    paddingRight: SPACING.sm,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { flex: 1, minWidth: 0, minHeight: 46, paddingVertical: 12, paddingRight: SPACING.sm },
   multiline: { minHeight: 96, maxHeight: 220, textAlignVertical: 'top' },
 });

@@ -1,3 +1,4 @@
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackButton } from '@/hooks/useBackButton';
 import { closeDialog, useDialogStore } from '@/store/dialogStore';
 import { useColors } from '@/theme/colors';
@@ -7,6 +8,7 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../AppText';
+import { ErrorBoundary } from '../ErrorBoundary';
 
 interface Props {
   title: string;
@@ -24,6 +26,7 @@ export function Dialog({ title, isDismissible = true, isWide = false, children }
     if (isDismissible) closeDialog();
   }
   useBackButton(dismissDialog);
+  useAnnouncement(title);
 
   const panelStyle = {
     marginTop: insets.top + SPACING.md,
@@ -50,7 +53,7 @@ export function Dialog({ title, isDismissible = true, isWide = false, children }
           <AppText role="heading" variant="header">
             {title}
           </AppText>
-          {children}
+          <ErrorBoundary>{children}</ErrorBoundary>
         </ScrollView>
       </KeyboardAvoidingView>
     </View>
@@ -62,7 +65,8 @@ export function DialogHost({ children }: { children: ReactNode }): ReactNode {
   const dialog = useDialogStore((state) => state.dialog);
   return (
     <>
-      <View aria-hidden={dialog !== null} style={styles.fill}>
+      {/* Fabric would otherwise flatten this view unless it is hidden, and reparent the app for each dialog. */}
+      <View collapsable={false} aria-hidden={dialog !== null} style={styles.fill}>
         {children}
       </View>
       {dialog}

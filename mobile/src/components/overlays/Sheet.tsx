@@ -1,3 +1,4 @@
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
@@ -12,6 +13,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../AppText';
+import { ErrorBoundary } from '../ErrorBoundary';
 import { IconButton } from '../IconButton';
 
 interface Props {
@@ -47,6 +49,7 @@ export function Sheet({ label, onClose, children }: Props): ReactNode {
   const sheetRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   useBackButton(onClose);
+  useAnnouncement(label);
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current?.present();
@@ -70,9 +73,10 @@ export function Sheet({ label, onClose, children }: Props): ReactNode {
         role="dialog"
         aria-label={label}
         aria-modal
+        onAccessibilityEscape={onClose}
         style={[styles.content, { paddingBottom: insets.bottom }]}
       >
-        {children}
+        <ErrorBoundary>{children}</ErrorBoundary>
       </View>
     </BottomSheetModal>
   );

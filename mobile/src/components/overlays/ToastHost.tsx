@@ -1,8 +1,9 @@
+import { announceMessage } from '@/hooks/useAnnouncement';
 import { hideToast, useToastStore } from '@/store/toastStore';
 import { useColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../AppText';
@@ -20,7 +21,7 @@ export function ToastHost(): ReactNode {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announceMessage(toast.message);
     const timer = setTimeout(hideToast, toast.actions.length > 0 ? DURATION_WITH_ACTIONS_MS : DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);

@@ -1,4 +1,4 @@
-import { AppText } from '@/components/AppText';
+import { ErrorText } from '@/components/forms/Field';
 import { TextInputBox } from '@/components/forms/TextInputBox';
 import { IconButton } from '@/components/IconButton';
 import { enqueueMessage } from '@/hooks/chatOutbox';
@@ -11,11 +11,11 @@ import { showAttachMenu } from './attachMenu';
 
 export function Composer({ threadId }: { threadId: string }): ReactNode {
   const body = useDraftStore((drafts) => drafts[threadId] ?? '');
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string>();
 
   function changeDraft(text: string): void {
     setDraft(threadId, text);
-    setErrorMessage(null);
+    setErrorMessage(undefined);
   }
 
   function sendDraft(): void {
@@ -30,11 +30,7 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
 
   return (
     <View style={styles.composer}>
-      {errorMessage && (
-        <AppText role="alert" variant="detail" color="error">
-          {errorMessage}
-        </AppText>
-      )}
+      <ErrorText message={errorMessage} />
       <View style={styles.controls}>
         <IconButton icon="attach" label="Attach" onPress={() => showAttachMenu(threadId)} />
         <View style={styles.field}>
@@ -42,7 +38,7 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
             aria-label="Message"
             placeholder="Message"
             multiline
-            isInvalid={errorMessage !== null}
+            isInvalid={errorMessage !== undefined}
             value={body}
             onChangeText={changeDraft}
             style={styles.input}

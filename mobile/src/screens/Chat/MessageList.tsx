@@ -1,5 +1,6 @@
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { RowErrorBoundary } from '@/components/ErrorBoundary';
 import { QueryView } from '@/components/QueryView';
 import { useMessageHistory, useOlderMessages } from '@/hooks/chatMessages';
 import { useMarkThreadRead } from '@/hooks/chatReadState';
@@ -8,9 +9,17 @@ import { useColors } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
 import type { Message, Thread } from '@crewfolk/contract/chat';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import {
+  ActivityIndicator,
+  FlatList,
+  Platform,
+  StyleSheet,
+  View,
+  type ListRenderItemInfo,
+} from 'react-native';
 import { MessageRow } from './MessageRow';
 import { OutboxRow } from './OutboxRow';
+import { useMessageAnnouncements } from './useMessageAnnouncements';
 
 type Row = Message | OutboxEntry;
 
@@ -22,6 +31,8 @@ const EMPTY_THREAD_HINTS: Record<Thread['type'], string> = {
 
 // A new message scrolls into view only when the list is already near its newest end.
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+
+const KEYBOARD_DISMISS_MODE = Platform.select({ ios: 'interactive', android: 'on-drag' } as const);
 
 const getRowKey = (row: Row): string => ('id' in row ? row.id : row.clientId);
 
@@ -36,6 +47,7 @@ export function MessageList({ thread }: { thread: Thread }): ReactNode {
   const newestPendingId = unsentEntries.find(({ status }) => status === 'pending')?.clientId;
 
   useMarkThreadRead(thread, messages[0]?.id);
+  useMessageAnnouncements(thread);
   useEffect(() => {
     if (newestPendingId) listRef.current?.scrollToOffset({ offset: 0 });
   }, [newestPendingId]);
@@ -87,10 +99,12 @@ export function MessageList({ thread }: { thread: Thread }): ReactNode {
         inverted
         data={[...unsentEntries, ...messages]}
         keyExtractor={getRowKey}
-        renderItem={renderRow}
+        renderItem={(info) => <RowErrorBoundary item={info.item} renderRow={() => renderRow(info)} />}
         onEndReached={loadOlderPage}
         ListFooterComponent={olderPageStatus}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
     </>

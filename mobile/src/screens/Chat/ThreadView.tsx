@@ -1,5 +1,5 @@
 import { useApiQuery } from '@/api/queries';
-import { AppText } from '@/components/AppText';
+import { AlertText } from '@/components/Alert';
 import { QueryView } from '@/components/QueryView';
 import { SPACING } from '@/theme/layout';
 import { chatRoutes } from '@crewfolk/contract/chat';
@@ -11,13 +11,15 @@ import { getReadOnlyNotice } from './labels';
 import { MessageList } from './MessageList';
 import { ThreadUploads } from './ThreadUploads';
 
-/** A thread's messages and send box. */
+/**
+ * A thread's messages and send box. Its parent view must be `Screen`, because the keyboard's overlap is computed
+ * from its position in the parent. `automaticOffset` would measure it once, during the screen's transition.
+ */
 export function ThreadView({ threadId }: { threadId: string }): ReactNode {
   return (
     <QueryView query={useApiQuery(chatRoutes.getThread, { id: threadId })}>
       {(thread) => (
-        // `automaticOffset` measures the view in the window, so it clears the keyboard below any header or tab bar.
-        <KeyboardAvoidingView key={threadId} behavior="padding" automaticOffset style={styles.container}>
+        <KeyboardAvoidingView key={threadId} behavior="padding" style={styles.container}>
           <View style={styles.messages}>
             <MessageList thread={thread} />
           </View>
@@ -25,9 +27,9 @@ export function ThreadView({ threadId }: { threadId: string }): ReactNode {
           {thread.canSend ? (
             <Composer threadId={threadId} />
           ) : (
-            <AppText role="alert" color="secondary" isCentered style={styles.notice}>
+            <AlertText color="secondary" isCentered style={styles.notice}>
               {getReadOnlyNotice(thread)}
-            </AppText>
+            </AlertText>
           )}
         </KeyboardAvoidingView>
       )}

@@ -6,16 +6,15 @@ import { navigationRef } from '@/navigation/actions';
 import { useColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
 import type { HostedEvent } from '@crewfolk/contract/events';
-import { convertToLocalTime } from '@crewfolk/contract/timeZones';
 import { format, parseISO } from 'date-fns';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EventStatus } from './EventStatus';
-import { formatEventTime } from './labels';
+import { convertToEventTime, formatEventTime } from './labels';
 
 export function EventCard({ event }: { event: HostedEvent }): ReactNode {
   const colors = useColors();
-  const startDate = parseISO(convertToLocalTime(event.startsAt, event.timeZone).date);
+  const startDate = parseISO(convertToEventTime(event.startsAt, event.timeZone).date);
   return (
     <Touchable onPress={() => navigationRef.navigate('Event', { eventId: event.id })}>
       <Card style={styles.card}>

@@ -4,13 +4,15 @@ import { DateField } from '@/components/forms/DateField';
 import { FieldPair } from '@/components/forms/FieldPair';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FormTextField } from '@/components/forms/TextField';
+import { TimeField } from '@/components/forms/TimeField';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { MAX_DESCRIPTION_LENGTH } from '@crewfolk/contract/catalog';
 import { MAX_EVENT_TITLE_LENGTH, type EventInput } from '@crewfolk/contract/events';
+import type { PlainTime } from '@crewfolk/contract/times';
 import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import {
   buildBlankValues,
   convertToEventInput,
@@ -25,11 +27,17 @@ interface Props {
   onSubmit: (input: EventInput) => Promise<void>;
 }
 
-const TIME_INPUT_PROPS = {
-  keyboardType: 'numbers-and-punctuation',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-} as const;
+const DEFAULT_START_TIME = '18:00';
+
+function TimeFields(): ReactNode {
+  const startTime = useWatch<{ startsAt: PlainTime | null }, 'startsAt'>({ name: 'startsAt' });
+  return (
+    <FieldPair
+      first={<TimeField name="startsAt" label="Start time" defaultTime={DEFAULT_START_TIME} />}
+      second={<TimeField name="endsAt" label="End time" defaultTime={startTime ?? DEFAULT_START_TIME} />}
+    />
+  );
+}
 
 export function EventForm({ event, onSubmit }: Props): ReactNode {
   const user = useCurrentUser();
@@ -66,12 +74,7 @@ export function EventForm({ event, onSubmit }: Props): ReactNode {
           hint="The number of seats, not counting you."
         />
         <DateField name="startDate" label="Date" />
-        <FieldPair
-          first={
-            <FormTextField name="startsAt" label="Start time" placeholder="7:30 pm" {...TIME_INPUT_PROPS} />
-          }
-          second={<FormTextField name="endsAt" label="End time" placeholder="10 pm" {...TIME_INPUT_PROPS} />}
-        />
+        <TimeFields />
         <DateField name="endDate" label="End date (if a later day)" isOptional />
         <TimeZoneField />
       </ScrollContent>

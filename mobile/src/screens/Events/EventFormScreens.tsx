@@ -1,11 +1,13 @@
 import { callApi } from '@/api/client';
 import { useApiQuery } from '@/api/queries';
+import { ErrorState } from '@/components/EmptyState';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { storeEvent } from '@/hooks/events';
 import type { ScreenProps } from '@/navigation/types';
 import { eventRoutes, type EventInput } from '@crewfolk/contract/events';
+import { formatTimeZone, isTimeZone } from '@crewfolk/contract/timeZones';
 import type { ReactNode } from 'react';
 import { EventForm } from './EventForm';
 
@@ -32,7 +34,16 @@ export function EditEventScreen({ route, navigation }: ScreenProps<'EditEvent'>)
   return (
     <Screen header={<ScreenHeader title="Edit event" />}>
       <QueryView query={useApiQuery(eventRoutes.get, { id })}>
-        {(event) => <EventForm event={event} onSubmit={saveEvent} />}
+        {(event) =>
+          isTimeZone(event.timeZone) ? (
+            <EventForm event={event} onSubmit={saveEvent} />
+          ) : (
+            <ErrorState
+              icon="time-outline"
+              message={`This phone doesn't know ${formatTimeZone(event.timeZone)}. Update its system to edit this event.`}
+            />
+          )
+        }
       </QueryView>
     </Screen>
   );

@@ -9,13 +9,35 @@ import { QueryView } from '@/components/QueryView';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { closeDialog, openDialog } from '@/store/dialogStore';
 import { eventRoutes } from '@crewfolk/contract/events';
-import { formatTimeZone } from '@crewfolk/contract/timeZones';
+import { formatTimeZone, isTimeZone } from '@crewfolk/contract/timeZones';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
+interface Props {
+  onSelect: (timeZone: string) => void;
+}
+
 const LABEL = "Venue's time zone";
 
-function TimeZoneDialog({ onSelect }: { onSelect: (timeZone: string) => void }): ReactNode {
+function TimeZoneChips({ timeZones, onSelect }: Props & { timeZones: string[] }): ReactNode {
+  return (
+    <ChipGroup>
+      {timeZones.map((timeZone) => (
+        <Chip
+          key={timeZone}
+          variant="soft"
+          label={formatTimeZone(timeZone)}
+          onPress={() => onSelect(timeZone)}
+        />
+      ))}
+      {timeZones.length === 0 && (
+        <AppText color="secondary">No match. Try the country, or a large city in the same time zone.</AppText>
+      )}
+    </ChipGroup>
+  );
+}
+
+function TimeZoneDialog({ onSelect }: Props): ReactNode {
   const [text, setText] = useState('');
   const query = useApiQuery(
     eventRoutes.suggestTimeZones,
@@ -39,23 +61,7 @@ function TimeZoneDialog({ onSelect }: { onSelect: (timeZone: string) => void }):
         autoFocus
       />
       <QueryView query={query}>
-        {({ items }) => (
-          <ChipGroup>
-            {items.map((timeZone) => (
-              <Chip
-                key={timeZone}
-                variant="soft"
-                label={formatTimeZone(timeZone)}
-                onPress={() => selectTimeZone(timeZone)}
-              />
-            ))}
-            {items.length === 0 && (
-              <AppText color="secondary">
-                No match. Try the country, or a large city in the same time zone.
-              </AppText>
-            )}
-          </ChipGroup>
-        )}
+        {({ items }) => <TimeZoneChips timeZones={items.filter(isTimeZone)} onSelect={selectTimeZone} />}
       </QueryView>
     </Dialog>
   );

@@ -1,7 +1,7 @@
 import { plainDateSchema, type PlainDate, type Timestamp } from '@crewfolk/contract/dates';
 import { createValidationError } from '@crewfolk/contract/errors';
 import { eventFields, eventRoutes, type EventInput } from '@crewfolk/contract/events';
-import { formatPlainTime, plainTimeSchema } from '@crewfolk/contract/times';
+import { plainTimeSchema } from '@crewfolk/contract/times';
 import { convertToLocalTime, convertToTimestamp } from '@crewfolk/contract/timeZones';
 import { buildObjectSchema, parseInput } from '@crewfolk/contract/validation';
 
@@ -17,9 +17,9 @@ type TypedValues = Record<keyof EventFormValues, string | null>;
 export const eventFormSchema = buildObjectSchema<EventFormValues>({
   ...eventFields,
   startDate: plainDateSchema.empty(null).required().label('Date'),
-  startsAt: plainTimeSchema.required().label('Start time'),
+  startsAt: plainTimeSchema.empty(null).required().label('Start time'),
   endDate: plainDateSchema.allow(null),
-  endsAt: plainTimeSchema.required().label('End time'),
+  endsAt: plainTimeSchema.empty(null).required().label('End time'),
 });
 
 export function buildBlankValues(city: string | null): TypedValues {
@@ -32,9 +32,9 @@ export function buildBlankValues(city: string | null): TypedValues {
     capacity: '',
     timeZone,
     startDate: null,
-    startsAt: '',
+    startsAt: null,
     endDate: null,
-    endsAt: '',
+    endsAt: null,
   };
 }
 
@@ -45,9 +45,9 @@ export function convertToFormValues(event: EventInput): TypedValues {
     ...event,
     capacity: String(event.capacity),
     startDate: start.date,
-    startsAt: formatPlainTime(start.time),
+    startsAt: start.time,
     endDate: end.date === start.date ? null : end.date,
-    endsAt: formatPlainTime(end.time),
+    endsAt: end.time,
   };
 }
 
@@ -55,7 +55,7 @@ export function convertToFormValues(event: EventInput): TypedValues {
 export function convertToEventInput(values: EventFormValues, savedEvent?: EventInput): EventInput {
   const { startDate, endDate, timeZone } = values;
   if (!endDate && values.endsAt < values.startsAt) {
-    throw createValidationError({ endsAt: 'Enter a later time, or choose an end date.' });
+    throw createValidationError({ endsAt: 'Choose a later time, or an end date.' });
   }
 
   function resolveInstant(field: 'startsAt' | 'endsAt', date: PlainDate): Timestamp {

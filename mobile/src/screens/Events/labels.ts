@@ -1,8 +1,14 @@
 import { formatShortDate } from '@/lib/format';
-import type { PlainDate, Timestamp } from '@crewfolk/contract/dates';
+import { formatPlainDate, type PlainDate, type Timestamp } from '@crewfolk/contract/dates';
 import type { EventInput } from '@crewfolk/contract/events';
 import { formatPlainTime, type PlainTime } from '@crewfolk/contract/times';
-import { convertToLocalTime, formatTimeZone, getOffsetMs } from '@crewfolk/contract/timeZones';
+import {
+  convertToLocalTime,
+  formatTimeZone,
+  getOffsetMs,
+  isTimeZone,
+  type LocalTime,
+} from '@crewfolk/contract/timeZones';
 import { format, minutesToMilliseconds, parseISO } from 'date-fns';
 
 function formatEventDate(date: PlainDate): string {
@@ -19,12 +25,21 @@ function matchesDeviceTime(timestamp: Timestamp, timeZone: string): boolean {
   return getOffsetMs(date.getTime(), timeZone) === -minutesToMilliseconds(date.getTimezoneOffset());
 }
 
+/** The venue's time, or the device's when the device's time zone data lacks `timeZone`. */
+export function convertToEventTime(timestamp: Timestamp, timeZone: string): LocalTime {
+  if (isTimeZone(timeZone)) return convertToLocalTime(timestamp, timeZone);
+  const date = new Date(timestamp);
+  return { date: formatPlainDate(date), time: format(date, 'HH:mm') };
+}
+
 /** The venue's time, for example "Sat 14 Mar, 7:30 pm – 9:30 pm". It names the zone if the device's differs. */
 export function formatEventTime({ startsAt, endsAt, timeZone }: EventInput): string {
-  const start = convertToLocalTime(startsAt, timeZone);
-  const end = convertToLocalTime(endsAt, timeZone);
+  const start = convertToEventTime(startsAt, timeZone);
+  const end = convertToEventTime(endsAt, timeZone);
   const endDateText = end.date === start.date ? '' : `${formatEventDate(end.date)}, `;
   const text = `${formatEventDate(start.date)}, ${formatUnbrokenTime(start.time)} – ${endDateText}${formatUnbrokenTime(end.time)}`;
+  if (!isTimeZone(timeZone)) return `${text} (your time)`;
+
   const isDeviceTime = [startsAt, endsAt].every((timestamp) => matchesDeviceTime(timestamp, timeZone));
   return isDeviceTime ? text : `${text} (${formatTimeZone(timeZone)})`;
 }
