@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import { Registry } from 'prom-client';
 import { Server } from 'socket.io';
 import type { Config } from './core/config';
 import type { AppContext, Services } from './core/context';
@@ -37,6 +38,7 @@ export async function startServer(
     config,
     db,
     io: new Server({ transports: ['websocket'], serveClient: false }),
+    metrics: new Registry(),
     getRateLimiter,
     rateLimiters: createRateLimiters(getRateLimiter, config),
     runHook: createHookRunner(

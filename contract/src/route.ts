@@ -12,6 +12,8 @@ export interface Route<Input, Output, RouteAccess extends Access = Access> {
   access: RouteAccess;
   /** Validates the path parameters merged with the query string and the JSON body. */
   schema: Joi.ObjectSchema<Input>;
+  /** The body is a file, which may take up to `UPLOAD_TIMEOUT_MS` to arrive. */
+  isUpload?: boolean;
   /** Carries the response type; it has no value at runtime. */
   outputType?: Output;
 }
@@ -50,6 +52,16 @@ function createRouteFactory<RouteAccess extends Access>(access: RouteAccess) {
 export const defineRoute = createRouteFactory('user');
 export const defineSessionRoute = createRouteFactory('session');
 export const definePublicRoute = createRouteFactory('public');
+
+/** Enough for 25 MB on a slow mobile connection. */
+export const UPLOAD_TIMEOUT_MS = 10 * 60_000;
+
+export function defineUploadRoute<Input, Output>(
+  path: string,
+  fields: FieldSchemas<Input>,
+): Route<Input, Output, 'user'> {
+  return { ...defineRoute<Input, Output>('post', path, fields), isUpload: true };
+}
 
 export interface HttpRequest {
   method: HttpMethod;

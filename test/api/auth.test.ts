@@ -5,7 +5,9 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { ApiClient, createUniqueName } from '../support/apiClient';
 import { setUpServer } from '../support/testServer';
 
-const server = setUpServer({ env: { SMS_COUNTRIES: 'IN, US', SMS_DAILY_LIMIT: '3' } });
+const server = setUpServer({
+  env: { CODES_PER_IP_PER_HOUR: '60', SMS_COUNTRIES: 'IN, US', SMS_DAILY_LIMIT: '3' },
+});
 let email;
 
 beforeEach(async () => {

@@ -18,6 +18,12 @@ export interface Config {
   smsDailyLimit: number;
   isInstagramFetchEnabled: boolean;
   searchCacheMegabytes: number;
+  storageQuotaMegabytes: number;
+  minFreeDiskMegabytes: number;
+  profilesPerDay: number;
+  metricsHost: string;
+  /** `null` serves no metrics. */
+  metricsPort: number | null;
 }
 
 const MIN_SECRET_LENGTH = 32;
@@ -64,11 +70,16 @@ export const ENVIRONMENT_VALIDATORS = {
   LOG_LEVEL: str({ default: 'info', choices: ['debug', 'info', 'warn', 'error', 'silent'] }),
   CORS_ORIGINS: validateList({ default: [] }),
   TRUSTED_PROXY_COUNT: num({ default: undefined }),
-  CODES_PER_IP_PER_HOUR: num({ default: 60 }),
+  CODES_PER_IP_PER_HOUR: num({ default: 1000 }),
   SMS_COUNTRIES: validateCountryList({ default: ['IN'] }),
   SMS_DAILY_LIMIT: num({ default: 1000 }),
   INSTAGRAM_PREVIEWS: bool({ default: true }),
   SEARCH_CACHE_MB: validatePositiveInteger({ default: 112 }),
+  STORAGE_QUOTA_MB: validatePositiveInteger({ default: 2048 }),
+  MIN_FREE_DISK_MB: validatePositiveInteger({ default: 1024 }),
+  PROFILES_PER_DAY: validatePositiveInteger({ default: 5000 }),
+  METRICS_HOST: str({ default: '127.0.0.1' }),
+  METRICS_PORT: num({ default: undefined }),
 };
 
 export function loadConfig(environment: NodeJS.ProcessEnv): Config {
@@ -88,5 +99,10 @@ export function loadConfig(environment: NodeJS.ProcessEnv): Config {
     smsDailyLimit: env.SMS_DAILY_LIMIT,
     isInstagramFetchEnabled: env.INSTAGRAM_PREVIEWS,
     searchCacheMegabytes: env.SEARCH_CACHE_MB,
+    storageQuotaMegabytes: env.STORAGE_QUOTA_MB,
+    minFreeDiskMegabytes: env.MIN_FREE_DISK_MB,
+    profilesPerDay: env.PROFILES_PER_DAY,
+    metricsHost: env.METRICS_HOST,
+    metricsPort: env.METRICS_PORT ?? null,
   };
 }

@@ -1,5 +1,6 @@
 import type { Agent } from 'node:https';
 import type { Logger } from 'pino';
+import type { Registry } from 'prom-client';
 import type { Config } from './config';
 import type { Database } from './database';
 import type { RunHook } from './hooks';
@@ -28,6 +29,7 @@ export interface AppContext extends Services {
   config: Config;
   db: Database;
   io: SocketServer;
+  metrics: Registry;
   getRateLimiter: GetRateLimiter;
   rateLimiters: RateLimiters;
   runHook: RunHook;

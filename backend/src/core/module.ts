@@ -2,6 +2,7 @@ import type { AppContext } from './context';
 import type { Topic } from './events';
 import type { Hooks } from './hooks';
 import type { Job } from './jobs';
+import type { GaugeMetric } from './metrics';
 import type { RouteHandler } from './routes';
 import type { CommandHandler } from './sockets';
 
@@ -12,6 +13,7 @@ export interface Module {
   topics?: Topic<never>[];
   jobs?: Job<never>[];
   hooks?: Hooks;
+  gauges?: GaugeMetric[];
   /** Runs before the server listens. Returns a function that releases what it started. */
   start?: (context: AppContext) => () => Promise<void>;
 }
