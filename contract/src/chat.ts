@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { clientIdSchema } from './clientId';
 import { timestampSchema, type Timestamp } from './dates';
 import type { ErrorBody } from './errors';
 import type { ListingSummary } from './marketplace';
@@ -97,9 +98,7 @@ export const newMessageSchema = buildObjectSchema<NewMessage>({
   }).default(''),
   attachment: Joi.object({ url: mediaUrlSchema.required() }).empty(null),
   listingId: idSchema.empty(null),
-  clientId: Joi.string()
-    .pattern(/^[ -~]{1,100}$/)
-    .required(),
+  clientId: clientIdSchema.required(),
 }).custom((message: NewMessage, helpers) =>
   message.body || message.attachment || message.listingId
     ? message

@@ -4,6 +4,7 @@ import {
   type CatalogFilters,
   type CatalogSearchPage,
 } from './catalog';
+import { clientIdFields, type ClientIdInput } from './clientId';
 import { timestampSchema, type Timestamp } from './dates';
 import { buildWholeNumberSchema } from './numbers';
 import type { PersonSummary } from './people';
@@ -78,7 +79,10 @@ export const eventRoutes = {
   }),
   search: defineRoute<SearchInput, CatalogSearchPage<HostedEvent>>('get', '/search/events', searchFields),
   listHosted: defineRoute<PageInput, Page<HostedEvent>>('get', '/me/events', pageFields),
-  create: defineRoute<EventInput, HostedEvent>('post', '/events', eventFields),
+  create: defineRoute<EventInput & ClientIdInput, HostedEvent>('post', '/events', {
+    ...clientIdFields,
+    ...eventFields,
+  }),
   get: defineRoute<IdInput, HostedEvent>('get', '/events/:id', idFields),
   update: defineRoute<IdInput & EventInput, HostedEvent>('put', '/events/:id', {
     ...idFields,

@@ -1,11 +1,13 @@
 import Joi from 'joi';
+import { clientIdFields, type ClientIdInput } from './clientId';
 import { peopleListFields, type PeopleListInput } from './connections';
 import type { Timestamp } from './dates';
 import type { IdeaEvents } from './ideas';
 import { mediaUrlSchema } from './media';
+import { buildPublicNameSchema } from './names';
 import type { PersonSummary } from './people';
 import { defineRoute, type IdInput, type NoContent, type Page, type PageInput } from './route';
-import { buildTextSchema, idFields, idSchema, pageFields } from './schemas';
+import { idFields, idSchema, pageFields } from './schemas';
 import type { TaskEvents } from './tasks';
 
 export const MAX_GROUP_NAME_LENGTH = 60;
@@ -51,6 +53,8 @@ export type InviteState = 'invitable' | 'invited' | 'member' | 'removed';
 
 export type WithInviteState<Item> = Item & { inviteState: InviteState };
 
+export type NewGroup = Pick<Group, 'name'> & ClientIdInput;
+
 export type GroupChanges = IdInput &
   Partial<Pick<Group, 'name' | 'coverUrl' | 'membersCanInvite' | 'membersCanUpload'>>;
 
@@ -66,7 +70,7 @@ export function canInvite(group: Pick<Group, 'ownerId' | 'membersCanInvite'>, me
   return group.membersCanInvite || group.ownerId === memberId;
 }
 
-const nameSchema = buildTextSchema('Group name', { minLength: 3, maxLength: MAX_GROUP_NAME_LENGTH });
+const nameSchema = buildPublicNameSchema('Group name', { minLength: 3, maxLength: MAX_GROUP_NAME_LENGTH });
 const memberFields = { ...idFields, userId: idSchema.required() };
 const inviteeIdsSchema = Joi.array().items(idSchema).min(1).max(MAX_INVITEE_COUNT).messages({
   'array.min': 'Choose at least one person to invite.',
@@ -75,7 +79,10 @@ const inviteeIdsSchema = Joi.array().items(idSchema).min(1).max(MAX_INVITEE_COUN
 
 export const groupRoutes = {
   list: defineRoute<PageInput, Page<Group>>('get', '/groups', pageFields),
-  create: defineRoute<Pick<Group, 'name'>, GroupDetails>('post', '/groups', { name: nameSchema.required() }),
+  create: defineRoute<NewGroup, GroupDetails>('post', '/groups', {
+    ...clientIdFields,
+    name: nameSchema.required(),
+  }),
   get: defineRoute<IdInput, GroupDetails>('get', '/groups/:id', idFields),
   update: defineRoute<GroupChanges, GroupDetails>('patch', '/groups/:id', {
     ...idFields,

@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { clientIdFields, type ClientIdInput } from './clientId';
 import type { Timestamp } from './dates';
 import type { PersonSummary } from './people';
 import { defineRoute, type IdInput, type NoContent, type Page, type PageInput } from './route';
@@ -17,7 +18,7 @@ export interface Idea {
   createdAt: Timestamp;
 }
 
-export type NewIdea = IdInput & Pick<Idea, 'text'>;
+export type NewIdea = IdInput & ClientIdInput & Pick<Idea, 'text'>;
 
 export interface IdeaInput extends IdInput {
   ideaId: string;
@@ -34,6 +35,7 @@ export const ideaRoutes = {
   }),
   create: defineRoute<NewIdea, Idea>('post', '/groups/:id/ideas', {
     ...idFields,
+    ...clientIdFields,
     text: buildTextSchema('The idea', { maxLength: MAX_IDEA_LENGTH, isMultiline: true }).required(),
   }),
   setPinned: defineRoute<IdeaInput & Pick<Idea, 'pinned'>, Idea>('patch', '/groups/:id/ideas/:ideaId', {

@@ -5,6 +5,7 @@ import {
   type CatalogFilters,
   type CatalogSearchPage,
 } from './catalog';
+import { clientIdFields, type ClientIdInput } from './clientId';
 import { currencySchema } from './currencies';
 import type { Timestamp } from './dates';
 import { disciplineListSchema, type Discipline } from './disciplines';
@@ -138,7 +139,10 @@ export const listingRoutes = {
   }),
   search: defineRoute<SearchInput, CatalogSearchPage<Listing>>('get', '/search/listings', searchFields),
   listOwn: defineRoute<PageInput, Page<Listing>>('get', '/me/listings', pageFields),
-  create: defineRoute<ListingInput, ListingDetail>('post', '/listings', listingFields),
+  create: defineRoute<ListingInput & ClientIdInput, ListingDetail>('post', '/listings', {
+    ...clientIdFields,
+    ...listingFields,
+  }),
   get: defineRoute<IdInput, ListingDetail>('get', '/listings/:id', idFields),
   update: defineRoute<IdInput & ListingInput, ListingDetail>('put', '/listings/:id', {
     ...idFields,

@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { clientIdFields, type ClientIdInput } from './clientId';
 import { plainDateSchema, type PlainDate, type Timestamp } from './dates';
 import { defineRoute, type IdInput, type NoContent, type Page, type PageInput } from './route';
 import { buildTextSchema, idFields, idSchema, pageFields } from './schemas';
@@ -23,7 +24,7 @@ export interface Task extends TaskFields {
   updatedAt: Timestamp;
 }
 
-export type NewTask = IdInput & TaskFields;
+export type NewTask = IdInput & ClientIdInput & TaskFields;
 
 export interface TaskInput extends IdInput {
   taskId: string;
@@ -48,6 +49,7 @@ export const taskRoutes = {
   }),
   create: defineRoute<NewTask, Task>('post', '/groups/:id/tasks', {
     ...idFields,
+    ...clientIdFields,
     title: titleSchema.required(),
     assigneeId: assigneeIdSchema.default(null),
     dueDate: dueDateSchema.default(null),

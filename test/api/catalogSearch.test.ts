@@ -119,7 +119,10 @@ describe('paging across bands', () => {
 
   test('listings are ordered by step, then newest first', async () => {
     for (const [index, ageHours] of DISTANCES_HOURS.entries()) {
-      const { id } = await createListing(user, { title: TITLES[index], city: index % 2 ? 'Pune' : 'Delhi' });
+      const { id } = await createListing(await server.createUser(), {
+        title: TITLES[index],
+        city: index % 2 ? 'Pune' : 'Delhi',
+      });
       await server.queryRows(`UPDATE listings SET created_at = now() - $2 * interval '1h' WHERE id = $1`, [
         id,
         ageHours,
@@ -136,7 +139,10 @@ describe('paging across bands', () => {
     async function createEvents(parity) {
       for (const [index, delayHours] of DISTANCES_HOURS.entries()) {
         if (index % 2 === parity)
-          await createEvent(user, { title: TITLES[index], ...buildEventTimes(delayHours) });
+          await createEvent(await server.createUser(), {
+            title: TITLES[index],
+            ...buildEventTimes(delayHours),
+          });
       }
     }
     await rewindClock();

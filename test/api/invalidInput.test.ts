@@ -1,4 +1,5 @@
 import { newMessageSchema } from '@crewfolk/contract/chat';
+import { connectionRoutes } from '@crewfolk/contract/connections';
 import { buildRequest } from '@crewfolk/contract/route';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -8,7 +9,18 @@ import { setUpServer } from '../support/testServer';
 
 const SEED = 21;
 const RANDOM_RUNS_PER_FIELD = 3;
-const EDGE_VALUES = [undefined, null, 'a\0b', 'é'.repeat(20_000), 1e308, -1, ['\0'], { toString: 1 }];
+const SQL_METACHARACTERS = `'\\%_&|!():*`;
+const EDGE_VALUES = [
+  undefined,
+  null,
+  SQL_METACHARACTERS,
+  'a\0b',
+  'é'.repeat(20_000),
+  1e308,
+  -1,
+  ['\0'],
+  { toString: 1 },
+];
 
 const server = setUpServer({ env: { INSTAGRAM_PREVIEWS: 'false' } });
 let scenario;
@@ -42,6 +54,27 @@ function checkEachField(schema, check) {
 
 const rows = ACCESS_TABLE.map(([name, input]) => ({ name, input, route: CONTRACT_ROUTES.get(name) }));
 
+const isAimedAtOwner = ({ input }) => Object.values(input).includes('$owner');
+
+/** A route about the owner is called by a second, new user, or it would return before any field reaches SQL. */
+async function prepareCaller(row) {
+  if (!isAimedAtOwner(row)) return scenario.owner;
+  const caller = await server.createUser();
+  if (row.route === connectionRoutes.setNote)
+    await caller.call(connectionRoutes.request, { id: scenario.owner.id });
+  return caller;
+}
+
+test.each(['POST /users/:id/connection/request', 'PUT /users/:id/connection/note'])(
+  'the caller of %s can store a note',
+  async (routeName) => {
+    const row = rows.find(({ name }) => name === routeName);
+    const caller = await prepareCaller(row);
+    await caller.call(row.route, { ...scenario.resolveInput(row.input), note: SQL_METACHARACTERS });
+    expect(await caller.listAll(connectionRoutes.listSent)).toMatchObject([{ note: SQL_METACHARACTERS }]);
+  },
+);
+
 describe('an invalid field never gives a 500', () => {
   test.each(rows.filter(({ route }) => listFieldNames(route.schema).length > 0))(
     '$name',
@@ -49,7 +82,10 @@ describe('an invalid field never gives a 500', () => {
       checkEachField(route.schema, async (name, value) => {
         const isPathParameter = route.path.split('/').includes(`:${name}`);
         const sentValue = isPathParameter && typeof value !== 'string' ? JSON.stringify(value) : value;
-        const request = scenario.owner.call(route, { ...scenario.resolveInput(input), [name]: sentValue });
+        const caller = await prepareCaller({ route, input });
+        // A 429 would also keep the field from reaching SQL.
+        if (route.method !== 'get') await server.queryRows('DELETE FROM rate_limits');
+        const request = caller.call(route, { ...scenario.resolveInput(input), [name]: sentValue });
         expect(await getStatus(request)).toBeLessThan(500);
       }),
   );

@@ -1,8 +1,16 @@
 import { chatRoutes } from '@crewfolk/contract/chat';
 import { taskRoutes } from '@crewfolk/contract/tasks';
 import { connectUsers } from '../support/apiClient';
+import { sendChatMessage } from '../support/chat';
 import { createImage } from '../support/fixtures';
-import { createGroup, getGroup, listInviteNotifications, removeMember } from '../support/groups';
+import {
+  acceptInvitation,
+  createGroup,
+  getGroup,
+  inviteUsers,
+  listInviteNotifications,
+  removeMember,
+} from '../support/groups';
 import { chooseFile, getButton, getCard, getTextbox, getVisibleText } from './support/actions';
 import { checkScreen } from './support/checkScreen';
 import { createUser, expect, signInAsDemoUser, test } from './support/fixtures';
@@ -174,4 +182,21 @@ test('the demo group has content on every screen', async ({ openApp }) => {
   await getButton(page, 'Group settings').click();
   await expect(page.getByText('Prajakta Shinde')).toBeVisible();
   await checkScreen(page, 'group-settings');
+});
+
+test('an open chat says who joins and leaves', async ({ openApp }) => {
+  const newcomer = await createUser({ displayName: 'Chitralekha Venkataraman Raghunathan' });
+  const group = await createGroup(owner, [member]);
+  const page = await openApp(member, `/groups/${group.id}`);
+  await getButton(page, 'Anya Sen joined the group').waitFor();
+
+  await inviteUsers(owner, group, [newcomer]);
+  await acceptInvitation(newcomer, group);
+  await sendChatMessage(newcomer, group.threadId);
+  await removeMember(owner, group, newcomer);
+
+  await expect(getButton(page, `${newcomer.displayName} was removed from the group`)).toBeVisible();
+  await checkScreen(page, 'group-membership');
+  await getButton(page, `${newcomer.displayName} joined the group`).click();
+  await expect(page).toHaveURL(new RegExp(newcomer.id));
 });

@@ -66,7 +66,7 @@ async function populateGroups({ user, friend, stranger }) {
   await inviteUsers(user, group, [stranger]);
   await sendChatMessage(friend, group.threadId, { body: 'Call time is 6' });
   await sendMarkedMessages(user, group.threadId);
-  await user.call(ideaRoutes.create, { id: group.id, text: MARKER });
+  await user.call(ideaRoutes.create, { id: group.id, text: MARKER, clientId: MARKER });
   await friend.call(ideaRoutes.create, { id: group.id, text: 'One take' });
   await friend.call(taskRoutes.create, { id: group.id, title: 'Book the roof', assigneeId: user.id });
 

@@ -19,12 +19,15 @@ export async function backdateDeletion(server, user, ageDays = 28) {
   );
 }
 
-/** Simulates the 28 days after a deletion request, in which delayed jobs also become due. */
+/** Simulates the 28 days after a deletion request, in which delayed jobs become due and rate limits expire. */
 export async function purgeUser(server, user) {
   await backdateDeletion(server, user);
   await server.queryRows(
     `SELECT id FROM graphile_worker.reschedule_jobs(
        ARRAY(SELECT id FROM graphile_worker.jobs WHERE run_at < now() + interval '28 days'), run_at => now())`,
+  );
+  await server.queryRows(
+    `DELETE FROM rate_limits WHERE to_timestamp(expire / 1000) < now() + interval '28 days'`,
   );
   await runJob(server, 'purge_accounts');
 }

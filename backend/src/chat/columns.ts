@@ -1,5 +1,5 @@
 import type { Message } from '@crewfolk/contract/chat';
-import { LISTING_SUMMARY_COLUMNS } from '../connections/enquiryColumns';
+import { LISTING_SUMMARY_COLUMNS } from '../catalog/listingSummary';
 import type { Config } from '../core/config';
 import { buildAttachmentSql } from '../media/columns';
 import { signAttachmentUrls } from '../media/signedUrls';

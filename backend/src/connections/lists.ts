@@ -6,7 +6,9 @@ import { queryRow, queryRows } from '../core/database';
 import { buildPage, decodeCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
 import { RELATED_PERSON_COLUMNS, THUMBNAILS_QUERY } from '../people/columns';
 import { buildNameMatchSql, buildNamePatterns } from '../search/nameFilter';
-import { buildStrangerNoteSql, ENQUIRY_CONTENT_COLUMNS } from './enquiryColumns';
+import { buildStrangerNoteSql } from './strangerNotes';
+
+export type PendingRequest = Omit<ConnectionRequest, 'enquiries'>;
 
 /** A table that links the viewer to other users; it is aliased as `link`. */
 interface LinkTable {
@@ -31,16 +33,11 @@ function buildListQuery({
     ORDER BY link.created_at DESC, link.${otherColumn} DESC LIMIT ${PAGE_QUERY_LIMIT}`;
 }
 
-const WAITING_ENQUIRIES_QUERY = `SELECT to_json(enquiry) FROM (
-  SELECT ${ENQUIRY_CONTENT_COLUMNS} FROM enquiries q
-  WHERE q.enquirer_id = link.requester_id AND q.poster_id = link.addressee_id AND q.is_waiting
-  ORDER BY q.created_at DESC LIMIT 5) enquiry`;
-
 const PENDING_REQUESTS = {
   table: 'connections',
   condition: `link.status = 'pending'`,
   columns: `${RELATED_PERSON_COLUMNS}, link.found_under AS "foundUnder", link.created_at AS "requestedAt",
-    ARRAY(${THUMBNAILS_QUERY} LIMIT 4) AS thumbnails, ARRAY(${WAITING_ENQUIRIES_QUERY}) AS enquiries,
+    ARRAY(${THUMBNAILS_QUERY} LIMIT 4) AS thumbnails,
     ${buildStrangerNoteSql('link.note', 'link.requester_id')} AS note`,
 };
 
@@ -83,14 +80,11 @@ async function queryList<Item>(
 export function listReceivedRequests(
   context: UserContext,
   { cursor }: PageInput,
-): Promise<Page<ConnectionRequest>> {
+): Promise<Page<PendingRequest>> {
   return queryList(context, RECEIVED_QUERY, cursor);
 }
 
-export function listSentRequests(
-  context: UserContext,
-  { cursor }: PageInput,
-): Promise<Page<ConnectionRequest>> {
+export function listSentRequests(context: UserContext, { cursor }: PageInput): Promise<Page<PendingRequest>> {
   return queryList(context, SENT_QUERY, cursor);
 }
 

@@ -16,6 +16,8 @@ import {
   updateRequestNote,
 } from './transitions';
 
+type RequestInput = Omit<NewConnectionRequest, 'listingId'>;
+
 function createRequestClosedError(): ApiError {
   return new ApiError(409, 'request_closed', 'That request is no longer open.');
 }
@@ -25,7 +27,7 @@ async function sendRequest(
   context: UserContext,
   tx: Transaction,
   { connection, canRequestAt }: Relationship,
-  { id: otherId, note = null, q = '' }: NewConnectionRequest,
+  { id: otherId, note = null, q = '' }: RequestInput,
 ): Promise<void> {
   const { viewerId } = context;
   if (connection === 'sent' || connection === 'connected') return;
@@ -41,21 +43,17 @@ async function sendRequest(
   await openRequest(tx, { requesterId: viewerId, addresseeId: otherId, note, foundUnder });
 }
 
+/** `afterRequest` runs in the same transaction, under the pair's lock. If it throws, no request is sent. */
 export async function requestConnection(
   context: UserContext,
-  input: NewConnectionRequest,
+  input: RequestInput,
+  afterRequest?: (tx: Transaction) => Promise<void>,
 ): Promise<RequestResult> {
-  const { db, runHook, viewerId } = context;
-  const { id: otherId, listingId, note = null } = input;
-
-  const relationship = await changeRelationship(context, otherId, async (tx, current) => {
-    if (!listingId) return sendRequest(context, tx, current, input);
-    // The note belongs to the enquiry, so it reaches the chat once, with the listing.
-    await sendRequest(context, tx, current, { id: otherId });
-    await runHook('listingAttached', tx, { userId: viewerId, otherId, listingId, note });
+  const relationship = await changeRelationship(context, input.id, async (tx, current) => {
+    await sendRequest(context, tx, current, input);
+    await afterRequest?.(tx);
   });
-
-  const { requestsLeft } = await loadRequestQuota(db, viewerId);
+  const { requestsLeft } = await loadRequestQuota(context.db, context.viewerId);
   return { ...relationship, requestsLeft };
 }
 

@@ -23,7 +23,7 @@ const IS_ACTIVE_ROW = `status IN ('pending', 'accepted')
   AND least(requester_id, addressee_id) = least($1::uuid, $2::uuid)
   AND greatest(requester_id, addressee_id) = greatest($1::uuid, $2::uuid)`;
 
-function getRequestNotificationKey({ requesterId, addresseeId }: RequestParties): NotificationKey {
+export function getRequestNotificationKey({ requesterId, addresseeId }: RequestParties): NotificationKey {
   return { userId: addresseeId, type: 'connection_request', refId: requesterId, actorId: requesterId };
 }
 

@@ -17,8 +17,6 @@ interface HookPayloads {
   profileChanged: { userId: string };
   /** `userId` blocked `otherId`. */
   userBlocked: UserPair;
-  /** A connection request from `userId` to `otherId` names a listing. It runs after the request is handled. */
-  listingAttached: UserPair & { listingId: string; note: string | null };
   connectionAccepted: RequestParties & { threadId: string };
   /** A pending request was declined or withdrawn, or ended by a block or a deletion. */
   requestClosed: RequestParties;

@@ -1,17 +1,47 @@
+import type { ClientIdInput } from '@crewfolk/contract/clientId';
 import { createValidationError } from '@crewfolk/contract/errors';
 import type { EventInput, HostedEvent } from '@crewfolk/contract/events';
 import type { IdInput } from '@crewfolk/contract/route';
 import { formatCount } from '@crewfolk/contract/text';
 import { getOffsetMs } from '@crewfolk/contract/timeZones';
+import { secondsInDay, secondsInHour } from 'date-fns/constants';
 import { lockActiveUser } from '../catalog/users';
-import { consumeWriteLimit } from '../catalog/writeLimit';
+import {
+  enforceEditLimit,
+  enforcePostingLimits,
+  MAX_OPEN_ITEM_COUNT,
+  type PostingLimits,
+} from '../catalog/writeLimit';
 import type { UserContext } from '../core/context';
-import { executeSql, queryRow, runTransaction, type Transaction } from '../core/database';
+import { executeSql, runTransaction, type Transaction } from '../core/database';
+import { insertRecordOnce } from '../core/idempotency';
+import { enforceRateLimitInTransaction, type RateLimit } from '../core/rateLimits';
 import { indexEvent } from './eventIndex';
 import { assertHost, assertNotEnded, assertUpcoming, loadEvent, lockEvent } from './queries';
 
 const INPUT_COLUMNS = 'title, description, starts_at, ends_at, time_zone, venue, city, capacity';
 const INPUT_PARAMETERS = '$2, $3, $4, $5, $6, $7, $8, $9';
+
+export const EVENT_LIMITS: PostingLimits = {
+  daily: {
+    name: 'events',
+    points: 30,
+    durationSeconds: secondsInDay,
+    store: 'database',
+    reason: 'You have created a lot of events today.',
+  },
+  openItemsQuery: `SELECT FROM events WHERE host_id = $1 AND starts_at > now() AND status = 'scheduled'`,
+  openLimitMessage: `You can have ${MAX_OPEN_ITEM_COUNT} upcoming events. Try again when one has started, or cancel one.`,
+};
+
+/** Each change of time or venue alerts every attendee. */
+const ANNOUNCED_CHANGE_LIMIT = {
+  name: 'eventChanges',
+  points: 5,
+  durationSeconds: secondsInHour,
+  store: 'database',
+  reason: 'You have changed the time or venue several times, and each change alerts the people who booked.',
+} satisfies RateLimit;
 
 const TIME_AND_VENUE_FIELDS = ['startsAt', 'endsAt', 'venue', 'city'] as const;
 
@@ -29,18 +59,22 @@ function listInputValues(input: EventInput): unknown[] {
   return [title, description, startsAt, endsAt, timeZone, venue, city, capacity];
 }
 
-export async function createEvent(context: UserContext, input: EventInput): Promise<HostedEvent> {
+export function createEvent(
+  context: UserContext,
+  { clientId, ...input }: EventInput & ClientIdInput,
+): Promise<HostedEvent> {
   const { db, viewerId } = context;
-  await consumeWriteLimit(context);
+  const key = { userId: viewerId, scope: 'event', clientId };
+  const values = listInputValues(input);
   return runTransaction(db, async (tx) => {
     await lockActiveUser(tx, viewerId);
-    const { id } = await queryRow<IdInput>(
-      tx,
-      `INSERT INTO events (host_id, ${INPUT_COLUMNS}) VALUES ($1, ${INPUT_PARAMETERS}) RETURNING id`,
-      [viewerId, ...listInputValues(input)],
-    );
-    await indexEvent(tx, id);
-    return loadEvent(tx, viewerId, id);
+    const eventId = await insertRecordOnce(tx, key, async (id) => {
+      await enforcePostingLimits(context, tx, EVENT_LIMITS, values);
+      const sql = `INSERT INTO events (id, ${INPUT_COLUMNS}, host_id) VALUES ($1, ${INPUT_PARAMETERS}, $10)`;
+      await executeSql(tx, sql, [id, ...values, viewerId]);
+      await indexEvent(tx, id);
+    });
+    return loadEvent(tx, viewerId, eventId);
   });
 }
 
@@ -48,8 +82,8 @@ export async function updateEvent(
   context: UserContext,
   { id, ...input }: IdInput & EventInput,
 ): Promise<HostedEvent> {
-  const { db, viewerId } = context;
-  await consumeWriteLimit(context);
+  const { db, config, viewerId } = context;
+  await enforceEditLimit(context);
   return runTransaction(db, async (tx) => {
     const event = await lockEvent(tx, viewerId, id);
     assertHost(event, viewerId);
@@ -63,7 +97,8 @@ export async function updateEvent(
       id,
       ...listInputValues(input),
     ]);
-    if (hasNewTimeOrVenue(event, input)) {
+    if (event.bookedCount > 0 && hasNewTimeOrVenue(event, input)) {
+      await enforceRateLimitInTransaction({ tx, config }, ANNOUNCED_CHANGE_LIMIT, id);
       await executeSql(tx, `SELECT notify_attendees($1, 'event_changed', $2)`, [id, viewerId]);
     }
     await indexEvent(tx, id);

@@ -1,27 +1,41 @@
-import type { Group, GroupChanges, GroupDetails } from '@crewfolk/contract/groups';
+import type { GroupChanges, GroupDetails, NewGroup } from '@crewfolk/contract/groups';
+import { secondsInDay } from 'date-fns/constants';
 import { createGroupThread } from '../chat/participants';
 import type { UserContext } from '../core/context';
-import { executeSql, queryRow, runTransaction } from '../core/database';
+import { executeSql, runTransaction } from '../core/database';
 import { publishEvent } from '../core/events';
+import { insertRecordOnce } from '../core/idempotency';
+import { enforceRateLimitInTransaction, type RateLimit } from '../core/rateLimits';
 import { resolveOwnImageId } from '../media/records';
 import { assertOwner, changeGroup } from './access';
 import { addMember } from './members';
 import { loadGroupDetails } from './queries';
 import { groupChangedTopic } from './topics';
 
+export const GROUP_LIMIT = {
+  name: 'groups',
+  points: 25,
+  durationSeconds: secondsInDay,
+  store: 'database',
+  reason: 'You have created a lot of groups today.',
+} satisfies RateLimit;
+
 export function createGroup(
-  { db, viewerId }: UserContext,
-  { name }: Pick<Group, 'name'>,
+  { db, config, viewerId }: UserContext,
+  { name, clientId }: NewGroup,
 ): Promise<GroupDetails> {
   return runTransaction(db, async (tx) => {
-    const { id } = await queryRow<{ id: string }>(
-      tx,
-      'INSERT INTO groups (owner_id, name) VALUES ($1, $2) RETURNING id',
-      [viewerId, name],
-    );
-    await createGroupThread(tx, id);
-    await addMember(tx, id, viewerId, null);
-    return loadGroupDetails(tx, viewerId, id);
+    const groupId = await insertRecordOnce(tx, { userId: viewerId, scope: 'group', clientId }, async (id) => {
+      await enforceRateLimitInTransaction({ tx, config }, GROUP_LIMIT, viewerId);
+      await executeSql(tx, 'INSERT INTO groups (id, owner_id, name) VALUES ($1, $2, $3)', [
+        id,
+        viewerId,
+        name,
+      ]);
+      await createGroupThread(tx, id);
+      await addMember(tx, id, viewerId, null);
+    });
+    return loadGroupDetails(tx, viewerId, groupId);
   });
 }
 

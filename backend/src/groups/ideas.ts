@@ -1,9 +1,10 @@
 import type { Idea, IdeaInput, NewIdea } from '@crewfolk/contract/ideas';
 import type { IdInput, Page, PageInput } from '@crewfolk/contract/route';
 import type { UserContext } from '../core/context';
-import { executeSql, queryOptionalRow, queryRow, type Transaction } from '../core/database';
+import { executeSql, queryOptionalRow, type Transaction } from '../core/database';
 import { createNotFoundError } from '../core/errors';
 import { publishEvent, type Topic } from '../core/events';
+import { insertRecordOnce } from '../core/idempotency';
 import { buildPersonJsonSql, PERSON_SUMMARY_COLUMNS } from '../people/columns';
 import { buildNotBlockedSql } from '../people/visibility';
 import { assertOwner, changeGroup, loadGroup } from './access';
@@ -23,7 +24,7 @@ export const ideasChangedTopic: Topic<Audience> = {
     emitToMembers(context, audience, 'ideas:changed', { groupId: audience.groupId }),
 };
 
-function publishIdeaChange(tx: Transaction, { groupId, authorId }: Idea): Promise<void> {
+function publishIdeaChange(tx: Transaction, { groupId, authorId }: Audience): Promise<void> {
   return publishEvent(tx, ideasChangedTopic, { groupId, authorId });
 }
 
@@ -46,15 +47,16 @@ export async function listIdeas(
   );
 }
 
-export function createIdea(context: UserContext, { id, text }: NewIdea): Promise<Idea> {
-  return changeGroup(context, id, async (tx) => {
-    const idea = await queryRow<Idea>(
-      tx,
-      `INSERT INTO ideas (author_id, group_id, text) VALUES ($1, $2, $3) RETURNING ${IDEA_COLUMNS}`,
-      [context.viewerId, id, text],
-    );
-    await publishIdeaChange(tx, idea);
-    return idea;
+export function createIdea(context: UserContext, { id: groupId, text, clientId }: NewIdea): Promise<Idea> {
+  const { viewerId } = context;
+  const key = { userId: viewerId, scope: `idea:${groupId}`, clientId };
+  return changeGroup(context, groupId, async (tx) => {
+    const ideaId = await insertRecordOnce(tx, key, async (id) => {
+      const sql = 'INSERT INTO ideas (id, author_id, group_id, text) VALUES ($1, $2, $3, $4)';
+      await executeSql(tx, sql, [id, viewerId, groupId, text]);
+      await publishIdeaChange(tx, { groupId, authorId: viewerId });
+    });
+    return loadIdea(tx, viewerId, { id: groupId, ideaId });
   });
 }
 

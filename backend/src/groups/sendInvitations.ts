@@ -1,3 +1,4 @@
+import { hasContactDetails } from '@crewfolk/contract/contactDetails';
 import { ApiError } from '@crewfolk/contract/errors';
 import {
   canInvite,
@@ -12,23 +13,26 @@ import { publishEvent } from '../core/events';
 import { lockUsers } from '../people/visibility';
 import { createOwnerOnlyError, loadGroup, lockGroup } from './access';
 import { INVITE_STATE } from './columns';
+import { enforceInvitationLimits, type Invitee } from './invitationLimits';
 import { notifyInvitees } from './invitationRecords';
 import { loadGroupDetails } from './queries';
 import { groupChangedTopic } from './topics';
+
+const IS_CONNECTED = 'EXISTS (SELECT FROM connection_edges WHERE user_id = $1 AND peer_id = u.id OFFSET 0)';
 
 /** Returns those of `userIds` who need an invitation. Throws if the viewer may not invite one of them. */
 async function selectNewInvitees(
   tx: Transaction,
   viewerId: string,
   { id: groupId, userIds }: NewInvitations,
-): Promise<string[]> {
-  const candidates = await queryRows<{ id: string; displayName: string; inviteState: InviteState }>(
+): Promise<Invitee[]> {
+  const candidates = await queryRows<Invitee & { inviteState: InviteState }>(
     tx,
-    `SELECT u.id, u.display_name AS "displayName", ${INVITE_STATE} AS "inviteState"
+    `SELECT u.id, u.display_name AS "displayName", ${INVITE_STATE} AS "inviteState",
+       ${IS_CONNECTED} AS "isConnected"
      FROM groups g JOIN users u ON u.id = ANY($3) AND u.is_active
      WHERE g.id = $2 AND (
-       EXISTS (SELECT FROM connection_edges WHERE user_id = $1 AND peer_id = u.id OFFSET 0)
-       OR EXISTS (SELECT FROM follows WHERE follower_id = $1 AND followee_id = u.id OFFSET 0))`,
+       ${IS_CONNECTED} OR EXISTS (SELECT FROM follows WHERE follower_id = $1 AND followee_id = u.id OFFSET 0))`,
     [viewerId, groupId, userIds],
   );
   if (candidates.length < new Set(userIds).size) {
@@ -36,16 +40,16 @@ async function selectNewInvitees(
   }
   const removedMember = candidates.find(({ inviteState }) => inviteState === 'removed');
   if (removedMember) throw createOwnerOnlyError(`invite ${removedMember.displayName} back`);
-  return candidates.filter(({ inviteState }) => inviteState === 'invitable').map(({ id }) => id);
+  return candidates.filter(({ inviteState }) => inviteState === 'invitable');
 }
 
 async function insertInvitations(
   tx: Transaction,
   inviterId: string,
   groupId: string,
-  inviteeIds: string[],
+  invitees: Invitee[],
 ): Promise<void> {
-  const values = [groupId, inviterId, inviteeIds];
+  const values = [groupId, inviterId, invitees.map(({ id }) => id)];
   await executeSql(
     tx,
     'INSERT INTO group_invitations (group_id, inviter_id, invitee_id) SELECT $1, $2, unnest($3::uuid[])',
@@ -67,17 +71,32 @@ async function insertInvitations(
   await publishEvent(tx, groupChangedTopic, { groupId });
 }
 
+/** A stored name can predate the rule that `groupRoutes` applies. */
+function assertNameIsShareable(name: string): void {
+  if (!hasContactDetails(name)) return;
+  throw new ApiError(
+    409,
+    'name_not_allowed',
+    "This group's name includes a phone number, an e-mail address or a link. The owner must rename it before anyone is invited.",
+  );
+}
+
 /** Invites everyone or no one. Members, and people whom the viewer has already invited, are skipped. */
-export function sendInvitations({ db, viewerId }: UserContext, input: NewInvitations): Promise<GroupDetails> {
+export function sendInvitations(context: UserContext, input: NewInvitations): Promise<GroupDetails> {
+  const { db, viewerId } = context;
   return runTransaction(db, async (tx) => {
     // A block, a deletion request or a change of connection waits for these locks, then sees the invitations.
     await lockUsers(tx, [viewerId, ...input.userIds]);
     await lockGroup(tx, input.id);
     const group = await loadGroup(tx, viewerId, input.id);
     if (!canInvite(group, viewerId)) throw createOwnerOnlyError('invite people');
+    assertNameIsShareable(group.name);
 
-    const inviteeIds = await selectNewInvitees(tx, viewerId, input);
-    if (inviteeIds.length > 0) await insertInvitations(tx, viewerId, group.id, inviteeIds);
+    const invitees = await selectNewInvitees(tx, viewerId, input);
+    if (invitees.length > 0) {
+      await enforceInvitationLimits(context, tx, invitees);
+      await insertInvitations(tx, viewerId, group.id, invitees);
+    }
     return loadGroupDetails(tx, viewerId, group.id);
   });
 }

@@ -5,6 +5,7 @@ import type { UserContext } from '../core/context';
 import { executeSql, queryOptionalRow, queryRow, type Queryable, type Transaction } from '../core/database';
 import { createNotFoundError } from '../core/errors';
 import { publishEvent, type Topic } from '../core/events';
+import { insertRecordOnce } from '../core/idempotency';
 import { changeGroup, loadGroup } from './access';
 import { isVisibleMember } from './queries';
 import { querySectionedPage } from './sectionedPages';
@@ -16,6 +17,12 @@ const TASK_COLUMNS = `id, group_id AS "groupId", title, assignee_id AS "assignee
 function findTask(db: Queryable, groupId: string, taskId: string): Promise<Task | null> {
   const sql = `SELECT ${TASK_COLUMNS} FROM tasks WHERE group_id = $1 AND id = $2`;
   return queryOptionalRow(db, sql, [groupId, taskId]);
+}
+
+async function loadTask(tx: Transaction, groupId: string, taskId: string): Promise<Task> {
+  const task = await findTask(tx, groupId, taskId);
+  if (!task) throw createNotFoundError('task');
+  return task;
 }
 
 export const taskChangedTopic: Topic<{ groupId: string; taskId: string }> = {
@@ -53,17 +60,22 @@ export async function listTasks(
   );
 }
 
-export function createTask(context: UserContext, { id: groupId, ...fields }: NewTask): Promise<Task> {
+export function createTask(
+  context: UserContext,
+  { id: groupId, clientId, ...fields }: NewTask,
+): Promise<Task> {
+  const key = { userId: context.viewerId, scope: `task:${groupId}`, clientId };
   return changeGroup(context, groupId, async (tx) => {
-    await assertAssignable(tx, context.viewerId, groupId, fields.assigneeId);
-    const task = await queryRow<Task>(
-      tx,
-      `INSERT INTO tasks (group_id, title, assignee_id, due_date, status) VALUES ($1, $2, $3, $4, $5)
-       RETURNING ${TASK_COLUMNS}`,
-      [groupId, fields.title, fields.assigneeId, fields.dueDate, fields.status],
-    );
-    await publishEvent(tx, taskChangedTopic, { groupId, taskId: task.id });
-    return task;
+    const taskId = await insertRecordOnce(tx, key, async (id) => {
+      await assertAssignable(tx, context.viewerId, groupId, fields.assigneeId);
+      await executeSql(
+        tx,
+        'INSERT INTO tasks (id, group_id, title, assignee_id, due_date, status) VALUES ($1, $2, $3, $4, $5, $6)',
+        [id, groupId, fields.title, fields.assigneeId, fields.dueDate, fields.status],
+      );
+      await publishEvent(tx, taskChangedTopic, { groupId, taskId: id });
+    });
+    return loadTask(tx, groupId, taskId);
   });
 }
 
@@ -72,8 +84,7 @@ export function updateTask(
   { id: groupId, taskId, ...changes }: TaskChanges,
 ): Promise<Task> {
   return changeGroup(context, groupId, async (tx) => {
-    const task = await findTask(tx, groupId, taskId);
-    if (!task) throw createNotFoundError('task');
+    const task = await loadTask(tx, groupId, taskId);
     const { title, assigneeId, dueDate, status } = { ...task, ...changes };
     if (assigneeId !== task.assigneeId) await assertAssignable(tx, context.viewerId, groupId, assigneeId);
 

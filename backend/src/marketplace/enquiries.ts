@@ -1,9 +1,13 @@
-// An enquiry's life cycle follows its connection request. Every hook here runs under the pair's lock.
+// An enquiry's life cycle follows its connection request. Every function here runs under the pair's lock.
 import { randomUUID } from 'node:crypto';
+import { secondsInDay, secondsInWeek } from 'date-fns/constants';
 import { insertMessage } from '../chat/messages';
+import { getRequestNotificationKey } from '../connections/transitions';
+import type { UserContext } from '../core/context';
 import { executeSql, queryRows, type Transaction } from '../core/database';
 import { createNotFoundError } from '../core/errors';
 import type { RequestParties, UserPair } from '../core/hooks';
+import { enforceRateLimitInTransaction, type RateLimit } from '../core/rateLimits';
 import {
   createNotification,
   hideNotification,
@@ -23,6 +27,23 @@ interface EnquiryContent {
 }
 
 const IS_WAITING = 'enquirer_id = $1 AND poster_id = $2 AND is_waiting';
+
+// Both limits count one enquirer's enquiries to one poster. Withdrawing a request refunds none.
+export const STRANGER_ENQUIRY_LIMIT = {
+  name: 'strangerEnquiries',
+  points: 5,
+  durationSeconds: secondsInWeek,
+  store: 'database',
+  reason: 'Until you are connected, you can send this person five enquiries a week.',
+} satisfies RateLimit;
+
+export const CONNECTION_ENQUIRY_LIMIT = {
+  name: 'connectionEnquiries',
+  points: 15,
+  durationSeconds: secondsInDay,
+  store: 'database',
+  reason: 'You have sent this person a lot of enquiries today.',
+} satisfies RateLimit;
 
 function getNotificationKey(
   { requesterId, addresseeId }: RequestParties,
@@ -65,33 +86,31 @@ async function deliverWithoutMessageAlert(tx: Transaction, delivery: Delivery): 
 }
 
 export async function createEnquiry(
+  { config, viewerId }: UserContext,
   tx: Transaction,
-  { userId, otherId, listingId, note }: UserPair & EnquiryContent,
+  { posterId, listingId, note }: EnquiryContent & { posterId: string },
 ): Promise<void> {
-  const listing = await lockListing(tx, userId, listingId);
-  if (listing.posterId !== otherId) throw createNotFoundError('listing');
+  const listing = await lockListing(tx, viewerId, listingId);
+  if (listing.posterId !== posterId) throw createNotFoundError('listing');
   const { threadId } = listing.poster.relationship;
   // A repeat changes nothing, unless the connection that carried the first enquiry has ended.
   if (listing.ownEnquiry && (listing.ownEnquiry.isWaiting || threadId)) return;
   assertListingOpen(listing);
+  const limit = threadId ? CONNECTION_ENQUIRY_LIMIT : STRANGER_ENQUIRY_LIMIT;
+  await enforceRateLimitInTransaction({ tx, config }, limit, `${viewerId}:${posterId}`);
 
   await executeSql(
     tx,
     `INSERT INTO enquiries (enquirer_id, poster_id, listing_id, note) VALUES ($1, $2, $3, $4)
      ON CONFLICT (listing_id, enquirer_id) DO UPDATE SET is_waiting = true, note = $4, created_at = now()`,
-    [userId, otherId, listingId, note],
+    [viewerId, posterId, listingId, note],
   );
-  const parties = { requesterId: userId, addresseeId: otherId };
+  const parties = { requesterId: viewerId, addresseeId: posterId };
   if (threadId) {
     await deliverWithoutMessageAlert(tx, { ...parties, threadId });
   } else {
     // The enquiry's notification offers Accept too, so the poster is alerted once.
-    await hideNotification(tx, {
-      userId: otherId,
-      type: 'connection_request',
-      refId: userId,
-      actorId: userId,
-    });
+    await hideNotification(tx, getRequestNotificationKey(parties));
   }
   await createNotification(tx, { ...getNotificationKey(parties, listingId), subject: listing.title });
 }

@@ -1,11 +1,17 @@
 import type { Enquiry, EnquiryListInput } from '@crewfolk/contract/marketplace';
 import type { Page, PageInput } from '@crewfolk/contract/route';
+import { LISTING_SUMMARY_COLUMNS } from '../catalog/listingSummary';
 import { buildPersonJoinSql } from '../catalog/users';
-import { ENQUIRY_CONTENT_COLUMNS } from '../connections/enquiryColumns';
+import { buildStrangerNoteSql } from '../connections/strangerNotes';
 import type { UserContext } from '../core/context';
 import { queryRows } from '../core/database';
 import { buildPage, decodeCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
 import { RELATED_PERSON_COLUMNS } from '../people/columns';
+
+/** Selects `listing` and `note` from the `enquiries` row `q`, for the viewer `$1`. */
+export const ENQUIRY_CONTENT_COLUMNS = `${buildStrangerNoteSql('q.note', 'q.enquirer_id')} AS note,
+  (SELECT to_json(listing) FROM (
+    SELECT ${LISTING_SUMMARY_COLUMNS} FROM listings l WHERE l.id = q.listing_id) listing) AS listing`;
 
 function buildListQuery(otherUserId: string, condition: string): string {
   return `SELECT q.id, ${ENQUIRY_CONTENT_COLUMNS}, q.is_waiting AS "isWaiting", q.created_at AS "createdAt",

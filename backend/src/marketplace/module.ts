@@ -1,13 +1,19 @@
+import { connectionRoutes } from '@crewfolk/contract/connections';
 import { creditRoutes, enquiryRoutes, listingRoutes } from '@crewfolk/contract/marketplace';
 import { advanceBandsJob } from '../catalog/bandJob';
 import type { Module } from '../core/module';
 import { implementRoute } from '../core/routes';
 import { listCredits, updateCredit } from './credits';
-import { createEnquiry, deleteEnquiriesBetween, deleteWaitingEnquiries, deliverEnquiries } from './enquiries';
+import { deleteEnquiriesBetween, deleteWaitingEnquiries, deliverEnquiries } from './enquiries';
 import { listReceivedEnquiries, listSentEnquiries } from './enquiryLists';
 import { agreeHire } from './hires';
 import { closeListing, closeUserListings, createListing, updateListing } from './listings';
 import { listOwnListings, loadListing } from './queries';
+import {
+  listReceivedRequestsWithEnquiries,
+  listSentRequestsWithEnquiries,
+  sendRequestOrEnquiry,
+} from './requests';
 import { listListings, searchListings } from './search';
 
 export const marketplaceModule: Module = {
@@ -20,6 +26,9 @@ export const marketplaceModule: Module = {
     implementRoute(listingRoutes.update, updateListing),
     implementRoute(listingRoutes.close, closeListing),
     implementRoute(listingRoutes.hire, agreeHire),
+    implementRoute(connectionRoutes.request, sendRequestOrEnquiry),
+    implementRoute(connectionRoutes.listReceived, listReceivedRequestsWithEnquiries),
+    implementRoute(connectionRoutes.listSent, listSentRequestsWithEnquiries),
     implementRoute(enquiryRoutes.listReceived, listReceivedEnquiries),
     implementRoute(enquiryRoutes.listSent, listSentEnquiries),
     implementRoute(creditRoutes.list, listCredits),
@@ -27,7 +36,6 @@ export const marketplaceModule: Module = {
   ],
   jobs: [advanceBandsJob],
   hooks: {
-    listingAttached: createEnquiry,
     connectionAccepted: deliverEnquiries,
     requestClosed: deleteWaitingEnquiries,
     userBlocked: deleteEnquiriesBetween,

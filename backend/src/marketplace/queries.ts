@@ -1,7 +1,7 @@
 import type { Listing, ListingDetail } from '@crewfolk/contract/marketplace';
 import type { Page, PageInput } from '@crewfolk/contract/route';
+import { LISTING_SUMMARY_COLUMNS } from '../catalog/listingSummary';
 import { buildPersonJoinSql } from '../catalog/users';
-import { LISTING_SUMMARY_COLUMNS } from '../connections/enquiryColumns';
 import type { UserContext } from '../core/context';
 import { executeSql, queryOptionalRow, queryRows, type Queryable, type Transaction } from '../core/database';
 import { createNotFoundError } from '../core/errors';

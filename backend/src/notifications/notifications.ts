@@ -15,28 +15,57 @@ export interface NotificationKey {
 
 interface NewNotification extends NotificationKey {
   subject?: string | null;
-  /** A PostgreSQL interval. A repeat within it returns as unread but does not alert again. */
+  /** A PostgreSQL interval. A repeat within it does not alert again. */
   quietPeriod?: string;
 }
 
+/** Per actor, recipient and type. Further notifications are listed without an alert. */
+const MAX_HOURLY_ALERT_COUNT = 3;
+
+/**
+ * These need no answer, so a repeat within the quiet period keeps its position and read state. A repeat of
+ * any other type moves to the top as unread.
+ */
+const INFORMATIONAL_TYPES: NotificationType[] = ['follow', 'booking'];
+
+const IS_IN_QUIET_PERIOD = 'n.alerted_at > now() - $6::interval';
 const MATCHES_KEY = 'user_id = $1 AND type = $2 AND ref_id = $3 AND actor_id IS NOT DISTINCT FROM $4';
 
 const getKeyValues = (key: NotificationKey): unknown[] => [key.userId, key.type, key.refId, key.actorId];
 
-/** Creates the notification, or moves an existing one with the same key to the top as unread. */
+/** Whether the actor has already alerted the user enough with this type, about other things. */
+async function exceedsAlertLimit(
+  tx: Transaction,
+  { userId, type, actorId }: NotificationKey,
+): Promise<boolean> {
+  const recentCount = await executeSql(
+    tx,
+    // OFFSET 0 keeps the planner off the index on (user_id, type), which holds a row for every follower.
+    `SELECT FROM (SELECT type, alerted_at FROM notifications WHERE actor_id = $1 AND user_id = $2 OFFSET 0) n
+     WHERE type = $3 AND alerted_at > now() - interval '1 hour' LIMIT ${MAX_HOURLY_ALERT_COUNT + 1}`,
+    [actorId, userId, type],
+  );
+  return recentCount > MAX_HOURLY_ALERT_COUNT;
+}
+
+/** Creates the notification, or shows an existing one with the same key again. */
 export async function createNotification(tx: Transaction, notification: NewNotification): Promise<void> {
-  const { userId, subject, quietPeriod = '7 days' } = notification;
-  const { id, shouldAlert } = await queryRow<{ id: string; shouldAlert: boolean }>(
+  const { userId, type, subject, quietPeriod = '7 days' } = notification;
+  const { id, isAlertDue } = await queryRow<{ id: string; isAlertDue: boolean }>(
     tx,
     `INSERT INTO notifications AS n (user_id, type, ref_id, actor_id, subject) VALUES ($1, $2, $3, $4, $5)
      ON CONFLICT (user_id, type, ref_id, actor_id) DO UPDATE
-       SET subject = $5, is_read = false, is_hidden = false, created_at = now(),
-         alerted_at = CASE WHEN n.alerted_at <= now() - $6::interval THEN now() ELSE n.alerted_at END
-     RETURNING id, alerted_at = now() AS "shouldAlert"`,
-    [...getKeyValues(notification), subject, quietPeriod],
+       SET subject = $5, is_hidden = false, is_read = n.is_read AND $7 AND ${IS_IN_QUIET_PERIOD},
+         created_at = CASE WHEN $7 AND ${IS_IN_QUIET_PERIOD} THEN n.created_at ELSE now() END,
+         alerted_at = CASE WHEN ${IS_IN_QUIET_PERIOD} THEN n.alerted_at ELSE now() END
+     RETURNING id, alerted_at = now() AS "isAlertDue"`,
+    [...getKeyValues(notification), subject, quietPeriod, INFORMATIONAL_TYPES.includes(type)],
   );
-  if (shouldAlert) await publishEvent(tx, notificationCreatedTopic, { userId, notificationId: id });
-  else await publishEvent(tx, notificationsChangedTopic, { userId });
+  if (isAlertDue && !(await exceedsAlertLimit(tx, notification))) {
+    await publishEvent(tx, notificationCreatedTopic, { userId, notificationId: id });
+  } else {
+    await publishEvent(tx, notificationsChangedTopic, { userId });
+  }
 }
 
 /** Runs `sql`, and tells the apps of `userId` if it changed any row. */

@@ -1,8 +1,8 @@
-import { requestConnection } from '@crewfolk/backend/connections/requests';
 import { executeSql } from '@crewfolk/backend/core/database';
 import { agreeHire } from '@crewfolk/backend/marketplace/hires';
 import { reindexListings } from '@crewfolk/backend/marketplace/listingIndex';
 import { createListing } from '@crewfolk/backend/marketplace/listings';
+import { sendRequestOrEnquiry } from '@crewfolk/backend/marketplace/requests';
 import { listingRoutes } from '@crewfolk/contract/marketplace';
 import { parseInput } from '@crewfolk/contract/validation';
 import type { GetActor } from './accounts';
@@ -26,7 +26,7 @@ export async function seedMarketplace(getActor: GetActor): Promise<void> {
 
     for (const { handle, note, isHired } of entry.enquiries ?? []) {
       const enquirer = getActor(handle);
-      await requestConnection(enquirer, { id: poster.viewerId, listingId: id, note });
+      await sendRequestOrEnquiry(enquirer, { id: poster.viewerId, listingId: id, note });
       if (isHired) await agreeHire(poster, { id, userId: enquirer.viewerId });
     }
   }
