@@ -6,7 +6,7 @@ import { instagramHandleSchema } from './instagram/handles';
 import { mediaUrlSchema } from './media';
 import { buildPublicNameSchema } from './names';
 import type { PublicProfile, RelatedPerson } from './people';
-import { defineRoute, defineSessionRoute, type IdInput, type NoInput } from './route';
+import { defineRoute, defineSessionRoute, type IdInput, type NoContent, type NoInput } from './route';
 import type { WorkSample } from './samples';
 import { buildNullableTextSchema, buildTextSchema, idFields } from './schemas';
 import { normalizeTypedText } from './text';
@@ -14,7 +14,7 @@ import { reportInvalid } from './validation';
 
 export const MAX_BIO_LENGTH = 300;
 export const HANDLE_TAKEN_MESSAGE = 'That handle is taken. Try another.';
-const MIN_AGE = 13;
+export const MIN_AGE = 13;
 
 /** The signed-in user's own record. */
 export interface User extends PublicProfile {
@@ -63,18 +63,18 @@ const handleSchema = Joi.string()
     return isReserved ? reportInvalid(helpers, 'That handle is reserved. Try another.') : handle;
   });
 
+// The server alone checks the minimum age, because it must learn of each refusal.
 const dobSchema = plainDateSchema.label('Date of birth').custom((dob: PlainDate, helpers) => {
   const age = calculateAge(dob, new Date().toISOString().slice(0, 10));
-  if (age < 0) return reportInvalid(helpers, "Your date of birth can't be in the future.");
-  return age < MIN_AGE
-    ? reportInvalid(helpers, `You must be at least ${MIN_AGE} years old to use Crewfolk.`)
-    : dob;
+  return age < 0 ? reportInvalid(helpers, "Your date of birth can't be in the future.") : dob;
 });
 
-const displayNameSchema = buildPublicNameSchema('Name', { maxLength: 60 }).custom((name: string, helpers) => {
-  const isReserved = RESERVED_NAME.test(normalizeTypedText(name).replace(/\P{L}/gu, ''));
-  return isReserved ? reportInvalid(helpers, 'That name is reserved. Use your own.') : name;
-});
+export const displayNameSchema = buildPublicNameSchema('Name', { maxLength: 60 }).custom(
+  (name: string, helpers) => {
+    const isReserved = RESERVED_NAME.test(normalizeTypedText(name).replace(/\P{L}/gu, ''));
+    return isReserved ? reportInvalid(helpers, 'That name is reserved. Use your own.') : name;
+  },
+);
 export const citySchema = buildNullableTextSchema('City', { maxLength: 80 });
 
 export const profileRoutes = {
@@ -85,6 +85,9 @@ export const profileRoutes = {
       handle: handleSchema.required(),
     },
   ),
+  checkAge: defineSessionRoute<{ dob: PlainDate }, NoContent>('post', '/me/age-check', {
+    dob: dobSchema.required(),
+  }),
   createMe: defineSessionRoute<NewUser, User>('post', '/me', {
     displayName: displayNameSchema.required(),
     handle: handleSchema.required(),

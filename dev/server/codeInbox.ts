@@ -8,7 +8,7 @@ export class CodeInbox implements MailSender, SmsSender {
   constructor(private readonly onCode?: (sentCode: SentCode) => void) {}
 
   sendMail({ to, text }: { to: string; text: string }): Promise<void> {
-    const sentCode = { to, code: /\d{6}/.exec(text)?.[0] ?? '' };
+    const sentCode = { to, code: /\d{6,}/.exec(text)?.[0] ?? '' };
     this.sentCodes.push(sentCode);
     this.onCode?.(sentCode);
     return Promise.resolve();

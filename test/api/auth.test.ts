@@ -83,7 +83,7 @@ describe('codes', () => {
 });
 
 describe('limits', () => {
-  test('five wrong tries across resends lock the address for 15 minutes', async () => {
+  test('five wrong tries across resends lock that client out for 15 minutes', async () => {
     let code;
     for (let attempt = 0; attempt < 5; attempt += 1) {
       code = await requestCode();
@@ -101,7 +101,7 @@ describe('limits', () => {
     expect(results.filter((result) => result.reason.status === 422)).toHaveLength(5);
   });
 
-  test('an address gets five codes an hour', async () => {
+  test('a client gets five codes an hour for one address', async () => {
     for (let count = 0; count < 5; count += 1) await requestCode();
     await expect(requestCode()).rejects.toMatchObject({ status: 429 });
   });
@@ -126,8 +126,18 @@ describe('phone numbers', () => {
     },
   );
 
+  test('a number that fits several countries is read as one of the first', async () => {
+    expect(await server.anonymous.call(authRoutes.requestCode, { phone: '917 555 0123' })).toMatchObject({
+      formattedPhone: '+91 91755 50123',
+    });
+  });
+
+  test('a number that fits only a later country is read as one of that', async () => {
+    await requestCode({ phone: '(212) 555-0123' });
+    expect(server.inbox.findLatest().to).toBe('+12125550123');
+  });
+
   test.each([
-    ['917 555 0123', /several countries/],
     ['+44 7400 123456', /that country/],
     ['12345', /mobile number/],
   ])('%s is rejected with the cause', async (phone, expectedMessage) => {
@@ -155,6 +165,24 @@ describe('sessions', () => {
     const otherSocket = await (await server.createSession(user.email)).connectSocket();
     await user.call(authRoutes.signOut);
     await expect.poll(() => [socket.connected, otherSocket.connected]).toEqual([false, true]);
+  });
+
+  test('signing out of other devices ends every session of that user but the current one', async () => {
+    const [user, bystander] = await server.createUsers(2);
+    const lostPhone = await server.createSession(user.email);
+    await user.call(authRoutes.signOutOthers);
+    const results = await Promise.allSettled(
+      [lostPhone, user, bystander].map((client) => client.call(profileRoutes.getMe)),
+    );
+    expect(results.map(({ reason }) => reason?.status ?? 200)).toEqual([401, 200, 200]);
+  });
+
+  test.each([
+    ['+919876543210', '+91 98765 43210'],
+    ['a+919876543210@example.test', 'a+919876543210@example.test'],
+  ])('the sign-in address %s is shown as %s', async (storedAddress, address) => {
+    const user = await (await server.createSession(storedAddress)).createProfile();
+    expect(await user.call(authRoutes.getAddress)).toEqual({ address });
   });
 
   test('a socket needs a valid token', async () => {

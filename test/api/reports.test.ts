@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { randomUUID } from 'node:crypto';
 import { link } from 'node:fs/promises';
 import { accountRoutes } from '@crewfolk/contract/account';
@@ -34,13 +36,12 @@ const sendDirectMessage = async (fields) =>
   sendChatMessage(author, await connectUsers(author, reporter), fields);
 const sendGroupMessage = ({ threadId }) => sendChatMessage(author, threadId);
 
-/** Downloads the report's only file after the clean-up has deleted whatever is unused. */
-async function downloadEvidence() {
+/** Reads the report's only file after the clean-up has deleted whatever is unused. */
+async function readEvidence() {
   await server.queryRows(`UPDATE media SET created_at = now() - interval '8 days'`);
   await runJob(server, 'delete_expired_data');
   const [{ files }] = await listReports();
-  const response = await server.anonymous.downloadFile(files.split(': ')[1]);
-  return Buffer.from(await response.arrayBuffer());
+  return readFile(join(server.context.config.mediaDirectory, files.split(': ')[1]));
 }
 
 describe('a report keeps', () => {
@@ -61,14 +62,14 @@ describe('a report keeps', () => {
     const sample = await author.call(sampleRoutes.addUpload, await author.uploadFile(createPdf(300)));
     await sendReport(reporter, 'user', author);
     await author.call(sampleRoutes.remove, { id: sample.id });
-    expect(await downloadEvidence()).toEqual(createPdf(300));
+    expect(await readEvidence()).toEqual(createPdf(300));
   });
 
   test('a file on a file system without hard links', async () => {
     await author.call(sampleRoutes.addUpload, await author.uploadFile(createPdf(300)));
     vi.mocked(link).mockRejectedValueOnce(Object.assign(new Error('link failed'), { code: 'ENOTSUP' }));
     await sendReport(reporter, 'user', author);
-    expect(await downloadEvidence()).toEqual(createPdf(300));
+    expect(await readEvidence()).toEqual(createPdf(300));
   });
 
   test('the note on a request, even one hidden from a reporter under 18', async () => {
@@ -104,7 +105,7 @@ describe('a report keeps', () => {
     });
     await sendReport(reporter, 'message', message);
     await author.call(chatRoutes.deleteMessage, { id: message.id });
-    expect(await downloadEvidence()).toEqual(createPdf(200));
+    expect(await readEvidence()).toEqual(createPdf(200));
   });
 });
 

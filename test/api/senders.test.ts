@@ -10,15 +10,11 @@ import { setUpServer } from '../support/testServer';
 
 const server = setUpServer();
 
-test('a code that arrives through an SMTP server signs in', async () => {
-  let mail;
+async function startSmtpServer(handlers) {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    async onData(stream, _session, callback) {
-      mail = await text(stream);
-      callback();
-    },
+    ...handlers,
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => smtp.close());
@@ -27,6 +23,28 @@ test('a code that arrives through an SMTP server signs in', async () => {
     'Crewfolk <hello@crewfolk.test>',
   );
   await server.restart({ services: { mailSender } });
+}
+
+test('an SMTP refusal is logged with its status and without the recipient', async () => {
+  await startSmtpServer({
+    onRcptTo: ({ address }, _session, callback) => callback(new Error(`<${address}>: no such user`)),
+  });
+  await server.anonymous.call(authRoutes.requestCode, { email: 'refused@example.test' }).catch(() => null);
+
+  expect(server.logLines.map((line) => JSON.parse(line))).toContainEqual(
+    expect.objectContaining({ msg: 'sign-in code delivery failed', errorCode: 'EENVELOPE', status: 550 }),
+  );
+  expect(server.logLines.join()).not.toContain('refused@');
+});
+
+test('a code that arrives through an SMTP server signs in', async () => {
+  let mail;
+  await startSmtpServer({
+    async onData(stream, _session, callback) {
+      mail = await text(stream);
+      callback();
+    },
+  });
 
   const email = 'new@example.test';
   await server.anonymous.call(authRoutes.requestCode, { email });

@@ -34,8 +34,11 @@ export const ACCESS_TABLE = [
   ['POST /auth/code/request', { email: 'request@example.test' }, ALLOWED],
   ['POST /auth/code/verify', { email: 'verify@example.test', code: '123456' }, expectForAll(422)],
   ['POST /auth/sign-out', {}, ALLOWED],
+  ['POST /auth/sign-out-others', {}, ALLOWED],
+  ['GET /auth/address', {}, ALLOWED],
 
   ['GET /handles/availability', { handle: 'someone' }, ALLOWED],
+  ['POST /me/age-check', { dob: NEW_USER.dob }, ALLOWED],
   ['POST /me', NEW_USER, expectForAll(409)],
   ['GET /me', {}, ALLOWED],
   ['PATCH /me', { bio: 'Bio' }, ALLOWED],

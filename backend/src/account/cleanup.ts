@@ -55,6 +55,7 @@ async function deleteStaleIncomingFiles(config: Config, cutoffTime: Date): Promi
 export async function deleteExpiredData({ db, config }: AppContext): Promise<void> {
   const now = new Date();
   await executeSql(db, 'DELETE FROM sign_in_codes WHERE expires_at <= now()');
+  await executeSql(db, 'DELETE FROM age_refusals WHERE expires_at <= now()');
   await executeInBatches(
     db,
     'DELETE FROM sessions WHERE id IN (SELECT id FROM sessions WHERE expires_at <= now() LIMIT 500)',

@@ -8,24 +8,29 @@ export interface Recipient {
   channel: 'email' | 'phone';
   /** A lower-case e-mail address or an E.164 number. */
   address: string;
+  formattedPhone?: string;
 }
 
-/** A number without a country code is tried as a national number of each served country. */
+/** A number without a country code belongs to the first of `countries` in which it is valid. */
 function parsePhoneNumber(text: string, countries: CountryCode[]): string {
   const digits = normalizeDigits(text).replace(/^00/, '+');
   const candidates = [undefined, ...countries]
     .flatMap((country) => parsePhoneNumberFromString(digits, country) ?? [])
     .filter((candidate) => candidate.isValid());
-  const [phone] = candidates;
-
-  if (!phone) throw createValidationError({ phone: 'Enter a mobile number, with its country code.' });
-  if (candidates.some((candidate) => candidate.number !== phone.number)) {
-    throw createValidationError({ phone: 'That number exists in several countries. Add your country code.' });
+  if (candidates.length === 0) {
+    throw createValidationError({ phone: 'Enter a mobile number, with its country code.' });
   }
-  if (!phone.country || !countries.includes(phone.country)) {
+
+  const phone = candidates.find(({ country }) => country && countries.includes(country));
+  if (!phone) {
     throw createValidationError({ phone: "We can't send codes to that country yet. Use e-mail instead." });
   }
   return phone.number;
+}
+
+/** Groups the digits of an E.164 number. An e-mail address is returned unchanged. */
+export function formatAddress(address: string): string {
+  return parsePhoneNumberFromString(address, { extract: false })?.formatInternational() ?? address;
 }
 
 export function parseRecipient(
@@ -35,5 +40,6 @@ export function parseRecipient(
   if (email) return { channel: 'email', address: email };
   if (!smsSender)
     throw createValidationError({ phone: "Signing in by phone isn't available. Use e-mail instead." });
-  return { channel: 'phone', address: parsePhoneNumber(phone, config.smsCountries) };
+  const address = parsePhoneNumber(phone, config.smsCountries);
+  return { channel: 'phone', address, formattedPhone: formatAddress(address) };
 }

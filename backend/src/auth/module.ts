@@ -1,11 +1,13 @@
-import { authRoutes, CODE_LIFETIME_MINUTES } from '@crewfolk/contract/auth';
+import { authRoutes } from '@crewfolk/contract/auth';
 import { executeSql } from '../core/database';
 import type { Topic } from '../core/events';
 import type { Module } from '../core/module';
 import { getSessionRoom } from '../core/rooms';
 import { implementRoute } from '../core/routes';
-import { parseRecipient } from './addresses';
-import { redeemCode, sendCode } from './codes';
+import { loadAddress } from '../profiles/users';
+import { formatAddress, parseRecipient } from './addresses';
+import { redeemCode } from './redeemCode';
+import { sendCode } from './sendCode';
 import { signIn } from './signIn';
 
 /** Published by a trigger on `sessions`. */
@@ -18,18 +20,26 @@ const sessionEndedTopic: Topic<{ sessionId: string }> = {
 export const authModule: Module = {
   routes: [
     implementRoute(authRoutes.getMethods, ({ smsSender }) => ({ email: true, phone: smsSender !== null })),
-    implementRoute(authRoutes.requestCode, async (context, input) => {
-      await sendCode(context, parseRecipient(context, input), context.request.ip ?? '');
-      return { expiresInMinutes: CODE_LIFETIME_MINUTES };
-    }),
+    implementRoute(authRoutes.requestCode, (context, input) =>
+      sendCode(context, parseRecipient(context, input), input.deviceId),
+    ),
     implementRoute(authRoutes.verifyCode, async (context, input) => {
-      const { address } = parseRecipient(context, input);
-      await redeemCode(context, address, input.code);
-      return signIn(context.db, address);
+      const recipient = parseRecipient(context, input);
+      await redeemCode(context, recipient, input);
+      return signIn(context.db, recipient.address);
     }),
     implementRoute(authRoutes.signOut, async ({ db, session }) => {
       await executeSql(db, 'DELETE FROM sessions WHERE id = $1', [session.id]);
     }),
+    implementRoute(authRoutes.signOutOthers, async ({ db, session }) => {
+      await executeSql(db, 'DELETE FROM sessions WHERE account_id = $1 AND id <> $2', [
+        session.accountId,
+        session.id,
+      ]);
+    }),
+    implementRoute(authRoutes.getAddress, async ({ db, session }) => ({
+      address: formatAddress(await loadAddress(db, session.accountId)),
+    })),
   ],
   topics: [sessionEndedTopic],
 };

@@ -3,7 +3,9 @@ import type { Module } from '../core/module';
 import { implementRoute } from '../core/routes';
 import { requireUserId } from '../core/sessions';
 import { profileChangedTopic } from '../people/ownProfile';
+import { enforceMinimumAge } from './ageRefusals';
 import { loadProfile } from './profiles';
+import { repairDisplayNamesJob } from './storedNames';
 import { createUser, isHandleAvailable, loadUser, updateUser } from './users';
 
 export const profilesModule: Module = {
@@ -11,6 +13,9 @@ export const profilesModule: Module = {
     implementRoute(profileRoutes.checkHandle, async ({ db, session }, { handle }) => ({
       available: await isHandleAvailable(db, handle, session.accountId),
     })),
+    implementRoute(profileRoutes.checkAge, (context, { dob }) =>
+      enforceMinimumAge(context, context.session.accountId, dob),
+    ),
     implementRoute(profileRoutes.createMe, (context, input) =>
       createUser(context, context.session.accountId, input),
     ),
@@ -18,5 +23,6 @@ export const profilesModule: Module = {
     implementRoute(profileRoutes.updateMe, updateUser),
     implementRoute(profileRoutes.getProfile, (context, { id }) => loadProfile(context, id)),
   ],
+  jobs: [repairDisplayNamesJob],
   topics: [profileChangedTopic],
 };

@@ -6,23 +6,18 @@ import {
   type User,
 } from '@crewfolk/contract/profiles';
 import type { AppContext, UserContext } from '../core/context';
-import {
-  executeSql,
-  isUniqueViolation,
-  queryOptionalRow,
-  queryRow,
-  runTransaction,
-  type Queryable,
-} from '../core/database';
+import { executeSql, isUniqueViolation, queryRow, runTransaction, type Queryable } from '../core/database';
 import { resolveOwnImageId } from '../media/records';
 import { PUBLIC_PROFILE_COLUMNS } from '../people/columns';
 import { changeOwnProfile } from '../people/ownProfile';
+import { deleteAgeRefusal, enforceMinimumAge } from './ageRefusals';
+import { findAddressOwnerId, lockMailbox } from './mailboxes';
 
 export function loadUser(db: Queryable, userId: string): Promise<User> {
   return queryRow<User>(
     db,
-    `SELECT ${PUBLIC_PROFILE_COLUMNS}, u.auth_id AS "authId", u.dob, u.created_at AS "createdAt",
-       u.deletion_requested_at AS "deletionRequestedAt"
+    `SELECT ${PUBLIC_PROFILE_COLUMNS}, u.auth_id AS "authId", coalesce(u.dob, u.claimed_dob) AS dob,
+       u.created_at AS "createdAt", u.deletion_requested_at AS "deletionRequestedAt"
      FROM users u WHERE u.id = $1`,
     [userId],
   );
@@ -39,23 +34,39 @@ function rethrowHandleConflict(error: unknown): never {
   throw new ApiError(409, 'handle_taken', HANDLE_TAKEN_MESSAGE, { handle: HANDLE_TAKEN_MESSAGE });
 }
 
-export function createUser({ db, runHook }: AppContext, accountId: string, input: NewUser): Promise<User> {
+export async function loadAddress(db: Queryable, accountId: string): Promise<string> {
+  const account = await queryRow<{ address: string }>(db, 'SELECT address FROM accounts WHERE id = $1', [
+    accountId,
+  ]);
+  return account.address;
+}
+
+export async function createUser(context: AppContext, accountId: string, input: NewUser): Promise<User> {
+  const { db, config, runHook } = context;
+  await enforceMinimumAge(context, accountId, input.dob);
   return runTransaction(db, async (tx) => {
-    const user = await queryOptionalRow<{ id: string }>(
+    const address = await loadAddress(tx, accountId);
+    const mailbox = await lockMailbox(tx, address);
+    if (await findAddressOwnerId(tx, address)) {
+      throw new ApiError(409, 'profile_exists', 'You already have a profile.');
+    }
+
+    const wasRefused = await deleteAgeRefusal(tx, config, mailbox);
+    const user = await queryRow<{ id: string }>(
       tx,
-      `INSERT INTO users (auth_id, handle, display_name, dob, disciplines, city, instagram_handle)
-       VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (auth_id) DO NOTHING RETURNING id`,
+      `INSERT INTO users (auth_id, handle, display_name, dob, claimed_dob, disciplines, city, instagram_handle)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8) RETURNING id`,
       [
         accountId,
         input.handle,
         input.displayName,
-        input.dob,
+        wasRefused ? null : input.dob,
+        wasRefused ? input.dob : null,
         input.disciplines,
         input.city,
         input.instagramHandle,
       ],
     );
-    if (!user) throw new ApiError(409, 'profile_exists', 'You already have a profile.');
     await runHook('profileChanged', tx, { userId: user.id });
     return loadUser(tx, user.id);
   }).catch(rethrowHandleConflict);

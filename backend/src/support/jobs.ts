@@ -3,12 +3,16 @@ import { requestDeletion } from '../account/deletion';
 import { runTransaction } from '../core/database';
 import type { Job } from '../core/jobs';
 import { lockUsers } from '../people/visibility';
+import { repairDisplayName } from '../profiles/storedNames';
 
 export const reindexProfileJob: Job<{ userId: string }> = {
   name: 'reindex_profile',
   run: ({ db, runHook }, { userId }) =>
     runTransaction(db, async (tx) => {
-      if ((await lockUsers(tx, [userId])) > 0) await runHook('profileChanged', tx, { userId });
+      if ((await lockUsers(tx, [userId])) === 0) return;
+      // `remove_profile_field` resets a name to the handle, which can hold a phone number or a link.
+      await repairDisplayName(tx, userId);
+      await runHook('profileChanged', tx, { userId });
     }),
 };
 

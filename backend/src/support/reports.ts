@@ -1,12 +1,21 @@
 import { copyFile, link } from 'node:fs/promises';
 import type { NewReport } from '@crewfolk/contract/support';
+import { secondsInHour } from 'date-fns/constants';
 import type { AppContext, UserContext } from '../core/context';
 import { executeSql } from '../core/database';
-import { consumeRateLimit } from '../core/rateLimits';
+import { enforceRateLimit, type RateLimit } from '../core/rateLimits';
 import { ignoreMissingFile } from '../media/missingFiles';
 import { createMedia } from '../media/records';
 import { getMediaPaths } from '../media/storage';
 import { loadReportTarget, type ReportFile, type ReportTarget } from './reportTargets';
+
+const REPORT_LIMIT: RateLimit = {
+  name: 'reports',
+  points: 100,
+  durationSeconds: secondsInHour,
+  store: 'memory',
+  reason: 'You have sent a lot of reports.',
+};
 
 /** A hard link takes no disk space however many people report a profile, but some file systems have none. */
 function linkOrCopyFile(sourcePath: string, targetPath: string): Promise<void> {
@@ -33,9 +42,9 @@ async function copyFiles(context: AppContext, files: ReportTarget['files']): Pro
 
 /** Stores a report with a copy of its target. It publishes no event, so the reported user cannot notice it. */
 export async function createReport(context: UserContext, report: NewReport): Promise<void> {
-  const { db, rateLimiters, viewerId } = context;
+  const { db, viewerId } = context;
   const { targetType, targetId, reason, details } = report;
-  await consumeRateLimit(rateLimiters.reports, viewerId, 'You have sent a lot of reports.');
+  await enforceRateLimit(context, REPORT_LIMIT, viewerId);
 
   const { authorId, snapshot, files } = await loadReportTarget(context, report);
   const copies = await copyFiles(context, files);
