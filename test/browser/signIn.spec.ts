@@ -15,7 +15,6 @@ async function enterSentCode(page, to) {
   await getTextbox(page, 'Code').waitFor();
   const { code } = await new ApiClient(process.env.API_URL).call(devRoutes.getCode, { to });
   await getTextbox(page, 'Code').fill(code);
-  await getButton(page, 'Continue').click();
 }
 
 async function enterName(page, handle = createUniqueName()) {
@@ -63,11 +62,14 @@ test.describe('Acceptance 1: Onboarding', () => {
   });
 });
 
-test('a phone number signs in', async ({ openApp }) => {
+test('a phone number is shown as it was understood, and signs in after a restart', async ({ openApp }) => {
   const page = await openApp();
   await getButton(page, 'Use phone instead').click();
-  await getTextbox(page, 'Phone number').fill('+91 98765 43210');
+  await getTextbox(page, 'Phone number').fill('09876543210');
   await getButton(page, 'Send code').click();
+  await getTextbox(page, 'Code').waitFor();
+  await page.reload();
+  await expect(page.getByText('We sent 6 digits to +91 98765 43210.')).toBeVisible();
   await enterSentCode(page, '+919876543210');
   await expect(page.getByText('Step 1 of 4')).toBeVisible();
 });
@@ -76,10 +78,50 @@ test('a wrong code shows an inline error and stays in the field', async ({ openA
   const page = await openApp();
   await requestCode(page, createEmail());
   await getTextbox(page, 'Code').fill('000 000');
-  await getButton(page, 'Continue').click();
   await expect(page.getByRole('alert')).toHaveText('That code is wrong or has expired.');
   await expect(getTextbox(page, 'Code')).toHaveValue('000 000');
   await checkScreen(page, 'sign-in-code');
+});
+
+test('a new code is refused, not promised, after five wrong ones', async ({ openApp }) => {
+  const page = await openApp();
+  await requestCode(page, createEmail());
+  for (const digit of '12345') {
+    await getTextbox(page, 'Code').clear();
+    await expect(page.getByRole('alert').filter({ hasText: 'wrong' })).toHaveCount(0);
+    await getTextbox(page, 'Code').fill(digit.repeat(6));
+    await expect(page.getByRole('alert')).toHaveText('That code is wrong or has expired.');
+  }
+  await getButton(page, 'Send a new code').click();
+  await expect(page.getByText('Too many wrong codes. Try again in 15 minutes.')).toBeVisible();
+});
+
+for (const [title, heading] of [
+  ['Community rules', 'Keep teenagers safe'],
+  ['Privacy terms', 'Who sees it'],
+]) {
+  test(`${title} opens from sign-in, which keeps the typed address`, async ({ openApp }) => {
+    const page = await openApp();
+    await getTextbox(page, 'E-mail address').fill('noor@');
+    await getButton(page, title).click();
+    await expect(page.getByRole('heading', { name: heading })).toBeVisible();
+    await checkScreen(page, title.toLowerCase().replace(' ', '-'));
+    await getButton(page, 'Back').click();
+    await expect(getTextbox(page, 'E-mail address')).toHaveValue('noor@');
+  });
+}
+
+test('"Sign out of other devices" returns the other device to sign-in', async ({ openApp }) => {
+  const user = await createUser();
+  const lostPhone = await openApp(user);
+  const page = await openApp(await signInOnDevServer(process.env.API_URL, user.email));
+  await getButton(page, 'Your profile').click();
+  await getButton(page, 'Settings').click();
+  await page.getByText(/^Crewfolk version/).scrollIntoViewIfNeeded();
+  await checkScreen(page, 'settings-account');
+  await page.getByText('Sign out of other devices').click();
+  await getButton(page, 'Sign out others').click();
+  await expect(getButton(lostPhone, 'Send code')).toBeVisible();
 });
 
 test('an unreachable server shows its message and keeps the address', async ({ openApp }) => {

@@ -8,6 +8,7 @@ import { authRoutes, type SignInResult } from '@crewfolk/contract/auth';
 import { ApiError } from '@crewfolk/contract/errors';
 import { profileRoutes, type User } from '@crewfolk/contract/profiles';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { clearPendingSignIn, restorePendingSignIn } from './pendingSignIn';
 
 const CURRENT_USER_KEY = `${USER_STORAGE_PREFIX}current`;
 const SIGN_OUT_TIMEOUT_MS = 4000;
@@ -26,13 +27,17 @@ export async function refreshCurrentUser(): Promise<void> {
 export async function startSession({ token, user }: SignInResult): Promise<void> {
   await getServices().tokenStore.saveToken(token);
   useSessionStore.setState({ token, user });
+  clearPendingSignIn();
   if (user) await setCurrentUser(user);
 }
 
 /** Loads the stored session. Rejects if only the server can say who it belongs to, and cannot be reached. */
 export async function restoreSession(): Promise<void> {
   const token = await getServices().tokenStore.loadToken();
-  if (!token) return clearSession();
+  if (!token) {
+    await clearSession();
+    return restorePendingSignIn().catch(reportUnexpectedError);
+  }
 
   const storedUser = await AsyncStorage.getItem(CURRENT_USER_KEY);
   useSessionStore.setState({ token, user: storedUser ? (JSON.parse(storedUser) as User) : null });

@@ -1,4 +1,3 @@
-import { callApi } from '@/api/client';
 import { useApiQuery } from '@/api/queries';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -7,11 +6,14 @@ import { FormTextField } from '@/components/forms/TextField';
 import { HeroCard } from '@/components/HeroCard';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { COMMUNITY_RULES, PRIVACY_TERMS, type Policy } from '@/screens/Policies/policies';
+import { PolicyScreen } from '@/screens/Policies/PolicyScreen';
 import { SPACING } from '@/theme/layout';
 import { authRoutes, type SignInAddress } from '@crewfolk/contract/auth';
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import logo from '../../../assets/splash-icon.png';
@@ -19,7 +21,7 @@ import logo from '../../../assets/splash-icon.png';
 interface Props {
   address: SignInAddress;
   onChangeMethod: (emptyAddress: SignInAddress) => void;
-  onCodeSent: (address: SignInAddress) => void;
+  onSubmit: (address: SignInAddress) => Promise<void>;
 }
 
 const EMAIL_FIELD = {
@@ -39,18 +41,20 @@ const PHONE_FIELD = {
   autoComplete: 'tel',
 } as const;
 
-export function AddressStep({ address, onChangeMethod, onCodeSent }: Props): ReactNode {
+export function AddressStep({ address, onChangeMethod, onSubmit }: Props): ReactNode {
   const isPhone = 'phone' in address;
   const methods = useApiQuery(authRoutes.getMethods, {}).data;
   const { form, submitForm } = useSchemaForm({
     schema: authRoutes.requestCode.schema,
     defaultValues: address,
-    async onSubmit(input) {
-      await callApi(authRoutes.requestCode, input);
-      onCodeSent(input);
-    },
+    onSubmit,
   });
+  // Shown from here, so that the form keeps what was typed.
+  const [openPolicy, setOpenPolicy] = useState<Policy | null>(null);
+  const closePolicy = (): void => setOpenPolicy(null);
+  useBackButton(closePolicy, openPolicy !== null);
 
+  if (openPolicy) return <PolicyScreen policy={openPolicy} onBack={closePolicy} />;
   return (
     <Screen>
       <FormProvider {...form}>
@@ -82,6 +86,21 @@ export function AddressStep({ address, onChangeMethod, onCodeSent }: Props): Rea
               onPress={() => onChangeMethod(isPhone ? { email: '' } : { phone: '' })}
             />
           )}
+          <View>
+            <AppText variant="detail" color="secondary" isCentered>
+              By joining, you agree to our community rules and privacy terms.
+            </AppText>
+            <View style={styles.policyLinks}>
+              {[COMMUNITY_RULES, PRIVACY_TERMS].map((policy) => (
+                <Button
+                  key={policy.title}
+                  variant="text"
+                  label={policy.title}
+                  onPress={() => setOpenPolicy(policy)}
+                />
+              ))}
+            </View>
+          </View>
         </ScrollContent>
       </FormProvider>
     </Screen>
@@ -96,5 +115,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xl,
     paddingBottom: SPACING.sm,
   },
+  policyLinks: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   logo: { width: 56, height: 56 },
 });

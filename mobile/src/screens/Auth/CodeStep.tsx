@@ -1,5 +1,5 @@
 import { callApi } from '@/api/client';
-import { useApiMutation } from '@/api/queries';
+import { requestCode, setPendingSignIn, type PendingSignIn } from '@/auth/pendingSignIn';
 import { startSession } from '@/auth/session';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -10,27 +10,62 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { showError } from '@/lib/errors';
 import { showToast } from '@/store/toastStore';
-import { authRoutes, CODE_LENGTH, CODE_LIFETIME_MINUTES, type SignInAddress } from '@crewfolk/contract/auth';
-import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { authRoutes, normalizeCode, type CodeDelivery } from '@crewfolk/contract/auth';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 interface Props {
-  address: SignInAddress;
+  pendingSignIn: PendingSignIn;
   onBack: () => void;
 }
 
-export function CodeStep({ address, onBack }: Props): ReactNode {
+const DELIVERY_TEXTS: Record<CodeDelivery, { opening: string; advice?: string; resendToast: string }> = {
+  sent: { opening: 'We sent', resendToast: 'A new code is on its way' },
+  sent_earlier: {
+    opening: 'A moment ago we sent',
+    advice: 'Use the latest code.',
+    resendToast: 'The latest code we sent you still works',
+  },
+  existing_users_only: {
+    opening: 'If you already have an account, we sent',
+    advice: "We can't text new members right now. To join, go back and use e-mail.",
+    resendToast: 'If you have an account, a new code is on its way',
+  },
+};
+
+/** More digits than this fit a narrow phone only in the ordinary type size. */
+const MAX_LARGE_DIGITS = 8;
+
+export function CodeStep({ pendingSignIn, onBack }: Props): ReactNode {
+  const { address, deviceId, delivery, codeLength, expiresInMinutes, formattedPhone } = pendingSignIn;
+  const { opening, advice } = DELIVERY_TEXTS[delivery];
   const { form, submitForm } = useSchemaForm({
     schema: authRoutes.verifyCode.schema,
-    defaultValues: { ...address, code: '' },
+    defaultValues: { ...address, deviceId, code: '' },
     onSubmit: async (input) => startSession(await callApi(authRoutes.verifyCode, input)),
   });
-  const resendCode = useApiMutation(authRoutes.requestCode, {
-    onSuccess: () => showToast('A new code is on its way'),
-  });
+  const resend = useMutation({ mutationFn: () => requestCode(address, deviceId) });
   useBackButton(onBack);
+
+  const code = normalizeCode(String(useWatch({ control: form.control, name: 'code' })));
+  const submitIfComplete = useEffectEvent(() => code.length === codeLength && submitForm());
+  useEffect(() => void submitIfComplete(), [code]);
+
+  function resendCode(): void {
+    // These callbacks do not run once the step has closed, so a late response cannot reopen it.
+    resend.mutate(undefined, {
+      onSuccess(newSignIn) {
+        setPendingSignIn(newSignIn);
+        form.reset();
+        showToast(DELIVERY_TEXTS[newSignIn.delivery].resendToast);
+      },
+      onError: showError,
+    });
+  }
 
   return (
     <Screen header={<ScreenHeader onBack={onBack} />}>
@@ -40,26 +75,23 @@ export function CodeStep({ address, onBack }: Props): ReactNode {
             Enter your code
           </AppText>
           <AppText color="secondary">
-            We sent {CODE_LENGTH} digits to{' '}
-            <AppText variant="bodyBold">{address.email ?? address.phone}</AppText>. They work for{' '}
-            {CODE_LIFETIME_MINUTES} minutes.
+            {opening} {codeLength} digits to{' '}
+            <AppText variant="bodyBold">{address.email ?? formattedPhone?.replaceAll(' ', '\u00A0')}</AppText>
+            . They work for {expiresInMinutes} minutes. {advice}
           </AppText>
           <FormTextField
             name="code"
             label="Code"
             inputMode="numeric"
-            autoComplete="one-time-code"
+            // Android has an autofill hint for each channel; iOS has one for both.
+            autoComplete={address.email ? 'email-otp' : 'sms-otp'}
+            textContentType="oneTimeCode"
             autoFocus
             onSubmitEditing={submitForm}
-            style={styles.code}
+            style={codeLength <= MAX_LARGE_DIGITS && styles.largeDigits}
           />
           <SubmitButton label="Continue" onPress={submitForm} />
-          <Button
-            variant="text"
-            label="Send a new code"
-            isLoading={resendCode.isPending}
-            onPress={() => resendCode.mutate(address)}
-          />
+          <Button variant="text" label="Send a new code" isLoading={resend.isPending} onPress={resendCode} />
         </ScrollContent>
       </FormProvider>
     </Screen>
@@ -67,5 +99,5 @@ export function CodeStep({ address, onBack }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  code: { fontSize: 24, letterSpacing: 8 },
+  largeDigits: { fontSize: 24, letterSpacing: 8 },
 });

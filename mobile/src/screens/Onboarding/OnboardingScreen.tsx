@@ -2,6 +2,7 @@ import { callApi } from '@/api/client';
 import { isClientError } from '@/api/queryClient';
 import { refreshCurrentUser, setCurrentUser, signOut } from '@/auth/session';
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { showConfirmation } from '@/components/overlays/ConfirmDialog';
 import { Screen } from '@/components/Screen';
@@ -9,8 +10,9 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { runAction } from '@/lib/errors';
-import { HANDLE_TAKEN_MESSAGE, profileRoutes, type NewUser } from '@crewfolk/contract/profiles';
+import { runAction, showError } from '@/lib/errors';
+import { profileRoutes, type NewUser } from '@crewfolk/contract/profiles';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { STEPS } from './steps';
@@ -61,18 +63,15 @@ export function OnboardingScreen(): ReactNode {
   );
 
   async function completeStep(): Promise<void> {
-    if (isLastStep) return submitForm();
     if (!(await form.trigger(step.fieldNames))) return;
-    if (step.fieldNames.includes('handle')) {
-      const { available } = await callApi(profileRoutes.checkHandle, {
-        handle: String(form.getValues('handle')),
-      });
-      if (!available) return form.setError('handle', { message: HANDLE_TAKEN_MESSAGE });
-    }
-    setStepIndex(stepIndex + 1);
+    const errors = Object.entries((await step.checkOnServer?.(form.getValues())) ?? {});
+    for (const [name, message] of errors) form.setError(name, { message });
+    // The user may have gone back while the server answered.
+    if (errors.length === 0) setStepIndex((index) => (index === stepIndex ? index + 1 : index));
   }
 
-  const handleContinue = (): void => runAction(completeStep);
+  const stepCompletion = useMutation({ mutationFn: completeStep, onError: showError });
+  const handleContinue = (): void => (isLastStep ? submitForm() : stepCompletion.mutate());
   const handleBack = (): void => (stepIndex > 0 ? setStepIndex(stepIndex - 1) : confirmSignOut());
   useBackButton(handleBack);
 
@@ -81,7 +80,13 @@ export function OnboardingScreen(): ReactNode {
       <FormProvider {...form}>
         <ScrollContent
           key={stepIndex}
-          footer={<SubmitButton label={isLastStep ? 'Finish' : 'Continue'} onPress={handleContinue} />}
+          footer={
+            isLastStep ? (
+              <SubmitButton label="Finish" onPress={handleContinue} />
+            ) : (
+              <Button label="Continue" isLoading={stepCompletion.isPending} onPress={handleContinue} />
+            )
+          }
         >
           <AppText variant="label" color="accent">
             Step {stepIndex + 1} of {STEPS.length}

@@ -1,5 +1,6 @@
 import { useApiMutation } from '@/api/queries';
 import { signOut } from '@/auth/session';
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -11,9 +12,12 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { runAction } from '@/lib/errors';
 import { openThread } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/types';
+import { COMMUNITY_RULES, PRIVACY_TERMS } from '@/screens/Policies/policies';
 import { supportRoutes } from '@crewfolk/contract/support';
 import type { ReactNode } from 'react';
+import { version } from '../../../package.json';
 import { NotificationToggles } from './NotificationToggles';
+import { SignInCard } from './SignInCard';
 
 function confirmSignOut(): void {
   showConfirmation({
@@ -45,6 +49,19 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           />
         </Card>
         <NotificationToggles />
+        <SignInCard />
+        <Card>
+          <ListRow
+            title={COMMUNITY_RULES.title}
+            leading={<Icon name="people-outline" color="accent" />}
+            onPress={() => navigation.navigate('CommunityRules')}
+          />
+          <ListRow
+            title={PRIVACY_TERMS.title}
+            leading={<Icon name="lock-closed-outline" color="accent" />}
+            onPress={() => navigation.navigate('PrivacyTerms')}
+          />
+        </Card>
         <Button variant="outline" icon="log-out-outline" label="Sign out" onPress={confirmSignOut} />
         <Button
           variant="danger"
@@ -52,6 +69,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           label="Delete my account"
           onPress={() => navigation.navigate('DeleteAccount')}
         />
+        <AppText variant="detail" color="secondary" isCentered>
+          Crewfolk version {version}
+        </AppText>
       </ScrollContent>
     </Screen>
   );
