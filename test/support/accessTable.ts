@@ -48,7 +48,7 @@ export const ACCESS_TABLE = [
 
   ['POST /media', { threadId: '$thread' }, NOT_FOUND],
   ['GET /media/:id', { id: '$attachment' }, NOT_FOUND],
-  ['GET /media/:id/thumbnail', { id: '$attachment' }, NOT_FOUND],
+  ['GET /media/:id/:size', { id: '$attachment', size: 'thumbnail' }, NOT_FOUND],
   ['POST /me/samples', { url: '/media/$attachment' }, expectForAll(422)],
   ['POST /me/samples/instagram', { text: 'instagram.com/p/Owned' }, ALLOWED],
   ['PUT /me/samples/order', { ids: ['$sample'] }, ALLOWED],

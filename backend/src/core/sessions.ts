@@ -8,6 +8,8 @@ export interface Session {
   /** `null` until onboarding is finished. */
   userId: string | null;
   isDeletionPending: boolean;
+  /** The city field of the user's profile, around which search ranks. */
+  city: string | null;
 }
 
 const SESSION_LIFETIME = '180 days';
@@ -34,7 +36,7 @@ export function parseBearerToken(authorizationHeader = ''): string {
 export async function loadSession(db: Queryable, token: string): Promise<Session> {
   const session = await queryOptionalRow<Session>(
     db,
-    `SELECT s.id, s.account_id AS "accountId", u.id AS "userId",
+    `SELECT s.id, s.account_id AS "accountId", u.id AS "userId", u.city,
        u.deletion_requested_at IS NOT NULL AS "isDeletionPending"
      FROM sessions s LEFT JOIN users u ON u.auth_id = s.account_id
      WHERE s.token_hash = $1 AND s.expires_at > now() AND u.suspended_at IS NULL`,
