@@ -2,7 +2,7 @@ import { accountModule } from './account/module';
 import { authModule } from './auth/module';
 import { chatModule } from './chat/module';
 import { connectionsModule } from './connections/module';
-import { healthModule } from './core/health';
+import { coreModule } from './core/coreModule';
 import type { Module } from './core/module';
 import { eventsModule } from './events/module';
 import { groupsModule } from './groups/module';
@@ -17,7 +17,7 @@ import { searchModule } from './search/module';
 import { supportModule } from './support/module';
 
 export const MODULES: Module[] = [
-  healthModule,
+  coreModule,
   searchModule,
   authModule,
   profilesModule,

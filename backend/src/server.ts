@@ -1,22 +1,29 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { Registry } from 'prom-client';
-import { Server } from 'socket.io';
+import { createAdmission } from './core/admission';
 import type { Config } from './core/config';
 import type { AppContext, Services } from './core/context';
 import { createDatabase } from './core/database';
 import { startEventListener } from './core/eventListener';
+import { createHealthMonitor } from './core/health';
+import { startPoolHeartbeat } from './core/heartbeat';
 import { createHookRunner } from './core/hooks';
 import { createHttpServer } from './core/http';
-import { startJobRunner } from './core/jobs';
+import { startJobRunner } from './core/jobRunner';
+import { startMetricsServer } from './core/metricsServer';
 import type { Module } from './core/module';
+import { createProfileLimiter } from './core/profileLimit';
 import { createRateLimiterRegistry, createRateLimiters } from './core/rateLimits';
 import { acceptSockets } from './core/sockets';
+import { createSocketServer } from './core/socketServer';
 import { migrateDatabase } from './migrate';
 import { MODULES } from './modules';
+import { PostingCache } from './search/postings/cache';
 
 export interface RunningServer {
   port: number;
+  metricsPort: number | undefined;
   context: AppContext;
   /** Stops accepting connections, finishes requests in flight and closes the database pool. */
   stop(): Promise<void>;
@@ -24,21 +31,19 @@ export interface RunningServer {
 
 const IDLE_CONNECTION_POLL_MS = 50;
 
-export async function startServer(
-  config: Config,
-  services: Services,
-  modules: Module[] = MODULES,
-): Promise<RunningServer> {
-  await migrateDatabase(config.databaseUrl, services.logger);
-
+function createContext(config: Config, services: Services, modules: Module[]): AppContext {
   const db = createDatabase(config, services.logger);
   const getRateLimiter = createRateLimiterRegistry(db, config);
   const context: AppContext = {
     ...services,
     config,
     db,
-    io: new Server({ transports: ['websocket'], serveClient: false }),
+    io: createSocketServer(),
+    postingCache: new PostingCache(db, config.searchCacheMegabytes * 2 ** 20),
     metrics: new Registry(),
+    health: createHealthMonitor(db, config, services.logger),
+    admission: createAdmission(db, config),
+    enforceProfileLimit: createProfileLimiter(getRateLimiter),
     getRateLimiter,
     rateLimiters: createRateLimiters(getRateLimiter, config),
     runHook: createHookRunner(
@@ -46,8 +51,19 @@ export async function startServer(
       () => context,
     ),
   };
+  return context;
+}
+
+export async function startServer(
+  config: Config,
+  services: Services,
+  modules: Module[] = MODULES,
+): Promise<RunningServer> {
+  await migrateDatabase(config.databaseUrl, services.logger);
+  const context = createContext(config, services, modules);
 
   const moduleStoppers = modules.flatMap((module) => module.start?.(context) ?? []);
+  const stopPoolHeartbeat = await startPoolHeartbeat(context.db, context.logger);
   const stopEventListener = await startEventListener(
     context,
     modules.flatMap((module) => module.topics ?? []),
@@ -56,28 +72,39 @@ export async function startServer(
     context,
     modules.flatMap((module) => module.jobs ?? []),
   );
-  acceptSockets(
-    context,
-    modules.flatMap((module) => module.commands ?? []),
-  );
 
   const httpServer = createHttpServer(
     context,
     modules.flatMap((module) => module.routes),
   );
-  context.io.attach(httpServer);
+  acceptSockets(
+    context,
+    httpServer,
+    modules.flatMap((module) => module.commands ?? []),
+  );
+  const metricsServer = await startMetricsServer(
+    context,
+    modules.flatMap((module) => module.gauges ?? []),
+  );
   await once(httpServer.listen(config.port, config.host), 'listening');
 
   return {
     port: (httpServer.address() as AddressInfo).port,
+    metricsPort: metricsServer?.port,
     context,
     async stop() {
       // A keep-alive connection stays open after its last response and would delay the close.
       const timer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_POLL_MS);
-      await Promise.all([context.io.close(), stopJobRunner(), stopEventListener()]);
+      await Promise.all([
+        context.io.close(),
+        stopJobRunner(),
+        stopEventListener(),
+        stopPoolHeartbeat(),
+        metricsServer?.stop(),
+      ]);
       clearInterval(timer);
       await Promise.all(moduleStoppers.map((stopModule) => stopModule()));
-      await db.end();
+      await context.db.end();
     },
   };
 }

@@ -6,7 +6,7 @@ export interface ErrorBody {
   /** Worded for users; the app shows it unchanged. */
   message: string;
   fields?: FieldErrors;
-  /** Set when `code` is `rate_limited`. */
+  /** Set when the same call can succeed later: `code` is `rate_limited` or `busy`. */
   retryAfterSeconds?: number;
 }
 

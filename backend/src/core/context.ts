@@ -1,9 +1,13 @@
 import type { Agent } from 'node:https';
 import type { Logger } from 'pino';
 import type { Registry } from 'prom-client';
+import type { PostingCache } from '../search/postings/cache';
+import type { Admission } from './admission';
 import type { Config } from './config';
 import type { Database } from './database';
+import type { HealthMonitor } from './health';
 import type { RunHook } from './hooks';
+import type { EnforceProfileLimit } from './profileLimit';
 import type { GetRateLimiter, RateLimiters } from './rateLimits';
 import type { SocketServer } from './rooms';
 
@@ -29,7 +33,11 @@ export interface AppContext extends Services {
   config: Config;
   db: Database;
   io: SocketServer;
+  postingCache: PostingCache;
   metrics: Registry;
+  health: HealthMonitor;
+  admission: Admission;
+  enforceProfileLimit: EnforceProfileLimit;
   getRateLimiter: GetRateLimiter;
   rateLimiters: RateLimiters;
   runHook: RunHook;

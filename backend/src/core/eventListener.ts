@@ -1,59 +1,40 @@
-import { once } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { AppContext } from './context';
 import { buildClientConfig } from './database';
 import { createEventDispatcher, type Topic } from './events';
+import { HEARTBEAT_INTERVAL_MS, HEARTBEAT_TIMEOUT_MS, sendHeartbeat } from './heartbeat';
 import { resynchronizeSockets } from './sockets';
-
-const RECONNECT_DELAY_MS = 500;
+import { repeatUntilAborted, superviseTask } from './supervisor';
 
 /** Listens for published events on a dedicated connection. Returns a function that stops listening. */
-export async function startEventListener(
+export function startEventListener(
   context: AppContext,
   topics: Topic<never>[],
 ): Promise<() => Promise<void>> {
-  const { config, logger } = context;
+  const { config, logger, health } = context;
   const dispatchEvent = createEventDispatcher(context, topics);
-  const shutdown = new AbortController();
 
-  /** Resolves on shutdown. Rejects when the connection or a delivery fails, as either loses events. */
-  async function listenUntilFailure(onListening: () => void): Promise<void> {
-    const client = new pg.Client(buildClientConfig(config.databaseUrl));
-    const failure = new AbortController();
-    const signal = AbortSignal.any([shutdown.signal, failure.signal]);
-    const reportFailure = (error: unknown): void => failure.abort(error);
+  return superviseTask('event listener', logger, async ({ signal, reportFailure, reportReady }) => {
+    const client = new pg.Client({
+      ...buildClientConfig(config.databaseUrl),
+      query_timeout: HEARTBEAT_TIMEOUT_MS,
+    });
+    // A failed connection and a failed delivery both lose events, which the restart makes clients refetch.
     client.on('error', reportFailure);
     client.on('notification', ({ payload = '' }) => void dispatchEvent(payload).catch(reportFailure));
     try {
       await client.connect();
       await client.query('LISTEN crewfolk_events');
       await resynchronizeSockets(context);
-      onListening();
-      if (!signal.aborted) await once(signal, 'abort');
-      failure.signal.throwIfAborted();
+      health.recordListenerHeartbeat();
+      reportReady();
+      await repeatUntilAborted(signal, HEARTBEAT_INTERVAL_MS, async () => {
+        await sendHeartbeat(client);
+        health.recordListenerHeartbeat();
+      });
     } finally {
-      await client.end();
+      // Not awaited, because a dropped connection never confirms its end.
+      void client.end();
     }
-  }
-
-  async function listenUntilShutdown(onListening: () => void): Promise<void> {
-    while (!shutdown.signal.aborted) {
-      try {
-        await listenUntilFailure(onListening);
-      } catch (error) {
-        logger.warn({ err: error }, 'event listener failed; reconnecting');
-        await sleep(RECONNECT_DELAY_MS);
-      }
-    }
-  }
-
-  return new Promise((resolve) => {
-    const loop = listenUntilShutdown(() =>
-      resolve(() => {
-        shutdown.abort();
-        return loop;
-      }),
-    );
   });
 }

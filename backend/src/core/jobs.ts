@@ -1,4 +1,4 @@
-import { Logger as WorkerLogger, parseCronItems, run, type TaskList } from 'graphile-worker';
+import { Logger as WorkerLogger } from 'graphile-worker';
 import type { Logger } from 'pino';
 import type { AppContext } from './context';
 import { executeSql, type Queryable } from './database';
@@ -7,7 +7,9 @@ export interface Job<Payload> {
   name: string;
   /** A cron expression, for a job that runs on a schedule. */
   schedule?: string;
-  /** `signal` aborts when the server shuts down. A job that throws is retried with backoff. */
+  /** Also enqueued, under its name as the key, whenever a server starts. */
+  runsAtStart?: boolean;
+  /** `signal` aborts when the runner stops. A job that throws or is interrupted runs again, so it must be idempotent. */
   run: (context: AppContext, payload: Payload, signal: AbortSignal) => Promise<unknown>;
 }
 
@@ -16,8 +18,6 @@ interface EnqueueOptions {
   key?: string;
   delayMs?: number;
 }
-
-const JOB_CONCURRENCY = 6;
 
 /** Adds the job in the caller's transaction, so it exists exactly when the change that needs it commits. */
 export async function enqueueJob(
@@ -42,28 +42,4 @@ export function createWorkerLogger(logger: Logger): WorkerLogger {
     if (level === 'error') logger.error(message);
     else logger.debug(message);
   });
-}
-
-/** Returns a function that aborts the running jobs and waits for them. */
-export async function startJobRunner(context: AppContext, jobs: Job<never>[]): Promise<() => Promise<void>> {
-  const taskList: TaskList = {};
-  for (const job of jobs) {
-    taskList[job.name] = async (payload, { abortSignal }) => {
-      await job.run(context, payload as never, abortSignal);
-    };
-  }
-  const runner = await run({
-    connectionString: context.config.databaseUrl,
-    // Jobs query through the application's pool; this one only claims and completes them.
-    maxPoolSize: 2,
-    concurrency: JOB_CONCURRENCY,
-    noHandleSignals: true,
-    gracefulShutdownAbortTimeout: 0,
-    logger: createWorkerLogger(context.logger),
-    taskList,
-    parsedCronItems: parseCronItems(
-      jobs.flatMap(({ name, schedule }) => (schedule ? { task: name, match: schedule } : [])),
-    ),
-  });
-  return () => runner.stop();
 }

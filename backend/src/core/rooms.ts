@@ -1,7 +1,8 @@
 import type { ServerEvents } from '@crewfolk/contract/socket';
 import type { DefaultEventsMap, Server } from 'socket.io';
 
-interface SocketData {
+export interface SocketData {
+  accountId: string;
   userId: string;
   sessionId: string;
 }

@@ -2,7 +2,9 @@ import type { Access, HttpMethod, Route } from '@crewfolk/contract/route';
 import { parseInput } from '@crewfolk/contract/validation';
 import type { Request, Response } from 'express';
 import type { AppContext } from './context';
-import { loadSession, parseBearerToken, requireActiveUserId, type Session } from './sessions';
+import type { ReleaseSlot } from './queues';
+import { allowSlowBody } from './requestBodies';
+import { parseBearerToken, requireActiveUserId, type Session } from './sessions';
 
 interface Identities {
   public: object;
@@ -17,7 +19,12 @@ interface HttpContext extends AppContext {
   clientAddress: string;
 }
 
-export type RequestContext<RouteAccess extends Access = 'user'> = HttpContext & Identities[RouteAccess];
+interface QueuedContext extends HttpContext {
+  /** Call it before waiting for an outside service, so that the client's other requests do not wait too. */
+  releaseSlot: ReleaseSlot;
+}
+
+export type RequestContext<RouteAccess extends Access = 'user'> = QueuedContext & Identities[RouteAccess];
 
 export interface RouteHandler {
   method: HttpMethod;
@@ -25,20 +32,54 @@ export interface RouteHandler {
   handle(context: HttpContext): Promise<void>;
 }
 
-function loadRequestSession({ db, request }: HttpContext): Promise<Session> {
-  return loadSession(db, parseBearerToken(request.headers.authorization));
-}
+type RouteKind = Pick<Route<unknown, unknown>, 'method' | 'isUpload'>;
 
-const AUTHENTICATORS: { [Level in Access]: (context: HttpContext) => Promise<Identities[Level]> } = {
-  public: () => Promise.resolve({}),
-  session: async (context) => ({ session: await loadRequestSession(context) }),
-  user: async (context) => {
-    const session = await loadRequestSession(context);
-    return { session, viewerId: requireActiveUserId(session) };
-  },
+/** Authenticates the request and runs `work` in its client's queue. */
+type AdmitRequest<RouteAccess extends Access> = <Output>(
+  context: HttpContext,
+  route: RouteKind,
+  work: (context: RequestContext<RouteAccess>) => Promise<Output>,
+) => Promise<Output>;
+
+const admitPublicRequest: AdmitRequest<'public'> = (context, _route, work) =>
+  context.admission.runPublicRequest(context.clientAddress, (releaseSlot) => {
+    // A download lasts as long as the client's network needs.
+    context.response.once('pipe', releaseSlot);
+    return work({ releaseSlot, ...context });
+  });
+
+const admitSessionRequest: AdmitRequest<'session'> = async (context, { method, isUpload }, work) => {
+  const { admission, request, clientAddress } = context;
+  const token = parseBearerToken(request.headers.authorization);
+  const accountId = await admission.resolveAccountId(token, clientAddress);
+  const authenticateAndWork = async (releaseSlot: ReleaseSlot): ReturnType<typeof work> =>
+    work({ session: await admission.authenticateToken(token), releaseSlot, ...context });
+
+  if (isUpload) {
+    allowSlowBody(request);
+    return admission.runUpload(accountId, authenticateAndWork);
+  }
+  if (method === 'get') return admission.runRequest(accountId, authenticateAndWork);
+  return admission.runRequest(accountId, (releaseSlot) =>
+    admission.runWrite(() => authenticateAndWork(releaseSlot)),
+  );
 };
 
-/** Binds a contract route to its handler: authenticates, validates the input and sends the result as JSON. */
+const admitUserRequest: AdmitRequest<'user'> = (context, route, work) =>
+  admitSessionRequest(context, route, async (sessionContext) => {
+    const viewerId = requireActiveUserId(sessionContext.session);
+    const output = await work({ viewerId, ...sessionContext });
+    if (route.method === 'get') await context.enforceProfileLimit(viewerId, output);
+    return output;
+  });
+
+const ADMITTERS: { [Level in Access]: AdmitRequest<Level> } = {
+  public: admitPublicRequest,
+  session: admitSessionRequest,
+  user: admitUserRequest,
+};
+
+/** Binds a contract route to its handler: queues, authenticates, validates the input and sends the result as JSON. */
 export function implementRoute<Input, Output, RouteAccess extends Access>(
   route: Route<Input, Output, RouteAccess>,
   handler: (context: RequestContext<RouteAccess>, input: Input) => NoInfer<Output> | Promise<NoInfer<Output>>,
@@ -48,9 +89,12 @@ export function implementRoute<Input, Output, RouteAccess extends Access>(
     path: route.path,
     async handle(context) {
       const { request, response } = context;
-      const identity = await AUTHENTICATORS[route.access](context);
-      const input = parseInput(route.schema, { ...request.query, ...request.body, ...request.params });
-      const output = await handler({ ...context, ...identity }, input);
+      const output = await ADMITTERS[route.access](context, route, async (requestContext) => {
+        // The body of an upload that was aborted in the queue would never end.
+        if (route.isUpload && request.socket.destroyed) return undefined;
+        const input = parseInput(route.schema, { ...request.query, ...request.body, ...request.params });
+        return handler(requestContext, input);
+      });
       if (response.headersSent) return;
       if (output === undefined) response.status(204).end();
       else response.json(output);

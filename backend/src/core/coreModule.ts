@@ -1,0 +1,33 @@
+import { ApiError } from '@crewfolk/contract/errors';
+import { healthRoutes } from '@crewfolk/contract/health';
+import { buildBatchDeleteSql } from './batchDelete';
+import { executeInBatches } from './database';
+import { CORE_GAUGES } from './gauges';
+import type { Job } from './jobs';
+import type { Module } from './module';
+import type { RouteHandler } from './routes';
+
+/** Bypasses `implementRoute`, so that it never waits in a queue behind requests that hang. */
+const healthRoute: RouteHandler = {
+  method: healthRoutes.getHealth.method,
+  path: healthRoutes.getHealth.path,
+  async handle({ health, response }) {
+    const failedChecks = await health.listFailedChecks();
+    if (failedChecks.length > 0) {
+      throw new ApiError(503, 'unhealthy', `These checks failed: ${failedChecks.join(', ')}.`);
+    }
+    response.json({ status: 'ok' });
+  },
+};
+
+const deleteExpiredRateLimitsJob: Job<object> = {
+  name: 'delete_expired_rate_limits',
+  schedule: '53 * * * *',
+  run: ({ db }) => executeInBatches(db, buildBatchDeleteSql('rate_limits', 'expire < $1'), [Date.now()]),
+};
+
+export const coreModule: Module = {
+  routes: [healthRoute],
+  jobs: [deleteExpiredRateLimitsJob],
+  gauges: CORE_GAUGES,
+};
