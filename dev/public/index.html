@@ -43,6 +43,10 @@
       [data-testid='fitted-image'] * {
         touch-action: pan-x pan-y !important;
       }
+      /* Dragging a zoomed picture must pan it, not start a drag and drop. */
+      img {
+        -webkit-user-drag: none;
+      }
     </style>
   </head>
   <body>
