@@ -29,6 +29,8 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+// With Node's default of 511, one client's burst makes the kernel drop the connection attempts of others.
+const LISTEN_BACKLOG = 8192;
 const IDLE_CONNECTION_POLL_MS = 50;
 
 function createContext(config: Config, services: Services, modules: Module[]): AppContext {
@@ -86,7 +88,7 @@ export async function startServer(
     context,
     modules.flatMap((module) => module.gauges ?? []),
   );
-  await once(httpServer.listen(config.port, config.host), 'listening');
+  await once(httpServer.listen(config.port, config.host, LISTEN_BACKLOG), 'listening');
 
   return {
     port: (httpServer.address() as AddressInfo).port,

@@ -1,9 +1,12 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { promisify } from 'node:util';
+import { ENVIRONMENT_VALIDATORS } from '@crewfolk/backend/core/config';
 import { beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { readListeningPort } from '../../bench/support/serverProcess';
+import rootPackage from '../../package.json';
 import { createStorage } from '../support/database';
 
 const BUNDLE_PATH = 'backend/dist/main.js';
@@ -69,4 +72,21 @@ test('SIGTERM lets a request in flight finish before the process exits', async (
   );
 
   expect([response.resume().statusCode, await exit]).toEqual([422, [0, null]]);
+});
+
+test('SIGTERM to the start script reaches the server', async () => {
+  // npm runs a script in a shell, and forwards signals to that shell only.
+  const shell = spawn(rootPackage.scripts.start, { env, shell: true, stdio: ['ignore', 'pipe', 'inherit'] });
+  onTestFinished(() => shell.kill('SIGKILL'));
+  const url = `http://127.0.0.1:${await readListeningPort(shell.stdout)}`;
+  await expect.poll(() => getStatus(`${url}/health`)).toBe(200);
+
+  shell.kill('SIGTERM');
+
+  expect([await once(shell, 'exit'), await getStatus(`${url}/health`)]).toEqual([[0, null], 'refused']);
+});
+
+test('.env.example names every setting', async () => {
+  const example = await readFile('.env.example', 'utf8');
+  expect(Object.keys(ENVIRONMENT_VALIDATORS).filter((name) => !example.includes(`${name}=`))).toEqual([]);
 });

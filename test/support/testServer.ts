@@ -9,11 +9,23 @@ import { ApiClient, createUniqueName } from './apiClient';
 import { createStorage } from './database';
 
 /** The real server, in this process, on a database of its own. */
-class TestServer {
+export class TestServer {
   inbox = new CodeInbox();
   logLines = [];
 
-  async start({ env = {}, services = {} } = {}) {
+  async createResources() {
+    this.storage = await createStorage();
+    this.instagram = await startFakeInstagram();
+    return this;
+  }
+
+  async destroy() {
+    await this.running?.stop();
+    this.instagram?.stop();
+    await this.storage?.destroy();
+  }
+
+  async start({ env = {}, services = {}, modules } = {}) {
     const config = loadConfig({
       HOST: '127.0.0.1',
       PORT: '0',
@@ -28,7 +40,7 @@ class TestServer {
       smsSender: this.inbox,
       instagramAgent: this.instagram.agent,
     };
-    this.running = await startServer(config, { ...defaults, ...services });
+    this.running = await startServer(config, { ...defaults, ...services }, modules);
     this.context = this.running.context;
     this.url = `http://127.0.0.1:${this.running.port}`;
     this.anonymous = new ApiClient(this.url);
@@ -47,6 +59,11 @@ class TestServer {
 
   async queryRows(sql, values) {
     return (await this.context.db.query(sql, values)).rows;
+  }
+
+  exhaustRateLimit(limit, key) {
+    const limiter = this.context.getRateLimiter(limit);
+    return limiter.penalty(key, limiter.points);
   }
 
   /** Starts a session without a code. A new address has not finished onboarding. */
@@ -68,15 +85,10 @@ class TestServer {
 export function setUpServer({ prepareDatabase, ...options } = {}) {
   const server = new TestServer();
   beforeAll(async () => {
-    server.storage = await createStorage();
+    await server.createResources();
     await prepareDatabase?.(server.storage.env.DATABASE_URL);
-    server.instagram = await startFakeInstagram();
     await server.start(options);
   });
-  afterAll(async () => {
-    await server.running?.stop();
-    server.instagram?.stop();
-    await server.storage?.destroy();
-  });
+  afterAll(() => server.destroy());
   return server;
 }

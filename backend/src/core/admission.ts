@@ -11,8 +11,9 @@ import { createKeyedQueue, type QueueLimits, type RunQueued } from './queues';
 import { loadSession, type Session } from './sessions';
 
 export interface Admission {
-  /** Keyed by client address. */
+  /** Keyed by client address, like `runSocketUpgrade`. */
   runPublicRequest: RunQueued;
+  runSocketUpgrade: RunQueued;
   /** Keyed by account, like `runUpload` and `runCommand`. */
   runRequest: RunQueued;
   runUpload: RunQueued;
@@ -76,6 +77,7 @@ export function createAdmission(db: Database, { databasePoolSize }: Config): Adm
 
   return {
     runPublicRequest: createClientQueue(ADDRESS_LIMITS),
+    runSocketUpgrade: createClientQueue({ ...ADDRESS_LIMITS, concurrency: 1 }),
     runRequest: createClientQueue(REQUEST_LIMITS),
     runUpload: createClientQueue(UPLOAD_LIMITS),
     runCommand: createClientQueue(COMMAND_LIMITS),

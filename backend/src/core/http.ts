@@ -54,7 +54,6 @@ function createRequestTimer(metrics: Registry): RequestHandler {
 function createHttpApp(context: AppContext, routes: RouteHandler[]): Express {
   const { config, logger } = context;
   const app = express();
-  app.set('trust proxy', config.trustedProxyCount ?? 'loopback, linklocal, uniquelocal');
   app.set('etag', false);
 
   app.use(createRequestTimer(context.metrics));

@@ -8,7 +8,7 @@ import { KeyedSets } from './keyedSets';
 export const BODY_TIMEOUT_MS = 30_000;
 const MAX_JSON_BYTES = 256 * 1024;
 const LARGE_JSON_BYTES = 16 * 1024;
-const MAX_LARGE_BODIES_PER_ADDRESS = 32;
+export const MAX_LARGE_BODIES_PER_ADDRESS = 32;
 const RETRY_DELAY_MS = 1000;
 
 const slowBodyRequests = new WeakSet<Request>();

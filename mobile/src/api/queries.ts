@@ -75,11 +75,11 @@ export function useApiQuery<Input extends object, Output>(
   });
 }
 
-function flattenPages<PageType extends Page<{ id: string }>>({
+function flattenPages<PageType extends Page<{ id: string; key?: string }>>({
   pages,
 }: InfiniteData<PageType>): PagedData<PageType> {
   // An item that moves between two page loads can appear on both.
-  const itemsById = new Map(pages.flatMap((page) => page.items).map((item) => [item.id, item]));
+  const itemsById = new Map(pages.flatMap((page) => page.items).map((item) => [item.key ?? item.id, item]));
   return { items: [...itemsById.values()], firstPage: pages[0] };
 }
 

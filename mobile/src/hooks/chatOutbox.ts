@@ -8,6 +8,7 @@ import {
   type OutboxEntry,
 } from '@/store/outboxStore';
 import { newMessageSchema, type SendResult } from '@crewfolk/contract/chat';
+import type { ErrorBody } from '@crewfolk/contract/errors';
 import { parseInput } from '@crewfolk/contract/validation';
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
@@ -25,7 +26,11 @@ function getPendingEntries(): OutboxEntry[] {
   return useOutboxStore.getState().entries.filter(({ status }) => status === 'pending');
 }
 
-/** Resolves with `null` when another attempt could succeed: no connection, no acknowledgement or a server error. */
+function isTransientError({ code, retryAfterSeconds = Infinity }: ErrorBody): boolean {
+  return code === 'internal_error' || code === 'busy' || retryAfterSeconds * 1000 <= RETRY_DELAY_MS;
+}
+
+/** Resolves with `null` when another attempt could succeed: no connection, no acknowledgement or a transient error. */
 async function emitMessage({
   threadId,
   body,
@@ -37,7 +42,7 @@ async function emitMessage({
     const result = (await socket
       .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
       .emitWithAck('message:send', { threadId, body, attachment, clientId })) as SendResult;
-    return 'error' in result && result.error.code === 'internal_error' ? null : result;
+    return 'error' in result && isTransientError(result.error) ? null : result;
   } catch {
     return null;
   }
