@@ -1,13 +1,17 @@
 import Joi from 'joi';
 import { disciplineSchema, type Discipline } from './disciplines';
 import { findLinks } from './instagram/links';
+import { locateMentions } from './mentions';
 import type { PersonCard } from './people';
 import { citySchema } from './profiles';
 import { defineRoute, defineSessionRoute, type Page, type PageInput } from './route';
 import { buildTextSchema, pageFields } from './schemas';
-import { collapseWhitespace } from './text';
+import { countCharacters } from './text';
 
-const MAX_QUERY_LENGTH = 1000;
+// The length of Instagram's longest caption.
+const MAX_QUERY_LENGTH = 2200;
+// Proxies commonly refuse a request line of over 8 KB.
+const MAX_ENCODED_QUERY_LENGTH = 7000;
 const MAX_SHORTENED_LINK_COUNT = 3;
 
 export const NO_CREATORS_MESSAGE = 'No creators match. Try fewer words or a broader hashtag.';
@@ -23,17 +27,25 @@ export interface SearchInput extends SearchFilters, PageInput {
   q?: string;
 }
 
-/** A craft, city, hashtag or handle recognized in the query. */
+/** A craft, place, budget, hashtag or handle recognized in the query. */
 export interface QueryChip {
   label: string;
   /** The query text with this part removed. */
   remainingQuery: string;
 }
 
-export interface SearchPage<Item> extends Page<Item> {
-  chips: QueryChip[];
+/** A way out of a search that found less than it could. */
+export type SearchAction =
+  { type: 'addCity' } | { type: 'clearFilters' } | { type: 'search'; label: string; query: string };
+
+export interface SearchNotice {
   /** Without items, it replaces the usual "no results" text. With items, it is a note to show above them. */
   message: string | null;
+  action?: SearchAction;
+}
+
+export interface SearchPage<Item> extends Page<Item>, SearchNotice {
+  chips: QueryChip[];
 }
 
 /** UTF-16 offsets; `end` is exclusive. */
@@ -53,6 +65,8 @@ export type MatchedField = 'handle' | 'instagramHandle' | 'city';
 
 export interface PersonResult extends PersonCard {
   section: ResultSection | null;
+  /** Set in a crew, where one person can appear in several sections. */
+  key?: string;
   matches: { displayName: TextRange[]; bio: TextRange[]; hashtags: string[]; fields: MatchedField[] };
 }
 
@@ -62,19 +76,23 @@ export interface Suggestions {
   items: string[];
 }
 
-export const searchTextSchema = buildTextSchema('A search', { minLength: 0, maxLength: MAX_QUERY_LENGTH });
+export const searchTextSchema = buildTextSchema('A search', {
+  minLength: 0,
+  maxLength: MAX_QUERY_LENGTH,
+  isMultiline: true,
+});
 
-/** Reduces an overlong paste, such as embed code or a post with its caption, to its Instagram links. */
+/** Reduces an overlong paste, such as embed code or a long caption, to its Instagram links and @handles. */
 export function shortenSearchText(text: string): string {
-  const query = collapseWhitespace(text);
-  if (query.length <= MAX_QUERY_LENGTH) return query;
+  const query = text.replace(/[^\S\n]+/g, ' ').trim();
+  const encodedLength = new URLSearchParams({ query }).toString().length;
+  if (countCharacters(query) <= MAX_QUERY_LENGTH && encodedLength <= MAX_ENCODED_QUERY_LENGTH) return query;
   const links = findLinks(query).filter(({ type }) => type !== 'not_instagram');
-  return (
-    links
-      .slice(0, MAX_SHORTENED_LINK_COUNT)
-      .map(({ source }) => source)
-      .join(' ') || query
-  );
+  const references = [
+    ...links.slice(0, MAX_SHORTENED_LINK_COUNT).map(({ source }) => source),
+    ...locateMentions(query).map(({ handle }) => `@${handle}`),
+  ];
+  return references.join(' ') || query;
 }
 
 export const searchFields = {

@@ -1,6 +1,7 @@
 import { advanceBandsJob } from '@crewfolk/backend/catalog/bandJob';
-import { reindexEvents } from '@crewfolk/backend/events/eventIndex';
-import { reindexListings } from '@crewfolk/backend/marketplace/listingIndex';
+import { EVENT_INDEX } from '@crewfolk/backend/events/eventIndex';
+import { LISTING_INDEX } from '@crewfolk/backend/marketplace/listingIndex';
+import { reindexAllRows } from '@crewfolk/backend/search/indexing/reindex';
 import { eventRoutes } from '@crewfolk/contract/events';
 import { listingRoutes } from '@crewfolk/contract/marketplace';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -107,7 +108,7 @@ describe('events', () => {
 
   test('re-indexing rebuilds the entries', async () => {
     await server.queryRows('DELETE FROM event_search');
-    await reindexEvents(server.context.db);
+    await reindexAllRows(server.context.db, EVENT_INDEX);
     expect(await user.listAll(eventRoutes.list)).toHaveLength(2);
   });
 });
@@ -128,7 +129,7 @@ describe('paging across bands', () => {
         ageHours,
       ]);
     }
-    await reindexListings(server.context.db);
+    await reindexAllRows(server.context.db, LISTING_INDEX);
     expect(await searchListings('drummer in Pune')).toEqual([
       ...TITLES.filter((_title, index) => index % 2 === 1),
       ...TITLES.filter((_title, index) => index % 2 === 0),

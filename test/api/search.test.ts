@@ -8,114 +8,6 @@ const community = setUpSearchCommunity();
 const { server, createCreators, findHandles, searchPeople } = community;
 const DRUMMER = { bio: 'Drummer', disciplines: ['musician'], city: 'Pune' };
 
-describe('chips', () => {
-  test.each([
-    ['need a dop in bombay #35mm', ['Cinematographer', 'Mumbai', '#35mm']],
-    ['fotografer in pnue', ['Photographer', 'Pune']],
-    ['pune illus', ['Illustrator', 'Pune']],
-    ["I'm a director and need a gaffer", ['Gaffer']],
-    ['singer here, looking for a guitarist', ['Guitarist']],
-    ['photographer, not a videographer', ['Photographer']],
-    ['dance photography', ['Photographer']],
-    ['from Delhi, need a Jaipur stylist', ['Stylist', 'Jaipur']],
-    ['photographer not in Indore', ['Photographer', 'Not in Indore']],
-    ["photographer who isn't near Indore", ['Photographer', 'Not in Indore']],
-    ['dj outside Pune, Mumbai or Goa', ['DJ', 'Not in Pune or Mumbai or Goa']],
-    ['not Indore, Bhopal photographer', ['Photographer', 'Bhopal', 'Not in Indore']],
-    ['photographer, pro or not in Indore', ['Photographer', 'Indore']],
-    ['photographer not in south Delhi', ['Photographer', 'Not in Delhi']],
-    ['photographer just outside Indore', ['Photographer', 'Indore']],
-    ['photographer, fine if not in Indore', ['Photographer', 'Indore']],
-    ['any drummers here?', ['Drummer']],
-    ['weddingphotographer', ['Photographer']],
-    ['hair and makeup artist', ['Makeup artist']],
-    ['signer', ['Singer']],
-    ['nice photographer', ['Photographer']],
-    ['behind', []],
-    ['call', []],
-  ])('"%s" is read as %j', async (query, labels) => {
-    expect((await searchPeople(query)).chips.map(({ label }) => label)).toEqual(labels);
-  });
-
-  test('a chip holds the query without its words', async () => {
-    expect((await searchPeople('drummer in Pune #jazz')).chips).toEqual([
-      { label: 'Drummer', remainingQuery: 'Pune #jazz' },
-      { label: 'Pune', remainingQuery: 'drummer #jazz' },
-      { label: '#jazz', remainingQuery: 'drummer in Pune' },
-    ]);
-  });
-
-  test.each(['not in Pune or Goa', 'outside Pune', 'anywhere but Pune'])(
-    'removing a chip never inverts "%s"',
-    async (negation) => {
-      const { chips } = await searchPeople(`drummer ${negation}`);
-      expect(chips.map(({ remainingQuery }) => remainingQuery)).toEqual([negation, 'drummer']);
-    },
-  );
-
-  test.each(['año nuevo', 'A-list', 'drive-in'])('removing a chip leaves "%s" whole', async (text) => {
-    expect((await searchPeople(`${text} dj`)).chips).toEqual([{ label: 'DJ', remainingQuery: text }]);
-  });
-
-  test('a region after a city belongs to its chip', async () => {
-    await createCreators({ ana: { city: 'Nashik, Maharashtra' } });
-    expect((await searchPeople('Pune, Maharashtra')).chips).toEqual([{ label: 'Pune', remainingQuery: '' }]);
-  });
-
-  test('a frequent word of a city field is not a town', async () => {
-    await createCreators({ ana: { city: 'New Paltz' } });
-    expect((await searchPeople('something new')).chips).toEqual([]);
-  });
-
-  test('an unfinished word that members use is not completed to a craft', async () => {
-    await createCreators({ ana: { bio: 'Weddings' } });
-    expect(await searchPeople('wedd')).toMatchObject({ chips: [], items: [{ handle: 'ana' }] });
-  });
-});
-
-describe('a crew', () => {
-  const CREW_QUERY = 'drummer, dop and mua in pune';
-  const listSections = async (query) => (await searchPeople(query)).items.map(({ section }) => section);
-
-  test('each craft has a heading and a query of its own', async () => {
-    await createCreators({ ana: { bio: 'MUA' }, ben: { bio: 'Cinematographer' }, cal: DRUMMER });
-    expect(await listSections(CREW_QUERY)).toEqual([
-      { title: 'Drummers', moreQuery: 'drummer in pune' },
-      { title: 'Cinematographers', moreQuery: 'dop in pune' },
-      { title: 'Makeup artists', moreQuery: 'mua in pune' },
-    ]);
-  });
-
-  test('a craft shows the first three results of its own query', async () => {
-    await createCreators({ ana: {}, ben: {}, cal: {}, dev: { city: 'Delhi' } }, DRUMMER);
-    const [{ moreQuery }] = await listSections(CREW_QUERY);
-    expect(await findHandles(moreQuery)).toEqual([...(await findHandles(CREW_QUERY)), 'dev']);
-  });
-
-  test('a person named by @handle comes before the crafts', async () => {
-    await createCreators({ ana: {}, ben: DRUMMER });
-    expect((await searchPeople(`@ana ${CREW_QUERY}`)).items).toMatchObject([
-      { handle: 'ana', section: null },
-      { handle: 'ben', section: { title: 'Drummers', moreQuery: 'drummer in pune' } },
-    ]);
-  });
-
-  test('near misses are listed when nobody has any of the crafts', async () => {
-    await createCreators({ ana: { ...DRUMMER, bio: 'Singer' } });
-    expect(await listSections(CREW_QUERY)).toEqual([{ title: 'Other Musicians in Pune', moreQuery: null }]);
-  });
-
-  test('the crafts that nobody has are named', async () => {
-    await createCreators({ ana: DRUMMER });
-    expect((await searchPeople(CREW_QUERY)).message).toBe('No Cinematographers or Makeup artists match yet.');
-  });
-
-  test('someone with two of the crafts appears once', async () => {
-    await createCreators({ ana: { ...DRUMMER, bio: 'Drummer and DOP' } });
-    expect(await findHandles(CREW_QUERY)).toEqual(['ana']);
-  });
-});
-
 describe('highlights', () => {
   test.each([
     ['dop for weddings', 'bio', '🎥 Cinematographer. Wedding films.', ['Cinematographer', 'Wedding']],
@@ -169,8 +61,13 @@ describe('hard limits', () => {
     expect(await findHandles(query, filters)).toEqual(handles);
   });
 
-  test('filler alone asks for more words', async () => {
+  test('stop words alone ask for more words', async () => {
     expect((await searchPeople('looking for a')).message).toMatch(/^Who do you need/);
+  });
+
+  test.each(['#jaz', '#jzaz', '#jazzy', '#jazzdrums'])('%s offers the nearest hashtag', async (hashtag) => {
+    const { action } = await searchPeople(`drummer ${hashtag}`);
+    expect(action).toEqual({ type: 'search', label: '#jazz', query: 'drummer #jazz' });
   });
 
   test('filters alone browse', async () => {

@@ -54,7 +54,7 @@ describe('crafts', () => {
     expect(await findHandles('bassist')).toEqual(['ana']);
   });
 
-  test('an unlisted craft before "artist" outranks being an artist', () =>
+  test('an art form before "artist" outranks being an artist', () =>
     expectOrder('lippan artist in pune', [
       { bio: 'Lippan mirror work', city: 'Pune', disciplines: ['artist'] },
       { bio: 'Lippan mirror work', city: 'Pune', disciplines: ['designer'] },
@@ -62,8 +62,42 @@ describe('crafts', () => {
       { bio: 'Artist', city: 'Pune', disciplines: ['artist'] },
     ]));
 
-  test('an adjective before "artist" is not a craft', () =>
-    expectOrder('affordable artist', [{ disciplines: ['artist'] }, { bio: 'Affordable', ...PHOTOGRAPHER }]));
+  test.each(['marbling', 'zorvatchi'])('a designer who writes "%s" is such an artist', (form) =>
+    expectOrder(
+      `${form} artist in pune`,
+      [{ bio: form, disciplines: ['designer'] }, { disciplines: ['artist'] }],
+      { city: 'Pune' },
+    ),
+  );
+
+  test.each(['affordable', 'quirky', 'female'])('"%s" before "artist" is not a craft', (adjective) =>
+    expectOrder(`${adjective} artist`, [
+      { disciplines: ['artist'] },
+      { bio: adjective, disciplines: ['designer'] },
+    ]),
+  );
+
+  test.each([
+    'Looking for a drummer, a dancer or a rooftop',
+    'Looking for a rooftop, a van and a good dancer',
+    'Need drummer, dancer',
+    'Dancer chahiye',
+  ])('"%s" does not show a dancer', (bio) =>
+    expectOrder('dancer', [{ disciplines: ['dancer'] }, { bio, disciplines: ['filmmaker'] }]),
+  );
+
+  test.each([
+    'No frills wedding drummer',
+    'Looking for gigs, wedding drummer since 2010',
+    'Never late. Wedding drummer',
+  ])('"%s" shows a wedding drummer', (bio) =>
+    expectOrder('wedding drummer', [{ bio }, { bio: 'Drummer' }], MUSICIAN),
+  );
+
+  test('a cameraman can be a DOP or a videographer', () =>
+    expectOrder('cameraman', [{ bio: 'Cameraman' }, { bio: 'DOP' }, { bio: 'Videography' }], {
+      disciplines: ['filmmaker'],
+    }));
 
   test('a surname is not a craft', () =>
     expectOrder('barber in leeds', [
@@ -149,11 +183,18 @@ describe('other words', () => {
   test.each([
     ['kpop', 'K-pop covers'],
     ['k-pop', 'Kpop covers'],
+    ['new born', 'Newborn portraits'],
+    ['shaadi', 'Weddings'],
   ])('"%s" finds "%s"', (query, bio) => expectOrder(query, [{ bio }]));
 
-  test.each(['No weddings', "I don't shoot weddings", 'Anything except weddings'])(
-    '"%s" does not count as weddings',
-    (bio) => expectOrder('wedding photographer', [{ bio: 'Not just weddings' }, { bio }], PHOTOGRAPHER),
+  test.each([
+    'No weddings',
+    "I don't shoot weddings",
+    'Anything except weddings',
+    'No birthdays or weddings',
+    'Shaadi nahi',
+  ])('"%s" does not count as weddings', (bio) =>
+    expectOrder('wedding photographer', [{ bio: 'Not just weddings' }, { bio }], PHOTOGRAPHER),
   );
 
   test('followers break ties', async () => {
@@ -173,7 +214,7 @@ test('near misses come under headings', async () => {
   const { items } = await searchPeople('drummer in pune');
   expect(items.map(({ section }) => section?.title)).toEqual([
     undefined,
-    'Drummers in other cities',
+    'Elsewhere in India',
     'Also mention Drummers',
     'Other Musicians in Pune',
     'Others in Pune',

@@ -1,5 +1,5 @@
-import { buildTerm, matchAll, matchAny, matchExcept } from '@crewfolk/backend/search/analyser/terms';
 import { rankProfiles, START_RANK } from '@crewfolk/backend/search/postings/ranking';
+import { buildTerm, matchAll, matchAny, matchExcept } from '@crewfolk/backend/search/terms';
 import fc from 'fast-check';
 import { RoaringBitmap32 } from 'roaring-wasm';
 import { expect, test } from 'vitest';
@@ -27,13 +27,19 @@ for (const { profileNumber, terms } of profiles) {
 }
 const cache = { readLists: async (_terms, reader) => reader(lists) };
 
+const anyTerm = fc.constantFrom(...Object.keys(TERM_FREQUENCIES));
+// The same object in several steps is evaluated once.
+const SHARED_QUERIES = [matchAll(['dense', 'occasional']), matchAny(['common', 'rare'])];
+
 const { query: anyQuery } = fc.letrec((tie) => ({
   operands: fc.array(tie('query'), { minLength: 2, maxLength: 3 }),
   query: fc.oneof(
     { maxDepth: 2 },
-    fc.constantFrom(...Object.keys(TERM_FREQUENCIES)),
+    anyTerm,
     tie('operands').map(matchAll),
     tie('operands').map(matchAny),
+    fc.array(anyTerm, { minLength: 7, maxLength: 9 }).map(matchAny),
+    fc.constantFrom(...SHARED_QUERIES),
     tie('operands').map((operands) => matchExcept(...operands)),
   ),
 }));
@@ -68,9 +74,9 @@ test('any page of any steps equals that part of a brute-force scan', async () =>
         const expectedRanks = scanAllProfiles(steps);
         const offset = Math.min(maxOffset, expectedRanks.length);
         const after = expectedRanks[offset - 1] ?? START_RANK;
-        expect(await rankProfiles(cache, { steps, after, limit })).toEqual(
+        expect(await rankProfiles(cache, [{ steps, after, limit }])).toEqual([
           expectedRanks.slice(offset, offset + limit),
-        );
+        ]);
       },
     ),
     { seed: 1, numRuns: 100 },

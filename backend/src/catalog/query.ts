@@ -8,7 +8,7 @@ import {
   PAGE_QUERY_LIMIT,
   type CursorRow,
 } from '../core/pagination';
-import { formatTsquery, type TermQuery } from '../search/analyser/terms';
+import { formatTsquery, type TermQuery } from '../search/terms';
 import { BAND_COUNT, type Catalog } from './catalog';
 
 export interface CatalogRequest {

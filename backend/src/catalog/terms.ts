@@ -1,10 +1,10 @@
 import { DISCIPLINES, type Discipline } from '@crewfolk/contract/disciplines';
-import { HASHTAG_CHARACTER, normalizeHashtag } from '@crewfolk/contract/hashtags';
 import { normalizeTypedText } from '@crewfolk/contract/text';
-import { parseCompoundHashtag } from '../search/analyser/craftEvidence';
-import { craftIndex, type CraftPhrase } from '../search/analyser/crafts';
-import { listDocumentTerms } from '../search/analyser/documents';
-import { tokenizeText } from '../search/analyser/tokens';
+import { listDocumentTerms } from '../search/indexing/documents';
+import { parseHashtag } from '../search/lexicon/compoundHashtags';
+import { craftIndex, type CraftPhrase } from '../search/lexicon/crafts';
+import { findHashtags } from '../search/text/references';
+import { tokenizeText } from '../search/text/tokens';
 
 interface CatalogDocument {
   title: string;
@@ -15,17 +15,14 @@ interface CatalogDocument {
   disciplines?: Discipline[];
 }
 
-// The length bound keeps a term under PostgreSQL's limit.
-const INLINE_HASHTAG = new RegExp(`#${HASHTAG_CHARACTER}{1,100}`, 'gu');
-
-function findHashtags(text: string): string[] {
-  return Array.from(normalizeTypedText(text).matchAll(INLINE_HASHTAG), ([match]) => normalizeHashtag(match));
+function listHashtags(text: string): string[] {
+  return findHashtags(normalizeTypedText(text)).map(({ value }) => value);
 }
 
 function findCraftPhrases(text: string): CraftPhrase[] {
   return [
     ...craftIndex.findMatches(tokenizeText(text)).map(({ entry }) => entry),
-    ...findHashtags(text).flatMap((hashtag) => parseCompoundHashtag(hashtag) ?? []),
+    ...listHashtags(text).flatMap((hashtag) => parseHashtag(hashtag).craftPhrase ?? []),
   ];
 }
 
@@ -47,8 +44,9 @@ export function listCatalogTerms(document: CatalogDocument): string[] {
   ].map(({ words }) => words.join(' '));
 
   return listDocumentTerms({
-    text: [title, description, ...subjectLines].join('.\n'),
-    hashtags: [...hashtags, ...findHashtags(`${title} ${description}`)],
+    tokens: tokenizeText([title, description, ...subjectLines].join('.\n')),
+    nameTokens: [],
+    hashtags: [...hashtags, ...listHashtags(`${title} ${description}`)],
     disciplines,
     city,
   });

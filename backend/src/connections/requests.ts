@@ -5,7 +5,7 @@ import type { IdInput } from '@crewfolk/contract/route';
 import type { UserContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { formatDelay } from '../core/errors';
-import { describeSearchContext } from '../search/requestContext';
+import { describeSearchContext } from '../search/searchLabel';
 import { changeRelationship } from './changes';
 import { assertRequestQuota, loadRequestQuota } from './requestLimit';
 import {

@@ -1,8 +1,9 @@
 import type { EventInput } from '@crewfolk/contract/events';
-import { reindexTable, writeCatalogEntry } from '../catalog/entries';
+import { writeCatalogEntry } from '../catalog/entries';
 import { listCatalogTerms } from '../catalog/terms';
-import { queryOptionalRow, type Database, type Transaction } from '../core/database';
-import { buildTerm } from '../search/analyser/terms';
+import { executeSql, queryOptionalRow, type Transaction } from '../core/database';
+import type { SearchIndex } from '../search/indexing/reindex';
+import { buildTerm } from '../search/terms';
 import { EVENT_CATALOG, EVENT_FLAG } from './search';
 
 type IndexedEvent = Pick<EventInput, 'title' | 'description' | 'venue' | 'city' | 'startsAt'>;
@@ -24,10 +25,14 @@ export async function indexEvent(tx: Transaction, id: string): Promise<void> {
      WHERE id = $1 AND status = 'scheduled' AND starts_at > now() FOR NO KEY UPDATE`,
     [id],
   );
-  if (!event) return;
-  await writeCatalogEntry(tx, EVENT_CATALOG, { id, sortAt: event.startsAt, terms: listEventTerms(event) });
+  if (event)
+    await writeCatalogEntry(tx, EVENT_CATALOG, { id, sortAt: event.startsAt, terms: listEventTerms(event) });
+  else await executeSql(tx, 'DELETE FROM event_search WHERE id = $1', [id]);
 }
 
-export function reindexEvents(db: Database): Promise<void> {
-  return reindexTable(db, 'events', indexEvent);
-}
+export const EVENT_INDEX: SearchIndex = {
+  termsTable: 'event_search',
+  sourceTable: 'events',
+  keyColumn: 'id',
+  indexRow: indexEvent,
+};

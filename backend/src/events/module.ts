@@ -1,7 +1,9 @@
 import { bookingRoutes, eventRoutes } from '@crewfolk/contract/events';
 import type { Module } from '../core/module';
 import { implementRoute } from '../core/routes';
+import { createReindexJob } from '../search/indexing/reindex';
 import { bookEvent, cancelBooking } from './bookings';
+import { EVENT_INDEX } from './eventIndex';
 import { cancelEvent, createEvent, updateEvent } from './events';
 import { eventHooks } from './hooks';
 import { listAttendees, listBookedEvents, listHostedEvents } from './lists';
@@ -24,5 +26,6 @@ export const eventsModule: Module = {
     implementRoute(bookingRoutes.listOwn, listBookedEvents),
     implementRoute(bookingRoutes.listAttendees, listAttendees),
   ],
+  jobs: [createReindexJob(EVENT_INDEX)],
   hooks: eventHooks,
 };

@@ -3,9 +3,11 @@ import type { HostedEvent } from '@crewfolk/contract/events';
 import type { Page, PageInput } from '@crewfolk/contract/route';
 import type { SearchInput } from '@crewfolk/contract/search';
 import { SOONEST_FIRST, type Catalog } from '../catalog/catalog';
-import { browseCatalog, searchCatalog } from '../catalog/search';
+import { browseCatalog, parseCatalogQuery, searchCatalog } from '../catalog/search';
 import type { UserContext } from '../core/context';
-import { buildTerm } from '../search/analyser/terms';
+import type { RequestContext } from '../core/routes';
+import { matchFilters } from '../search/plan/description';
+import { buildTerm } from '../search/terms';
 import { EVENT_COLUMNS, VISIBLE_EVENTS } from './queries';
 
 /** Every event has this search flag, so that a list without filters has a term to look up. */
@@ -26,9 +28,11 @@ export function listUpcomingEvents(
   return browseCatalog(context, request, input, [buildTerm('flag', EVENT_FLAG)]);
 }
 
-export function searchEvents(
-  context: UserContext,
+export async function searchEvents(
+  context: RequestContext,
   input: SearchInput,
 ): Promise<CatalogSearchPage<HostedEvent>> {
-  return searchCatalog(context, { catalog: EVENT_CATALOG, cursor: input.cursor }, input);
+  // Events have no rates.
+  const query = { ...(await parseCatalogQuery(context, input)), budget: null };
+  return searchCatalog(context, { catalog: EVENT_CATALOG, cursor: input.cursor }, query, matchFilters(input));
 }

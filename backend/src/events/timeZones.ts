@@ -1,20 +1,15 @@
 // The server lists time zones because Hermes lacks `Intl.supportedValuesOf`.
-import { formatTimeZone, getTimeZoneCity } from '@crewfolk/contract/timeZones';
-import { listWords } from '../search/analyser/tokens';
-import cityTable from '../search/data/cities.json';
+import { formatTimeZone } from '@crewfolk/contract/timeZones';
+import { CITIES, type Place } from '../search/lexicon/gazetteer';
+import { listWords } from '../search/text/tokens';
 
 interface TimeZoneEntry {
   timeZone: string;
   words: string[];
 }
 
-/** Node 20 has the property; later versions replace it with the method. */
-interface LocaleTimeZones {
-  timeZones?: string[];
-  getTimeZones?: () => string[] | undefined;
-}
-
 const SUGGESTION_COUNT = 6;
+const shortCountryNames = new Intl.DisplayNames('en', { type: 'region', style: 'short' });
 
 // Built on first use, because loading every zone's name would slow the server's start.
 let entries: TimeZoneEntry[] | undefined;
@@ -25,32 +20,20 @@ function buildZoneEntry(timeZone: string): TimeZoneEntry {
   return { timeZone, words: listWords(`${timeZone} ${formatTimeZone(timeZone)} ${commonName}`) };
 }
 
-/** The city table has no time zones, so cities are included only where the country has just one. */
-function buildCountryEntries(countryCode: string): TimeZoneEntry[] {
-  const locale = new Intl.Locale('und', { region: countryCode }) as LocaleTimeZones;
-  const timeZones = locale.getTimeZones?.() ?? locale.timeZones ?? [];
-  const countryNames = (['long', 'short'] as const).map(
-    (style) => new Intl.DisplayNames('en', { type: 'region', style }).of(countryCode) ?? countryCode,
-  );
-  const cities = timeZones.length === 1 ? cityTable.filter(({ country }) => country === countryCode) : [];
-  const names = [...countryNames, ...cities.flatMap(({ name, aliases }) => [name, ...aliases])];
-  return timeZones.flatMap((timeZone) => names.map((name) => ({ timeZone, words: listWords(name) })));
+function listAreaNames({ type, key, name }: Place): string[] {
+  return type === 'country' ? [name, shortCountryNames.of(key) ?? key] : [name];
 }
 
-/** Zones named after larger cities come first, which is the order of the city table. */
-function sortByCitySize(unsortedEntries: TimeZoneEntry[]): TimeZoneEntry[] {
-  const cityIndexes = new Map(cityTable.map(({ name }, index) => [name, index]));
-  const getRank = ({ timeZone }: TimeZoneEntry): number =>
-    cityIndexes.get(getTimeZoneCity(timeZone)) ?? cityTable.length;
-  return [...unsortedEntries].sort((first, second) => getRank(first) - getRank(second));
-}
-
+/** Cities come first, most populous first, so a country's or a state's main zone leads. */
 function buildEntries(): TimeZoneEntry[] {
-  const countryCodes = [...new Set(cityTable.map(({ country }) => country))];
-  return sortByCitySize([
-    ...Intl.supportedValuesOf('timeZone').map(buildZoneEntry),
-    ...countryCodes.flatMap(buildCountryEntries),
+  const cityEntries = CITIES.flatMap(({ timeZone, foldedNames, parents }) =>
+    [...foldedNames, ...parents.flatMap(listAreaNames)].map((name) => ({ timeZone, words: listWords(name) })),
+  );
+  const zonesBySize = new Set([
+    ...CITIES.map(({ timeZone }) => timeZone),
+    ...Intl.supportedValuesOf('timeZone'),
   ]);
+  return [...cityEntries, ...Array.from(zonesBySize, buildZoneEntry)];
 }
 
 /** Finds time zones by the starts of the words of a city, a country or their common name: "pune", "pacific". */

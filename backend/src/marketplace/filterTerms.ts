@@ -1,6 +1,6 @@
 // Kind, remote and rate share their search terms, which saves intersecting three long lists.
 import { LISTING_KIND_LABELS, type ListingFilters, type ListingInput } from '@crewfolk/contract/marketplace';
-import { buildTerm, matchAll, matchAny, type TermQuery } from '../search/analyser/terms';
+import { buildTerm, matchAll, matchAny, type TermQuery } from '../search/terms';
 import { listBudgetFlags, listRateFlags } from './rateFlags';
 
 function combineFlags(kind: string, isRemoteOnly: boolean, rateFlags: string[]): string[] {

@@ -1,8 +1,9 @@
 import type { ListingInput } from '@crewfolk/contract/marketplace';
-import { reindexTable, writeCatalogEntry } from '../catalog/entries';
+import { writeCatalogEntry } from '../catalog/entries';
 import { listCatalogTerms } from '../catalog/terms';
-import { queryOptionalRow, type Database, type Transaction } from '../core/database';
-import { buildTerm } from '../search/analyser/terms';
+import { queryOptionalRow, type Transaction } from '../core/database';
+import type { SearchIndex } from '../search/indexing/reindex';
+import { buildTerm } from '../search/terms';
 import { listFilterTerms } from './filterTerms';
 import { LISTING_INPUT_COLUMNS } from './queries';
 import { LISTING_CATALOG } from './search';
@@ -33,6 +34,9 @@ export async function indexListing(tx: Transaction, id: string): Promise<void> {
   });
 }
 
-export function reindexListings(db: Database): Promise<void> {
-  return reindexTable(db, 'listings', indexListing);
-}
+export const LISTING_INDEX: SearchIndex = {
+  termsTable: 'listing_search',
+  sourceTable: 'listings',
+  keyColumn: 'id',
+  indexRow: indexListing,
+};

@@ -3,10 +3,12 @@ import { creditRoutes, enquiryRoutes, listingRoutes } from '@crewfolk/contract/m
 import { advanceBandsJob } from '../catalog/bandJob';
 import type { Module } from '../core/module';
 import { implementRoute } from '../core/routes';
+import { createReindexJob } from '../search/indexing/reindex';
 import { listCredits, updateCredit } from './credits';
 import { deleteEnquiriesBetween, deleteWaitingEnquiries, deliverEnquiries } from './enquiries';
 import { listReceivedEnquiries, listSentEnquiries } from './enquiryLists';
 import { agreeHire } from './hires';
+import { LISTING_INDEX } from './listingIndex';
 import { closeListing, closeUserListings, createListing, updateListing } from './listings';
 import { listOwnListings, loadListing } from './queries';
 import {
@@ -34,7 +36,7 @@ export const marketplaceModule: Module = {
     implementRoute(creditRoutes.list, listCredits),
     implementRoute(creditRoutes.update, updateCredit),
   ],
-  jobs: [advanceBandsJob],
+  jobs: [advanceBandsJob, createReindexJob(LISTING_INDEX)],
   hooks: {
     connectionAccepted: deliverEnquiries,
     requestClosed: deleteWaitingEnquiries,

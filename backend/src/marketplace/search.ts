@@ -3,8 +3,11 @@ import type { Listing, ListingFilters } from '@crewfolk/contract/marketplace';
 import type { Page, PageInput } from '@crewfolk/contract/route';
 import type { SearchInput } from '@crewfolk/contract/search';
 import { NEWEST_FIRST, type Catalog } from '../catalog/catalog';
-import { browseCatalog, searchCatalog } from '../catalog/search';
+import { browseCatalog, parseCatalogQuery, searchCatalog } from '../catalog/search';
 import type { UserContext } from '../core/context';
+import type { RequestContext } from '../core/routes';
+import { matchFilters } from '../search/plan/description';
+import { matchAll } from '../search/terms';
 import { matchFilterTerms } from './filterTerms';
 import { LISTING_COLUMNS, VISIBLE_LISTINGS } from './queries';
 
@@ -25,10 +28,13 @@ export function listListings(
   return browseCatalog(context, request, input, [matchFilterTerms(input)]);
 }
 
-export function searchListings(
-  context: UserContext,
+export async function searchListings(
+  context: RequestContext,
   input: SearchInput,
 ): Promise<CatalogSearchPage<Listing>> {
-  const request = { catalog: LISTING_CATALOG, cursor: input.cursor, itemValues: [null, null] };
-  return searchCatalog(context, request, input);
+  const query = await parseCatalogQuery(context, input);
+  const { rateMin: budgetMin, rateMax: budgetMax, currency } = query.budget?.value ?? {};
+  const budgetConditions = query.budget ? [matchFilterTerms({ budgetMin, budgetMax, currency })] : [];
+  const request = { catalog: LISTING_CATALOG, cursor: input.cursor, itemValues: [budgetMin, budgetMax] };
+  return searchCatalog(context, request, query, matchAll([matchFilters(input), ...budgetConditions]));
 }

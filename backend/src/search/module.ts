@@ -1,24 +1,23 @@
 import { searchRoutes } from '@crewfolk/contract/search';
 import type { Module } from '../core/module';
 import { implementRoute } from '../core/routes';
-import { suggestCities } from './analyser/cities';
-import { suggestHashtags } from './hashtags';
+import { indexProfile, PROFILE_INDEX } from './indexing/profiles';
+import { createReindexJob } from './indexing/reindex';
 import { searchPeople } from './people';
 import { startPostingCache } from './postings/lifecycle';
-import { indexProfile } from './profileIndex';
-
-const SUGGESTION_COUNT = 8;
+import { suggestCities, suggestHashtags } from './suggestions';
 
 export const searchModule: Module = {
   routes: [
     implementRoute(searchRoutes.searchPeople, searchPeople),
     implementRoute(searchRoutes.suggestHashtags, async ({ db }, { prefix }) => ({
-      items: await suggestHashtags(db, prefix, SUGGESTION_COUNT),
+      items: await suggestHashtags(db, prefix),
     })),
-    implementRoute(searchRoutes.suggestCities, (_context, { prefix }) => ({
-      items: suggestCities(prefix, SUGGESTION_COUNT),
+    implementRoute(searchRoutes.suggestCities, ({ session }, { prefix }) => ({
+      items: suggestCities(prefix, session.city),
     })),
   ],
-  hooks: { profileChanged: indexProfile },
+  hooks: { profileChanged: (tx, { userId }) => indexProfile(tx, userId) },
+  jobs: [createReindexJob(PROFILE_INDEX)],
   start: startPostingCache,
 };

@@ -1,6 +1,6 @@
 // Filters a user's own lists, such as their connections, by the start of any word of a name or handle.
 import type { PersonSummary } from '@crewfolk/contract/people';
-import { listWords } from './analyser/tokens';
+import { listWords } from './text/tokens';
 
 export function buildSearchName({
   displayName,

@@ -1,71 +1,55 @@
-import type { Link } from '@crewfolk/contract/instagram/links';
-import type { Page } from '@crewfolk/contract/route';
+// People search, stage by stage: text/ → understanding/ → plan/ → postings/ (ranking) → cards/.
 import type { PersonResult, SearchInput, SearchPage } from '@crewfolk/contract/search';
-import type { UserContext } from '../core/context';
-import { PAGE_QUERY_LIMIT, PAGE_SIZE } from '../core/pagination';
-import { consumeRateLimit } from '../core/rateLimits';
+import { enforceRateLimit } from '../core/rateLimits';
+import type { RequestContext } from '../core/routes';
 import { resolveKnownShareLink } from '../instagram/shareLinks';
-import { parseQuery, type ParsedQuery } from './analyser/queries';
-import { isStopWord } from './analyser/tokens';
-import { listChips } from './chips';
-import { searchCrew } from './crewSearch';
-import { encodeSearchCursor, loadRankedPeople, type PeopleSearch } from './peopleQuery';
-import { planPeopleSearch } from './peopleSteps';
+import { listChips } from './cards/chips';
+import { createHighlighter } from './cards/highlights';
+import { describePeopleSearch, mergeNotices } from './cards/notice';
+import { PeopleLoader } from './cards/rankedPeople';
+import { loadCrew, loadResultPage, type PeopleResults, type PeopleSearch } from './cards/results';
+import { lookUpReferences } from './referenceLookup';
+import { SEARCH_LIMIT } from './searchLimit';
+import { suggestHashtagQuery } from './suggestions';
+import { parseQuery, type ParsedQuery } from './understanding/query';
 
-function getUnmatchedLinkMessage(link: Link): string {
-  switch (link.type) {
-    case 'share':
-      return "That share link doesn't say which post it is. Open it in a browser and paste the post's full link.";
-    case 'post':
-      return "Nobody on Crewfolk shows that post yet. Try its author's @handle.";
-    case 'profile':
-      return `Nobody on Crewfolk lists @${link.handle} yet. Try their name.`;
-    default:
-      return "That link doesn't lead to anyone here. Paste a profile, post or reel link.";
-  }
+async function parsePeopleQuery({ db, session }: RequestContext, text: string): Promise<ParsedQuery> {
+  const query = await parseQuery(db, text, session.city);
+  const links = await Promise.all(
+    query.links.map(async (link) => (link.type === 'share' ? resolveKnownShareLink(db, link) : link)),
+  );
+  // Profiles have no rates.
+  return { ...query, links, budget: null };
 }
 
-/** Returns advice for a query without results, where "try fewer words" would be wrong. */
-function getNoResultsMessage({ links, hashtags, handles, words }: ParsedQuery): string | null {
-  if (links[0]) return getUnmatchedLinkMessage(links[0]);
-  const isOnlyFiller = hashtags.length + handles.length === 0 && words.length > 0 && words.every(isStopWord);
-  return isOnlyFiller ? 'Who do you need? Add a craft, a city, a name or a #hashtag.' : null;
-}
-
-async function loadResultPage(search: PeopleSearch): Promise<Page<PersonResult>> {
-  const { steps, fallbackIndex } = planPeopleSearch(search.query, search.input);
-  const request = { steps, limit: PAGE_QUERY_LIMIT, cursor: search.input.cursor };
-  const [rankedPeople = []] = await loadRankedPeople(search, [request]);
-  const matchedPeople = rankedPeople.filter(({ rank }) => rank.stepIndex < fallbackIndex);
-  const people = matchedPeople.length > 0 ? matchedPeople : rankedPeople;
-  const lastPerson = people.length > PAGE_SIZE ? people[PAGE_SIZE - 1] : undefined;
-  const items = people.slice(0, PAGE_SIZE).map(({ rank, card }) => {
-    const title = steps[rank.stepIndex]?.heading;
-    return Object.assign(card, { section: title ? { title, moreQuery: null } : null });
-  });
-  return { items, next: lastPerson ? encodeSearchCursor(lastPerson.rank) : null };
+async function loadResults(search: PeopleSearch, cursor: string | undefined): Promise<PeopleResults> {
+  if (search.query.crafts.length < 2 || search.examples.length > 0) return loadResultPage(search, cursor);
+  const crew = await loadCrew(search);
+  // With nobody of any craft, the first craft's near misses are listed instead.
+  return crew.items.length > 0
+    ? crew
+    : { ...(await loadResultPage(search, cursor)), messages: crew.messages };
 }
 
 export async function searchPeople(
-  context: UserContext,
+  context: RequestContext,
   input: SearchInput,
 ): Promise<SearchPage<PersonResult>> {
-  const { db, rateLimiters, viewerId } = context;
-  await consumeRateLimit(rateLimiters.searches, viewerId, 'You have searched a lot.');
+  const { db, viewerId } = context;
+  await enforceRateLimit(context, SEARCH_LIMIT, viewerId);
 
-  const typedQuery = await parseQuery(db, input.q ?? '');
-  const links = await Promise.all(
-    typedQuery.links.map(async (link) => (link.type === 'share' ? resolveKnownShareLink(db, link) : link)),
+  const query = await parsePeopleQuery(context, input.q ?? '');
+  const loader = new PeopleLoader(context, createHighlighter(query));
+  const lookup = await lookUpReferences(db, loader, query, input);
+  const { items, next, messages } = await loadResults(
+    { ...lookup, query, filters: input, viewerId, loader },
+    input.cursor,
   );
-  const query = { ...typedQuery, links };
 
-  const search = { context, input, query };
-  const chips = listChips(query);
-  if (query.crafts.length > 1) {
-    const { items, message } = await searchCrew(search);
-    // With nobody of any craft, the first craft's near misses are listed instead.
-    if (items.length > 0) return { items, next: null, chips, message };
-  }
-  const { items, next } = await loadResultPage(search);
-  return { items, next, chips, message: items.length === 0 ? getNoResultsMessage(query) : null };
+  const notice = mergeNotices([
+    describePeopleSearch(query, lookup, items.length > 0),
+    ...messages.map((message) => ({ message })),
+    items.length === 0 ? await suggestHashtagQuery(db, query) : {},
+  ]);
+  return { items, next, chips: listChips(query), ...notice };
 }

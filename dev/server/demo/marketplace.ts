@@ -1,8 +1,9 @@
 import { executeSql } from '@crewfolk/backend/core/database';
 import { agreeHire } from '@crewfolk/backend/marketplace/hires';
-import { reindexListings } from '@crewfolk/backend/marketplace/listingIndex';
+import { LISTING_INDEX } from '@crewfolk/backend/marketplace/listingIndex';
 import { createListing } from '@crewfolk/backend/marketplace/listings';
 import { sendRequestOrEnquiry } from '@crewfolk/backend/marketplace/requests';
+import { reindexAllRows } from '@crewfolk/backend/search/indexing/reindex';
 import { listingRoutes } from '@crewfolk/contract/marketplace';
 import { parseInput } from '@crewfolk/contract/validation';
 import type { GetActor } from './accounts';
@@ -31,5 +32,5 @@ export async function seedMarketplace(getActor: GetActor): Promise<void> {
     }
   }
   // The search entries copy the backdated times.
-  await reindexListings(getActor('rhea').db);
+  await reindexAllRows(getActor('rhea').db, LISTING_INDEX);
 }

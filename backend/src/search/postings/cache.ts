@@ -1,3 +1,4 @@
+import PQueue from 'p-queue';
 import { RoaringBitmap32 } from 'roaring-wasm';
 import type { Database } from '../../core/database';
 import { ListStore } from './listStore';
@@ -6,10 +7,10 @@ import { queryPostingUpdate, type PostingUpdate } from './queries';
 /** The numbers of the profiles that have each term. */
 export type PostingLists = ReadonlyMap<string, RoaringBitmap32>;
 
-/** The reads that share one refresh. */
-interface Batch {
-  terms: Set<string>;
-  lists: Promise<PostingLists>;
+interface Read {
+  terms: string[];
+  complete(lists: PostingLists): void;
+  fail(error: unknown): void;
 }
 
 function buildLists(terms: string[], { chunks }: PostingUpdate): PostingLists {
@@ -26,8 +27,9 @@ function buildLists(terms: string[], { chunks }: PostingUpdate): PostingLists {
 export class PostingCache {
   private readonly store: ListStore;
   private lastChangeId: string | null = null;
-  private lastBatch: Batch | null = null;
-  private waitingBatch: Batch | null = null;
+  private readonly waitingReads: Read[] = [];
+  /** Refreshes run one at a time, so changes apply in order. */
+  private readonly refreshQueue = new PQueue({ concurrency: 1 });
 
   constructor(
     private readonly db: Database,
@@ -42,28 +44,35 @@ export class PostingCache {
   }
 
   /** Calls `reader` with the current lists of `terms`. It must be synchronous, and neither change nor keep them. */
-  readLists<Result>(terms: Iterable<string>, reader: (lists: PostingLists) => Result): Promise<Result> {
-    this.waitingBatch ??= this.scheduleBatch();
-    for (const term of terms) this.waitingBatch.terms.add(term);
-    return this.waitingBatch.lists.then(reader);
+  readLists<Result>(terms: string[], reader: (lists: PostingLists) => Result): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      this.waitingReads.push({ terms, complete: (lists) => resolve(reader(lists)), fail: reject });
+      // The reads that arrive before a refresh starts share it.
+      if (this.waitingReads.length === 1)
+        queueMicrotask(() => void this.refreshQueue.add(() => this.serveReads()));
+    });
   }
 
   /** Frees every bitmap, after the reads in progress. */
   async dispose(): Promise<void> {
-    await Promise.allSettled([this.lastBatch?.lists]);
-    this.store.clear();
-    this.store.freeRemovedLists();
+    await this.refreshQueue.add(() => {
+      this.store.clear();
+      this.store.freeRemovedLists();
+    });
   }
 
-  /** Refreshes run one at a time, so changes apply in order. The reads that arrive meanwhile share the next. */
-  private scheduleBatch(): Batch {
-    const terms = new Set<string>();
-    const lists = Promise.allSettled([this.lastBatch?.lists]).then(() => {
-      this.waitingBatch = null;
-      return this.refreshLists(terms);
-    });
-    this.lastBatch = { terms, lists };
-    return this.lastBatch;
+  /** Readers run only here, so no bitmap is in use once the loop ends. */
+  private async serveReads(): Promise<void> {
+    const reads = this.waitingReads.splice(0);
+    const refresh = this.refreshLists(new Set(reads.flatMap(({ terms }) => terms)));
+    for (const read of reads) {
+      try {
+        read.complete(await refresh);
+      } catch (error) {
+        read.fail(error);
+      }
+    }
+    this.store.freeRemovedLists();
   }
 
   private async refreshLists(terms: Set<string>): Promise<PostingLists> {
@@ -75,9 +84,6 @@ export class PostingCache {
       else missingTerms.push(term);
     }
     const update = await queryPostingUpdate(this.db, this.lastChangeId, missingTerms);
-    // Only after the await, by when the previous batch's readers have finished.
-    this.store.freeRemovedLists();
-
     if (!this.applyUpdate(update)) {
       // Catches up without loading any list, and then starts again.
       const emptyLists = await this.refreshLists(new Set());

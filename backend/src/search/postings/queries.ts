@@ -48,3 +48,13 @@ export async function listFrequentTerms(db: Queryable): Promise<string[]> {
   );
   return rows.map(({ term }) => term);
 }
+
+/** Returns those of `terms` that some profile has. It bypasses the cache, which so many misses would flush. */
+export async function filterIndexedTerms(db: Queryable, terms: string[]): Promise<string[]> {
+  const rows = await queryRows<{ term: string }>(
+    db,
+    'SELECT DISTINCT term FROM posting_chunks WHERE term = ANY($1)',
+    [terms],
+  );
+  return rows.map(({ term }) => term);
+}

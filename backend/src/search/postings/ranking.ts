@@ -1,7 +1,7 @@
 import { RoaringArenaAllocator, RoaringBitmap32 } from 'roaring-wasm';
-import { buildTerm, collectTerms, type TermQuery } from '../analyser/terms';
-import type { PostingCache, PostingLists } from './cache';
-import { estimateMatchCount, evaluateQuery } from './matching';
+import { buildTerm, listTerms, type TermQuery } from '../terms';
+import type { PostingCache } from './cache';
+import { QueryEvaluator } from './matching';
 
 /** A position in the results, which are ordered by step, then popularity descending, then profile number. */
 export interface Rank {
@@ -36,29 +36,30 @@ export const START_RANK: Rank = { stepIndex: 0, popularity: MAX_POPULARITY, prof
  * page from them without reading its long lists. A rare one is evaluated once and then split by level.
  */
 function* groupMatchesByPopularity(
-  lists: PostingLists,
+  evaluator: QueryEvaluator,
   query: TermQuery,
 ): Generator<[popularity: number, matches: RoaringBitmap32]> {
-  const matchCountEstimate = estimateMatchCount(lists, query);
+  const matchCountEstimate = evaluator.estimateMatchCount(query);
   let allMatches: RoaringBitmap32 | undefined;
   for (const { popularity, term } of POPULARITY_LEVELS) {
-    const level = evaluateQuery(lists, term);
+    const level = evaluator.evaluateQuery(term);
     if (level.isEmpty) continue;
     if (matchCountEstimate > Math.max(MIN_COMMON_MATCH_COUNT, level.size * MIN_MATCH_TO_LEVEL_RATIO)) {
-      yield [popularity, evaluateQuery(lists, query, level)];
+      yield [popularity, evaluator.evaluateQuery(query, level)];
     } else {
-      allMatches ??= evaluateQuery(lists, query);
+      allMatches ??= evaluator.evaluateQuery(query);
       if (allMatches.isEmpty) return;
       yield [popularity, RoaringBitmap32.and(allMatches, level)];
     }
   }
 }
 
-function listRanks(lists: PostingLists, { steps, after, limit }: RankRequest): Rank[] {
+function listRanks(evaluator: QueryEvaluator, { steps, after, limit }: RankRequest): Rank[] {
   const ranks: Rank[] = [];
   const earlierMatches = new RoaringBitmap32();
   for (const [stepIndex, query] of steps.entries()) {
-    for (const [popularity, matches] of groupMatchesByPopularity(lists, query)) {
+    if (evaluator.estimateMatchCount(query) === 0) continue;
+    for (const [popularity, matches] of groupMatchesByPopularity(evaluator, query)) {
       if (matches.isEmpty) continue;
       const newMatches = RoaringBitmap32.andNot(matches, earlierMatches);
       earlierMatches.orInPlace(matches);
@@ -74,10 +75,14 @@ function listRanks(lists: PostingLists, { steps, after, limit }: RankRequest): R
   return ranks;
 }
 
-/** Ranks each active profile by the first of `request.steps` that it matches. */
-export function rankProfiles(cache: PostingCache, request: RankRequest): Promise<Rank[]> {
-  return cache.readLists(collectTerms([...request.steps, ...POPULARITY_TERMS]), (lists) =>
+/** Ranks, for each request, every active profile by the first of its steps that the profile matches. */
+export function rankProfiles(cache: PostingCache, requests: RankRequest[]): Promise<Rank[][]> {
+  const terms = listTerms([...requests.flatMap(({ steps }) => steps), ...POPULARITY_TERMS]);
+  return cache.readLists(terms, (lists) =>
     // The arena frees every intermediate bitmap.
-    new RoaringArenaAllocator().with(() => listRanks(lists, request)),
+    new RoaringArenaAllocator().with(() => {
+      const evaluator = new QueryEvaluator(lists);
+      return requests.map((request) => listRanks(evaluator, request));
+    }),
   );
 }

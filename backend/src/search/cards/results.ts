@@ -1,0 +1,93 @@
+// Runs the plan of a people search and arranges its cards under headings.
+import type { Page } from '@crewfolk/contract/route';
+import type { PersonResult, ResultSection } from '@crewfolk/contract/search';
+import { createInvalidCursorError, PAGE_QUERY_LIMIT, PAGE_SIZE } from '../../core/pagination';
+import { planCrewCraft, planNamedPeople, planPeopleSearch, type PeoplePlanInput } from '../plan/people';
+import type { Rank } from '../postings/ranking';
+import { buildCraftQuery } from './chips';
+import { formatAlternatives } from './notice';
+import type { PeopleLoader, RankedPerson } from './rankedPeople';
+
+export interface PeopleSearch extends PeoplePlanInput {
+  viewerId: string;
+  loader: PeopleLoader;
+}
+
+export interface PeopleResults extends Page<PersonResult> {
+  /** Names the crafts of a crew that have no section. */
+  messages: string[];
+}
+
+const MAX_CREW_SIZE = 12;
+const RESULTS_PER_CRAFT = 3;
+const CURSOR_PATTERN = /^(\d{1,5})\.(\d{1,2})\.(\d{1,10})$/;
+
+function encodeRank({ stepIndex, popularity, profileNumber }: Rank): string {
+  return `${stepIndex}.${popularity}.${profileNumber}`;
+}
+
+function decodeRank(cursor: string): Rank {
+  const [, stepIndex, popularity, profileNumber] = CURSOR_PATTERN.exec(cursor) ?? [];
+  if (!profileNumber) throw createInvalidCursorError();
+  return {
+    stepIndex: Number(stepIndex),
+    popularity: Number(popularity),
+    profileNumber: Number(profileNumber),
+  };
+}
+
+function buildResult({ viewerId }: PeopleSearch, { card, step }: RankedPerson): PersonResult {
+  const title = card.id === viewerId ? 'This is you' : step.heading;
+  return { ...card, section: title ? { title, moreQuery: null } : null };
+}
+
+export async function loadResultPage(
+  search: PeopleSearch,
+  cursor: string | undefined,
+): Promise<PeopleResults> {
+  const { steps, fallbackIndex } = planPeopleSearch(search);
+  const after = cursor ? decodeRank(cursor) : undefined;
+  const [rankedPeople = []] = await search.loader.loadPeople([{ steps, limit: PAGE_QUERY_LIMIT, after }]);
+  const matchedPeople = rankedPeople.filter(({ rank }) => rank.stepIndex < fallbackIndex);
+  const people = matchedPeople.length > 0 ? matchedPeople : rankedPeople;
+  const lastPerson = people.length > PAGE_SIZE ? people[PAGE_SIZE - 1] : undefined;
+  return {
+    items: people.slice(0, PAGE_SIZE).map((person) => buildResult(search, person)),
+    next: lastPerson ? encodeRank(lastPerson.rank) : null,
+    messages: [],
+  };
+}
+
+/** Lists the people named by @handle, and then the first few of each craft. Someone can be under several. */
+export async function loadCrew(search: PeopleSearch): Promise<PeopleResults> {
+  const { query, loader } = search;
+  const crafts = query.crafts.slice(0, MAX_CREW_SIZE);
+  const [namedPeople = [], ...peopleByCraft] = await loader.loadPeople([
+    { steps: planNamedPeople(search), limit: query.handles.length + RESULTS_PER_CRAFT },
+    ...crafts.map((craft) => ({ steps: planCrewCraft(search, craft), limit: RESULTS_PER_CRAFT })),
+  ]);
+  const craftResults = crafts.flatMap((craft, index) => {
+    const section: ResultSection = { title: craft.value.plural, moreQuery: buildCraftQuery(query, craft) };
+    return (peopleByCraft[index] ?? []).map(({ card }) => ({
+      ...card,
+      section,
+      key: `${craft.value.id}/${card.id}`,
+    }));
+  });
+
+  const unmatched = crafts
+    .filter((_craft, index) => peopleByCraft[index]?.length === 0)
+    .map(({ value }) => value.plural);
+  const omitted = query.crafts.slice(MAX_CREW_SIZE).map(({ value }) => value.plural);
+  const messages = [
+    ...(unmatched.length > 0 ? [`No ${formatAlternatives(unmatched)} match yet.`] : []),
+    ...(omitted.length > 0
+      ? [`One search takes ${MAX_CREW_SIZE} crafts, so it didn't look for ${formatAlternatives(omitted)}.`]
+      : []),
+  ];
+  return {
+    items: [...namedPeople.map((person) => buildResult(search, person)), ...craftResults],
+    next: null,
+    messages,
+  };
+}

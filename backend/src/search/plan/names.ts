@@ -1,0 +1,73 @@
+// Reads a short query as a person's name.
+import { buildTerm, buildTerms, matchAll, removeHandleSeparators, type TermQuery } from '../terms';
+import { isEnglishWord } from '../text/english';
+import { getConsonantKey, getPhoneticKey } from '../text/phonetics';
+import { isStopWord } from '../text/tokens';
+import type { ParsedQuery } from '../understanding/query';
+import { refineByHome } from './description';
+import { matchHandle } from './references';
+import { buildSteps, type Step } from './steps';
+
+const MAX_NAME_WORD_COUNT = 4;
+// Shorter keys are shared by too many unrelated names.
+const MIN_PHONETIC_KEY_LENGTH = 2;
+const MIN_CONSONANT_KEY_LENGTH = 4;
+
+function matchName(words: string[], lastWordType: 'nameWord' | 'namePrefix' = 'nameWord'): TermQuery {
+  return matchAll(
+    words.map((word, index) => buildTerm(index === words.length - 1 ? lastWordType : 'nameWord', word)),
+  );
+}
+
+/** The name in its other spellings and scripts, closest first. */
+function planSimilarNames({ words, crafts, keywords }: ParsedQuery): Step[] {
+  const phoneticKeys = words.map(getPhoneticKey);
+  const isCommonWord = (word: string): boolean =>
+    isEnglishWord(word) || keywords.some((keyword) => keyword.word === word && keyword.genreId);
+  const isNeverName = (word: string): boolean =>
+    /\d/.test(word) || crafts.some((craft) => craft.words.includes(word));
+  if (words.every(isCommonWord) || words.some(isNeverName) || phoneticKeys.includes('')) return [];
+
+  const consonantKeys = phoneticKeys.map(getConsonantKey);
+  const steps: Step[] = [];
+  if (phoneticKeys.join('').length >= MIN_PHONETIC_KEY_LENGTH)
+    steps.push({ query: matchAll(buildTerms('nameSound', phoneticKeys)), heading: null });
+  if (consonantKeys.join('').length >= MIN_CONSONANT_KEY_LENGTH && !words.some(isCommonWord))
+    steps.push({ query: matchAll(buildTerms('nameConsonants', consonantKeys)), heading: null });
+  return steps;
+}
+
+/** Puts steps that read the query as a person's name around `descriptionSteps`. */
+export function addNameSteps(query: ParsedQuery, descriptionSteps: Step[]): Step[] {
+  const { text, words, crafts, places, keywords, isFullyRecognized } = query;
+  if (words.length === 0 || words.length > MAX_NAME_WORD_COUNT) return descriptionSteps;
+  if (crafts.length > 0 && places.length > 0 && words.some(isStopWord)) return descriptionSteps;
+  // "Austin Barber" may be a name, but a craft or a place alone is taken as one.
+  if (isFullyRecognized && crafts.length + places.length <= 1 && (crafts.length > 0 || words.length === 1))
+    return descriptionSteps;
+
+  // In "sydney clarke saxophone" the city is a first name.
+  const nonCraftWords = words.filter((word) => !crafts[0]?.words.includes(word));
+  const hasNameBesideCraft = crafts.length > 0 && places.length > 0 && nonCraftWords.length > 1;
+  const bareHandles = /^[a-z]+$/i.test(text) ? [text.toLowerCase()] : [];
+  const exactSteps = [
+    ...buildSteps(bareHandles.map(matchHandle), { isExact: true }),
+    ...refineByHome(
+      query,
+      buildSteps([matchName(words), ...(hasNameBesideCraft ? [matchName(nonCraftWords)] : [])]),
+    ),
+  ];
+  if (isFullyRecognized) return [...exactSteps, ...descriptionSteps];
+
+  const joinedHandles = buildTerms('joinedHandle', bareHandles.map(removeHandleSeparators));
+  const inexactSteps = refineByHome(query, [
+    ...buildSteps([matchName(words, 'namePrefix'), ...joinedHandles]),
+    ...planSimilarNames(query),
+  ]);
+  // A complete word is tried as typed first: "rock" finds rock musicians before Rocky.
+  const isCompleteWord =
+    words.length === 1 && keywords.some(({ word, mayBeMisspelled }) => !mayBeMisspelled && word.length > 3);
+  return isCompleteWord
+    ? [...exactSteps, ...descriptionSteps, ...inexactSteps]
+    : [...exactSteps, ...inexactSteps, ...descriptionSteps];
+}

@@ -1,0 +1,47 @@
+import { parseCityField } from '@crewfolk/backend/search/lexicon/cityField';
+import { CITIES } from '@crewfolk/backend/search/lexicon/gazetteer';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+const listKeys = (text) => parseCityField(text).map(({ key }) => key);
+
+test.each([
+  ['Bombay 🌊', ['mumbai']],
+  ['Andheri West', ['mumbai/andheri']],
+  ['Bandra (W), Mumbai, Maharashtra, India', ['mumbai/bandra']],
+  ['Pune, MH', ['pune']],
+  ['Delhi | Jaipur', ['delhi', 'jaipur']],
+  ['Hyderabad', ['hyderabad']],
+  ['Hyderabad, Pakistan', ['PK//hyderabad']],
+  ['Indira Nagar, Lucknow', ['lucknow/indiranagar']],
+  ['Civil Lines', ['civil lines']],
+  ['Civil Lines, Jaipur', ['jaipur/civillines']],
+  ['Kerala', ['IN/kerala']],
+  ['Hebden Bridge, UK', ['hebden bridge']],
+  ['🌍', []],
+])('"%s" names %j', (text, keys) => {
+  expect(listKeys(text)).toEqual(keys);
+});
+
+test('a namesake that the gazetteer lacks is not the city that it has', () => {
+  expect(parseCityField('Pune, Peru')).toMatchObject([{ type: 'unlisted', parents: [{ key: 'PE' }] }]);
+});
+
+test('case, spaces and emoji around a city change nothing', () => {
+  const anyPadding = fc.constantFrom('', ' ', '📍', ' ❤️ ');
+  fc.assert(
+    fc.property(fc.constantFrom(...CITIES), anyPadding, anyPadding, ({ name }, before, after) => {
+      expect(listKeys(before + name.toLowerCase() + after)).toEqual(listKeys(name));
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});
+
+test('every city has a key of its own', () => {
+  expect(new Set(CITIES.map(({ key }) => key)).size).toBe(CITIES.length);
+});
+
+test('every city has a valid time zone', () => {
+  for (const timeZone of new Set(CITIES.map((city) => city.timeZone)))
+    expect(() => new Intl.DateTimeFormat('en', { timeZone })).not.toThrow();
+});
