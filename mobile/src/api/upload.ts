@@ -1,4 +1,3 @@
-import { createVideoPoster } from '@/lib/videos';
 import { getServices, type LocalFile } from '@/services/services';
 import {
   createFileTooLargeError,
@@ -7,22 +6,19 @@ import {
   type UploadedMedia,
   type UploadInput,
 } from '@crewfolk/contract/media';
-import { UPLOAD_TIMEOUT_MS } from '@crewfolk/contract/route';
 import { callApi } from './client';
 
-export interface UploadTask {
-  signal: AbortSignal;
-  onProgress: (fraction: number) => void;
-}
+export type ReportProgress = (fraction: number) => void;
 
-const isTooLarge = (file: LocalFile): boolean => (file.sizeBytes ?? 0) > MAX_UPLOAD_BYTES;
+// Enough for 25 MB on a slow mobile connection.
+const UPLOAD_TIMEOUT_MS = 10 * 60_000;
 
 export async function uploadFile(
   file: LocalFile,
-  { signal, onProgress }: Partial<UploadTask>,
+  reportProgress?: ReportProgress,
   params?: UploadInput,
 ): Promise<UploadedMedia> {
-  if (isTooLarge(file)) throw createFileTooLargeError();
+  if ((file.sizeBytes ?? 0) > MAX_UPLOAD_BYTES) throw createFileTooLargeError();
   const data = new FormData();
   data.append('file', await getServices().createFormPart(file));
   return callApi(
@@ -31,20 +27,8 @@ export async function uploadFile(
     {
       params,
       data,
-      signal,
       timeout: UPLOAD_TIMEOUT_MS,
-      onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+      onUploadProgress: ({ progress = 0 }) => reportProgress?.(progress),
     },
   );
-}
-
-/** Returns the URL of a video's poster, or `undefined` for any other file and for a video that has none. */
-export async function uploadPoster(
-  file: LocalFile,
-  { signal }: UploadTask,
-  threadId?: string,
-): Promise<string | undefined> {
-  if (!file.mime.startsWith('video/') || isTooLarge(file)) return undefined;
-  const poster = await createVideoPoster(file);
-  return poster ? (await uploadFile(poster, { signal }, { threadId })).url : undefined;
 }

@@ -67,7 +67,7 @@ function CityFilterDialog({ value, onChange }: FilterProps<string>): ReactNode {
         onSubmitEditing={() => applyFilter(text)}
         maxLength={80}
       />
-      <CitySuggestions prefix={text} onSelect={applyFilter} />
+      <CitySuggestions prefix={text === value ? '' : text} onSelect={applyFilter} />
       <ButtonRow
         buttons={[
           { variant: 'outline', label: 'Any city', onPress: applyFilter },

@@ -1,6 +1,7 @@
 import { uploadFile } from '@/api/upload';
 import { runAction } from '@/lib/errors';
-import { uploadFromGallery } from '@/lib/pickers';
+import { pickFromGallery } from '@/lib/pickers';
+import { startUpload } from '@/store/uploadStore';
 import { SPACING } from '@/theme/layout';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,14 +22,13 @@ interface Props {
 
 /** Adds, replaces or removes a single image, and saves it at once. */
 export function ImageEditor({ noun, uploadScope, hasImage, onSave, children }: Props): ReactNode {
-  function chooseImage(): Promise<void> {
-    return uploadFromGallery({
+  async function chooseImage(): Promise<void> {
+    const [file] = await pickFromGallery();
+    if (!file) return;
+    startUpload({
       scope: uploadScope,
-      isSingle: true,
-      async transfer(file, task) {
-        const { url } = await uploadFile(file, task);
-        return () => onSave(url);
-      },
+      name: file.name,
+      run: async (reportProgress) => onSave((await uploadFile(file, reportProgress)).url),
     });
   }
 

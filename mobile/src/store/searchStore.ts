@@ -14,6 +14,8 @@ interface SearchState {
   text: string;
   /** What is searched for; it follows `text` after a pause in typing. */
   query: string;
+  /** The crew search that "More" led away from. */
+  crewText: string | null;
   filters: SearchFilters;
   tab: SearchTab;
   recentQueries: string[];
@@ -21,7 +23,14 @@ interface SearchState {
 
 const DEBOUNCE_DELAY_MS = 120;
 const MAX_RECENT_QUERY_COUNT = 6;
-const INITIAL_STATE: SearchState = { text: '', query: '', filters: {}, tab: 'people', recentQueries: [] };
+const INITIAL_STATE: SearchState = {
+  text: '',
+  query: '',
+  crewText: null,
+  filters: {},
+  tab: 'people',
+  recentQueries: [],
+};
 
 export const useSearchStore = create<SearchState>()(
   persist(() => INITIAL_STATE, {
@@ -40,14 +49,14 @@ function applySearchText(): void {
 }
 
 export function typeSearchText(text: string): void {
-  useSearchStore.setState({ text });
+  useSearchStore.setState({ text, crewText: null });
   clearTimeout(debounceTimer);
   debounceTimer = setTimeout(applySearchText, DEBOUNCE_DELAY_MS);
 }
 
 /** Searches at once, without adding to the recent searches. */
 export function setSearchText(text: string): void {
-  useSearchStore.setState({ text });
+  useSearchStore.setState({ text, crewText: null });
   applySearchText();
 }
 
@@ -63,6 +72,13 @@ export function submitSearch(text: string): void {
     invalidateRoutes([searchRoutes.searchPeople, listingRoutes.search, eventRoutes.search]);
   setSearchText(text);
   saveRecentQuery();
+}
+
+export function openCraftSearch(craftQuery: string): void {
+  const crewText = useSearchStore.getState().text;
+  saveRecentQuery();
+  setSearchText(craftQuery);
+  useSearchStore.setState({ crewText });
 }
 
 export function removeRecentQuery(query: string): void {

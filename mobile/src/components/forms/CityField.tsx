@@ -16,19 +16,21 @@ interface Props {
   onSelect: (city: string) => void;
 }
 
-const MAX_SUGGESTION_COUNT = 4;
+const MAX_COMPLETION_COUNT = 4;
+const MAX_NEARBY_CITY_COUNT = 6;
 
+/** With no prefix, offers the user's own city and its neighbours. */
 export function CitySuggestions({ prefix, onSelect }: Props): ReactNode {
   const debouncedPrefix = useDebouncedValue(prefix.trim());
   const { data } = useApiQuery(
     searchRoutes.suggestCities,
     { prefix: debouncedPrefix },
-    { enabled: debouncedPrefix !== '', keepsPreviousData: true },
+    { keepsPreviousData: true, discardsUnusedData: true },
   );
-  if (!data || prefix === '' || data.items.includes(prefix)) return null;
+  if (!data || data.items.includes(prefix)) return null;
   return (
     <ChipGroup>
-      {data.items.slice(0, MAX_SUGGESTION_COUNT).map((city) => (
+      {data.items.slice(0, prefix === '' ? MAX_NEARBY_CITY_COUNT : MAX_COMPLETION_COUNT).map((city) => (
         <Chip key={city} variant="soft" label={city} onPress={() => onSelect(city)} />
       ))}
     </ChipGroup>
@@ -49,7 +51,7 @@ export function CityField({ label = 'City (optional)' }: { label?: string }): Re
         autoCapitalize="words"
         textContentType="addressCity"
       />
-      {dirtyFields.city && (
+      {dirtyFields.city && Boolean(city) && (
         <CitySuggestions
           prefix={city ?? ''}
           onSelect={(name) => setValue('city', name, { shouldDirty: true })}

@@ -7,7 +7,7 @@ import { RADIUS } from '@/theme/layout';
 import type { Attachment } from '@crewfolk/contract/chat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openAttachment } from './AttachmentViewer';
+import { openAttachment } from './AttachmentDialog';
 import { formatFileSize, getFileIcon } from './fileDetails';
 
 interface Props {
@@ -17,24 +17,16 @@ interface Props {
 
 export function AttachmentTile({ attachment, onLongPress }: Props): ReactNode {
   const colors = useColors();
-  const { name, mime, sizeBytes, posterUrl, image } = attachment;
-  const previewUrl = attachment.thumbnailUrl ?? posterUrl;
+  const { name, mime, sizeBytes, thumbnailUrl } = attachment;
   return (
     <Touchable
       aria-label={`Open ${name}`}
       onPress={() => openAttachment(attachment)}
       onLongPress={onLongPress}
-      style={[styles.tile, previewUrl ? styles.image : styles.file, { backgroundColor: colors.raised }]}
+      style={[styles.tile, thumbnailUrl ? styles.image : styles.file, { backgroundColor: colors.raised }]}
     >
-      {previewUrl ? (
-        <>
-          <RemoteImage url={previewUrl} thumbHash={image?.thumbHash} />
-          {posterUrl && (
-            <View style={[styles.playBadge, { backgroundColor: colors.scrim }]}>
-              <Icon name="play" size={24} color="onPrimary" />
-            </View>
-          )}
-        </>
+      {thumbnailUrl ? (
+        <RemoteImage url={thumbnailUrl} />
       ) : (
         <>
           <Icon name={getFileIcon(mime)} size={28} color="accent" />
@@ -46,7 +38,6 @@ export function AttachmentTile({ attachment, onLongPress }: Props): ReactNode {
               {formatFileSize(sizeBytes)}
             </AppText>
           </View>
-          {mime.startsWith('audio/') && <Icon name="play-circle" size={32} color="accent" />}
         </>
       )}
     </Touchable>
@@ -55,8 +46,7 @@ export function AttachmentTile({ attachment, onLongPress }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   tile: { minWidth: 224, borderRadius: RADIUS.control, overflow: 'hidden' },
-  image: { height: 180, alignItems: 'center' },
-  playBadge: { padding: 12, borderRadius: RADIUS.pill },
+  image: { height: 180 },
   file: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 12 },
   texts: { flex: 1 },
 });

@@ -15,7 +15,7 @@ import { RADIUS } from '@/theme/layout';
 import { chatRoutes, type Message, type Thread } from '@crewfolk/contract/chat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openAttachment } from './AttachmentViewer';
+import { openAttachment } from './AttachmentDialog';
 import { showAttachMenu } from './attachMenu';
 import { formatFileSize, getFileIcon } from './fileDetails';
 import { getSenderName } from './labels';
@@ -29,8 +29,7 @@ function FileRow({ message, thread }: { message: Message; thread: Thread }): Rea
   const { attachment, createdAt } = message;
   if (!attachment) return null;
 
-  const { name, mime, sizeBytes, image } = attachment;
-  const previewUrl = attachment.thumbnailUrl ?? attachment.posterUrl;
+  const { name, mime, sizeBytes, thumbnailUrl } = attachment;
   return (
     <Card>
       <ListRow
@@ -44,7 +43,7 @@ function FileRow({ message, thread }: { message: Message; thread: Thread }): Rea
         leading={
           <View style={[styles.thumbnail, { backgroundColor: colors.raised }]}>
             <Icon name={getFileIcon(mime)} size={24} color="accent" />
-            {previewUrl && <RemoteImage url={previewUrl} thumbHash={image?.thumbHash} />}
+            {thumbnailUrl && <RemoteImage url={thumbnailUrl} />}
           </View>
         }
         trailing={

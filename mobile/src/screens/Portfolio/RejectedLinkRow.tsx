@@ -1,7 +1,7 @@
 import { useCurrentUser } from '@/auth/currentUser';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { AlertCard } from '@/components/Alert';
+import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
@@ -29,7 +29,7 @@ export function RejectedLinkRow({ rejection, onDismiss }: Props): ReactNode {
   }
 
   return (
-    <AlertCard message={`${title}. ${hint}`}>
+    <Card role="alert">
       <ListRow
         title={title}
         subtitle={hint}
@@ -53,6 +53,6 @@ export function RejectedLinkRow({ rejection, onDismiss }: Props): ReactNode {
           onPress={() => runAction(saveHandle)}
         />
       )}
-    </AlertCard>
+    </Card>
   );
 }

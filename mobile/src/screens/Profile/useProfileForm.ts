@@ -2,6 +2,7 @@ import { formatHashtags } from '@/components/forms/HashtagsField';
 import { updateProfile } from '@/hooks/profiles';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
+import { describeSavedCity } from '@/lib/savedCity';
 import { goBack } from '@/navigation/actions';
 import { showToast } from '@/store/toastStore';
 import { profileRoutes, type ProfileChanges, type User } from '@crewfolk/contract/profiles';
@@ -22,10 +23,10 @@ function getFormValues(user: User): Record<string, unknown> {
 /** The profile can change elsewhere while the form is open, so only edited fields are saved and the rest follow. */
 export function useProfileForm(user: User): SchemaForm<ProfileChanges> {
   async function saveEditedFields(values: ProfileChanges): Promise<void> {
-    await updateProfile(
+    const savedUser = await updateProfile(
       Object.fromEntries(Object.entries(values).filter(([name]) => form.getFieldState(name).isDirty)),
     );
-    showToast('Profile saved');
+    showToast(describeSavedCity(values.city, savedUser) ?? 'Profile saved');
     goBack();
   }
 

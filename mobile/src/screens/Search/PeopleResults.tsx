@@ -1,62 +1,25 @@
-import type { PagedData } from '@/api/queries';
-import { AppText } from '@/components/AppText';
-import { PagedList } from '@/components/PagedList';
-import { setSearchFilters } from '@/store/searchStore';
-import { SPACING } from '@/theme/layout';
-import {
-  NO_CREATORS_MESSAGE,
-  type PersonResult,
-  type SearchFilters,
-  type SearchPage,
-} from '@crewfolk/contract/search';
-import type { FlashListRef } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { NO_CREATORS_MESSAGE, type PersonResult } from '@crewfolk/contract/search';
+import { useState, type ReactNode } from 'react';
+import { ResultList, type SearchResults } from './ResultList';
 import { ResultRow } from './ResultRow';
 import { WorkSheet } from './WorkSheet';
 
 interface Props {
-  results: UseInfiniteQueryResult<PagedData<SearchPage<PersonResult>>>;
+  results: SearchResults<PersonResult>;
   searchQuery: string;
-  filters: SearchFilters;
 }
 
-const CLEAR_FILTERS_ACTION = {
-  label: 'Clear filters',
-  variant: 'tonal',
-  onPress: () => setSearchFilters({}),
-} as const;
-
-export function PeopleResults({ results, searchQuery, filters }: Props): ReactNode {
-  const listRef = useRef<FlashListRef<PersonResult>>(null);
+export function PeopleResults({ results, searchQuery }: Props): ReactNode {
   const [sheetPerson, setSheetPerson] = useState<PersonResult | null>(null);
-  const message = results.data?.firstPage?.message;
-  const hasResults = Boolean(results.data?.items.length);
-
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [searchQuery, filters]);
-
   return (
     <>
-      <PagedList
-        ref={listRef}
-        query={results}
-        emptyState={{
-          icon: 'search-outline',
-          message: message ?? NO_CREATORS_MESSAGE,
-          action: Object.values(filters).some(Boolean) ? CLEAR_FILTERS_ACTION : undefined,
-        }}
-        ListHeaderComponent={
-          message && hasResults ? (
-            <AppText variant="detail" color="secondary" style={styles.message}>
-              {message}
-            </AppText>
-          ) : null
-        }
-        renderItem={({ item, index }) => (
+      <ResultList
+        results={results}
+        noResultsMessage={NO_CREATORS_MESSAGE}
+        renderResult={(person, previousPerson) => (
           <ResultRow
-            person={item}
-            startsSection={item.section?.title !== results.data?.items[index - 1]?.section?.title}
+            person={person}
+            startsSection={person.section?.title !== previousPerson?.section?.title}
             searchQuery={searchQuery}
             onOpenWork={setSheetPerson}
           />
@@ -68,7 +31,3 @@ export function PeopleResults({ results, searchQuery, filters }: Props): ReactNo
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  message: { paddingBottom: SPACING.xs },
-});

@@ -1,9 +1,10 @@
+import { useCurrentUser } from '@/auth/currentUser';
 import { PersonCardView } from '@/components/people/PersonCardView';
 import { RelationshipButtons } from '@/components/people/RelationshipButtons';
 import { RelationshipDetails } from '@/components/people/RelationshipDetails';
 import { SectionHeader } from '@/components/SectionHeader';
 import { openProfile } from '@/navigation/actions';
-import { saveRecentQuery, submitSearch } from '@/store/searchStore';
+import { openCraftSearch, saveRecentQuery } from '@/store/searchStore';
 import type { PersonResult, ResultSection } from '@crewfolk/contract/search';
 import { memo, type ReactNode } from 'react';
 
@@ -14,14 +15,12 @@ interface Props {
   onOpenWork: (person: PersonResult) => void;
 }
 
+// Results without a section need a heading too when they follow one.
+const OTHER_MATCHES: ResultSection = { title: 'Other matches', moreQuery: null };
+
 function ResultSectionHeader({ title, moreQuery }: ResultSection): ReactNode {
-  function showMore(query: string): void {
-    // The crew search goes to the recent searches, so the user can return to it.
-    saveRecentQuery();
-    submitSearch(query);
-  }
   const action = moreQuery
-    ? { label: 'More', accessibilityLabel: `More ${title}`, onPress: () => showMore(moreQuery) }
+    ? { label: 'More', accessibilityLabel: `More ${title}`, onPress: () => openCraftSearch(moreQuery) }
     : null;
   return <SectionHeader title={title} action={action} />;
 }
@@ -32,13 +31,14 @@ export const ResultRow = memo(function ResultRow({
   searchQuery,
   onOpenWork,
 }: Props): ReactNode {
+  const isViewer = useCurrentUser().id === person.id;
   function handleOpenProfile(): void {
     saveRecentQuery();
     openProfile(person.id, searchQuery);
   }
   return (
     <>
-      {startsSection && person.section && <ResultSectionHeader {...person.section} />}
+      {startsSection && <ResultSectionHeader {...(person.section ?? OTHER_MATCHES)} />}
       <PersonCardView
         person={person}
         matches={person.matches}
@@ -46,7 +46,7 @@ export const ResultRow = memo(function ResultRow({
         onOpenWork={() => onOpenWork(person)}
       >
         <RelationshipDetails person={person} />
-        <RelationshipButtons person={person} searchQuery={searchQuery} />
+        {!isViewer && <RelationshipButtons person={person} searchQuery={searchQuery} />}
       </PersonCardView>
     </>
   );

@@ -1,18 +1,27 @@
 import { Chip, ChipRow } from '@/components/Chip';
 import { CityFilterChip, DisciplineFilterChip } from '@/components/FilterChips';
+import { useBackButton } from '@/hooks/useBackButton';
 import { setSearchFilters, setSearchText, useSearchStore } from '@/store/searchStore';
 import type { QueryChip, SearchFilters } from '@crewfolk/contract/search';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
 const FILTER_NAMES = ['discipline', 'city', 'instagram'] as const;
 
+function BackToCrewChip({ crewText }: { crewText: string }): ReactNode {
+  const returnToCrew = (): void => setSearchText(crewText);
+  useBackButton(returnToCrew, useIsFocused());
+  return <Chip icon="chevron-back" label="Back to crew" onPress={returnToCrew} />;
+}
+
 /** The filters that are set come first, so none limits the results unseen; then the query's chips. */
 export function SearchChips({ queryChips }: { queryChips: QueryChip[] }): ReactNode {
   const filters = useSearchStore((state) => state.filters);
+  const crewText = useSearchStore((state) => state.crewText);
   const isPeopleTab = useSearchStore((state) => state.tab === 'people');
   const rowRef = useRef<ScrollView>(null);
-  useEffect(() => rowRef.current?.scrollTo({ x: 0 }), [filters]);
+  useEffect(() => rowRef.current?.scrollTo({ x: 0 }), [filters, crewText]);
 
   const filterChips: Record<keyof SearchFilters, ReactNode> = {
     discipline: (
@@ -42,6 +51,7 @@ export function SearchChips({ queryChips }: { queryChips: QueryChip[] }): ReactN
   };
 
   const chips = [
+    crewText !== null && <BackToCrewChip key="crew" crewText={crewText} />,
     ...FILTER_NAMES.filter((name) => filters[name]).map((name) => filterChips[name]),
     ...queryChips.map(({ label, remainingQuery }) => (
       <Chip

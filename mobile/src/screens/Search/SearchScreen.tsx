@@ -51,11 +51,10 @@ export function SearchScreen(): ReactNode {
       ) : (
         <SearchStart />
       )}
-      {isShown('people') && <PeopleResults results={results.people} searchQuery={query} filters={filters} />}
+      {isShown('people') && <PeopleResults results={results.people} searchQuery={query} />}
       {isShown('listings') && (
         <CatalogResults
           results={results.listings}
-          input={input}
           pluralNoun="listings"
           renderCard={(listing) => <ListingCard listing={listing} />}
         />
@@ -63,7 +62,6 @@ export function SearchScreen(): ReactNode {
       {isShown('events') && (
         <CatalogResults
           results={results.events}
-          input={input}
           pluralNoun="events"
           renderCard={(event) => <EventCard event={event} />}
         />

@@ -1,0 +1,45 @@
+import type { PagedData } from '@/api/queries';
+import { PagedList } from '@/components/PagedList';
+import { useSearchStore } from '@/store/searchStore';
+import type { SearchPage } from '@crewfolk/contract/search';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { getActionButton, SearchNote } from './SearchNote';
+
+export type SearchResults<Item> = UseInfiniteQueryResult<PagedData<SearchPage<Item>>>;
+
+interface Props<Item> {
+  results: SearchResults<Item>;
+  noResultsMessage: string;
+  renderResult: (item: Item, previousItem: Item | undefined) => ReactElement;
+}
+
+/** One tab of a search: its results, with the server's note above them or in their place. */
+export function ResultList<Item extends { id: string }>({
+  results,
+  noResultsMessage,
+  renderResult,
+}: Props<Item>): ReactNode {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const query = useSearchStore((state) => state.query);
+  const filters = useSearchStore((state) => state.filters);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query, filters]);
+
+  const { items = [], firstPage } = results.data ?? {};
+  const hasFilters = Object.values(filters).some(Boolean);
+  const action = firstPage?.action ?? (hasFilters ? { type: 'clearFilters' } : undefined);
+  return (
+    <PagedList
+      ref={listRef}
+      query={results}
+      emptyState={{
+        icon: 'search-outline',
+        message: firstPage?.message ?? noResultsMessage,
+        action: action && getActionButton(action),
+      }}
+      ListHeaderComponent={firstPage && items.length > 0 ? <SearchNote {...firstPage} /> : null}
+      renderItem={({ item, index }) => renderResult(item, items[index - 1])}
+    />
+  );
+}
