@@ -8,8 +8,12 @@ const { positionals, values } = parseArgs({
   options: { outdir: { type: 'string', default: 'dist' } },
 });
 
+const entryPoints = positionals.length > 0 ? positionals : ['src/main.ts', 'src/reindex.ts'];
+
 await build({
-  entryPoints: positionals.length > 0 ? positionals : ['src/main.ts', 'src/reindex.ts'],
+  // Every server forks the converter, and expects it beside its own bundle.
+  entryPoints: [...entryPoints, 'src/media/conversion/converter.ts'],
+  entryNames: '[name]',
   outdir: values.outdir,
   bundle: true,
   platform: 'node',

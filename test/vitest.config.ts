@@ -7,6 +7,8 @@ export default defineConfig({
     maxWorkers: 3,
     // Each file has its own server and database, so workers can keep their loaded modules.
     isolate: false,
+    // The server's converter process inherits this, and loads its TypeScript source with it.
+    execArgv: ['--import', 'tsx'],
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 20_000, interval: 25 }, requireAssertions: true },

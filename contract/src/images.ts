@@ -5,9 +5,9 @@ export interface Dimensions {
 
 /**
  * The reduced copies of a picture: `avatar` for 48 points, `card` for a tile on a person's card, `tile` for
- * a square of up to about 120 points, and `thumbnail` for a chat bubble.
+ * a square of up to about 120 points, `thumbnail` for a chat bubble, and `cover` for a profile's banner.
  */
-export const IMAGE_SIZES = ['avatar', 'card', 'tile', 'thumbnail'] as const;
+export const IMAGE_SIZES = ['avatar', 'card', 'tile', 'thumbnail', 'cover'] as const;
 
 export type ImageSize = (typeof IMAGE_SIZES)[number];
 
@@ -19,7 +19,7 @@ export interface ImageDetails extends Dimensions {
   backgroundColor: string | null;
 }
 
-const MAX_PIXEL_COUNT = 16_000_000;
+export const MAX_IMAGE_PIXEL_COUNT = 16_000_000;
 const MAX_SHORT_SIDE = 2160;
 // The largest bitmap side that Android decodes.
 const MAX_LONG_SIDE = 32_767;
@@ -28,7 +28,7 @@ const MAX_LONG_SIDE = 32_767;
 export function getStoredDimensions({ width, height }: Dimensions): Dimensions {
   const scale = Math.min(
     1,
-    Math.sqrt(MAX_PIXEL_COUNT / (width * height)),
+    Math.sqrt(MAX_IMAGE_PIXEL_COUNT / (width * height)),
     MAX_SHORT_SIDE / Math.min(width, height),
     MAX_LONG_SIDE / Math.max(width, height),
   );

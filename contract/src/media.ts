@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import { ApiError } from './errors';
 import { IMAGE_SIZES, type ImageDetails, type ImageSize } from './images';
-import { definePublicRoute, defineRoute, type IdInput, type NoContent } from './route';
+import { definePublicRoute, defineUploadRoute, type IdInput, type NoContent } from './route';
 import { idFields, idSchema, UUID_PATTERN } from './schemas';
 
 export const MAX_UPLOAD_BYTES = 26_214_400;
@@ -56,7 +56,7 @@ const downloadFields = { ...idFields, viewer: Joi.string(), expires: Joi.string(
 
 export const mediaRoutes = {
   /** Takes multipart form data with one field, `file`. The input goes in the query string. */
-  upload: defineRoute<UploadInput, UploadedMedia>('post', '/media', {
+  upload: defineUploadRoute<UploadInput, UploadedMedia>('/media', {
     threadId: idSchema.empty(''),
     as: Joi.string().valid('document', 'media').empty(''),
     posterUrl: mediaUrlSchema.empty(''),

@@ -25,6 +25,17 @@ const VIDEOS = [
   ['ஒத்திகை.mp4', readFixture('located.mp4')],
   ['排练.mov', readFixture('located.mov')],
 ];
+const FILES_WITHOUT_LOCATION = [
+  ...(await Promise.all(
+    IMAGES.map(async ([name, content]) => [
+      name,
+      await sharp(content)
+        .withExif({ IFD0: { Artist: 'Asha' } })
+        .toBuffer(),
+    ]),
+  )),
+  ['ஒத்திகை.mp4', readFixture('fast-start.mp4')],
+];
 const OTHER_FILES = [
   ['গান.mp3', readFixture('tone.mp3')],
   ['노래.m4a', readFixture('tone.m4a')],
@@ -54,7 +65,7 @@ const downloadBytes = async ({ url }) => Buffer.from(await (await recipient.down
 const getStatus = async (url) => (await recipient.downloadFile(url)).status;
 
 describe('content', () => {
-  test.each([...IMAGES, ...VIDEOS, ...OTHER_FILES])(
+  test.each([...FILES_WITHOUT_LOCATION, ...OTHER_FILES])(
     'the document %s arrives unchanged',
     async (name, content) => {
       const attachment = await deliverFile({ name, content, as: 'document' });
@@ -95,6 +106,44 @@ describe('content', () => {
     const { id } = await sendAttachment(sender, threadId);
     await sendChatMessage(sender, threadId);
     expect(await recipient.listAll(chatRoutes.listFiles, { id: threadId })).toMatchObject([{ id }]);
+  });
+});
+
+describe('posters', () => {
+  const uploadVideo = (posterUrl) =>
+    sender.uploadFile(readFixture('fast-start.mp4'), 'clip.mp4', { threadId, posterUrl });
+
+  async function sendVideo() {
+    const { url } = await uploadVideo((await uploadAttachment(await createImage())).url);
+    await sendChatMessage(sender, threadId, { attachment: { url } });
+    return (await listMessages(recipient, threadId))[0];
+  }
+
+  test("the recipient can download a video's poster", async () => {
+    expect(await getStatus((await sendVideo()).attachment.posterUrl)).toBe(200);
+  });
+
+  test("a video has its poster's details and no thumbnail", async () => {
+    expect((await sendVideo()).attachment).toMatchObject({
+      thumbnailUrl: null,
+      image: { width: 64, height: 48 },
+    });
+  });
+
+  test('a poster is deleted with its message', async () => {
+    const { id, attachment } = await sendVideo();
+    await sender.call(chatRoutes.deleteMessage, { id });
+    expect(await getStatus(attachment.posterUrl)).toBe(404);
+  });
+
+  test("another user's picture cannot be a poster", async () => {
+    const { url } = await recipient.uploadFile(await createImage(), 'file', { threadId });
+    await expect(uploadVideo(url)).rejects.toMatchObject({ status: 422 });
+  });
+
+  test('a public picture cannot be a poster', async () => {
+    const { url } = await sender.uploadFile(await createImage());
+    await expect(uploadVideo(url)).rejects.toMatchObject({ status: 422 });
   });
 });
 

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { purgeDeletedGroupsJob } from '@crewfolk/backend/groups/deletion';
-import { getMediaPaths } from '@crewfolk/backend/media/storage';
+import { getMediaPath } from '@crewfolk/backend/media/storage';
 import { chatRoutes } from '@crewfolk/contract/chat';
 import { blockRoutes } from '@crewfolk/contract/connections';
 import { groupRoutes } from '@crewfolk/contract/groups';
@@ -183,8 +183,8 @@ describe('deleting a group', () => {
     const attachment = await member.uploadFile(await createImage(), 'sent.jpg', { threadId });
     const unsentUpload = await member.uploadFile(await createImage(), 'unsent.jpg', { threadId });
     await (await member.connectSocket()).emitWithAck('message:send', { threadId, attachment, clientId: '1' });
-    const filePaths = [await uploadCover(), attachment.url, unsentUpload.url].map(
-      (url) => getMediaPaths(server.context.config, parseMediaId(url)).filePath,
+    const filePaths = [await uploadCover(), attachment.url, unsentUpload.url].map((url) =>
+      getMediaPath(server.context.config, parseMediaId(url)),
     );
     expect(filePaths.filter(existsSync)).toHaveLength(3);
     await deleteGroup();

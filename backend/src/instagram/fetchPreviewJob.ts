@@ -5,8 +5,8 @@ import type { AppContext } from '../core/context';
 import { queryOptionalRow, runTransaction, type Queryable, type Transaction } from '../core/database';
 import { publishEvent } from '../core/events';
 import type { Job } from '../core/jobs';
-import { writeImage } from '../media/images';
-import { createMedia } from '../media/records';
+import { incrementCounter, type CounterMetric } from '../core/metrics';
+import { storeImage } from '../media/records';
 import { getRemainingPauseMs, recordPageResult } from './circuitBreaker';
 import { fetchImage, fetchPage, type PageResult } from './fetcher';
 import type { RequestOptions } from './httpClient';
@@ -19,6 +19,12 @@ const FETCH_TIMEOUT_MS = 10_000;
 const CRASH_RECOVERY_DELAY_MS = FETCH_TIMEOUT_MS + 5_000;
 const RETRY_DELAYS_MS = [millisecondsInHour, millisecondsInDay];
 const PREVIEW_IMAGE_SIZE = 1080;
+
+const PREVIEW_FETCHES: CounterMetric<'outcome'> = {
+  name: 'crewfolk_preview_fetches_total',
+  help: 'Instagram preview fetches, by outcome.',
+  labelNames: ['outcome'],
+};
 
 async function findPreviewLink(db: Queryable, postKey: string): Promise<SampleLink | null> {
   const preview = await queryOptionalRow<{ url: string }>(
@@ -38,11 +44,7 @@ async function copyImage(
 ): Promise<string | null> {
   try {
     const image = await fetchImage(imageUrl, options);
-    const media = await createMedia(context, {
-      ownerId: null,
-      name: 'preview',
-      writeFiles: (paths) => writeImage(image, paths, PREVIEW_IMAGE_SIZE),
-    });
+    const media = await storeImage(context, { ownerId: null, name: 'preview' }, image, PREVIEW_IMAGE_SIZE);
     return media.id;
   } catch (error) {
     context.logger.info({ err: error }, 'instagram image fetch failed');
@@ -80,6 +82,8 @@ async function fetchPreview(
   const imageMediaId = imageUrl ? await copyImage(context, imageUrl, options) : null;
   if (shutdownSignal.aborted && !imageMediaId) return scheduleFetch(db, payload);
 
+  const outcome = result.type === 'post' && !imageMediaId ? 'post_without_image' : result.type;
+  incrementCounter(context, PREVIEW_FETCHES, { outcome });
   await recordPageResult(db, postKey, result);
   await runTransaction(db, async (tx) => {
     await cancelFetch(tx, postKey);

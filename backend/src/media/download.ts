@@ -1,25 +1,29 @@
+import type { ImageSize } from '@crewfolk/contract/images';
 import type { DownloadInput } from '@crewfolk/contract/media';
 import { queryOptionalRow } from '../core/database';
 import { createNotFoundError } from '../core/errors';
 import type { RequestContext } from '../core/routes';
 import { getFileCategory } from './fileTypes';
-import { THUMBNAIL_MIME } from './images';
 import { verifySignedViewer } from './signedUrls';
-import { getMediaPaths } from './storage';
+import { getImageSizePath, getMediaPath } from './storage';
 
 interface DownloadableMedia {
   name: string;
   mime: string;
   hasThumbnail: boolean;
+  /** False until `upgradeMediaJob` has reached an older picture. */
+  hasAllSizes: boolean;
 }
 
 const PUBLIC_CACHE_CONTROL = 'private, max-age=86400';
 
-const MEDIA_COLUMNS = 'm.name, m.mime, m.has_thumbnail AS "hasThumbnail"';
+const MEDIA_COLUMNS =
+  'm.name, m.mime, m.has_thumbnail AS "hasThumbnail", m.thumb_hash IS NOT NULL AS "hasAllSizes"';
 
-// Avatars, samples and previews are served to anyone who has their unguessable URL.
+// Avatars, samples and previews are served to anyone who has their unguessable URL; a report's copies are not.
 const PUBLIC_MEDIA_QUERY = `SELECT ${MEDIA_COLUMNS} FROM media m LEFT JOIN users u ON u.id = m.owner_id
-  WHERE m.id = $1 AND m.thread_id IS NULL AND u.is_active IS NOT FALSE`;
+  WHERE m.id = $1 AND m.thread_id IS NULL AND u.is_active IS NOT FALSE
+    AND NOT EXISTS (SELECT FROM report_files WHERE media_id = m.id)`;
 
 const ATTACHMENT_QUERY = `SELECT ${MEDIA_COLUMNS} FROM media m
   JOIN threads t ON t.id = m.thread_id
@@ -30,17 +34,18 @@ const ATTACHMENT_QUERY = `SELECT ${MEDIA_COLUMNS} FROM media m
 export async function sendMedia(
   { db, config, response }: RequestContext<'public'>,
   input: DownloadInput,
-  variant: 'original' | 'thumbnail',
+  size?: ImageSize,
 ): Promise<void> {
   const viewerId = verifySignedViewer(config, input);
   const isAttachment = viewerId !== null;
   const media = isAttachment
     ? await queryOptionalRow<DownloadableMedia>(db, ATTACHMENT_QUERY, [input.id, viewerId])
     : await queryOptionalRow<DownloadableMedia>(db, PUBLIC_MEDIA_QUERY, [input.id]);
-  if (!media || (variant === 'thumbnail' && !media.hasThumbnail)) throw createNotFoundError('file');
+  if (!media || (size && !media.hasThumbnail)) throw createNotFoundError('file');
 
-  const { filePath, thumbnailPath } = getMediaPaths(config, input.id);
-  const [path, mime] = variant === 'thumbnail' ? [thumbnailPath, THUMBNAIL_MIME] : [filePath, media.mime];
+  const filePath = getMediaPath(config, input.id);
+  const path = size ? getImageSizePath(filePath, media.hasAllSizes ? size : 'thumbnail') : filePath;
+  const mime = size ? 'image/webp' : media.mime;
   if (isAttachment || getFileCategory(mime) === 'zip') response.attachment(media.name);
   // A cached attachment would outlive the viewer's access to its thread.
   const cacheControl = isAttachment ? 'private, no-store' : PUBLIC_CACHE_CONTROL;

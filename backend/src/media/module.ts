@@ -3,20 +3,21 @@ import type { Job } from '../core/jobs';
 import type { Module } from '../core/module';
 import { implementRoute } from '../core/routes';
 import { sendMedia } from './download';
-import { deleteMediaFiles } from './storage';
+import { deleteFiles, getMediaPath } from './storage';
+import { deleteOrphanedFilesJob, upgradeMediaJob } from './upgradeJobs';
 import { uploadMedia } from './upload';
 
 /** Enqueued by a trigger whenever a `media` row is deleted. */
 const deleteMediaFilesJob: Job<{ mediaId: string }> = {
   name: 'delete_media_files',
-  run: ({ config }, { mediaId }) => deleteMediaFiles(config, mediaId),
+  run: ({ config }, { mediaId }) => deleteFiles(getMediaPath(config, mediaId)),
 };
 
 export const mediaModule: Module = {
   routes: [
     implementRoute(mediaRoutes.upload, uploadMedia),
-    implementRoute(mediaRoutes.download, (context, input) => sendMedia(context, input, 'original')),
-    implementRoute(mediaRoutes.downloadImage, (context, input) => sendMedia(context, input, 'thumbnail')),
+    implementRoute(mediaRoutes.download, sendMedia),
+    implementRoute(mediaRoutes.downloadImage, (context, input) => sendMedia(context, input, input.size)),
   ],
-  jobs: [deleteMediaFilesJob],
+  jobs: [deleteMediaFilesJob, upgradeMediaJob, deleteOrphanedFilesJob],
 };

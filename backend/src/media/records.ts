@@ -3,9 +3,13 @@ import { stat } from 'node:fs/promises';
 import { createValidationError } from '@crewfolk/contract/errors';
 import { parseMediaId, type UploadedMedia } from '@crewfolk/contract/media';
 import type { AppContext } from '../core/context';
-import { queryOptionalRow, queryRow, type Queryable } from '../core/database';
+import { queryOptionalRow, queryRow, runTransaction, type Queryable } from '../core/database';
+import { lockUsers } from '../people/visibility';
+import { assertFreeDiskSpace, assertWithinQuota } from './capacity';
+import { runConversion } from './conversion/queue';
+import type { WrittenFile } from './conversion/types';
 import { getFileCategory, type FileCategory } from './fileTypes';
-import { deleteMediaFiles, prepareMediaPaths, type MediaPaths } from './storage';
+import { getMediaPath, moveFiles, runWithTemporaryPath } from './storage';
 
 export interface StoredMedia extends UploadedMedia {
   id: string;
@@ -16,32 +20,66 @@ interface NewMedia {
   name: string;
   /** Set for an attachment, which is private to that thread. */
   threadId?: string;
-  /** A document is stored unchanged, so it has no thumbnail. */
-  isDocument?: boolean;
-  /** Writes the content and returns its MIME type. */
-  writeFiles: (paths: MediaPaths) => Promise<string>;
+  posterMediaId?: string;
 }
 
-export async function createMedia(
+function insertMedia(
   { db, config }: AppContext,
-  { ownerId, name, threadId, isDocument = false, writeFiles }: NewMedia,
+  { ownerId, name, threadId, posterMediaId }: NewMedia,
+  { mime, image }: WrittenFile,
+  sizeBytes: number,
 ): Promise<StoredMedia> {
-  const mediaId = randomUUID();
-  const paths = await prepareMediaPaths(config, mediaId);
-  try {
-    const mime = await writeFiles(paths);
-    const { size } = await stat(paths.filePath);
-    return await queryRow<StoredMedia>(
-      db,
-      `INSERT INTO media (id, owner_id, name, mime, size_bytes, has_thumbnail, thread_id)
-       VALUES ($1, $2, $3, $4, $5, $6, $7)
+  const fileValues = [randomUUID(), ownerId, name, mime, sizeBytes, threadId, posterMediaId];
+  const imageValues = [Boolean(image), image?.width, image?.height, image?.thumbHash, image?.backgroundColor];
+  return runTransaction(db, async (tx) => {
+    if (ownerId) {
+      await lockUsers(tx, [ownerId]);
+      await assertWithinQuota(tx, config, ownerId, sizeBytes);
+    }
+    return queryRow<StoredMedia>(
+      tx,
+      `INSERT INTO media (id, owner_id, name, mime, size_bytes, thread_id, poster_media_id,
+         has_thumbnail, width, height, thumb_hash, background_color)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
        RETURNING id, build_media_url(id) AS url, name, mime, size_bytes AS "sizeBytes"`,
-      [mediaId, ownerId, name, mime, size, !isDocument && getFileCategory(mime) === 'image', threadId],
+      [...fileValues, ...imageValues],
     );
-  } catch (error) {
-    await deleteMediaFiles(config, mediaId);
-    throw error;
-  }
+  });
+}
+
+/** The files leave the incoming directory only once their row exists, so a killed server leaves no orphan. */
+export function storeMedia(
+  context: AppContext,
+  media: NewMedia,
+  writeFiles: (targetPath: string) => Promise<WrittenFile>,
+): Promise<StoredMedia> {
+  return runWithTemporaryPath(context.config, async (temporaryPath) => {
+    const file = await writeFiles(temporaryPath);
+    const { size } = await stat(temporaryPath);
+    const storedMedia = await insertMedia(context, media, file, size);
+    await moveFiles(temporaryPath, getMediaPath(context.config, storedMedia.id));
+    return storedMedia;
+  });
+}
+
+/** Stores a picture that is already in memory. `maxSide` limits its longer side, in pixels. */
+export async function storeImage(
+  context: AppContext,
+  media: NewMedia,
+  source: Buffer,
+  maxSide?: number,
+): Promise<StoredMedia> {
+  await assertFreeDiskSpace(context);
+  return storeMedia(context, media, (targetPath) =>
+    runConversion({ mode: 'media', source, mime: 'image/*', targetPath, maxSide }, media.ownerId),
+  );
+}
+
+export function createMedia(
+  context: AppContext,
+  media: NewMedia & { isDocument: true; writeFiles: (paths: { filePath: string }) => Promise<string> },
+): Promise<StoredMedia> {
+  return storeMedia(context, media, async (filePath) => ({ mime: await media.writeFiles({ filePath }) }));
 }
 
 /** Loads the public upload at `url` if `ownerId` uploaded it. Otherwise throws a 422 for `field`. */

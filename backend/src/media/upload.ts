@@ -4,20 +4,31 @@ import { createValidationError } from '@crewfolk/contract/errors';
 import {
   createFileTooLargeError,
   MAX_UPLOAD_BYTES,
+  parseMediaId,
   type UploadedMedia,
   type UploadInput,
 } from '@crewfolk/contract/media';
+import { secondsInHour } from 'date-fns/constants';
 import multer, { MulterError } from 'multer';
 import { assertCanAttach } from '../chat/permissions';
-import { consumeRateLimit } from '../core/rateLimits';
+import { queryOptionalRow } from '../core/database';
+import { enforceRateLimit, type RateLimit } from '../core/rateLimits';
 import type { RequestContext } from '../core/routes';
+import { assertFreeDiskSpace, assertWithinQuota, convertDiskFullError } from './capacity';
+import { runConversion } from './conversion/queue';
 import { sanitizeFileName } from './fileNames';
 import { detectAllowedMime, getFileCategory } from './fileTypes';
-import { writeImage } from './images';
-import { createMedia, type StoredMedia } from './records';
+import { storeMedia, type StoredMedia } from './records';
 import { signMediaUrl } from './signedUrls';
-import { getIncomingDirectory, type MediaPaths } from './storage';
-import { writeVideo } from './videos';
+import { getIncomingDirectory } from './storage';
+
+const UPLOAD_LIMIT: RateLimit = {
+  name: 'uploads',
+  points: 500,
+  durationSeconds: secondsInHour,
+  store: 'memory',
+  reason: 'You have uploaded a lot of files.',
+};
 
 /** Streams the multipart field `file` to a temporary file. */
 async function receiveFile({ config, request, response }: RequestContext): Promise<Express.Multer.File> {
@@ -39,46 +50,60 @@ async function receiveFile({ config, request, response }: RequestContext): Promi
   return request.file;
 }
 
-async function writeUnchanged(sourcePath: string, mime: string, paths: MediaPaths): Promise<string> {
-  await rename(sourcePath, paths.filePath);
-  return mime;
-}
-
-function writeWithoutLocation(sourcePath: string, mime: string, paths: MediaPaths): Promise<string> {
-  const category = getFileCategory(mime);
-  if (category === 'image') return writeImage(sourcePath, paths);
-  if (category === 'video') return writeVideo(sourcePath, mime, paths.filePath);
-  return writeUnchanged(sourcePath, mime, paths);
+async function resolvePosterId(
+  { db, viewerId }: RequestContext,
+  { posterUrl, threadId }: UploadInput,
+): Promise<string | undefined> {
+  if (!posterUrl) return undefined;
+  const poster = await queryOptionalRow<{ id: string }>(
+    db,
+    'SELECT id FROM media WHERE id = $1 AND owner_id = $2 AND thread_id = $3 AND has_thumbnail',
+    [parseMediaId(posterUrl), viewerId, threadId],
+  );
+  if (!poster)
+    throw createValidationError({ posterUrl: 'A poster must be a picture uploaded for the same chat.' });
+  return poster.id;
 }
 
 async function storeUpload(context: RequestContext, input: UploadInput): Promise<StoredMedia> {
-  const isDocument = input.as === 'document';
-  const writeContent = isDocument ? writeUnchanged : writeWithoutLocation;
+  const { viewerId } = context;
+  const posterId = await resolvePosterId(context, input);
   const file = await receiveFile(context);
   try {
+    // Other uploads may have filled the disk while this one arrived.
+    await assertFreeDiskSpace(context);
     const mime = await detectAllowedMime(file.path);
-    return await createMedia(context, {
-      ownerId: context.viewerId,
+    const category = getFileCategory(mime);
+    const media = {
+      ownerId: viewerId,
       name: sanitizeFileName(file.originalname),
       threadId: input.threadId,
-      isDocument,
-      writeFiles: (paths) => writeContent(file.path, mime, paths),
-    });
+      posterMediaId: category === 'video' ? posterId : undefined,
+    };
+    return await storeMedia(context, media, (targetPath) =>
+      category === 'pdf' || category === 'zip'
+        ? rename(file.path, targetPath).then(() => ({ mime }))
+        : runConversion({ mode: input.as ?? 'media', source: file.path, mime, targetPath }, viewerId),
+    );
   } finally {
     await rm(file.path, { force: true });
   }
 }
 
 export async function uploadMedia(context: RequestContext, input: UploadInput): Promise<UploadedMedia> {
-  const { db, config, rateLimiters, viewerId } = context;
+  const { db, config, viewerId } = context;
   const { threadId } = input;
   if (input.as === 'document' && !threadId) {
     throw createValidationError({ as: 'Only a chat attachment can be sent as a document.' });
   }
   // Checked before the body is read, so a refused file never reaches the disk.
   if (threadId) await assertCanAttach(db, viewerId, threadId);
-  await consumeRateLimit(rateLimiters.uploads, viewerId, 'You have uploaded a lot of files.');
+  await enforceRateLimit(context, UPLOAD_LIMIT, viewerId);
+  await assertWithinQuota(db, config, viewerId, 0);
+  await assertFreeDiskSpace(context);
 
-  const { id: _id, ...media } = await storeUpload(context, input);
+  const { id: _id, ...media } = await storeUpload(context, input).catch((error: unknown) => {
+    throw convertDiskFullError(context, error);
+  });
   return threadId ? { ...media, url: signMediaUrl(config, viewerId, media.url) } : media;
 }

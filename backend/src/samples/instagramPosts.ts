@@ -6,16 +6,23 @@ import {
   type SampleLink,
 } from '@crewfolk/contract/instagram/posts';
 import type { PasteResult, WorkSample } from '@crewfolk/contract/samples';
+import { secondsInHour } from 'date-fns/constants';
 import type { UserContext } from '../core/context';
 import { queryOptionalRow, runTransaction, type Transaction } from '../core/database';
-import { consumeRateLimit } from '../core/rateLimits';
+import { enforceRateLimit, type RateLimit } from '../core/rateLimits';
 import { ensurePreview, requestPreview } from '../instagram/previewQueue';
 import { resolveKnownShareLink } from '../instagram/shareLinks';
 import { changeOwnProfile } from '../people/ownProfile';
 import { findPostSample, insertSample, isPortfolioFull, loadOwnSample } from './queries';
 
 const MAX_LINKS_PER_PASTE = 200;
-const RATE_LIMIT_REASON = 'You have asked for a lot of Instagram previews.';
+const PREVIEW_LIMIT: RateLimit = {
+  name: 'previews',
+  points: 1000,
+  durationSeconds: secondsInHour,
+  store: 'memory',
+  reason: 'You have asked for a lot of Instagram previews.',
+};
 
 async function addPost(
   tx: Transaction,
@@ -37,12 +44,11 @@ async function addPost(
 
 /** Saves every post link in `text`. Previews are fetched afterwards by a job. */
 export async function addInstagramPosts(context: UserContext, text: string): Promise<PasteResult[]> {
-  const { rateLimiters, viewerId } = context;
   const entries = parsePastedPosts(text);
   if (entries.length > MAX_LINKS_PER_PASTE) {
     throw createValidationError({ text: `That has ${entries.length} links. Paste fewer at a time.` });
   }
-  await consumeRateLimit(rateLimiters.previews, viewerId, RATE_LIMIT_REASON, entries.length);
+  await enforceRateLimit(context, PREVIEW_LIMIT, context.viewerId, entries.length);
 
   return changeOwnProfile(context, async (tx) => {
     const results: PasteResult[] = [];
@@ -51,11 +57,9 @@ export async function addInstagramPosts(context: UserContext, text: string): Pro
   });
 }
 
-export async function retryPreview(
-  { db, config, rateLimiters, viewerId }: UserContext,
-  sampleId: string,
-): Promise<WorkSample> {
-  await consumeRateLimit(rateLimiters.previews, viewerId, RATE_LIMIT_REASON);
+export async function retryPreview(context: UserContext, sampleId: string): Promise<WorkSample> {
+  const { db, config, viewerId } = context;
+  await enforceRateLimit(context, PREVIEW_LIMIT, viewerId);
   return runTransaction(db, async (tx) => {
     const link = await queryOptionalRow<{ postKey: string }>(
       tx,

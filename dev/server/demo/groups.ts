@@ -6,8 +6,7 @@ import { createIdea, setIdeaPinned } from '@crewfolk/backend/groups/ideas';
 import { acceptInvitation } from '@crewfolk/backend/groups/receivedInvitations';
 import { sendInvitations } from '@crewfolk/backend/groups/sendInvitations';
 import { createTask } from '@crewfolk/backend/groups/tasks';
-import { writeImage } from '@crewfolk/backend/media/images';
-import { createMedia, type StoredMedia } from '@crewfolk/backend/media/records';
+import { storeImage, type StoredMedia } from '@crewfolk/backend/media/records';
 import { formatPlainDate } from '@crewfolk/contract/dates';
 import type { Discipline } from '@crewfolk/contract/disciplines';
 import type { Group } from '@crewfolk/contract/groups';
@@ -73,18 +72,13 @@ const TASKS: [title: string, assignee: string, dueInDays: number, status: TaskSt
   ['Send the call sheet', 'rhea', 8, 'todo'],
 ];
 
-async function storeImage(
+async function storeArtwork(
   owner: UserContext,
   { name, discipline }: DemoImage,
   threadId?: string,
 ): Promise<StoredMedia> {
   const image = await renderArtwork(discipline, name);
-  return createMedia(owner, {
-    ownerId: owner.viewerId,
-    name,
-    threadId,
-    writeFiles: (paths) => writeImage(image, paths),
-  });
+  return storeImage(owner, { ownerId: owner.viewerId, name, threadId }, image);
 }
 
 async function seedGroup(getActor: GetActor, demoGroup: DemoGroup): Promise<Group> {
@@ -94,14 +88,14 @@ async function seedGroup(getActor: GetActor, demoGroup: DemoGroup): Promise<Grou
   const userIds = [...members, ...invitees].map((handle) => getActor(handle).viewerId);
   await sendInvitations(owner, { id, userIds });
   for (const handle of members) await acceptInvitation(getActor(handle), { id });
-  return updateGroup(owner, { id, coverUrl: (await storeImage(owner, demoGroup)).url });
+  return updateGroup(owner, { id, coverUrl: (await storeArtwork(owner, demoGroup)).url });
 }
 
 export async function seedGroups(getActor: GetActor): Promise<void> {
   const { id, threadId } = await seedGroup(getActor, PROJECT_GROUP);
 
   for (const [sender, body, image] of MESSAGES) {
-    const attachment = image && (await storeImage(getActor(sender), image, threadId));
+    const attachment = image && (await storeArtwork(getActor(sender), image, threadId));
     await sendMessage(getActor(sender), { threadId, body, attachment, clientId: randomUUID() });
   }
   for (const [author, text, pinned] of IDEAS) {

@@ -2,8 +2,7 @@ import { signIn } from '@crewfolk/backend/auth/signIn';
 import type { AppContext, UserContext } from '@crewfolk/backend/core/context';
 import { executeSql } from '@crewfolk/backend/core/database';
 import { loadSession } from '@crewfolk/backend/core/sessions';
-import { writeImage } from '@crewfolk/backend/media/images';
-import { createMedia, type StoredMedia } from '@crewfolk/backend/media/records';
+import { storeImage, type StoredMedia } from '@crewfolk/backend/media/records';
 import { createUser, updateUser } from '@crewfolk/backend/profiles/users';
 import { addInstagramPosts } from '@crewfolk/backend/samples/instagramPosts';
 import { addUploadedSample } from '@crewfolk/backend/samples/portfolio';
@@ -26,11 +25,7 @@ async function storeArtwork(
   index: number,
 ): Promise<StoredMedia> {
   const image = await renderArtwork(creator.disciplines[0], `${creator.handle}-${index}`);
-  return createMedia(context, {
-    ownerId,
-    name: 'artwork.jpg',
-    writeFiles: (paths) => writeImage(image, paths),
-  });
+  return storeImage(context, { ownerId, name: 'artwork.jpg' }, image);
 }
 
 /** The shortcode is invented, so its preview is stored directly and never fetched or expired. */
