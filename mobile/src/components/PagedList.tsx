@@ -26,7 +26,8 @@ interface Props<Item> extends ListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
-const getItemKey = (item: { id: string }): string => item.id;
+// `key` is set where one `id` can appear twice, as a person can in a crew's sections.
+const getItemKey = (item: { id: string; key?: string }): string => item.key ?? item.id;
 
 function Separator(): ReactNode {
   return <View style={styles.separator} />;
