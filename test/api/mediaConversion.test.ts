@@ -170,6 +170,18 @@ describe('reduced sizes', () => {
     expect(await sharp(content).metadata()).toMatchObject({ format: 'webp', width, height });
   });
 
+  test("a card's avatar and three tiles of a detailed picture take at most 22 KB", async () => {
+    const noise = { type: 'gaussian', mean: 128, sigma: 25 };
+    const picture = await sharp({ create: { width: 242, height: 176, channels: 3, noise } })
+      .png()
+      .toBuffer();
+    const { url } = await user.uploadFile(picture);
+    const [avatar, tile] = await Promise.all(
+      ['avatar', 'card'].map((size) => downloadBytes(user, `${url}/${size}`)),
+    );
+    expect(avatar.length + 3 * tile.length).toBeLessThanOrEqual(22_000);
+  });
+
   test('an unknown size gets 422', async () => {
     expect((await user.downloadFile(`${sample.url}/huge`)).status).toBe(422);
   });

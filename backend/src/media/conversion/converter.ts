@@ -2,10 +2,10 @@
 import { Logging, LogLevel } from 'mediabunny';
 import sharp from 'sharp';
 import { convertFile } from './convertFile';
+import { enforceMemoryLimit } from './memoryLimit';
 import type { ConversionReply, ConversionTask } from './types';
 
-const MAX_RESIDENT_BYTES = 440 * 2 ** 20;
-const MEMORY_POLL_MS = 10;
+const MAX_RESIDENT_BYTES = 450 * 2 ** 20;
 
 // libvips would otherwise keep the pixels of finished conversions in memory.
 sharp.cache(false);
@@ -13,17 +13,13 @@ sharp.concurrency(1);
 // Its warnings about users' files are plain text, and this process shares the server's JSON log.
 Logging.level = LogLevel.Silent;
 
-/** A file's header does not always reveal what its decoder allocates, and no decoder can be interrupted. */
-function enforceMemoryLimit(): void {
-  if (process.memoryUsage.rss() > MAX_RESIDENT_BYTES) process.kill(process.pid, 'SIGKILL');
-}
+// A file's header does not always reveal what its decoder allocates.
+enforceMemoryLimit(MAX_RESIDENT_BYTES);
 
 async function runTask(task: ConversionTask): Promise<void> {
-  const memoryTimer = setInterval(enforceMemoryLimit, MEMORY_POLL_MS);
   const reply = await convertFile(task).catch(
     ({ message, code }: NodeJS.ErrnoException): ConversionReply => ({ type: 'failed', message, code }),
   );
-  clearInterval(memoryTimer);
   process.send?.(reply);
   // This task's buffers would otherwise count toward the next task's memory limit.
   globalThis.gc?.();

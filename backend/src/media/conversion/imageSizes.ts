@@ -7,6 +7,12 @@ export interface ReducedImage {
   sizes: Map<ImageSize, Buffer>;
 }
 
+interface Encoding {
+  crop?: Dimensions;
+  quality: number;
+  maxBytes?: number;
+}
+
 const THUMBNAIL_SHORT_SIDE = 480;
 const COVER_WIDTH = 976;
 /** A longer picture is a strip or a panorama, and its reduced sizes show only a part of it. */
@@ -16,10 +22,12 @@ const LIGHT_BACKGROUND = '#ffffff';
 const DARK_BACKGROUND = '#1c1c1e';
 const MAX_LUMA_ON_LIGHT_BACKGROUND = 190;
 
-/** An avatar and three card tiles should together stay under 22 KB. */
-const ENCODINGS: Record<ImageSize, { crop?: Dimensions; quality: number }> = {
-  avatar: { crop: { width: 128, height: 128 }, quality: 65 },
-  card: { crop: { width: 242, height: 176 }, quality: 55 },
+const QUALITY_STEP = 15;
+
+/** `maxBytes` keeps a card's avatar and three tiles within 22 KB. */
+const ENCODINGS: Record<ImageSize, Encoding> = {
+  avatar: { crop: { width: 128, height: 128 }, quality: 65, maxBytes: 4000 },
+  card: { crop: { width: 242, height: 176 }, quality: 55, maxBytes: 6000 },
   tile: { crop: { width: 320, height: 320 }, quality: 70 },
   thumbnail: { quality: 80 },
   cover: { crop: { width: COVER_WIDTH, height: 376 }, quality: 65 },
@@ -47,6 +55,13 @@ function limitShortSide({ width, height }: Dimensions, maxShortSide: number): Di
   const scaleSide = (side: number): number =>
     Math.round(Math.min(side, shortSide * MAX_ASPECT_RATIO) * scale);
   return { width: scaleSide(width), height: scaleSide(height) };
+}
+
+/** Lowers the quality until the result fits `maxBytes`. */
+async function encodeWebp(image: Sharp, { quality, maxBytes = Infinity }: Encoding): Promise<Buffer> {
+  const content = await image.webp({ quality }).toBuffer();
+  if (content.length <= maxBytes || quality <= QUALITY_STEP) return content;
+  return encodeWebp(image, { quality: quality - QUALITY_STEP, maxBytes });
 }
 
 async function computeThumbHash(image: Sharp): Promise<string> {
@@ -79,9 +94,9 @@ export async function reduceImage(content: Buffer): Promise<ReducedImage> {
 
   const sizes = new Map<ImageSize, Buffer>();
   for (const size of IMAGE_SIZES) {
-    const { crop = limitShortSide(info, THUMBNAIL_SHORT_SIDE), quality } = ENCODINGS[size];
+    const { crop = limitShortSide(info, THUMBNAIL_SHORT_SIDE) } = ENCODINGS[size];
     const resized = openPixels().resize({ ...crop, position, withoutEnlargement: true });
-    sizes.set(size, await resized.webp({ quality }).toBuffer());
+    sizes.set(size, await encodeWebp(resized, ENCODINGS[size]));
   }
   return {
     image: { width, height, thumbHash: await computeThumbHash(openPixels()), backgroundColor },
