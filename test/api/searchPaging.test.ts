@@ -1,3 +1,4 @@
+import { encodeCursor } from '@crewfolk/backend/core/pagination';
 import { planPeopleSearch } from '@crewfolk/backend/search/plan/people';
 import { formatTsquery } from '@crewfolk/backend/search/terms';
 import { parseQuery } from '@crewfolk/backend/search/understanding/query';
@@ -80,7 +81,10 @@ test('a page is full although more than a page of the best results is blocked', 
 });
 
 test('a cursor beyond every result gives an empty page', async () => {
-  const page = await viewer.call(searchRoutes.searchPeople, { instagram: true, cursor: '999.0.9999999999' });
+  const page = await viewer.call(searchRoutes.searchPeople, {
+    instagram: true,
+    cursor: encodeCursor(999, 0, 9999999999),
+  });
   expect(page).toMatchObject({ items: [], next: null });
 });
 

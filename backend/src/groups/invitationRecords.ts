@@ -4,14 +4,9 @@ import { publishEvent } from '../core/events';
 import { createNotification, hideNotification, type NotificationKey } from '../notifications/notifications';
 import { groupChangedTopic } from './topics';
 
-/**
- * SQL condition: the invitee can see and accept the `group_invitations` row `i`. An invitation to someone
- * under 18 is held unless they are connected with its sender.
- */
-export const INVITATION_IS_OPEN = `(NOT i.is_declined
-  AND (SELECT is_active FROM users WHERE id = i.inviter_id)
-  AND (NOT (SELECT is_minor(dob) FROM users WHERE id = i.invitee_id)
-    OR EXISTS (SELECT FROM connection_edges WHERE user_id = i.invitee_id AND peer_id = i.inviter_id OFFSET 0)))`;
+/** SQL condition: the invitee can see and accept the `group_invitations` row `i`. */
+export const INVITATION_IS_OPEN = `(NOT i.is_declined AND (SELECT is_active FROM users WHERE id = i.inviter_id)
+  AND NOT is_invitation_held(i.invitee_id, i.inviter_id))`;
 
 const NOTIFICATION_KEY_COLUMNS = `i.invitee_id AS "userId", 'group_invite' AS type, i.group_id AS "refId",
   i.inviter_id AS "actorId"`;

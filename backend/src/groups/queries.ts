@@ -4,13 +4,19 @@ import type { PersonSummary } from '@crewfolk/contract/people';
 import type { IdInput, Page, PageInput } from '@crewfolk/contract/route';
 import type { UserContext } from '../core/context';
 import { executeSql, queryRow, queryRows, type Queryable } from '../core/database';
-import { buildPage, decodeCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
+import {
+  buildPage,
+  decodeCursor,
+  decodeSectionCursor,
+  PAGE_QUERY_LIMIT,
+  type CursorRow,
+} from '../core/pagination';
 import { PERSON_SUMMARY_COLUMNS } from '../people/columns';
 import { USER_IS_VISIBLE } from '../people/visibility';
 import { buildNameMatchSql, buildNamePatterns } from '../search/nameFilter';
 import { loadGroup } from './access';
 import { GROUP_COLUMNS, INVITE_STATE, INVITEES_JSON, MEMBERS_JSON } from './columns';
-import { decodeSectionCursor } from './sectionedPages';
+import { MAX_SECTION } from './sectionedPages';
 
 const GROUP_LIST_COLUMNS = `${GROUP_COLUMNS}, concat(m.updated_at, '|', m.group_id) AS cursor`;
 
@@ -112,7 +118,7 @@ export async function listInviteCandidates(
   { id: groupId, cursor, q = '' }: IdInput & PeopleListInput,
 ): Promise<Page<WithInviteState<PersonSummary>>> {
   await loadGroup(db, viewerId, groupId);
-  const [section, ...keyset] = decodeSectionCursor(cursor);
+  const [section, ...keyset] = decodeSectionCursor(cursor, MAX_SECTION);
   const rows = await queryRows<CursorRow<WithInviteState<PersonSummary>>>(
     db,
     `SELECT ${PERSON_SUMMARY_COLUMNS}, ${CANDIDATE_STATE} AS "inviteState",

@@ -1,12 +1,6 @@
 import type { Page } from '@crewfolk/contract/route';
 import { queryRows, type Queryable } from '../core/database';
-import {
-  buildPage,
-  createInvalidCursorError,
-  decodeCursor,
-  PAGE_QUERY_LIMIT,
-  type CursorRow,
-} from '../core/pagination';
+import { buildPage, decodeSectionCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
 
 interface SectionedQuery {
   table: 'ideas' | 'tasks';
@@ -16,16 +10,7 @@ interface SectionedQuery {
   values: unknown[];
 }
 
-const MAX_SECTION = 9;
-
-export function decodeSectionCursor(
-  cursor: string | undefined,
-): [section: number, timestamp: string, id: string] {
-  if (!cursor) return [MAX_SECTION, ...decodeCursor(undefined)];
-  const [, section, keyset] = /^(\d)\|(.+)$/.exec(Buffer.from(cursor, 'base64url').toString()) ?? [];
-  if (!section || !keyset) throw createInvalidCursorError();
-  return [Number(section), ...decodeCursor(Buffer.from(keyset).toString('base64url'))];
-}
+export const MAX_SECTION = 9;
 
 /** Pages through a table by its `section` column, highest first, and newest first within a section. */
 export async function querySectionedPage<Item>(
@@ -33,7 +18,7 @@ export async function querySectionedPage<Item>(
   { table, columns, condition, values }: SectionedQuery,
   cursor: string | undefined,
 ): Promise<Page<Item>> {
-  const keyset = decodeSectionCursor(cursor);
+  const keyset = decodeSectionCursor(cursor, MAX_SECTION);
   const keysetParameters = keyset.map((_value, index) => `$${values.length + index + 1}`).join(', ');
   const rows = await queryRows<CursorRow<Item>>(
     db,

@@ -4,9 +4,8 @@ import { createNotFoundError } from '../core/errors';
 
 /** SQL condition: neither user has blocked the other. Both arguments are SQL expressions for user ids. */
 export function buildNotBlockedSql(userId: string, otherId: string): string {
-  // OFFSET 0 keeps each an index probe. As an anti-join, it can read all of one user's blocks for every row.
-  return `NOT EXISTS (SELECT FROM blocks WHERE blocker_id = ${userId} AND blocked_id = ${otherId} OFFSET 0)
-    AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = ${otherId} AND blocked_id = ${userId} OFFSET 0)`;
+  // OFFSET 0 keeps it two index probes. As an anti-join, it can read all of one user's blocks for every row.
+  return `NOT EXISTS (SELECT FROM list_blocks_between(${userId}, ${otherId}) OFFSET 0)`;
 }
 
 /** SQL condition: the viewer `$1` can see the `users` row `u`. */

@@ -79,7 +79,7 @@ export function createHighlighter(query: ParsedQuery): Highlighter {
     if (!lastWord) return [];
     const tokens = tokenizeText(displayName);
     const typedTokens = tokens.filter(({ word }) => query.words.includes(word) || word.startsWith(lastWord));
-    // Filler and a prefix are marked only when the whole query is the name: "Will May".
+    // Stop words and a prefix are marked only when the whole query is the name: "Will May".
     if (typedTokens.length >= query.words.length) return typedTokens;
     return tokens.filter(
       ({ word }) => words.includes(word) || (query.words.includes(word) && !isStopWord(word)),

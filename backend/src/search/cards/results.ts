@@ -1,7 +1,7 @@
 // Runs the plan of a people search and arranges its cards under headings.
 import type { Page } from '@crewfolk/contract/route';
 import type { PersonResult, ResultSection } from '@crewfolk/contract/search';
-import { createInvalidCursorError, PAGE_QUERY_LIMIT, PAGE_SIZE } from '../../core/pagination';
+import { decodeCursorFields, encodeCursor, PAGE_QUERY_LIMIT, PAGE_SIZE } from '../../core/pagination';
 import { planCrewCraft, planNamedPeople, planPeopleSearch, type PeoplePlanInput } from '../plan/people';
 import type { Rank } from '../postings/ranking';
 import { buildCraftQuery } from './chips';
@@ -20,20 +20,15 @@ export interface PeopleResults extends Page<PersonResult> {
 
 const MAX_CREW_SIZE = 12;
 const RESULTS_PER_CRAFT = 3;
-const CURSOR_PATTERN = /^(\d{1,5})\.(\d{1,2})\.(\d{1,10})$/;
 
 function encodeRank({ stepIndex, popularity, profileNumber }: Rank): string {
-  return `${stepIndex}.${popularity}.${profileNumber}`;
+  return encodeCursor(stepIndex, popularity, profileNumber);
 }
 
 function decodeRank(cursor: string): Rank {
-  const [, stepIndex, popularity, profileNumber] = CURSOR_PATTERN.exec(cursor) ?? [];
-  if (!profileNumber) throw createInvalidCursorError();
-  return {
-    stepIndex: Number(stepIndex),
-    popularity: Number(popularity),
-    profileNumber: Number(profileNumber),
-  };
+  const fields = decodeCursorFields(cursor, ['index', 'index', 'number']);
+  const [stepIndex = 0, popularity = 0, profileNumber = 0] = fields.map(Number);
+  return { stepIndex, popularity, profileNumber };
 }
 
 function buildResult({ viewerId }: PeopleSearch, { card, step }: RankedPerson): PersonResult {
