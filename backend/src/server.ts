@@ -14,7 +14,7 @@ import { startJobRunner } from './core/jobRunner';
 import { startMetricsServer } from './core/metricsServer';
 import type { Module } from './core/module';
 import { createProfileLimiter } from './core/profileLimit';
-import { createRateLimiterRegistry, createRateLimiters } from './core/rateLimits';
+import { createRateLimiterRegistry } from './core/rateLimits';
 import { acceptSockets } from './core/sockets';
 import { createSocketServer } from './core/socketServer';
 import { migrateDatabase } from './migrate';
@@ -47,7 +47,6 @@ function createContext(config: Config, services: Services, modules: Module[]): A
     admission: createAdmission(db, config),
     enforceProfileLimit: createProfileLimiter(getRateLimiter),
     getRateLimiter,
-    rateLimiters: createRateLimiters(getRateLimiter, config),
     runHook: createHookRunner(
       modules.map((module) => module.hooks ?? {}),
       () => context,

@@ -25,7 +25,8 @@ beforeEach(async () => {
     MAIL_FROM: 'hello@crewfolk.test',
   };
   env = { ...process.env, ...storage.env, ...secrets, HOST: '127.0.0.1', PORT: '0' };
-  return storage.destroy;
+  // Runs after the test's own cleanup, which kills its servers.
+  onTestFinished(storage.destroy);
 });
 
 async function startProductionServer() {

@@ -6,7 +6,7 @@ import { UPLOAD_TIMEOUT_MS } from '@crewfolk/contract/route';
 import { LRUCache } from 'lru-cache';
 import type { Config } from './config';
 import type { Database } from './database';
-import { createBusyError, RateLimitError } from './errors';
+import { RateLimitError } from './errors';
 import { createKeyedQueue, type QueueLimits, type RunQueued } from './queues';
 import { loadSession, type Session } from './sessions';
 
@@ -45,14 +45,10 @@ function createClientQueue(limits: QueueLimits): RunQueued {
 export function createAdmission(db: Database, { databasePoolSize }: Config): Admission {
   const accountIdsByTokenHash = new LRUCache<string, string>({ max: MAX_CACHED_TOKEN_COUNT });
   const runTokenLookup = createClientQueue(ADDRESS_LIMITS);
-  const runQueuedWrite = createKeyedQueue(
-    {
-      concurrency: Math.max(Math.floor(databasePoolSize * WRITE_SHARE_OF_POOL), 1),
-      maxWaitingCount: Infinity,
-      maxWaitMs: MAX_WAIT_MS,
-    },
-    createBusyError,
-  );
+  const runQueuedWrite = createKeyedQueue({
+    concurrency: Math.max(Math.floor(databasePoolSize * WRITE_SHARE_OF_POOL), 1),
+    maxWaitMs: MAX_WAIT_MS,
+  });
 
   async function authenticateToken(token: string): Promise<Session> {
     const tokenHash = hash('sha256', token);

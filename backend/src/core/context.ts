@@ -8,7 +8,7 @@ import type { Database } from './database';
 import type { HealthMonitor } from './health';
 import type { RunHook } from './hooks';
 import type { EnforceProfileLimit } from './profileLimit';
-import type { GetRateLimiter, RateLimiters } from './rateLimits';
+import type { GetRateLimiter } from './rateLimits';
 import type { SocketServer } from './rooms';
 
 export interface MailSender {
@@ -39,7 +39,6 @@ export interface AppContext extends Services {
   admission: Admission;
   enforceProfileLimit: EnforceProfileLimit;
   getRateLimiter: GetRateLimiter;
-  rateLimiters: RateLimiters;
   runHook: RunHook;
 }
 

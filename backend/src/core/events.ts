@@ -1,5 +1,6 @@
 import type { AppContext } from './context';
 import { executeSql, type Queryable } from './database';
+import { createKeyedQueue } from './queues';
 
 /**
  * A kind of change that connected clients hear about. An event carries ids only: each server reads the
@@ -22,7 +23,7 @@ export function createEventDispatcher(
   context: AppContext,
   topics: Topic<never>[],
 ): (payload: string) => Promise<void> {
-  const queueTails = new Map<string, Promise<void>>();
+  const runInOrder = createKeyedQueue({ concurrency: 1 });
 
   return async (payload) => {
     const event = JSON.parse(payload) as { topic: string; ids: never };
@@ -30,13 +31,6 @@ export function createEventDispatcher(
     // A newer server can publish topics that this one lacks during a rolling deployment.
     if (!topic) return;
 
-    const key = topic.getOrderingKey(event.ids);
-    const delivery = Promise.allSettled([queueTails.get(key)]).then(() => topic.deliver(context, event.ids));
-    queueTails.set(key, delivery);
-    try {
-      await delivery;
-    } finally {
-      if (queueTails.get(key) === delivery) queueTails.delete(key);
-    }
+    await runInOrder(topic.getOrderingKey(event.ids), async () => topic.deliver(context, event.ids));
   };
 }

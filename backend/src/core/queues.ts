@@ -1,11 +1,12 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import PQueue from 'p-queue';
+import { createBusyError } from './errors';
 
 export interface QueueLimits {
   concurrency: number;
-  maxWaitingCount: number;
+  maxWaitingCount?: number;
   /** Work that has waited longer is refused when it reaches the front, because its client has given up. */
-  maxWaitMs: number;
+  maxWaitMs?: number;
 }
 
 /** Lets the next queued work start while the caller continues. Calling it again does nothing. */
@@ -16,14 +17,17 @@ export type RunQueued = <Result>(
   work: (releaseSlot: ReleaseSlot) => Promise<Result>,
 ) => Promise<Result>;
 
-/** Returns a function that runs work in one bounded FIFO queue per key, or throws `createRefusal()`. */
-export function createKeyedQueue(limits: QueueLimits, createRefusal: () => Error): RunQueued {
+/** Returns a function that runs work in one FIFO queue per key, and throws `createRefusal()` beyond a limit. */
+export function createKeyedQueue(
+  { concurrency, maxWaitingCount = Infinity, maxWaitMs = Infinity }: QueueLimits,
+  createRefusal: () => Error = createBusyError,
+): RunQueued {
   const queues = new Map<string, PQueue>();
   // One refusal per event loop iteration, so a client that retries at once cannot starve the others.
   const refusals = new PQueue({ concurrency: 1 });
 
   function createQueue(key: string): PQueue {
-    const queue = new PQueue({ concurrency: limits.concurrency });
+    const queue = new PQueue({ concurrency });
     queue.once('idle', () => queues.delete(key));
     queues.set(key, queue);
     return queue;
@@ -31,12 +35,12 @@ export function createKeyedQueue(limits: QueueLimits, createRefusal: () => Error
 
   return async (key, work) => {
     const queue = queues.get(key) ?? createQueue(key);
-    if (queue.size >= limits.maxWaitingCount) {
+    if (queue.size >= maxWaitingCount) {
       await refusals.add(() => yieldToEventLoop());
       throw createRefusal();
     }
 
-    const deadline = performance.now() + limits.maxWaitMs;
+    const deadline = performance.now() + maxWaitMs;
     // The task holds its slot until its promise is resolved through `releaseSlot`.
     const releaseSlot = await new Promise<ReleaseSlot>((onSlotAcquired) => {
       void queue.add(() => new Promise<void>((resolve) => onSlotAcquired(() => resolve())));

@@ -1,4 +1,3 @@
-import { secondsInDay, secondsInHour } from 'date-fns/constants';
 import {
   RateLimiterMemory,
   RateLimiterPostgres,
@@ -37,6 +36,7 @@ function createRateLimiter(db: Queryable, config: Config, limit: RateLimit): Rat
     storeType: 'client',
     tableName: 'rate_limits',
     tableCreated: true,
+    // The job `delete_expired_rate_limits` does that once for all limits and servers.
     clearExpiredByTimeout: false,
   });
 }
@@ -51,6 +51,19 @@ export function createRateLimiterRegistry(db: Database, config: Config): GetRate
   };
 }
 
+async function consumePoints(
+  limiter: RateLimiterAbstract,
+  key: string,
+  reason: string,
+  points: number,
+): Promise<RateLimiterRes> {
+  try {
+    return await limiter.consume(key, points);
+  } catch (error) {
+    throw error instanceof RateLimiterRes ? new RateLimitError(reason, error.msBeforeNext) : error;
+  }
+}
+
 /** Consumes `points` of `limit` for `key`, or throws a 429 that gives its reason and the remaining delay. */
 export function enforceRateLimit(
   { getRateLimiter }: { getRateLimiter: GetRateLimiter },
@@ -58,7 +71,7 @@ export function enforceRateLimit(
   key: string,
   points = 1,
 ): Promise<RateLimiterRes> {
-  return consumeRateLimit(getRateLimiter(limit), key, limit.reason, points);
+  return consumePoints(getRateLimiter(limit), key, limit.reason, points);
 }
 
 /** Like `enforceRateLimit`, but a rollback of `tx` returns the points. Locks the counter until `tx` ends. */
@@ -68,46 +81,5 @@ export function enforceRateLimitInTransaction(
   key: string,
   points = 1,
 ): Promise<RateLimiterRes> {
-  return consumeRateLimit(createRateLimiter(tx, config, limit), key, limit.reason, points);
-}
-
-type SignInLimit = 'codesPerAddress' | 'codesPerIp' | 'codeAttempts' | 'sms';
-type UserLimit = 'searches' | 'uploads' | 'previews' | 'messages' | 'catalogWrites' | 'reports';
-
-export type RateLimiters = Record<SignInLimit | UserLimit, RateLimiterAbstract>;
-
-export function createRateLimiters(getRateLimiter: GetRateLimiter, config: Config): RateLimiters {
-  const limits: Record<keyof RateLimiters, [number, number, RateLimit['store']]> = {
-    codesPerAddress: [5, secondsInHour, 'database'],
-    codesPerIp: [config.codesPerIpPerHour, secondsInHour, 'database'],
-    codeAttempts: [5, secondsInDay, 'database'],
-    sms: [config.smsDailyLimit, secondsInDay, 'database'],
-    searches: [20_000, secondsInHour, 'memory'],
-    uploads: [500, secondsInHour, 'memory'],
-    previews: [1000, secondsInHour, 'memory'],
-    messages: [12_000, secondsInHour, 'memory'],
-    catalogWrites: [500, secondsInHour, 'memory'],
-    reports: [100, secondsInHour, 'memory'],
-  };
-  const limiters = {} as RateLimiters;
-  for (const [name, [points, durationSeconds, store]] of Object.entries(limits)) {
-    Object.defineProperty(limiters, name, {
-      get: () => getRateLimiter({ name, points, durationSeconds, store, reason: '' }),
-    });
-  }
-  return limiters;
-}
-
-/** Consumes `points` for `key`, or throws a 429 that gives `reason` and the remaining delay. */
-export async function consumeRateLimit(
-  limiter: RateLimiterAbstract,
-  key: string,
-  reason: string,
-  points = 1,
-): Promise<RateLimiterRes> {
-  try {
-    return await limiter.consume(key, points);
-  } catch (error) {
-    throw error instanceof RateLimiterRes ? new RateLimitError(reason, error.msBeforeNext) : error;
-  }
+  return consumePoints(createRateLimiter(tx, config, limit), key, limit.reason, points);
 }

@@ -42,11 +42,9 @@ type AdmitRequest<RouteAccess extends Access> = <Output>(
 ) => Promise<Output>;
 
 const admitPublicRequest: AdmitRequest<'public'> = (context, _route, work) =>
-  context.admission.runPublicRequest(context.clientAddress, (releaseSlot) => {
-    // A download lasts as long as the client's network needs.
-    context.response.once('pipe', releaseSlot);
-    return work({ releaseSlot, ...context });
-  });
+  context.admission.runPublicRequest(context.clientAddress, (releaseSlot) =>
+    work({ releaseSlot, ...context }),
+  );
 
 const admitSessionRequest: AdmitRequest<'session'> = async (context, { method, isUpload }, work) => {
   const { admission, request, clientAddress } = context;
@@ -90,8 +88,13 @@ export function implementRoute<Input, Output, RouteAccess extends Access>(
     async handle(context) {
       const { request, response } = context;
       const output = await ADMITTERS[route.access](context, route, async (requestContext) => {
-        // The body of an upload that was aborted in the queue would never end.
-        if (route.isUpload && request.socket.destroyed) return undefined;
+        // A download lasts as long as the client's network needs.
+        response.once('pipe', requestContext.releaseSlot);
+        if (route.isUpload) {
+          // The body of an aborted upload never ends, so its handler might never return.
+          if (request.socket.destroyed) return undefined;
+          response.once('close', requestContext.releaseSlot);
+        }
         const input = parseInput(route.schema, { ...request.query, ...request.body, ...request.params });
         return handler(requestContext, input);
       });
