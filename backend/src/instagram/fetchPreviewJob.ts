@@ -11,12 +11,11 @@ import { getRemainingPauseMs, recordPageResult } from './circuitBreaker';
 import { fetchImage, fetchPage, type PageResult } from './fetcher';
 import type { RequestOptions } from './httpClient';
 import { clearPendingStatus, clearPreview, previewChangedTopic, savePreview } from './previewCache';
-import { cancelFetch, FETCH_PREVIEW_JOB_NAME, scheduleFetch, type FetchPreviewPayload } from './previewQueue';
+import { FETCH_PREVIEW_JOB_NAME, scheduleFetch, type FetchPreviewPayload } from './previewQueue';
 import { replaceShareLink } from './shareLinks';
 
 /** Covers the page and its image together. */
 const FETCH_TIMEOUT_MS = 10_000;
-const CRASH_RECOVERY_DELAY_MS = FETCH_TIMEOUT_MS + 5_000;
 const RETRY_DELAYS_MS = [millisecondsInHour, millisecondsInDay];
 const PREVIEW_IMAGE_SIZE = 1080;
 
@@ -66,8 +65,6 @@ async function fetchPreview(
 ): Promise<void> {
   const { db, logger, instagramAgent } = context;
   const { postKey } = payload;
-  // A killed server leaves its job locked for hours. This copy runs instead, unless it is cancelled below.
-  await scheduleFetch(db, payload, CRASH_RECOVERY_DELAY_MS);
 
   // Node can garbage-collect an AbortSignal.timeout that only AbortSignal.any references; a timer holds this one.
   const timeout = new AbortController();
@@ -86,7 +83,6 @@ async function fetchPreview(
   incrementCounter(context, PREVIEW_FETCHES, { outcome });
   await recordPageResult(db, postKey, result);
   await runTransaction(db, async (tx) => {
-    await cancelFetch(tx, postKey);
     if (result.type === 'post') await savePreview(tx, postKey, result, imageMediaId);
     else if (result.type === 'resolved') await replaceShareLink(context, tx, postKey, result.link);
     else if (result.type === 'gone') await clearPreview(tx, postKey);

@@ -2,7 +2,7 @@ import { getPostKey, type SampleLink } from '@crewfolk/contract/instagram/posts'
 import type { Config } from '../core/config';
 import type { AppContext } from '../core/context';
 import { executeSql, queryRows, runTransaction, type Queryable, type Transaction } from '../core/database';
-import { cancelJob, enqueueJob } from '../core/jobs';
+import { enqueueJob } from '../core/jobs';
 
 export interface FetchPreviewPayload {
   postKey: string;
@@ -19,10 +19,6 @@ const getJobKey = (postKey: string): string => `${FETCH_PREVIEW_JOB_NAME}:${post
 /** A post has at most one waiting job; scheduling again replaces it. */
 export function scheduleFetch(db: Queryable, payload: FetchPreviewPayload, delayMs = 0): Promise<void> {
   return enqueueJob(db, FETCH_PREVIEW_JOB_NAME, payload, { key: getJobKey(payload.postKey), delayMs });
-}
-
-export function cancelFetch(db: Queryable, postKey: string): Promise<void> {
-  return cancelJob(db, getJobKey(postKey));
 }
 
 /** Creates the preview row that a sample references, or locks it against deletion if it exists. */

@@ -1,10 +1,15 @@
 import { IMAGE_SIZES, type Dimensions, type ImageDetails, type ImageSize } from '@crewfolk/contract/images';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type OutputInfo, type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 
 export interface ReducedImage {
   image: ImageDetails;
-  sizes: Map<ImageSize, Buffer>;
+  sizes: [ImageSize, Buffer][];
+}
+
+interface Pixels extends Dimensions {
+  data: Buffer;
+  channels: OutputInfo['channels'];
 }
 
 interface Encoding {
@@ -22,6 +27,7 @@ const LIGHT_BACKGROUND = '#ffffff';
 const DARK_BACKGROUND = '#1c1c1e';
 const MAX_LUMA_ON_LIGHT_BACKGROUND = 190;
 
+const WEBP_EFFORT = 2;
 const QUALITY_STEP = 15;
 
 /** `maxBytes` keeps a card's avatar and three tiles within 22 KB. */
@@ -59,18 +65,25 @@ function limitShortSide({ width, height }: Dimensions, maxShortSide: number): Di
 
 /** Lowers the quality until the result fits `maxBytes`. */
 async function encodeWebp(image: Sharp, { quality, maxBytes = Infinity }: Encoding): Promise<Buffer> {
-  const content = await image.webp({ quality }).toBuffer();
+  const content = await image.webp({ quality, effort: WEBP_EFFORT }).toBuffer();
   if (content.length <= maxBytes || quality <= QUALITY_STEP) return content;
   return encodeWebp(image, { quality: quality - QUALITY_STEP, maxBytes });
 }
 
-async function computeThumbHash(image: Sharp): Promise<string> {
-  const { data, info } = await image
-    .resize(THUMB_HASH_INPUT_SIZE, THUMB_HASH_INPUT_SIZE, { fit: 'inside' })
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
+async function decodePixels(image: Sharp): Promise<Pixels> {
+  const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
+  return { data, width: info.width, height: info.height, channels: info.channels };
+}
+
+function openPixels({ data, ...raw }: Pixels): Sharp {
+  return sharp(data, { raw });
+}
+
+async function computeThumbHash(pixels: Pixels): Promise<string> {
+  const { width, height, data } = await decodePixels(
+    openPixels(pixels).resize(THUMB_HASH_INPUT_SIZE, THUMB_HASH_INPUT_SIZE, { fit: 'inside' }).ensureAlpha(),
+  );
+  return Buffer.from(rgbaToThumbHash(width, height, data)).toString('base64');
 }
 
 /** Encodes the reduced sizes of a stored picture, or of an animation's first frame. */
@@ -79,27 +92,26 @@ export async function reduceImage(content: Buffer): Promise<ReducedImage> {
   const { width, height } = (await source.metadata()).autoOrient;
   // A comic strip is read from its top.
   const position = height > width * MAX_ASPECT_RATIO ? 'top' : 'centre';
-  // Decoded once; every size derives from these pixels.
-  const { data, info } = await source
-    .resize({ ...limitShortSide({ width, height }, COVER_WIDTH), position })
-    .toColourspace('srgb')
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const backgroundColor = chooseBackgroundColor(data);
-  const openPixels = (): Sharp =>
-    sharp(data, { raw: { width: info.width, height: info.height, channels: 4 } }).flatten({
-      background: backgroundColor ?? LIGHT_BACKGROUND,
-    });
+  const cropImage = (image: Sharp, dimensions?: Dimensions): Sharp =>
+    image.resize({ ...dimensions, position, withoutEnlargement: true });
 
-  const sizes = new Map<ImageSize, Buffer>();
-  for (const size of IMAGE_SIZES) {
-    const { crop = limitShortSide(info, THUMBNAIL_SHORT_SIDE) } = ENCODINGS[size];
-    const resized = openPixels().resize({ ...crop, position, withoutEnlargement: true });
-    sizes.set(size, await encodeWebp(resized, ENCODINGS[size]));
-  }
-  return {
-    image: { width, height, thumbHash: await computeThumbHash(openPixels()), backgroundColor },
-    sizes,
+  // The file is decoded once. The cover derives from `large`, and every other size from `small`.
+  let large = await decodePixels(
+    cropImage(source, limitShortSide({ width, height }, COVER_WIDTH)).toColourspace('srgb'),
+  );
+  const backgroundColor = large.channels === 4 ? chooseBackgroundColor(large.data) : null;
+  if (backgroundColor) large = await decodePixels(openPixels(large).flatten({ background: backgroundColor }));
+  const small = await decodePixels(
+    cropImage(openPixels(large), limitShortSide(large, THUMBNAIL_SHORT_SIDE)).removeAlpha(),
+  );
+
+  const encodeSize = async (size: ImageSize): Promise<[ImageSize, Buffer]> => {
+    const image = cropImage(openPixels(size === 'cover' ? large : small), ENCODINGS[size].crop);
+    return [size, await encodeWebp(image, ENCODINGS[size])];
   };
+  const [thumbHash, sizes] = await Promise.all([
+    computeThumbHash(small),
+    Promise.all(IMAGE_SIZES.map(encodeSize)),
+  ]);
+  return { image: { width, height, thumbHash, backgroundColor }, sizes };
 }
