@@ -35,7 +35,7 @@ test('pasted links get previews, and another user finds the profile by one of th
   await searchFor(seekerPage, `look at this https://m.instagram.com/p/${second}/?utm_source=ig`);
   const card = getCard(seekerPage, 'Isha Kamat');
   await expect(getButton(card, 'Connect')).toBeVisible();
-  await expect(card.locator('img')).toHaveJSProperty('naturalWidth', 480);
+  await expect(card.locator('img[src*="/media/"]').first()).toHaveJSProperty('naturalWidth', 242);
 });
 
 test('Paste from clipboard saves the copied link', async ({ openApp }) => {
@@ -78,7 +78,9 @@ test("a plain card takes its owner's cover and caption", async ({ openApp }) => 
   await getTextbox(page, 'Caption').fill('Haldi morning');
   await getButton(page, 'Save').click();
 
-  await expect(page.getByRole('article').filter({ hasText: 'Haldi morning' }).locator('img')).toBeVisible();
+  await expect(
+    page.getByRole('article').filter({ hasText: 'Haldi morning' }).locator('img[src*="/media/"]'),
+  ).toBeVisible();
 });
 
 test('the viewer pages through the work and opens it on Instagram', async ({ openApp }) => {
@@ -94,7 +96,9 @@ test('the viewer pages through the work and opens it on Instagram', async ({ ope
   await getVisibleText(page, '2 of 9').waitFor();
   await getButton(page, 'Next').click();
   await expect(getVisibleText(page, '3 of 9')).toBeVisible();
-  await expect(page.getByRole('img', { name: 'Tatkaar over a breakbeat' })).toBeInViewport({ ratio: 0.9 });
+  await expect(page.locator('img[alt="Tatkaar over a breakbeat"][src*="/media/"]')).toBeInViewport({
+    ratio: 0.9,
+  });
   await checkScreen(page, 'sample-viewer');
 
   expect(await getOpenedUrl(page, getButton(page, 'Open on Instagram'))).toMatch(

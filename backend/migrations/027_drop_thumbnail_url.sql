@@ -1,0 +1,2 @@
+-- build_image_url names every size.
+DROP FUNCTION build_thumbnail_url;
