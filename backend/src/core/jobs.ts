@@ -33,10 +33,6 @@ export async function enqueueJob(
   );
 }
 
-export async function cancelJob(db: Queryable, key: string): Promise<void> {
-  await executeSql(db, 'SELECT id FROM graphile_worker.remove_job($1)', [key]);
-}
-
 export function createWorkerLogger(logger: Logger): WorkerLogger {
   return new WorkerLogger(() => (level: string, message) => {
     if (level === 'error') logger.error(message);
