@@ -9,6 +9,7 @@ import { formatAddress, parseRecipient } from './addresses';
 import { redeemCode } from './redeemCode';
 import { sendCode } from './sendCode';
 import { signIn } from './signIn';
+import { smsRemainingGauge } from './smsAllowance';
 
 /** Published by a trigger on `sessions`. */
 const sessionEndedTopic: Topic<{ sessionId: string }> = {
@@ -41,5 +42,6 @@ export const authModule: Module = {
       address: formatAddress(await loadAddress(db, session.accountId)),
     })),
   ],
+  gauges: [smsRemainingGauge],
   topics: [sessionEndedTopic],
 };

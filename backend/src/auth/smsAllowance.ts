@@ -2,6 +2,7 @@ import { secondsInDay } from 'date-fns/constants';
 import type { Config } from '../core/config';
 import type { AppContext } from '../core/context';
 import { executeSql, type Transaction } from '../core/database';
+import type { GaugeMetric } from '../core/metrics';
 import { enforceRateLimitInTransaction, type RateLimit } from '../core/rateLimits';
 
 const EXISTING_USER_SHARE = 0.3;
@@ -25,6 +26,13 @@ const CLIENT_SMS_LIMIT = {
 } satisfies RateLimit;
 
 const REFUND_COUNTER: RateLimit = { ...DAILY_SMS_LIMIT, name: 'smsRefunds', points: 1 };
+
+export const smsRemainingGauge: GaugeMetric = {
+  name: 'crewfolk_sms_remaining',
+  help: "Text messages left in today's allowance.",
+  read: async ({ config, getRateLimiter }) =>
+    (await getRateLimiter(DAILY_SMS_LIMIT).get(DAILY_SMS_KEY))?.remainingPoints ?? config.smsDailyLimit,
+};
 
 export interface SmsGrant {
   /** What is left of the day's allowance is kept for existing users. */

@@ -1,4 +1,4 @@
-import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { getErrorMessage, reportUnexpectedError } from '@/lib/errors';
 import { AppNavigator } from '@/navigation/AppNavigator';
@@ -24,7 +24,7 @@ export function SessionGate(): ReactNode {
   if (error) {
     return (
       <Screen>
-        <EmptyState
+        <ErrorState
           icon="cloud-offline-outline"
           message={getErrorMessage(error)}
           action={{ label: 'Retry', onPress: mutate }}

@@ -28,12 +28,7 @@ export function AppNavigator(): ReactNode {
   useLiveUpdates();
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      linking={LINKING}
-      theme={theme}
-      documentTitle={{ enabled: false }}
-    >
+    <NavigationContainer ref={navigationRef} linking={LINKING} theme={theme}>
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
