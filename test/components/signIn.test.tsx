@@ -2,7 +2,9 @@ import { clearPendingSignIn, setPendingSignIn } from '@/auth/pendingSignIn';
 import { authRoutes } from '@crewfolk/contract/auth';
 import { createValidationError } from '@crewfolk/contract/errors';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { version } from '../../mobile/package.json';
+import { pressBack } from './support/device';
 import { server } from './support/memoryServer';
 import { renderApp, renderScreen } from './support/renderApp';
 
@@ -26,9 +28,9 @@ test.each([6, 8])('a code of %i digits is submitted once, on its last digit', as
   expect(server.getInputs(authRoutes.verifyCode)).toMatchObject([{ code: '7'.repeat(codeLength) }]);
 });
 
-test('the code field has the autofill hints for a code sent by mail', async () => {
+test('the code field has the autofill hint for a code sent by mail', async () => {
   const field = await requestCode();
-  expect(field.props).toMatchObject({ autoComplete: 'email-otp', textContentType: 'oneTimeCode' });
+  expect(field.props.autoComplete).toBe(Platform.select({ android: 'email-otp', ios: 'one-time-code' }));
 });
 
 test("an international domain passes under Expo's URL polyfill", async () => {
@@ -56,6 +58,15 @@ test('a code that expired while the app was closed is not asked for', async () =
   renderApp({ user: null });
   expect(await screen.findByText('Send code')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  test('Back closes the community rules at sign-in', async () => {
+    renderApp({ user: null });
+    fireEvent.press(await screen.findByText('Community rules'));
+    await pressBack();
+    expect(screen.getByText('Send code')).toBeOnTheScreen();
+  });
+}
 
 test("Settings shows the sign-in address and the app's version", async () => {
   server.setResponse(authRoutes.getAddress, { address: '+91 98765 43210' });

@@ -4,6 +4,7 @@ import { subDays } from 'date-fns';
 import type { Config } from '../core/config';
 import type { AppContext } from '../core/context';
 import { executeInBatches, executeSql, queryRows, runTransaction, type Database } from '../core/database';
+import { deleteExpiredIdempotencyKeys } from '../core/idempotency';
 import { ignoreMissingFile } from '../media/missingFiles';
 import { getIncomingDirectory } from '../media/storage';
 
@@ -60,6 +61,7 @@ export async function deleteExpiredData({ db, config }: AppContext): Promise<voi
     db,
     'DELETE FROM sessions WHERE id IN (SELECT id FROM sessions WHERE expires_at <= now() LIMIT 500)',
   );
+  await deleteExpiredIdempotencyKeys(db);
   await deleteUnfinishedAccounts(db, subDays(now, UNFINISHED_ACCOUNT_DAYS));
   await deleteUnusedUploads(db, subDays(now, UNUSED_UPLOAD_DAYS));
   await deleteStaleIncomingFiles(config, subDays(now, PARTIAL_UPLOAD_DAYS));

@@ -110,6 +110,8 @@ export async function sendCode(
     length,
   });
 
+  // A slow mail server must not hold up the other people behind this client's IP address.
+  context.releaseSlot();
   if (delivery === 'existing_users_only') {
     // Not awaited, because the gateway's delay or failure would reveal that the number has an account.
     if (shouldDeliver) void deliverCode(context, recipient, code);

@@ -88,7 +88,7 @@ export function AddressStep({ address, onChangeMethod, onSubmit }: Props): React
           )}
           <View>
             <AppText variant="detail" color="secondary" isCentered>
-              By joining, you agree to our community rules and privacy terms.
+              By joining, you agree to our rules and terms.
             </AppText>
             <View style={styles.policyLinks}>
               {[COMMUNITY_RULES, PRIVACY_TERMS].map((policy) => (

@@ -16,7 +16,7 @@ import { authRoutes, normalizeCode, type CodeDelivery } from '@crewfolk/contract
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 interface Props {
   pendingSignIn: PendingSignIn;
@@ -83,9 +83,8 @@ export function CodeStep({ pendingSignIn, onBack }: Props): ReactNode {
             name="code"
             label="Code"
             inputMode="numeric"
-            // Android has an autofill hint for each channel; iOS has one for both.
-            autoComplete={address.email ? 'email-otp' : 'sms-otp'}
-            textContentType="oneTimeCode"
+            // On Android, `one-time-code` means SMS only.
+            autoComplete={Platform.OS === 'android' && address.email ? 'email-otp' : 'one-time-code'}
             autoFocus
             onSubmitEditing={submitForm}
             style={codeLength <= MAX_LARGE_DIGITS && styles.largeDigits}
