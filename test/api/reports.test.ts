@@ -48,7 +48,9 @@ test("a report's copy of an attachment is not served", async () => {
   const threadId = await connectUsers(author, reporter);
   const { url } = await author.uploadFile(createPdf(), 'private.pdf', { threadId });
   await sendReport(reporter, 'message', await sendChatMessage(author, threadId, { attachment: { url } }));
-  const [copy] = await server.queryRows('SELECT media_id FROM report_files WHERE report_id = $1', [(await listReports())[0].id]);
+  const [copy] = await server.queryRows('SELECT media_id FROM report_files WHERE report_id = $1', [
+    (await listReports())[0].id,
+  ]);
   expect((await server.anonymous.downloadFile(`/media/${copy.media_id}`)).status).toBe(404);
 });
 

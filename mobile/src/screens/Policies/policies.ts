@@ -58,7 +58,7 @@ export const PRIVACY_TERMS: Policy = {
       heading: 'What we keep',
       paragraphs: [
         'Your e-mail address or phone number, your date of birth, and what you add: your profile, work, messages, files, connections, groups, listings, events, bookings and reports.',
-        "From Instagram we keep only your handle, the links you paste and their public previews. We remove the location from photos, videos and sound files, and your recent searches stay on your phone.",
+        'From Instagram we keep only your handle, the links you paste and their public previews. We remove the location from photos, videos and sound files, and your recent searches stay on your phone.',
       ],
     },
     {
