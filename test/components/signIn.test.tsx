@@ -8,6 +8,9 @@ import { pressBack } from './support/device';
 import { server } from './support/memoryServer';
 import { renderApp, renderScreen } from './support/renderApp';
 
+// Metro bundles this build, which uses the global `URL` where the Node build uses Node's own.
+jest.mock('joi', () => jest.requireActual('joi/dist/joi-browser.min.js'));
+
 const RECEIPT = { delivery: 'sent', codeLength: 6, expiresInMinutes: 10 };
 
 afterEach(() => act(clearPendingSignIn));
