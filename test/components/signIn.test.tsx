@@ -9,7 +9,10 @@ import { server } from './support/memoryServer';
 import { renderApp, renderScreen } from './support/renderApp';
 
 // Metro bundles this build, which uses the global `URL` where the Node build uses Node's own.
-jest.mock('joi', () => jest.requireActual('joi/dist/joi-browser.min.js'));
+jest.mock('joi', () => {
+  globalThis.self = globalThis;
+  return jest.requireActual('joi/dist/joi-browser.min.js');
+});
 
 const RECEIPT = { delivery: 'sent', codeLength: 6, expiresInMinutes: 10 };
 
