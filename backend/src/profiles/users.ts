@@ -12,6 +12,7 @@ import { PUBLIC_PROFILE_COLUMNS } from '../people/columns';
 import { changeOwnProfile } from '../people/ownProfile';
 import { deleteAgeRefusal, enforceMinimumAge } from './ageRefusals';
 import { findAddressOwnerId, lockMailbox } from './mailboxes';
+import { generalizeMinorCity } from './minorCity';
 
 export function loadUser(db: Queryable, userId: string): Promise<User> {
   return queryRow<User>(
@@ -67,6 +68,7 @@ export async function createUser(context: AppContext, accountId: string, input: 
         input.instagramHandle,
       ],
     );
+    await generalizeMinorCity(tx, user.id);
     await runHook('profileChanged', tx, { userId: user.id });
     return loadUser(tx, user.id);
   }).catch(rethrowHandleConflict);
@@ -94,6 +96,7 @@ export function updateUser(context: UserContext, changes: ProfileChanges): Promi
         avatarMediaId,
       ],
     );
+    await generalizeMinorCity(tx, viewerId);
     return loadUser(tx, viewerId);
   }).catch(rethrowHandleConflict);
 }

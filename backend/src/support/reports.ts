@@ -5,8 +5,8 @@ import type { AppContext, UserContext } from '../core/context';
 import { executeSql } from '../core/database';
 import { enforceRateLimit, type RateLimit } from '../core/rateLimits';
 import { ignoreMissingFile } from '../media/missingFiles';
-import { createMedia } from '../media/records';
-import { getMediaPaths } from '../media/storage';
+import { storeMedia } from '../media/records';
+import { getMediaPath } from '../media/storage';
 import { loadReportTarget, type ReportFile, type ReportTarget } from './reportTargets';
 
 const REPORT_LIMIT: RateLimit = {
@@ -26,14 +26,9 @@ function linkOrCopyFile(sourcePath: string, targetPath: string): Promise<void> {
 async function copyFiles(context: AppContext, files: ReportTarget['files']): Promise<ReportFile[]> {
   const copies: ReportFile[] = [];
   for (const { mediaId, label, name, mime } of files) {
-    const copy = await createMedia(context, {
-      ownerId: null,
-      name,
-      isDocument: true,
-      async writeFiles({ filePath }) {
-        await linkOrCopyFile(getMediaPaths(context.config, mediaId).filePath, filePath);
-        return mime;
-      },
+    const copy = await storeMedia(context, { ownerId: null, name }, async (targetPath) => {
+      await linkOrCopyFile(getMediaPath(context.config, mediaId), targetPath);
+      return { mime };
     }).catch(ignoreMissingFile);
     if (copy) copies.push({ mediaId: copy.id, label });
   }

@@ -11,6 +11,8 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { runAction, showError } from '@/lib/errors';
+import { describeSavedCity } from '@/lib/savedCity';
+import { showToast } from '@/store/toastStore';
 import { profileRoutes, type NewUser } from '@crewfolk/contract/profiles';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -34,7 +36,10 @@ export function OnboardingScreen(): ReactNode {
 
   async function createProfile(input: NewUser): Promise<void> {
     try {
-      await setCurrentUser(await callApi(profileRoutes.createMe, input));
+      const user = await callApi(profileRoutes.createMe, input);
+      await setCurrentUser(user);
+      const cityNote = describeSavedCity(input.city, user);
+      if (cityNote) showToast(cityNote);
     } catch (error) {
       // An earlier attempt succeeded, but its response was lost.
       if (isClientError(error) && error.code === 'profile_exists') return refreshCurrentUser();
