@@ -28,7 +28,7 @@ test('Acceptance 12: Deletion', async ({ openApp }) => {
 
   await searcherPage.goto('/');
   await searchFor(searcherPage, `@${anya.handle}`);
-  await expect(searcherPage.getByText('No creators match')).toBeVisible();
+  await expect(searcherPage.getByText(`Nobody on Crewfolk lists @${anya.handle}`)).toBeVisible();
 });
 
 test('signing in before the purge offers only to keep the account or sign out', async ({ openApp }) => {
