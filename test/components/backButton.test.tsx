@@ -9,7 +9,7 @@ import { BackHandler, Platform } from 'react-native';
 import { setUpThread, threadId } from './support/chat';
 import { getOverlays, pressBack } from './support/device';
 import { server } from './support/memoryServer';
-import { buildPerson, buildRelationship, buildSample } from './support/records';
+import { buildGroup, buildPerson, buildRelationship, buildSample } from './support/records';
 import { currentUser, renderScreen } from './support/renderApp';
 
 const sample = buildSample();
@@ -19,16 +19,7 @@ const person = buildPerson({
   thumbnail: { kind: sample.kind, url: null },
 });
 const groupId = randomUUID();
-const group = {
-  id: groupId,
-  ownerId: currentUser.id,
-  name: 'Music video',
-  coverUrl: null,
-  threadId,
-  memberCount: 1,
-  members: [{ userId: currentUser.id, role: 'owner', person: currentUser }],
-  invitees: [],
-};
+const group = buildGroup(currentUser, [], { id: groupId, threadId });
 const PARAMS = { groupId, threadId, userId: person.id };
 const PERSON_MENU = 'More options for Kabir Deshmukh';
 const exitApp = jest.spyOn(BackHandler, 'exitApp');

@@ -6,26 +6,12 @@ import { notificationRoutes } from '@crewfolk/contract/notifications';
 import { taskRoutes } from '@crewfolk/contract/tasks';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { server } from './support/memoryServer';
-import { buildPerson, TIMESTAMP } from './support/records';
+import { buildGroup, buildPerson, TIMESTAMP } from './support/records';
 import { currentUser, renderScreen } from './support/renderApp';
 
 const person = buildPerson();
 const groupId = randomUUID();
-const group = {
-  id: groupId,
-  ownerId: currentUser.id,
-  name: 'Music video',
-  coverUrl: null,
-  membersCanInvite: false,
-  membersCanUpload: true,
-  threadId: randomUUID(),
-  memberCount: 2,
-  members: [
-    { userId: currentUser.id, role: 'owner', person: currentUser },
-    { userId: person.id, role: 'member', person },
-  ],
-  invitees: [],
-};
+const group = buildGroup(currentUser, [person], { id: groupId });
 const idea = {
   id: randomUUID(),
   groupId,

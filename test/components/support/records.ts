@@ -72,3 +72,24 @@ export function buildEvent(overrides) {
     ...overrides,
   };
 }
+
+export function buildGroup(owner, otherMembers, overrides) {
+  const members = [owner, ...otherMembers].map((person) => ({
+    userId: person.id,
+    role: person === owner ? 'owner' : 'member',
+    person,
+  }));
+  return {
+    id: randomUUID(),
+    ownerId: owner.id,
+    name: 'Music video',
+    coverUrl: null,
+    membersCanInvite: false,
+    membersCanUpload: true,
+    threadId: randomUUID(),
+    memberCount: members.length,
+    members,
+    invitees: [],
+    ...overrides,
+  };
+}
