@@ -37,6 +37,10 @@ test.each([
   ['photo grapher under 5k on 14th feb', ['Photographer']],
   ['#1 DJ', ['DJ']],
   ['Punit Khanna', []],
+  ['Suraj singer', ['Singer']],
+  ['dj in Pune or Mumbai or Goa', ['DJ', 'Pune', 'Mumbai', 'Goa']],
+  ['dj in up', ['DJ', 'Uttar Pradesh']],
+  ['Shot by @kabir. Style by Meera', ['@kabir']],
   ['behind', []],
   ['call', []],
 ])('"%s" is read as %j', async (query, labels) => {
@@ -81,6 +85,8 @@ test('an unfinished word that members use is not completed to a craft', async ()
 test.each([
   ['looking for a drummer for my dance crew in Pune', 'Drummer', 'crew in Pune'],
   ['looking for a drummer in Pune', 'Drummer', 'Pune'],
+  ['jazz drummer and wedding dop in Pune', 'Drummer', 'wedding dop in Pune'],
+  ['drummer in Goa and dop in Mumbai', 'Cinematographer', 'drummer in Goa'],
   ['Pune-based drummer', 'Pune', 'drummer'],
   ['drummer based in Pune for weddings', 'Pune', 'drummer for weddings'],
   ['mujhe ek drummer chahiye thane mein', 'Thane', 'mujhe ek drummer chahiye'],

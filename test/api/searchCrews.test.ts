@@ -51,6 +51,10 @@ test.each([
   ['singer, backing vocalist and drummer', ['Singer', 'Backing vocalist', 'Drummer']],
   ['drummer dop', ['Drummer', 'Cinematographer']],
   ['Need:\nDOP\nGaffer', ['Cinematographer', 'Gaffer']],
+  ['need 2 photographers 1 videographer', ['Photographer', 'Videographer']],
+  ['Crew call 🎬 DOP 🎥 Gaffer', ['Cinematographer', 'Gaffer']],
+  ['photographer as well as videographer', ['Photographer', 'Videographer']],
+  ['dop, edtor, gaffer, dj and poet', ['Cinematographer', 'Editor', 'Gaffer', 'DJ', 'Poet']],
   ['dancer, kathak', ['Kathak dancer']],
 ])('%j asks for %j', async (query, labels) => {
   expect((await searchPeople(query)).chips.map(({ label }) => label)).toEqual(labels);

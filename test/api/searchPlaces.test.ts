@@ -67,6 +67,19 @@ describe('rings', () => {
     expect((await findHandles('dop for my cousin'))[0]).toBe('thane');
   });
 
+  test('one craft of a crew can be "near me"', async () => {
+    await setHomeCity('Lagos');
+    expect((await searchPeople('dop near me and editor in Mumbai')).items[0]).toMatchObject({
+      handle: 'lagos',
+      section: { moreQuery: 'dop near me' },
+    });
+  });
+
+  test("a word of a member's address does not displace a city", async () => {
+    await server.createUser({ city: 'Sector 62, Noida' });
+    expect((await findHandles('dop in sector 9 thane'))[0]).toBe('thane');
+  });
+
   test('"near me" without a city offers to add one', async () => {
     expect((await searchPeople('dop near me')).action).toEqual({ type: 'addCity' });
   });

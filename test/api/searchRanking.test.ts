@@ -81,7 +81,7 @@ describe('crafts', () => {
     'Looking for a drummer, a dancer or a rooftop',
     'Looking for a rooftop, a van and a good dancer',
     'Need drummer, dancer',
-    'Dancer chahiye',
+    'Dancer aur singer chahiye',
   ])('"%s" does not show a dancer', (bio) =>
     expectOrder('dancer', [{ disciplines: ['dancer'] }, { bio, disciplines: ['filmmaker'] }]),
   );
@@ -90,6 +90,7 @@ describe('crafts', () => {
     'No frills wedding drummer',
     'Looking for gigs, wedding drummer since 2010',
     'Never late. Wedding drummer',
+    'Need a wedding drummer? Call me',
   ])('"%s" shows a wedding drummer', (bio) =>
     expectOrder('wedding drummer', [{ bio }, { bio: 'Drummer' }], MUSICIAN),
   );
@@ -98,6 +99,13 @@ describe('crafts', () => {
     expectOrder('cameraman', [{ bio: 'Cameraman' }, { bio: 'DOP' }, { bio: 'Videography' }], {
       disciplines: ['filmmaker'],
     }));
+
+  test.each([
+    ['Karan', 'Karan Rao'],
+    ['Pooja', 'Puja Nair'],
+  ])('"%s singer" starts with %s', (name, displayName) =>
+    expectOrder(`${name} singer`, [{ displayName }, { city: 'Pune' }], { ...MUSICIAN, bio: 'Singer' }),
+  );
 
   test('a surname is not a craft', () =>
     expectOrder('barber in leeds', [
@@ -192,6 +200,7 @@ describe('other words', () => {
     "I don't shoot weddings",
     'Anything except weddings',
     'No birthdays or weddings',
+    'No maternity & weddings',
     'Shaadi nahi',
   ])('"%s" does not count as weddings', (bio) =>
     expectOrder('wedding photographer', [{ bio: 'Not just weddings' }, { bio }], PHOTOGRAPHER),

@@ -9,6 +9,8 @@ test.each([
   ['Bombay 🌊', ['mumbai']],
   ['Andheri West', ['mumbai/andheri']],
   ['Bandra (W), Mumbai, Maharashtra, India', ['mumbai/bandra']],
+  ['Mumbia', ['mumbai']],
+  ['Andehri West', ['mumbai/andheri']],
   ['Pune, MH', ['pune']],
   ['Delhi | Jaipur', ['delhi', 'jaipur']],
   ['Hyderabad', ['hyderabad']],

@@ -2,26 +2,29 @@ import { formatRateRange } from '@crewfolk/contract/rates';
 import type { QueryChip, TextRange } from '@crewfolk/contract/search';
 import { formatPlaces } from '../plan/rings';
 import type { Located } from '../text/tokens';
-import type { SoughtCraft } from '../understanding/description';
 import type { ParsedQuery } from '../understanding/query';
-import { removeParts, removeRequest } from './queryEditing';
+import { removeCrafts, removeParts, removeRequest } from './queryEditing';
 
 function labelParts<Value>(parts: Located<Value>[], getLabel: (value: Value) => string): Located<string>[] {
   return parts.map(({ value, start, end }) => ({ value: getLabel(value), start, end }));
 }
 
 function listLabelledParts(query: ParsedQuery): Located<string>[] {
-  const { crafts, places, negatedPlaces, isNearMe, hashtags, handles, exampleHandles, budget, links } = query;
-  const nearMeLabel = `Near ${formatPlaces(places.map(({ value }) => value))}`;
+  const { crafts, places, negatedPlaces, nearMe, hashtags, handles, exampleHandles, budget, links } = query;
+  const nearMeLabel = `Near ${formatPlaces(query.homePlaces)}`;
   // One chip for all of them: removing only the first place of a list would end the negation of the others.
   const negationLabel = `Not in ${formatPlaces(negatedPlaces.map(({ value }) => value))}`;
   const exampleLabel = `Like ${exampleHandles.map(({ value }) => `@${value}`).join(' or ')}`;
   return [
     ...labelParts(crafts, ({ label }) => label),
     ...labelParts(exampleHandles, () => exampleLabel),
-    ...labelParts(places, ({ name }) => (isNearMe ? nearMeLabel : name)),
+    ...places.map(({ value, start, end }) => ({
+      value: start === nearMe?.start ? nearMeLabel : value.name,
+      start,
+      end,
+    })),
     ...labelParts(negatedPlaces, () => negationLabel),
-    ...labelParts(budget ? [budget] : [], formatRateRange),
+    ...(budget?.ranges.map((range) => ({ ...range, value: formatRateRange(budget.value) })) ?? []),
     ...labelParts(hashtags, (hashtag) => `#${hashtag}`),
     ...labelParts(links.length > 0 ? [] : handles, (handle) => `@${handle}`),
   ];
@@ -37,25 +40,11 @@ export function listChips(query: ParsedQuery): QueryChip[] {
   return labels.map((label) => {
     const removed = parts.filter(({ value }) => value === label);
     const kept = parts.filter(({ value }) => value !== label);
+    const craft = crafts.find(({ value }) => value.label === label);
+    if (!craft) return { label, remainingQuery: removeParts(text, removed, kept) };
     // Without its only craft, the query would ask for one that it merely mentions.
-    const isOnlyCraft = crafts.length === 1 && crafts[0]?.value.label === label;
-    const remainingQuery = isOnlyCraft
-      ? removeRequest(text, [...removed, ...otherCrafts], kept)
-      : removeParts(text, removed, kept);
+    const remainingQuery =
+      crafts.length > 1 ? removeCrafts(query, [craft]) : removeRequest(text, [craft, ...otherCrafts], kept);
     return { label, remainingQuery };
   });
-}
-
-/** Returns the query for one craft of a crew, with its own words and places. */
-export function buildCraftQuery(query: ParsedQuery, craft: SoughtCraft): string {
-  const { text, crafts, otherCrafts, places, negatedPlaces, hashtags, handles } = query;
-  const removed: TextRange[] = [
-    ...crafts
-      .filter((other) => other !== craft)
-      .map(({ modifierStart, end }) => ({ start: modifierStart, end })),
-    ...places.filter(({ start }) => !craft.places.some((own) => own.start === start)),
-    ...otherCrafts,
-    ...handles,
-  ];
-  return removeParts(text, removed, [craft, ...craft.places, ...negatedPlaces, ...hashtags]);
 }

@@ -20,8 +20,8 @@ export function mergeNotices(notices: Partial<SearchNotice>[]): SearchNotice {
   };
 }
 
-export function describeMissingCity({ isNearMe, places }: ParsedQuery): Partial<SearchNotice> {
-  if (!isNearMe || places.length > 0) return {};
+export function describeMissingCity({ nearMe, places }: ParsedQuery): Partial<SearchNotice> {
+  if (!nearMe || places.length > 0) return {};
   return {
     message: "Your profile has no city, so we can't tell who is near you.",
     action: { type: 'addCity' },

@@ -2,6 +2,8 @@
 import type { TextRange } from '@crewfolk/contract/search';
 import { isCueWord } from '../text/cues';
 import { isStopWord, listWords } from '../text/tokens';
+import type { SoughtCraft } from '../understanding/description';
+import type { ParsedQuery } from '../understanding/query';
 
 /** A part of the query, or a word or separator between parts. */
 interface Fragment {
@@ -77,4 +79,21 @@ export function removeRequest(text: string, removed: TextRange[], kept: TextRang
     dropFragments(fragments, index, 1, (word) => isStopWord(word) && (isFirst || !isConnector(word)));
   }
   return joinFragments(fragments);
+}
+
+/** Removes crafts of a crew with the words and places that are only theirs, and also `otherRanges`. */
+export function removeCrafts(
+  query: ParsedQuery,
+  removedCrafts: SoughtCraft[],
+  otherRanges: TextRange[] = [],
+): string {
+  const { text, crafts, places, negatedPlaces, hashtags } = query;
+  const keptCrafts = crafts.filter((craft) => !removedCrafts.includes(craft));
+  const keptPlaces = keptCrafts.flatMap((craft) => craft.places);
+  const removed = [
+    ...removedCrafts.map(({ modifierStart, end }) => ({ start: modifierStart, end })),
+    ...places.filter(({ start }) => !keptPlaces.some((place) => place.start === start)),
+    ...otherRanges,
+  ];
+  return removeParts(text, removed, [...keptCrafts, ...keptPlaces, ...negatedPlaces, ...hashtags]);
 }

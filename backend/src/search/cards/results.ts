@@ -4,8 +4,8 @@ import type { PersonResult, ResultSection } from '@crewfolk/contract/search';
 import { decodeCursorFields, encodeCursor, PAGE_QUERY_LIMIT, PAGE_SIZE } from '../../core/pagination';
 import { planCrewCraft, planNamedPeople, planPeopleSearch, type PeoplePlanInput } from '../plan/people';
 import type { Rank } from '../postings/ranking';
-import { buildCraftQuery } from './chips';
 import { formatAlternatives } from './notice';
+import { removeCrafts } from './queryEditing';
 import type { PeopleLoader, RankedPerson } from './rankedPeople';
 
 export interface PeopleSearch extends PeoplePlanInput {
@@ -62,7 +62,9 @@ export async function loadCrew(search: PeopleSearch): Promise<PeopleResults> {
     ...crafts.map((craft) => ({ steps: planCrewCraft(search, craft), limit: RESULTS_PER_CRAFT })),
   ]);
   const craftResults = crafts.flatMap((craft, index) => {
-    const section: ResultSection = { title: craft.value.plural, moreQuery: buildCraftQuery(query, craft) };
+    const otherSought = query.crafts.filter((other) => other !== craft);
+    const moreQuery = removeCrafts(query, otherSought, [...query.otherCrafts, ...query.handles]);
+    const section: ResultSection = { title: craft.value.plural, moreQuery };
     return (peopleByCraft[index] ?? []).map(({ card }) => ({
       ...card,
       section,

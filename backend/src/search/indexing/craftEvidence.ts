@@ -10,6 +10,7 @@ import {
   type CraftPhrase,
 } from '../lexicon/crafts';
 import {
+  expandLists,
   findCueSpans,
   followsCue,
   isCueWord,
@@ -53,10 +54,22 @@ function findSoughtListEnd(tokens: Token[], craftMatches: CraftMatch[], startInd
 }
 
 function listSoughtSpans(tokens: Token[], craftMatches: CraftMatch[]): TokenSpan[] {
-  return findCueSpans('seeking', tokens).map(({ endIndex }) => ({
-    startIndex: endIndex,
-    endIndex: findSoughtListEnd(tokens, craftMatches, endIndex),
-  }));
+  // "Need a DJ? Call me" offers one.
+  const isQuestion = (index: number): boolean =>
+    tokens
+      .slice(index)
+      .find(({ separator }) => /[.!?\n]/.test(separator))
+      ?.separator.includes('?') ?? false;
+  const listsAfterCue = findCueSpans('seeking', tokens)
+    .filter(({ endIndex }) => !isQuestion(endIndex))
+    .map(({ endIndex }) => ({
+      startIndex: endIndex,
+      endIndex: findSoughtListEnd(tokens, craftMatches, endIndex),
+    }));
+  const lastItems = craftMatches.filter(({ endIndex }) => precedesCue('seekingSuffix', tokens, endIndex));
+  // In "Singer, drummer wanted" only a conjunction would make the singer part of the list.
+  const joinedItems = lastItems.filter(({ startIndex }) => followsCue('conjunction', tokens, startIndex));
+  return [...listsAfterCue, ...lastItems, ...expandLists(tokens, joinedItems, craftMatches, 1)];
 }
 
 /** Whether words such as "married to" or "former" come shortly before `tokens[index]`. */

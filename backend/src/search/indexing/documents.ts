@@ -5,7 +5,7 @@ import { listImpliedCraftIds } from '../lexicon/crafts';
 import type { Place } from '../lexicon/gazetteer';
 import { findGenreId } from '../lexicon/genres';
 import { buildTerm, buildTerms } from '../terms';
-import { isStopWord, joinHyphenatedWords, listWords, type Token } from '../text/tokens';
+import { adjoinsPrevious, isStopWord, joinHyphenatedWords, listWords, type Token } from '../text/tokens';
 import { listCraftEvidence, type CraftEvidence } from './craftEvidence';
 
 /** What profiles, listings and events have in common. */
@@ -46,8 +46,8 @@ function listCraftTerms(document: SearchDocument, places: Place[]): string[] {
 
 /** A genre can be written as two words: "music videos". */
 function listGenreIds(tokens: Token[], hashtagWords: string[]): string[] {
-  const words = tokens.flatMap(({ word, separator }, index) =>
-    /^[ -]$/.test(separator) ? [word, (tokens[index - 1]?.word ?? '') + word] : word,
+  const words = tokens.flatMap(({ word }, index) =>
+    adjoinsPrevious(tokens, index) ? [word, (tokens[index - 1]?.word ?? '') + word] : word,
   );
   return [...words, ...hashtagWords].flatMap((word) => findGenreId(word) ?? []);
 }

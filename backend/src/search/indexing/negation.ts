@@ -22,7 +22,7 @@ function listFurtherSubjects(tokens: Token[], craftMatches: CraftMatch[], index:
   const endIndex = findSubjectEnd(tokens, craftMatches, startIndex);
   if (endIndex === startIndex) return [];
   const rest = listFurtherSubjects(tokens, craftMatches, endIndex);
-  const isListed = hasConjunction || separator === '/' || (separator === ', ' && rest.length > 0);
+  const isListed = hasConjunction || /[/&+]/.test(separator) || (separator === ', ' && rest.length > 0);
   return isListed ? [{ startIndex, endIndex }, ...rest] : [];
 }
 

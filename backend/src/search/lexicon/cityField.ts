@@ -1,6 +1,7 @@
 // Reads the city field of a profile, listing, event or filter as people type it.
 import { LRUCache } from 'lru-cache';
-import { isCueWord } from '../text/cues';
+import { isCueWord, precedesCue } from '../text/cues';
+import { isEnglishWord } from '../text/english';
 import {
   coversIndex,
   getTextRange,
@@ -9,9 +10,16 @@ import {
   type Token,
   type TokenSpan,
 } from '../text/tokens';
-import { placeIndex, type Place } from './gazetteer';
-import { createUnlistedPlace, resolvePlaceMatches, type PlaceMatch } from './placeMatches';
+import { CITIES, placeIndex, type Place } from './gazetteer';
+import {
+  createUnlistedPlace,
+  resolvePlaceMatches,
+  type PlaceMatch,
+  type PlaceNameMatch,
+} from './placeMatches';
 
+const MAJOR_CITIES = new Set<Place>(CITIES.slice(0, 200));
+const MIN_CORRECTED_LENGTH = 6;
 const NAME_SEPARATOR = /^(?:[ -]?|\. ?)$/;
 
 /** Splits the field at punctuation, emoji and conjunctions. */
@@ -26,6 +34,17 @@ function listSegments(tokens: Token[]): TokenSpan[] {
   return segments;
 }
 
+/** A slip is forgiven only where an unlisted place is unlikely: in a major city, or before a word such as "West". */
+function findNameMatches(tokens: Token[]): PlaceNameMatch[] {
+  const matches = placeIndex.findMatches(tokens);
+  const word = tokens[0]?.word ?? '';
+  if (coversIndex(matches, 0) || word.length < MIN_CORRECTED_LENGTH || isEnglishWord(word)) return matches;
+  const entry = placeIndex.findByTypo(word);
+  const isLikely =
+    entry?.some(({ place }) => MAJOR_CITIES.has(place)) || precedesCue('placeSuffixWord', tokens, 1);
+  return entry && isLikely ? [{ entry, startIndex: 0, endIndex: 1, isPlural: false }, ...matches] : matches;
+}
+
 /** The field itself is context enough for an ambiguous name that stands alone, but "Fort Wayne" is not Fort. */
 function findFieldMatches(tokens: Token[]): PlaceMatch[] {
   const segments = listSegments(tokens);
@@ -35,7 +54,7 @@ function findFieldMatches(tokens: Token[]): PlaceMatch[] {
         endIndex === match.endIndex &&
         tokens.slice(startIndex, match.startIndex).every(({ word }) => isStopWord(word)),
     );
-  return resolvePlaceMatches(tokens, placeIndex.findMatches(tokens)).filter(
+  return resolvePlaceMatches(tokens, findNameMatches(tokens)).filter(
     (match) => !match.isAmbiguous || standsAlone(match),
   );
 }

@@ -1,7 +1,6 @@
 // Orders documents by the keywords that they match.
 import { buildTerm, buildTerms, matchAll, matchAny, type TermQuery } from '../terms';
-import { isEnglishWord, isFrequentWord } from '../text/english';
-import { getPhoneticKey } from '../text/phonetics';
+import { isFrequentWord } from '../text/english';
 import { listNumberForms } from '../text/tokens';
 import type { Keyword } from '../understanding/keywords';
 
@@ -21,14 +20,11 @@ function listBestSpellings({ forms, completions, corrections }: Keyword): string
 }
 
 /** The terms that stand for the keyword without being one of its spellings. */
-function listSynonymTerms({ word, forms, craft, genreId, joinedWord, modifiedCraft }: Keyword): string[] {
-  // In "laxmi singer" the unknown word may be another spelling of a name.
-  const mayBeName = modifiedCraft && !genreId && forms.length === 0 && !isEnglishWord(word);
+function listSynonymTerms({ craft, genreId, joinedWord }: Keyword): string[] {
   return [
     ...(joinedWord ? buildTerms('word', listNumberForms(joinedWord)) : []),
     ...(craft ? [buildTerm('craft', craft.id)] : []),
     ...(genreId ? [buildTerm('genre', genreId)] : []),
-    ...(mayBeName ? [buildTerm('nameSound', getPhoneticKey(word))] : []),
   ];
 }
 

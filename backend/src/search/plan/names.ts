@@ -37,6 +37,27 @@ function planSimilarNames({ words, crafts, keywords }: ParsedQuery): Step[] {
   return steps;
 }
 
+/** "Karan singer" may name a singer. So may "sydney clarke singer", but "sydney singer" names a city. */
+function planNameWithCraft({
+  words,
+  crafts: [craft],
+  keywords,
+  isFullyRecognized,
+  places,
+}: ParsedQuery): Step[] {
+  const nameWords = words.filter((word) => !craft?.words.includes(word));
+  if (!craft || nameWords.every(isEnglishWord) || (isFullyRecognized && places.length > 0)) return [];
+  const isCraft = buildTerm('craft', craft.value.id);
+  const names = [matchName(nameWords)];
+  const areUnusedWords =
+    !isFullyRecognized && keywords.every(({ forms, genreId }) => forms.length === 0 && !genreId);
+  if (areUnusedWords) names.push(matchAll(buildTerms('nameSound', nameWords.map(getPhoneticKey))));
+  return names.map((name) => ({
+    query: nameWords.length > 1 ? name : matchAll([name, isCraft]),
+    heading: null,
+  }));
+}
+
 /** Puts steps that read the query as a person's name around `descriptionSteps`. */
 export function addNameSteps(query: ParsedQuery, descriptionSteps: Step[]): Step[] {
   const { text, words, crafts, places, keywords, isFullyRecognized } = query;
@@ -46,16 +67,10 @@ export function addNameSteps(query: ParsedQuery, descriptionSteps: Step[]): Step
   if (isFullyRecognized && crafts.length + places.length <= 1 && (crafts.length > 0 || words.length === 1))
     return descriptionSteps;
 
-  // In "sydney clarke saxophone" the city is a first name.
-  const nonCraftWords = words.filter((word) => !crafts[0]?.words.includes(word));
-  const hasNameBesideCraft = crafts.length > 0 && places.length > 0 && nonCraftWords.length > 1;
   const bareHandles = /^[a-z]+$/i.test(text) ? [text.toLowerCase()] : [];
   const exactSteps = [
     ...buildSteps(bareHandles.map(matchHandle), { isExact: true }),
-    ...refineByHome(
-      query,
-      buildSteps([matchName(words), ...(hasNameBesideCraft ? [matchName(nonCraftWords)] : [])]),
-    ),
+    ...refineByHome(query, [...buildSteps([matchName(words)]), ...planNameWithCraft(query)]),
   ];
   if (isFullyRecognized) return [...exactSteps, ...descriptionSteps];
 

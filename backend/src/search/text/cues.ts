@@ -11,7 +11,7 @@ interface CueList {
 }
 
 const MAX_CUE_LENGTH = 4;
-const LIST_SEPARATOR = /[,&+/;\n•]/;
+const LIST_SEPARATOR = /[,&+/;\n•|]/;
 
 const CUE_LISTS = Object.fromEntries(
   Object.entries(cueTable).map(([name, phrases]) => {
@@ -83,10 +83,7 @@ export function findCueSpans(name: CueName, tokens: Token[]): TokenSpan[] {
 
 /** Whether a comma, a conjunction or the like comes directly before `tokens[index]`. */
 export function startsListItem(tokens: Token[], index: number): boolean {
-  return (
-    LIST_SEPARATOR.test(tokens[index]?.separator ?? '') ||
-    isCueWord('conjunction', tokens[index - 1]?.word ?? '')
-  );
+  return LIST_SEPARATOR.test(tokens[index]?.separator ?? '') || followsCue('conjunction', tokens, index);
 }
 
 /** Whether the two spans are items of one list, with at most `maxGap` words between them. */
@@ -97,4 +94,18 @@ export function areListed(tokens: Token[], first: TokenSpan, second: TokenSpan, 
     if (startsListItem(tokens, index)) return true;
   }
   return false;
+}
+
+/** Returns `anchors` and those of `spans` that a list joins to them, item by item, in the order of `spans`. */
+export function expandLists<Span extends TokenSpan>(
+  tokens: Token[],
+  anchors: Span[],
+  spans: Span[],
+  maxGap: number,
+): Span[] {
+  const items = new Set(anchors);
+  for (const item of items) {
+    for (const span of spans) if (areListed(tokens, item, span, maxGap)) items.add(span);
+  }
+  return spans.filter((span) => items.has(span));
 }

@@ -113,6 +113,12 @@ export function startsClause(tokens: Token[], index: number): boolean {
   return index <= 0 || CLAUSE_SEPARATOR.test(tokens[index]?.separator ?? '');
 }
 
+/** Whether only a space or a hyphen separates `tokens[index]` from the word before it. */
+export function adjoinsPrevious(tokens: Token[], index: number): boolean {
+  const separator = tokens[index]?.separator;
+  return index > 0 && (separator === ' ' || separator === '-');
+}
+
 export function coversIndex(spans: TokenSpan[], index: number): boolean {
   return spans.some((span) => span.startIndex <= index && index < span.endIndex);
 }

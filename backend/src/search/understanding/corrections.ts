@@ -3,6 +3,7 @@ import { craftIndex, type CraftMatch } from '../lexicon/crafts';
 import { placeIndex } from '../lexicon/gazetteer';
 import { findGenreId } from '../lexicon/genres';
 import type { PlaceNameMatch } from '../lexicon/placeMatches';
+import { areListed } from '../text/cues';
 import { isEnglishWord } from '../text/english';
 import { MIN_CORRECTION_LENGTH, type PhraseIndex, type PhraseMatch } from '../text/phraseIndex';
 import { listTranspositions } from '../text/spelling';
@@ -26,6 +27,7 @@ interface UnrecognizedWord extends WordInfo {
 
 const MAX_SHORT_QUERY_LENGTH = 4;
 const MIN_PLACE_PREFIX_LENGTH = 3;
+const MAX_NAME_LENGTH = 5;
 
 /** Looks up the word, spelt as `spelling`, together with a neighbouring word and then alone. */
 function findAroundWord<Entry>(
@@ -138,18 +140,22 @@ export function applyCorrections(tokens: Token[], exact: Recognition, wordInfos:
     if (!info || findGenreId(word) || coversIndex([...craftMatches, ...placeNameMatches], index)) continue;
     const typed = { tokens, index, word, ...info };
 
-    // Without a craft the word is likelier a name: "Punit" is not "in Pune".
+    const span = { startIndex: index, endIndex: index + 1 };
+    const isCued = hasPlaceCue(tokens, span);
+    // "Punit singer" is not in Pune, nor "Suraj singer" in Surat.
+    const mayBeName =
+      !isCued && index === 0 && word.length <= MAX_NAME_LENGTH && craftMatches[0]?.endIndex === tokens.length;
     const inflectedPlaces =
-      exact.craftMatches.length > 0 && info.townCount === 0 ? listInflectedPlaces(typed) : [];
+      exact.craftMatches.length > 0 && info.townCount === 0 && !mayBeName ? listInflectedPlaces(typed) : [];
     placeNameMatches = mergeMatches(placeNameMatches, inflectedPlaces);
     if (inflectedPlaces.length > 0 || !info.mayBeMisspelled) continue;
 
-    const isCued = hasPlaceCue(tokens, { startIndex: index, endIndex: index + 1 });
-    const craft = canAddCraft ? findCorrectedCraft(typed) : undefined;
+    const isCrewItem = craftMatches.some((match) => areListed(tokens, match, span, 1));
+    const craft = canAddCraft || isCrewItem ? findCorrectedCraft(typed) : undefined;
     const canAddPlace =
       !placeNameMatches.some(isUnambiguousName) &&
       info.townCount === 0 &&
-      (isCued || (isShortQuery && !craft && info.forms.length === 0));
+      (isCued || (isShortQuery && !craft && !mayBeName && info.forms.length === 0));
     const places = canAddPlace ? listCorrectedPlaces(typed, isCued) : [];
 
     if (places.length > 0) placeNameMatches = mergeMatches(placeNameMatches, places);

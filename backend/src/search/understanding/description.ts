@@ -16,7 +16,7 @@ import {
 } from '../text/tokens';
 import { applyCorrections, type Recognition } from './corrections';
 import { findModifierStart, listKeywords, type Keyword } from './keywords';
-import { isSelfDescription, selectCrafts } from './soughtCrafts';
+import { isAskersCraft, selectCrafts } from './soughtCrafts';
 import {
   addUnlistedPlace,
   assignPlaces,
@@ -36,13 +36,13 @@ export interface SoughtCraft extends Located<Craft> {
 
 export interface Description {
   crafts: SoughtCraft[];
-  /** Crafts that the text mentions without asking for them. */
+  /** Crafts that the text mentions without asking for them, with the words that qualify them. */
   otherCrafts: TextRange[];
   /** The places of all crafts together. */
   places: Located<Place>[];
   negatedPlaces: Located<Place>[];
-  /** The text says "near me" and names no place, so `places` holds the searcher's own, if any. */
-  isNearMe: boolean;
+  /** Where the text says "near me". The places in that range are the searcher's own. */
+  nearMe: TextRange | null;
   keywords: Keyword[];
   /** The text is only correctly spelt crafts, places and stop words. */
   isFullyRecognized: boolean;
@@ -74,7 +74,8 @@ function isCreditLabel({ tokens, credits }: Prose, { endIndex }: CraftMatch): bo
 /** "ME" can be Maine and "UP" Uttar Pradesh, but "me" is a stop word even after "near". */
 function isLowerCaseCode({ text, tokens }: Prose, match: TokenSpan): boolean {
   const { start, end } = getTextRange(tokens, match);
-  return end - start <= 2 && isStopWord(text.slice(start, end));
+  const endsQueryAfterIn = match.endIndex === tokens.length && tokens[match.startIndex - 1]?.word === 'in';
+  return end - start <= 2 && isStopWord(text.slice(start, end)) && !endsQueryAfterIn;
 }
 
 /** Settles words that are both a craft and a place: "Model Town", "in Madhubani", "madhubani artist". */
@@ -149,30 +150,39 @@ export async function parseDescription(db: Queryable, prose: Prose): Promise<Des
   );
 
   const soughtCrafts = selectCrafts(tokens, craftMatches);
-  const candidates = addUnlistedPlace(text, tokens, placeMatches, wordInfos);
-  const selectAmong = (matches: PlaceMatch[]): PlaceMatch[] =>
-    selectPlaces(matches, { tokens, craftMatches, wordInfos });
-  const namedPlaces =
+  const [nearMeSpan] = nearMeSpans;
+  const ownPlaces = nearMeSpan
+    ? homePlaces.map((place) => ({ ...nearMeSpan, place, isAmbiguous: false }))
+    : [];
+  const candidates = [...addUnlistedPlace(text, tokens, placeMatches, wordInfos), ...ownPlaces];
+  // "Local singers in Pune" means Pune.
+  function selectAmong(matches: PlaceMatch[]): PlaceMatch[] {
+    const namedMatches = matches.filter((match) => !ownPlaces.includes(match));
+    const selected = selectPlaces(namedMatches, { tokens, craftMatches, wordInfos });
+    return selected.length > 0 ? selected : matches.filter((match) => ownPlaces.includes(match));
+  }
+  const placesByCraft =
     soughtCrafts.length > 1 ? assignPlaces(soughtCrafts, candidates, selectAmong) : [selectAmong(candidates)];
-  const allNamedPlaces = [...new Set(namedPlaces.flat())];
-  const nearMeSpan = allNamedPlaces.length === 0 ? nearMeSpans[0] : undefined;
-  const ownPlaces = nearMeSpan && homePlaces.map((place) => ({ ...nearMeSpan, place, isAmbiguous: false }));
+  const soughtPlaces = [...new Set(placesByCraft.flat())];
   const locatePlaces = (matches: PlaceMatch[]): Located<Place>[] =>
     matches.map((match) => locatePlace(tokens, match));
 
-  const placeSpans = [...allNamedPlaces, ...negatedPlaces, ...nearMeSpans];
-  const excludedSpans = [...placeSpans, ...craftMatches.filter((match) => isSelfDescription(tokens, match))];
+  const placeSpans = [...soughtPlaces, ...negatedPlaces, ...nearMeSpans];
+  const partSpans = [...placeSpans, ...soughtCrafts];
+  const excludedSpans = [...placeSpans, ...craftMatches.filter((match) => isAskersCraft(tokens, match))];
   return {
     crafts: soughtCrafts.map((match, index) => ({
-      ...locateCraft(tokens, match, [...placeSpans, ...soughtCrafts]),
-      places: locatePlaces(ownPlaces ?? namedPlaces[index] ?? []),
+      ...locateCraft(tokens, match, partSpans),
+      places: locatePlaces(placesByCraft[index] ?? []),
     })),
     otherCrafts: craftMatches
       .filter((match) => !soughtCrafts.includes(match))
-      .map((match) => getTextRange(tokens, match)),
-    places: locatePlaces(ownPlaces ?? allNamedPlaces),
+      .map((match) =>
+        getTextRange(tokens, { ...match, startIndex: findModifierStart(tokens, match, partSpans) }),
+      ),
+    places: locatePlaces(soughtPlaces),
     negatedPlaces: locatePlaces(negatedPlaces),
-    isNearMe: nearMeSpan !== undefined,
+    nearMe: nearMeSpan ? getTextRange(tokens, nearMeSpan) : null,
     keywords: listKeywords(tokens, wordInfos, { craftMatches, soughtCrafts, excludedSpans }),
     isFullyRecognized: unrecognizedWords.length === 0 && soughtCrafts.length + placeSpans.length > 0,
   };

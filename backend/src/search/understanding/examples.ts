@@ -1,4 +1,4 @@
-import { findCueEnd, skipCueBackward } from '../text/cues';
+import { findCueEnd, isCueWord, skipCueBackward } from '../text/cues';
 import { tokenizeText, type Located } from '../text/tokens';
 
 const MAX_EXAMPLE_COUNT = 3;
@@ -14,8 +14,17 @@ export function findExampleHandles(prose: string, handles: Located<string>[]): L
 
   const indexBefore = tokens.filter(({ end }) => end <= first.start).length;
   const indexAfter = tokens.filter(({ start }) => start < last.end).length;
-  const cueStart = skipCueBackward('similarity', tokens.slice(0, indexBefore), indexBefore);
-  const cueEnd = findCueEnd('similaritySuffix', tokens, indexAfter);
+  if (!tokens.slice(indexBefore, indexAfter).every(({ word }) => isCueWord('conjunction', word))) return [];
+
+  // The handles are blanked out, so any other character here is punctuation between them and the cue.
+  const isBlank = (start: number | undefined, end: number | undefined): boolean =>
+    !/[^ ]/.test(prose.slice(start, end));
+  const cueStart = isBlank(tokens[indexBefore - 1]?.end, first.start)
+    ? skipCueBackward('similarity', tokens.slice(0, indexBefore), indexBefore)
+    : indexBefore;
+  const cueEnd = isBlank(last.end, tokens[indexAfter]?.start)
+    ? findCueEnd('similaritySuffix', tokens, indexAfter)
+    : indexAfter;
   if (cueStart === indexBefore && cueEnd === indexAfter) return [];
 
   const start = Math.min(first.start, tokens[cueStart]?.start ?? first.start);

@@ -1,7 +1,7 @@
 import type { Craft, CraftMatch } from '../lexicon/crafts';
 import { findGenreId } from '../lexicon/genres';
 import { isEnglishWord } from '../text/english';
-import { coversIndex, isStopWord, type Token, type TokenSpan } from '../text/tokens';
+import { adjoinsPrevious, coversIndex, isStopWord, type Token, type TokenSpan } from '../text/tokens';
 import { hasPlaceCue } from './soughtPlaces';
 import type { WordInfo, WordInfos } from './vocabulary';
 
@@ -39,7 +39,7 @@ export function findModifierStart(
 ): number {
   let index = startIndex;
   const isModifier = (token: Token | undefined): boolean => token !== undefined && !isStopWord(token.word);
-  while (/^[ -]$/.test(tokens[index]?.separator ?? '') && isModifier(tokens[index - 1])) {
+  while (adjoinsPrevious(tokens, index) && isModifier(tokens[index - 1])) {
     if (coversIndex(otherSpans, index - 1)) break;
     index -= 1;
   }
@@ -49,7 +49,7 @@ export function findModifierStart(
 /** Returns the word that `tokens[index]` and the token before it may be two parts of. */
 function joinWithPrevious(tokens: Token[], index: number, wordInfos: WordInfos): string | null {
   const [previous, token] = [tokens[index - 1], tokens[index]];
-  if (!previous || !token || !/^[ -]$/.test(token.separator)) return null;
+  if (!previous || !token || !adjoinsPrevious(tokens, index)) return null;
   const joinedWord = previous.word + token.word;
   if (token.separator === '-' || findGenreId(joinedWord)) return joinedWord;
 

@@ -1,5 +1,6 @@
 import type { Link } from '@crewfolk/contract/instagram/links';
 import type { RateRange } from '@crewfolk/contract/rates';
+import type { TextRange } from '@crewfolk/contract/search';
 import { normalizeTypedText } from '@crewfolk/contract/text';
 import type { Queryable } from '../../core/database';
 import { parseCityField } from '../lexicon/cityField';
@@ -22,7 +23,7 @@ export interface ParsedQuery extends Description {
   typedHandle: string | null;
   /** The handles of "like @x". */
   exampleHandles: Located<string>[];
-  budget: Located<RateRange> | null;
+  budget: { value: RateRange; ranges: TextRange[] } | null;
   /** The places of the searcher's city field. */
   homePlaces: Place[];
   /** Every word of the prose, for matching a name. */
@@ -74,7 +75,7 @@ export async function parseQuery(
     handles,
     typedHandle: isPasted ? null : (handles.at(-1)?.value ?? findBareHandle(text)),
     exampleHandles,
-    budget: budgets[0] ?? null,
+    budget: budgets[0] ? { value: budgets[0].value, ranges: budgets } : null,
     homePlaces,
     words: tokens.map(({ word }) => word),
   };

@@ -1,7 +1,7 @@
 // A brief can mention several crafts. These rules pick the ones that it asks for.
 import { isKindOf, type CraftMatch } from '../lexicon/crafts';
-import { areListed, followsCue, isCueWord, precedesCue, skipCueBackward } from '../text/cues';
-import { startsClause, type Token } from '../text/tokens';
+import { areListed, expandLists, followsCue, isCueWord, precedesCue, skipCueBackward } from '../text/cues';
+import { adjoinsPrevious, startsClause, type Token } from '../text/tokens';
 
 /** Applies each filter in turn, skipping any that would leave nothing. */
 function narrowMatches(matches: CraftMatch[], filters: ((match: CraftMatch) => boolean)[]): CraftMatch[] {
@@ -23,7 +23,7 @@ function findRequestIndex(tokens: Token[]): number {
 }
 
 /** Whether the match is the asker's own craft, in a brief that asks for someone. */
-export function isSelfDescription(tokens: Token[], match: CraftMatch): boolean {
+export function isAskersCraft(tokens: Token[], match: CraftMatch): boolean {
   const requestIndex = tokens.findIndex(
     ({ word }) => isCueWord('request', word) || isCueWord('seekingSuffix', word),
   );
@@ -42,7 +42,10 @@ function describesJob(tokens: Token[], match: CraftMatch, matches: CraftMatch[])
   return (
     precedesCue('jobContextSuffix', tokens, match.endIndex) ||
     listPhraseStarts(tokens, match).some(
-      (index) => followsCue('jobContext', tokens, index) && !followsCue('seeking', tokens, index),
+      (index) =>
+        followsCue('jobContext', tokens, index) &&
+        !followsCue('seeking', tokens, index) &&
+        !followsCue('conjunction', tokens, index),
     )
   );
 }
@@ -53,7 +56,7 @@ function namesPerson(tokens: Token[], match: CraftMatch): boolean {
 }
 
 function areAdjacent(tokens: Token[], first: CraftMatch, second: CraftMatch): boolean {
-  return first.endIndex === second.startIndex && /^[ -]$/.test(tokens[second.startIndex]?.separator ?? '');
+  return first.endIndex === second.startIndex && adjoinsPrevious(tokens, second.startIndex);
 }
 
 /** In "dance photography" the first craft only qualifies the second. */
@@ -82,7 +85,7 @@ function narrowDiscipline(match: CraftMatch, matches: CraftMatch[]): CraftMatch 
 export function selectCrafts(tokens: Token[], matches: CraftMatch[]): CraftMatch[] {
   const requestIndex = findRequestIndex(tokens);
   const sought = narrowMatches(
-    matches.filter((match) => !isSelfDescription(tokens, match)),
+    matches.filter((match) => !isAskersCraft(tokens, match)),
     [(match) => !describesJob(tokens, match, matches)],
   );
   const anchors = narrowMatches(sought, [
@@ -91,19 +94,8 @@ export function selectCrafts(tokens: Token[], matches: CraftMatch[]): CraftMatch
     (match) => sought.length > 2 || !qualifiesNextCraft(tokens, match, sought),
   ]).filter((match, index) => namesPerson(tokens, match) || index === 0);
 
-  // A list goes on from item to item: "dop, editing and colour grading".
-  const listed = new Set(anchors);
-  for (const item of listed) {
-    for (const match of sought) if (areListed(tokens, item, match, 1)) listed.add(match);
-  }
-  const candidates = sought
-    .filter((match) => listed.has(match))
-    .filter((match, _index, all) => !all.some((other) => isRestatedBy(tokens, match, other)));
-
-  const [first, second] = candidates;
-  if (!first) return [];
-  const isCrew =
-    candidates.length > 2 ||
-    (second && (areListed(tokens, first, second, Infinity) || areAdjacent(tokens, first, second)));
-  return isCrew ? candidates : [narrowDiscipline(first, sought)];
+  const candidates = expandLists(tokens, anchors, sought, 1).filter(
+    (match, _index, all) => !all.some((other) => isRestatedBy(tokens, match, other)),
+  );
+  return candidates.length > 1 ? candidates : candidates.map((match) => narrowDiscipline(match, sought));
 }

@@ -2,7 +2,7 @@
 import { createUnlistedPlace, type PlaceMatch } from '../lexicon/placeMatches';
 import { areListed, followsCue, isCueWord, precedesCue, skipCueBackward, skipCueForward } from '../text/cues';
 import { isEnglishWord, isFrequentWord } from '../text/english';
-import { coversIndex, isStopWord, type Token, type TokenSpan } from '../text/tokens';
+import { adjoinsPrevious, coversIndex, isStopWord, type Token, type TokenSpan } from '../text/tokens';
 import type { WordInfos } from './vocabulary';
 
 interface PlaceContext {
@@ -84,11 +84,10 @@ export function selectPlaces(matches: PlaceMatch[], context: PlaceContext): Plac
   const destinations = matches.filter(({ startIndex }) => !followsCue('placeOrigin', tokens, startIndex));
   const cued = destinations.filter((match) => hasPlaceCue(tokens, match));
   const isSettled = (match: PlaceMatch): boolean => isSettledWithoutCue(match, context);
-  const isListed = (match: PlaceMatch): boolean =>
-    cued.some((anchor) => areListed(tokens, anchor, match, 2)) && isSettled(match);
+  const listable = destinations.filter((match) => cued.includes(match) || isSettled(match));
 
   const preferences = [
-    destinations.filter((match) => cued.includes(match) || isListed(match)),
+    expandLists(tokens, cued, listable, 2),
     destinations.filter(isSettled),
     matches.filter(isSettled),
   ];
@@ -100,10 +99,11 @@ function findTownSpan(tokens: Token[], wordInfos: WordInfos, matches: PlaceMatch
   const isTownWord = (index: number): boolean =>
     getTownShare(tokens[index], wordInfos) > 0 && !coversIndex(matches, index);
   const findEnd = (index: number): number =>
-    isTownWord(index) && /^[ -]$/.test(tokens[index]?.separator ?? '') ? findEnd(index + 1) : index;
+    isTownWord(index) && adjoinsPrevious(tokens, index) ? findEnd(index + 1) : index;
 
   for (const [startIndex, token] of tokens.entries()) {
-    if (!isTownWord(startIndex) || /^\d/.test(token.word)) continue;
+    if (!isTownWord(startIndex) || /^\d/.test(token.word) || isCueWord('placeSuffixWord', token.word))
+      continue;
     const span = { startIndex, endIndex: findEnd(startIndex + 1) };
     // "New" or "south" alone is never a town.
     const isName = !isFrequentWord(token.word) || span.endIndex > startIndex + 1;
@@ -123,6 +123,8 @@ export function addUnlistedPlace(
   const span = findTownSpan(tokens, wordInfos, matches);
   if (!span) return matches;
   const area = matches.find(({ startIndex }) => startIndex === span.endIndex);
+  const displacesPlace = !area && matches.some((match) => !match.isAmbiguous && !hasPlaceCue(tokens, match));
+  if (displacesPlace) return matches;
   const place = createUnlistedPlace(text, tokens.slice(span.startIndex, span.endIndex), area?.place);
   const town = { place, startIndex: span.startIndex, endIndex: (area ?? span).endIndex, isAmbiguous: false };
   return [...matches.filter((match) => match !== area), town].sort(
