@@ -1,7 +1,7 @@
 -- The statements that create the public schema, in an order in which they can run.
 WITH relations AS (
   SELECT oid, relname, relkind, reltype FROM pg_class
-  WHERE relnamespace = 'public'::regnamespace AND relkind IN ('r', 'v') AND relname <> 'pgmigrations'
+  WHERE relnamespace = 'public'::regnamespace AND relkind IN ('r', 'v') AND relname <> 'migrations'
 ), table_elements AS (
   SELECT attrelid AS table_id, attnum AS position, concat_ws(' ',
     quote_ident(attname), format_type(atttypid, atttypmod),

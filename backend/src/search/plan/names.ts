@@ -52,10 +52,11 @@ function planNameWithCraft({
   const areUnusedWords =
     !isFullyRecognized && keywords.every(({ forms, genreId }) => forms.length === 0 && !genreId);
   if (areUnusedWords) names.push(matchAll(buildTerms('nameSound', nameWords.map(getPhoneticKey))));
-  return names.map((name) => ({
-    query: nameWords.length > 1 ? name : matchAll([name, isCraft]),
-    heading: null,
-  }));
+  const conditions = [
+    ...names.map((name) => matchAll([name, isCraft])),
+    ...(nameWords.length > 1 ? names : []),
+  ];
+  return conditions.map((condition) => ({ query: condition, heading: null }));
 }
 
 /** Puts steps that read the query as a person's name around `descriptionSteps`. */
@@ -64,8 +65,7 @@ export function addNameSteps(query: ParsedQuery, descriptionSteps: Step[]): Step
   if (words.length === 0 || words.length > MAX_NAME_WORD_COUNT) return descriptionSteps;
   if (crafts.length > 0 && places.length > 0 && words.some(isStopWord)) return descriptionSteps;
   // "Austin Barber" may be a name, but a craft or a place alone is taken as one.
-  if (isFullyRecognized && crafts.length + places.length <= 1 && (crafts.length > 0 || words.length === 1))
-    return descriptionSteps;
+  if (isFullyRecognized && words.length <= (crafts[0]?.words.length ?? 1)) return descriptionSteps;
 
   const bareHandles = /^[a-z]+$/i.test(text) ? [text.toLowerCase()] : [];
   const exactSteps = [

@@ -144,7 +144,7 @@ export function applyCorrections(tokens: Token[], exact: Recognition, wordInfos:
     const isCued = hasPlaceCue(tokens, span);
     // "Punit singer" is not in Pune, nor "Suraj singer" in Surat.
     const mayBeName =
-      !isCued && index === 0 && word.length <= MAX_NAME_LENGTH && craftMatches[0]?.endIndex === tokens.length;
+      !isCued && word.length <= MAX_NAME_LENGTH && tokens.length > 1 && !coversIndex(craftMatches, index - 1);
     const inflectedPlaces =
       exact.craftMatches.length > 0 && info.townCount === 0 && !mayBeName ? listInflectedPlaces(typed) : [];
     placeNameMatches = mergeMatches(placeNameMatches, inflectedPlaces);

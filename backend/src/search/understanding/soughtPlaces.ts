@@ -1,6 +1,13 @@
 // A brief can mention several places. These rules pick the ones that it asks for and those that it rules out.
 import { createUnlistedPlace, type PlaceMatch } from '../lexicon/placeMatches';
-import { areListed, followsCue, isCueWord, precedesCue, skipCueBackward, skipCueForward } from '../text/cues';
+import {
+  expandLists,
+  followsCue,
+  isCueWord,
+  precedesCue,
+  skipCueBackward,
+  skipCueForward,
+} from '../text/cues';
 import { isEnglishWord, isFrequentWord } from '../text/english';
 import { adjoinsPrevious, coversIndex, isStopWord, type Token, type TokenSpan } from '../text/tokens';
 import type { WordInfos } from './vocabulary';
