@@ -2,8 +2,10 @@ import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { dumpMigratedSchema, dumpSchema, SCHEMA_PATH } from '../../dev/schema/dumpSchema';
 
-// Both are dumped by the same server, so its version's formatting does not matter.
+/** Loads and dumps the schema again, so the formatting of the server that first dumped it does not matter. */
+const normalizeSchema = (schema) => dumpSchema((client) => client.query(schema));
+
 test('schema.sql creates what the migrations do; `npm run schema` updates it', async () => {
-  const loadedSchema = await dumpSchema((client) => client.query(readFileSync(SCHEMA_PATH, 'utf8')));
-  expect(loadedSchema).toBe(await dumpMigratedSchema());
+  const migratedSchema = await normalizeSchema(await dumpMigratedSchema());
+  expect(await normalizeSchema(readFileSync(SCHEMA_PATH, 'utf8'))).toBe(migratedSchema);
 });
