@@ -94,7 +94,7 @@ test('denied photo access shows an explanation and a Settings button', async ({ 
   await page.evaluate(() => localStorage.setItem('dev:photoAccess', 'denied'));
   await getButton(page, 'Photo or video').click();
   await expect(
-    getButton(page.getByRole('dialog', { name: 'Allow access to your photos' }), 'Open Settings'),
+    getButton(page.getByRole('dialog', { name: 'Photo access is off' }), 'Open Settings'),
   ).toBeVisible();
 });
 

@@ -1,3 +1,4 @@
+import { createVideoPoster } from '@/lib/videos';
 import { getServices, type LocalFile } from '@/services/services';
 import {
   createFileTooLargeError,
@@ -6,19 +7,22 @@ import {
   type UploadedMedia,
   type UploadInput,
 } from '@crewfolk/contract/media';
+import { UPLOAD_TIMEOUT_MS } from '@crewfolk/contract/route';
 import { callApi } from './client';
 
-export type ReportProgress = (fraction: number) => void;
+export interface UploadTask {
+  signal: AbortSignal;
+  onProgress: (fraction: number) => void;
+}
 
-// Enough for 25 MB on a slow mobile connection.
-const UPLOAD_TIMEOUT_MS = 10 * 60_000;
+const isTooLarge = (file: LocalFile): boolean => (file.sizeBytes ?? 0) > MAX_UPLOAD_BYTES;
 
 export async function uploadFile(
   file: LocalFile,
-  reportProgress?: ReportProgress,
+  { signal, onProgress }: Partial<UploadTask>,
   params?: UploadInput,
 ): Promise<UploadedMedia> {
-  if ((file.sizeBytes ?? 0) > MAX_UPLOAD_BYTES) throw createFileTooLargeError();
+  if (isTooLarge(file)) throw createFileTooLargeError();
   const data = new FormData();
   data.append('file', await getServices().createFormPart(file));
   return callApi(
@@ -27,8 +31,20 @@ export async function uploadFile(
     {
       params,
       data,
+      signal,
       timeout: UPLOAD_TIMEOUT_MS,
-      onUploadProgress: ({ progress = 0 }) => reportProgress?.(progress),
+      onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
     },
   );
+}
+
+/** Returns the URL of a video's poster, or `undefined` for any other file and for a video that has none. */
+export async function uploadPoster(
+  file: LocalFile,
+  { signal }: UploadTask,
+  threadId?: string,
+): Promise<string | undefined> {
+  if (!file.mime.startsWith('video/') || isTooLarge(file)) return undefined;
+  const poster = await createVideoPoster(file);
+  return poster ? (await uploadFile(poster, { signal }, { threadId })).url : undefined;
 }

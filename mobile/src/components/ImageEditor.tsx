@@ -1,7 +1,6 @@
 import { uploadFile } from '@/api/upload';
 import { runAction } from '@/lib/errors';
-import { pickFromGallery } from '@/lib/pickers';
-import { startUpload } from '@/store/uploadStore';
+import { uploadFromGallery } from '@/lib/pickers';
 import { SPACING } from '@/theme/layout';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,13 +21,14 @@ interface Props {
 
 /** Adds, replaces or removes a single image, and saves it at once. */
 export function ImageEditor({ noun, uploadScope, hasImage, onSave, children }: Props): ReactNode {
-  async function chooseImage(): Promise<void> {
-    const [file] = await pickFromGallery();
-    if (!file) return;
-    startUpload({
+  function chooseImage(): Promise<void> {
+    return uploadFromGallery({
       scope: uploadScope,
-      name: file.name,
-      run: async (reportProgress) => onSave((await uploadFile(file, reportProgress)).url),
+      isSingle: true,
+      async transfer(file, task) {
+        const { url } = await uploadFile(file, task);
+        return () => onSave(url);
+      },
     });
   }
 

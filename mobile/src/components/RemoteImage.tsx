@@ -3,22 +3,29 @@ import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-interface Props extends Pick<ImageProps, 'contentFit' | 'accessibilityLabel'> {
+interface Props extends Pick<
+  ImageProps,
+  'contentFit' | 'accessibilityLabel' | 'allowDownscaling' | 'onError'
+> {
   /** A media path from the API. */
   url: string;
+  thumbHash?: string | null;
 }
 
-/** Fills its parent, which shows through until the image has loaded. */
-export function RemoteImage({ url, contentFit = 'cover', accessibilityLabel = '' }: Props): ReactNode {
+/** Fills its parent. Until the image has loaded it shows `thumbHash`, or the parent shows through. */
+export function RemoteImage({ url, thumbHash, contentFit = 'cover', ...imageProps }: Props): ReactNode {
   // A signed URL's query string changes while its content does not.
   const [cacheKey] = url.split('?');
   return (
     <Image
       source={{ uri: resolveMediaUrl(url), cacheKey }}
       recyclingKey={cacheKey}
+      placeholder={thumbHash ? { thumbhash: thumbHash } : null}
       contentFit={contentFit}
-      accessibilityLabel={accessibilityLabel}
+      placeholderContentFit={contentFit}
+      accessibilityLabel=""
       style={StyleSheet.absoluteFill}
+      {...imageProps}
     />
   );
 }

@@ -1,12 +1,10 @@
 import { assertOnline, callApi } from '@/api/client';
 import { getQueryKey, invalidateRoute, queryClient } from '@/api/queryClient';
 import { useSocketEvent } from '@/api/socket';
-import { uploadFile } from '@/api/upload';
-import { reportUnexpectedError, showError } from '@/lib/errors';
-import { createVideoPoster } from '@/lib/images';
-import type { LocalFile } from '@/services/services';
+import { uploadFile, uploadPoster } from '@/api/upload';
+import { showError } from '@/lib/errors';
 import { useSessionStore } from '@/store/sessionStore';
-import { startUpload } from '@/store/uploadStore';
+import type { UploadTarget } from '@/store/uploadStore';
 import { profileRoutes, type Profile } from '@crewfolk/contract/profiles';
 import {
   sampleRoutes,
@@ -15,8 +13,6 @@ import {
   type WorkSample,
 } from '@crewfolk/contract/samples';
 import { useMutation } from '@tanstack/react-query';
-
-export const SAMPLE_UPLOAD_SCOPE = 'samples';
 
 const REORDER_MUTATION_KEY = [sampleRoutes.reorder.path];
 
@@ -89,28 +85,12 @@ export function useReorderSamples(): (samples: WorkSample[]) => void {
   }).mutate;
 }
 
-/** A video without a poster gets a plain play tile, so a failure here does not fail the upload. */
-async function uploadPoster(video: LocalFile): Promise<string | null> {
-  try {
-    const poster = await createVideoPoster(video);
-    return poster && (await uploadFile(poster)).url;
-  } catch (error) {
-    reportUnexpectedError(error);
-    return null;
-  }
-}
-
-export function startSampleUpload(file: LocalFile): void {
-  // Kept across retries: the server adds one sample per URL, so a lost response cannot duplicate it.
-  let url: string | undefined;
-  let coverUrl: string | null = null;
-  startUpload({
-    scope: SAMPLE_UPLOAD_SCOPE,
-    name: file.name,
-    async run(reportProgress) {
-      url ??= (await uploadFile(file, reportProgress)).url;
-      if (file.mime.startsWith('video/')) coverUrl ??= await uploadPoster(file);
-      storeSavedSamples([await callApi(sampleRoutes.addUpload, { url, coverUrl })]);
-    },
-  });
-}
+export const SAMPLE_UPLOAD_TARGET: UploadTarget = {
+  scope: 'samples',
+  async transfer(file, task) {
+    const coverUrl = await uploadPoster(file, task);
+    const { url } = await uploadFile(file, task);
+    // The server adds one sample per URL, so a retry after a lost response cannot duplicate it.
+    return async () => storeSavedSamples([await callApi(sampleRoutes.addUpload, { url, coverUrl })]);
+  },
+};

@@ -1,65 +1,68 @@
-import { showConfirmation } from '@/components/overlays/ConfirmDialog';
-import { getServices, type LocalFile } from '@/services/services';
+import { showPhotoAccessDialog } from '@/components/media/PhotoAccessDialog';
+import { getServices } from '@/services/services';
+import { registerSessionCleanup } from '@/store/sessionStore';
+import { setPickerScope, startUpload, type PickedFile, type UploadTarget } from '@/store/uploadStore';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync, VideoExportPreset, type ImagePickerAsset } from 'expo-image-picker';
 import { runAction } from './errors';
-import { resizeImage } from './images';
+import { prepareImage } from './images';
+import { prepareVideo } from './videos';
 
 interface GalleryOptions {
   allowsVideos?: boolean;
   maxCount?: number;
 }
 
-function explainDeniedAccess(): void {
-  showConfirmation({
-    title: 'Allow access to your photos',
-    message:
-      'Crewfolk needs access so that you can choose pictures and videos. It only sees the ones you pick.',
-    confirmLabel: 'Open Settings',
-    onConfirm: () => runAction(getServices().openSettings),
-  });
-}
+let hasChosenWithoutAccess = false;
+registerSessionCleanup(() => {
+  hasChosenWithoutAccess = false;
+});
 
-async function prepareAsset(asset: ImagePickerAsset): Promise<LocalFile> {
-  const isVideo = asset.type === 'video';
+function convertAsset({ type, uri, width, height, ...asset }: ImagePickerAsset): PickedFile {
+  const isVideo = type === 'video';
   const name = asset.fileName ?? (isVideo ? 'video.mp4' : 'photo.jpg');
   const mime = asset.mimeType ?? (isVideo ? 'video/mp4' : 'image/jpeg');
-  const original = { uri: asset.uri, name, mime, sizeBytes: asset.fileSize };
-  // Resizing would drop a GIF's animation.
-  if (isVideo || mime === 'image/gif') return original;
-  // The original of an unreadable picture is sent, so the server's reason shows and the other files go on.
-  return resizeImage(asset.uri, asset, name).catch(() => original);
+  const original = { uri, name, mime, sizeBytes: asset.fileSize };
+  return {
+    name,
+    prepare: (task) =>
+      isVideo ? prepareVideo(original, asset.duration, task) : prepareImage(original, { width, height }),
+  };
 }
 
-/** Returns no files if the user cancels or denies access. */
-export async function pickFromGallery({ allowsVideos = false, maxCount = 1 }: GalleryOptions = {}): Promise<
-  LocalFile[]
-> {
-  if (!(await getServices().requestPhotoAccess())) {
-    explainDeniedAccess();
-    return [];
-  }
+async function openGallery(
+  target: UploadTarget,
+  { allowsVideos = false, maxCount = 1 }: GalleryOptions,
+): Promise<void> {
+  setPickerScope(target.scope);
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: allowsVideos ? ['images', 'videos'] : ['images'],
     allowsMultipleSelection: maxCount > 1,
     selectionLimit: maxCount,
-    // On iOS this keeps clips small and playable on every phone.
+    orderedSelection: true,
+    // On iOS this converts HEVC and HDR clips to a format that every phone plays.
     videoExportPreset: VideoExportPreset.H264_1280x720,
-  });
-
-  // One at a time, because each decoded photo takes tens of megabytes.
-  const files: LocalFile[] = [];
-  for (const asset of assets ?? []) files.push(await prepareAsset(asset));
-  return files;
+  }).finally(() => setPickerScope(null));
+  for (const asset of assets ?? []) startUpload(convertAsset(asset), target);
 }
 
-export async function pickDocument(mimePatterns: string[]): Promise<LocalFile | null> {
+/** Opens the system's photo picker and uploads what the user chooses. */
+export async function uploadFromGallery(target: UploadTarget, options: GalleryOptions = {}): Promise<void> {
+  if (hasChosenWithoutAccess || (await getServices().requestPhotoAccess())) {
+    return openGallery(target, options);
+  }
+  // The picker runs outside the app's process, so it works without the permission.
+  showPhotoAccessDialog(() => {
+    hasChosenWithoutAccess = true;
+    runAction(() => openGallery(target, options));
+  });
+}
+
+/** Opens the system's file picker and uploads the chosen file unchanged. */
+export async function uploadFromFiles(target: UploadTarget, mimePatterns: string[]): Promise<void> {
   const asset = (await getDocumentAsync({ type: mimePatterns })).assets?.[0];
-  if (!asset) return null;
-  return {
-    uri: asset.uri,
-    name: asset.name,
-    mime: asset.mimeType || 'application/octet-stream',
-    sizeBytes: asset.size,
-  };
+  if (!asset) return;
+  const { uri, name, mimeType, size } = asset;
+  const file = { uri, name, mime: mimeType || 'application/octet-stream', sizeBytes: size };
+  startUpload({ name, prepare: () => Promise.resolve(file) }, target);
 }

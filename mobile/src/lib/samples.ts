@@ -1,5 +1,6 @@
 import type { IconName } from '@/components/Icon';
 import type { SampleKind, WorkSample } from '@crewfolk/contract/samples';
+import { getPlayback, type MediaItem } from './media';
 
 /** What the sample is, for example "Instagram reel". */
 export function getSampleType({ kind, preview, file }: WorkSample): { label: string; icon: IconName } {
@@ -11,9 +12,13 @@ export function getSampleType({ kind, preview, file }: WorkSample): { label: str
     : { label: 'PDF', icon: 'document-text-outline' };
 }
 
-/** A reel's thumbnail gets the play badge. */
-export function getThumbnailKind({ kind, preview }: WorkSample): SampleKind {
-  return preview?.kind === 'reel' ? 'video' : kind;
+/** Returns `Thumbnail`'s props. A reel gets the play badge. */
+export function getThumbnailProps({ kind, preview, thumbnailUrl, image }: WorkSample): {
+  kind: SampleKind;
+  url: string | null;
+  thumbHash?: string;
+} {
+  return { kind: preview?.kind === 'reel' ? 'video' : kind, url: thumbnailUrl, thumbHash: image?.thumbHash };
 }
 
 export function getSampleTitle(sample: WorkSample): string {
@@ -25,4 +30,10 @@ export function getSampleTitle(sample: WorkSample): string {
 export function getSampleCredit({ preview }: WorkSample): string | null {
   if (!preview?.authorHandle) return null;
   return `${preview.kind === 'reel' ? 'Reel' : 'Post'} by @${preview.authorHandle}`;
+}
+
+export function getSampleMedia(sample: WorkSample): MediaItem {
+  const { url, file, imageUrl, image } = sample;
+  const playback = file && getPlayback(url, file.mime);
+  return { title: getSampleTitle(sample), icon: getSampleType(sample).icon, imageUrl, image, playback };
 }

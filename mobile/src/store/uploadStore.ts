@@ -1,30 +1,56 @@
-import { isClientError } from '@/api/queryClient';
-import type { ReportProgress } from '@/api/upload';
+import type { UploadTask } from '@/api/upload';
 import { getErrorMessage, reportUnexpectedError } from '@/lib/errors';
+import type { LocalFile } from '@/services/services';
+import { ApiError } from '@crewfolk/contract/errors';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { registerSessionCleanup } from './sessionStore';
 
-interface NewUpload {
-  /** Identifies the `UploadList` that shows it. */
-  scope: string;
+export interface PickedFile {
   name: string;
-  /** Uploads the file and attaches it. It runs again on retry. */
-  run: (reportProgress: ReportProgress) => Promise<unknown>;
+  /** Resizes or compresses the file. */
+  prepare: (task: UploadTask) => Promise<LocalFile>;
 }
 
-export interface Upload extends NewUpload {
+/** Puts an uploaded file to use. It runs again on retry, so it must be idempotent. */
+type SaveUpload = () => Promise<unknown> | void;
+
+export interface UploadTarget {
+  /** Identifies the `UploadList` that shows its uploads. */
+  scope: string;
+  /** A new upload cancels the scope's earlier ones, which could otherwise overwrite it. */
+  isSingle?: boolean;
+  /** Uploads the file. The returned function is called unless the upload was cancelled. */
+  transfer: (file: LocalFile, task: UploadTask) => Promise<SaveUpload>;
+}
+
+export interface Upload {
   id: string;
+  file: PickedFile;
+  target: UploadTarget;
+  controller: AbortController;
+  stage: 'queued' | 'preparing' | 'uploading' | 'saving';
+  /** The completed fraction of `stage`. */
   progress: number;
   failure: { message: string; canRetry: boolean } | null;
+  /** The results of completed stages, which a retry skips. */
+  preparedFile?: LocalFile;
+  save?: SaveUpload;
 }
 
+interface UploadState {
+  uploads: Upload[];
+  /** Set until the photo picker returns, which is long after it closes if it must export a video. */
+  pickerScope: string | null;
+}
+
+const STALL_TIMEOUT_MS = 5000;
+const REJECTED_FILE_CODES = ['file_too_large', 'unsupported_file'];
+
 // Uploads live outside any screen, so they continue when the user navigates away.
-export const useUploadStore = create<{ uploads: Upload[] }>(() => ({ uploads: [] }));
+export const useUploadStore = create<UploadState>(() => ({ uploads: [], pickerScope: null }));
 
-registerSessionCleanup(() => useUploadStore.setState({ uploads: [] }));
-
-// The uploads of a scope run one at a time, so files arrive in the order in which they were picked.
+// A scope's next upload starts when the previous one ends or stalls, so files normally keep their order.
 const queueTails = new Map<string, Promise<void>>();
 
 function updateUpload(id: string, changes: Partial<Upload>): void {
@@ -33,33 +59,93 @@ function updateUpload(id: string, changes: Partial<Upload>): void {
   }));
 }
 
-export function removeUpload(id: string): void {
-  useUploadStore.setState(({ uploads }) => ({ uploads: uploads.filter((upload) => upload.id !== id) }));
+function removeUploads(isMatch: (upload: Upload) => boolean): void {
+  const { uploads } = useUploadStore.getState();
+  for (const { controller } of uploads.filter(isMatch)) controller.abort();
+  useUploadStore.setState({ uploads: uploads.filter((upload) => !isMatch(upload)) });
 }
 
-async function runUpload(id: string): Promise<void> {
+registerSessionCleanup(() => removeUploads(() => true));
+
+/** Also cancels the upload, if it is queued or running. */
+export function removeUpload(id: string): void {
+  removeUploads((upload) => upload.id === id);
+}
+
+export function setPickerScope(pickerScope: string | null): void {
+  useUploadStore.setState({ pickerScope });
+}
+
+async function runStages(upload: Upload, onActivity: () => void): Promise<void> {
+  const { id, file, target, controller } = upload;
+  const task: UploadTask = {
+    signal: controller.signal,
+    onProgress(progress) {
+      onActivity();
+      updateUpload(id, { progress });
+    },
+  };
+  function startStage(stage: Upload['stage'], results?: Partial<Upload>): void {
+    if (task.signal.aborted) throw new Error(`The upload was cancelled before stage "${stage}".`);
+    onActivity();
+    updateUpload(id, { ...results, stage, progress: stage === 'saving' ? 1 : 0 });
+  }
+
   try {
-    // The upload is gone if its user signed out while it waited.
-    const upload = useUploadStore.getState().uploads.find((candidate) => candidate.id === id);
-    await upload?.run((progress) => updateUpload(id, { progress }));
+    startStage('preparing');
+    const preparedFile = upload.preparedFile ?? (await file.prepare(task));
+    startStage('uploading', { preparedFile });
+    const save = upload.save ?? (await target.transfer(preparedFile, task));
+    startStage('saving', { save });
+    await save();
     removeUpload(id);
   } catch (error) {
+    if (task.signal.aborted) return;
     reportUnexpectedError(error);
-    const isFileRejected = isClientError(error) && [413, 415].includes(error.status);
+    const isFileRejected = error instanceof ApiError && REJECTED_FILE_CODES.includes(error.code);
     updateUpload(id, { failure: { message: getErrorMessage(error), canRetry: !isFileRejected } });
   }
 }
 
-export function enqueueUpload({ id, scope }: Upload): void {
-  updateUpload(id, { progress: 0, failure: null });
+/** Resolves when the upload ends, is cancelled or stalls. A stalled upload keeps running. */
+function runUpload(upload: Upload): Promise<void> {
+  let stallTimer: ReturnType<typeof setTimeout> | undefined;
+  return new Promise<void>((resolve) => {
+    function restartStallTimer(): void {
+      clearTimeout(stallTimer);
+      stallTimer = setTimeout(resolve, STALL_TIMEOUT_MS);
+    }
+    upload.controller.signal.addEventListener('abort', () => resolve());
+    void runStages(upload, restartStallTimer).then(resolve);
+  }).finally(() => clearTimeout(stallTimer));
+}
+
+function enqueueUpload(upload: Upload): void {
+  const { scope } = upload.target;
   queueTails.set(
     scope,
-    Promise.resolve(queueTails.get(scope)).then(() => runUpload(id)),
+    Promise.resolve(queueTails.get(scope)).then(() => runUpload(upload)),
   );
 }
 
-export function startUpload(newUpload: NewUpload): void {
-  const upload = { ...newUpload, id: randomUUID(), progress: 0, failure: null };
+export function retryUpload(id: string): void {
+  const upload = useUploadStore.getState().uploads.find((candidate) => candidate.id === id);
+  if (!upload?.failure) return;
+  updateUpload(id, { stage: 'queued', progress: 0, failure: null });
+  enqueueUpload(upload);
+}
+
+export function startUpload(file: PickedFile, target: UploadTarget): void {
+  if (target.isSingle) removeUploads((upload) => upload.target.scope === target.scope);
+  const upload: Upload = {
+    id: randomUUID(),
+    file,
+    target,
+    controller: new AbortController(),
+    stage: 'queued',
+    progress: 0,
+    failure: null,
+  };
   useUploadStore.setState(({ uploads }) => ({ uploads: [...uploads, upload] }));
   enqueueUpload(upload);
 }

@@ -27,7 +27,7 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn().mockResolvedValue(), ImpactFeedbackStyle: {} }));
-jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: () => ({ play: jest.fn() }) }));
+jest.mock('expo-video', () => jest.requireActual('./videoPlayer').expoVideo);
 jest.mock('socket.io-client', () => ({
   io: (_url, options) => jest.requireActual('./memoryServer').server.createSocket(options),
 }));

@@ -1,29 +1,25 @@
 import { openExternalUrl } from '@/lib/links';
-import { getSampleTitle, getSampleType, getThumbnailKind } from '@/lib/samples';
+import { openMediaExternally } from '@/lib/media';
+import { getSampleTitle, getSampleType, getThumbnailProps } from '@/lib/samples';
 import { navigationRef } from '@/navigation/actions';
+import { showToast } from '@/store/toastStore';
 import { SPACING } from '@/theme/layout';
 import type { WorkSample } from '@crewfolk/contract/samples';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../AppText';
+import { RowErrorBoundary } from '../ErrorBoundary';
 import { Icon } from '../Icon';
 import { IconText } from '../IconText';
+import { VideoPlayer } from '../media/VideoPlayer';
 import { Touchable } from '../Touchable';
-import { SamplePlayer } from './SamplePlayer';
 import { Thumbnail } from './Thumbnail';
 
 const isPlainLink = (sample: WorkSample): boolean => sample.kind === 'instagram_link' && !sample.imageUrl;
 
-function SampleTile({ sample, isPlaying }: { sample: WorkSample; isPlaying: boolean }): ReactNode {
-  if (isPlaying) {
-    return (
-      <Thumbnail kind="video" url={null}>
-        <SamplePlayer url={sample.url} isInline />
-      </Thumbnail>
-    );
-  }
+function SampleTile({ sample, player }: { sample: WorkSample; player: ReactNode }): ReactNode {
   return (
-    <Thumbnail kind={getThumbnailKind(sample)} url={sample.thumbnailUrl}>
+    <Thumbnail {...getThumbnailProps(sample)} overlay={player}>
       {!sample.thumbnailUrl && (
         <View style={styles.plainCard}>
           <Icon name={getSampleType(sample).icon} size={26} color="accent" />
@@ -46,25 +42,39 @@ export function SampleGrid({ samples }: { samples: WorkSample[] }): ReactNode {
   const [playingId, setPlayingId] = useState<string | null>(null);
   useEffect(() => navigationRef.addListener('state', () => setPlayingId(null)), []);
 
+  function openViewer({ id, userId }: WorkSample): void {
+    navigationRef.navigate('SampleViewer', { userId, sampleId: id });
+  }
   function handlePress(sample: WorkSample): void {
     const shouldPlayInline = sample.kind === 'video' && sample.id !== playingId;
     setPlayingId(shouldPlayInline ? sample.id : null);
     if (isPlainLink(sample)) openExternalUrl(sample.url);
-    else if (!shouldPlayInline)
-      navigationRef.navigate('SampleViewer', { userId: sample.userId, sampleId: sample.id });
+    else if (!shouldPlayInline) openViewer(sample);
+  }
+  function handlePlaybackError({ url }: WorkSample): void {
+    setPlayingId(null);
+    showToast("This video can't be played here.", [
+      { label: 'Open', onPress: () => openMediaExternally(url) },
+    ]);
+  }
+
+  function renderTile(sample: WorkSample): ReactNode {
+    const player = sample.id === playingId && (
+      <VideoPlayer isInline url={sample.url} onError={() => handlePlaybackError(sample)} />
+    );
+    return (
+      <Touchable aria-label={getSampleTitle(sample)} onPress={() => handlePress(sample)}>
+        <SampleTile sample={sample} player={player} />
+      </Touchable>
+    );
   }
 
   return (
     <View style={styles.grid}>
       {samples.map((sample) => (
-        <Touchable
-          key={sample.id}
-          aria-label={getSampleTitle(sample)}
-          onPress={() => handlePress(sample)}
-          style={styles.cell}
-        >
-          <SampleTile sample={sample} isPlaying={sample.id === playingId} />
-        </Touchable>
+        <View key={sample.id} style={styles.cell}>
+          <RowErrorBoundary item={sample} renderRow={() => renderTile(sample)} />
+        </View>
       ))}
     </View>
   );

@@ -9,8 +9,11 @@ import { RemoteImage } from '../RemoteImage';
 interface Props {
   kind: SampleKind;
   url: string | null;
+  thumbHash?: string | null;
   /** By default it fills its parent's width. */
   size?: number;
+  /** Drawn over the image. */
+  overlay?: ReactNode;
   /** Shown when there is no image, and behind one that has not loaded. */
   children?: ReactNode;
 }
@@ -22,13 +25,14 @@ const KIND_ICONS: Record<SampleKind, IconName | null> = {
   image: null,
 };
 
-export function Thumbnail({ kind, url, size, children }: Props): ReactNode {
+export function Thumbnail({ kind, url, thumbHash, size, overlay, children }: Props): ReactNode {
   const colors = useColors();
   const icon = KIND_ICONS[kind];
   return (
     <View style={[styles.thumbnail, { width: size ?? '100%', backgroundColor: colors.raised }]}>
       {children}
-      {url && <RemoteImage url={url} />}
+      {url && <RemoteImage url={url} thumbHash={thumbHash} />}
+      {overlay}
       {url && icon && (
         <View style={[styles.kindBadge, { backgroundColor: colors.scrim }]}>
           <Icon name={icon} size={14} color="onPrimary" />

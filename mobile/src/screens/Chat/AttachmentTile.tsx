@@ -7,7 +7,7 @@ import { RADIUS } from '@/theme/layout';
 import type { Attachment } from '@crewfolk/contract/chat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openAttachment } from './AttachmentDialog';
+import { openAttachment } from './AttachmentViewer';
 import { formatFileSize, getFileIcon } from './fileDetails';
 
 interface Props {
@@ -17,16 +17,24 @@ interface Props {
 
 export function AttachmentTile({ attachment, onLongPress }: Props): ReactNode {
   const colors = useColors();
-  const { name, mime, sizeBytes, thumbnailUrl } = attachment;
+  const { name, mime, sizeBytes, posterUrl, image } = attachment;
+  const previewUrl = attachment.thumbnailUrl ?? posterUrl;
   return (
     <Touchable
       aria-label={`Open ${name}`}
       onPress={() => openAttachment(attachment)}
       onLongPress={onLongPress}
-      style={[styles.tile, thumbnailUrl ? styles.image : styles.file, { backgroundColor: colors.raised }]}
+      style={[styles.tile, previewUrl ? styles.image : styles.file, { backgroundColor: colors.raised }]}
     >
-      {thumbnailUrl ? (
-        <RemoteImage url={thumbnailUrl} />
+      {previewUrl ? (
+        <>
+          <RemoteImage url={previewUrl} thumbHash={image?.thumbHash} />
+          {posterUrl && (
+            <View style={[styles.playBadge, { backgroundColor: colors.scrim }]}>
+              <Icon name="play" size={24} color="onPrimary" />
+            </View>
+          )}
+        </>
       ) : (
         <>
           <Icon name={getFileIcon(mime)} size={28} color="accent" />
@@ -38,6 +46,7 @@ export function AttachmentTile({ attachment, onLongPress }: Props): ReactNode {
               {formatFileSize(sizeBytes)}
             </AppText>
           </View>
+          {mime.startsWith('audio/') && <Icon name="play-circle" size={32} color="accent" />}
         </>
       )}
     </Touchable>
@@ -46,7 +55,8 @@ export function AttachmentTile({ attachment, onLongPress }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   tile: { minWidth: 224, borderRadius: RADIUS.control, overflow: 'hidden' },
-  image: { height: 180 },
+  image: { height: 180, alignItems: 'center' },
+  playBadge: { padding: 12, borderRadius: RADIUS.pill },
   file: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 12 },
   texts: { flex: 1 },
 });

@@ -15,7 +15,7 @@ import { RADIUS } from '@/theme/layout';
 import { chatRoutes, type Message, type Thread } from '@crewfolk/contract/chat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openAttachment } from './AttachmentDialog';
+import { openAttachment } from './AttachmentViewer';
 import { showAttachMenu } from './attachMenu';
 import { formatFileSize, getFileIcon } from './fileDetails';
 import { getSenderName } from './labels';
@@ -29,7 +29,8 @@ function FileRow({ message, thread }: { message: Message; thread: Thread }): Rea
   const { attachment, createdAt } = message;
   if (!attachment) return null;
 
-  const { name, mime, sizeBytes, thumbnailUrl } = attachment;
+  const { name, mime, sizeBytes, image } = attachment;
+  const previewUrl = attachment.thumbnailUrl ?? attachment.posterUrl;
   return (
     <Card>
       <ListRow
@@ -43,7 +44,7 @@ function FileRow({ message, thread }: { message: Message; thread: Thread }): Rea
         leading={
           <View style={[styles.thumbnail, { backgroundColor: colors.raised }]}>
             <Icon name={getFileIcon(mime)} size={24} color="accent" />
-            {thumbnailUrl && <RemoteImage url={thumbnailUrl} />}
+            {previewUrl && <RemoteImage url={previewUrl} thumbHash={image?.thumbHash} />}
           </View>
         }
         trailing={

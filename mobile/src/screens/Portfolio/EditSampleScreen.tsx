@@ -7,6 +7,7 @@ import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FormTextField } from '@/components/forms/TextField';
 import { Icon } from '@/components/Icon';
 import { ImageEditor } from '@/components/ImageEditor';
+import { MediaView } from '@/components/media/MediaView';
 import { QueryView } from '@/components/QueryView';
 import { Thumbnail } from '@/components/samples/Thumbnail';
 import { Screen } from '@/components/Screen';
@@ -17,13 +18,14 @@ import { retryPreview, updateSample } from '@/hooks/samples';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { runAction } from '@/lib/errors';
-import { getSampleType } from '@/lib/samples';
+import { getSampleMedia, getSampleType, getThumbnailProps } from '@/lib/samples';
 import { goBack } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/types';
 import { showToast } from '@/store/toastStore';
 import { MAX_CAPTION_LENGTH, sampleRoutes, type WorkSample } from '@crewfolk/contract/samples';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { confirmSampleRemoval } from './confirmSampleRemoval';
 
 function MissingPreviewCard({ sample }: { sample: WorkSample }): ReactNode {
@@ -64,7 +66,9 @@ function SampleForm({ sample }: { sample: WorkSample }): ReactNode {
     <FormProvider {...form}>
       <ScrollContent footer={<SubmitButton label="Save" onPress={submitForm} />}>
         {kind === 'image' ? (
-          <Thumbnail kind={kind} url={imageUrl} />
+          <View style={styles.picture}>
+            <MediaView item={getSampleMedia(sample)} />
+          </View>
         ) : (
           <ImageEditor
             noun="cover"
@@ -72,7 +76,7 @@ function SampleForm({ sample }: { sample: WorkSample }): ReactNode {
             hasImage={sample.coverUrl !== null}
             onSave={(coverUrl) => updateSample(id, { coverUrl })}
           >
-            <Thumbnail kind={kind} url={imageUrl} size={180}>
+            <Thumbnail {...getThumbnailProps(sample)} size={180}>
               {!imageUrl && <Icon name={getSampleType(sample).icon} size={48} color="accent" />}
             </Thumbnail>
           </ImageEditor>
@@ -113,3 +117,7 @@ export function EditSampleScreen({ route }: ScreenProps<'EditSample'>): ReactNod
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  picture: { aspectRatio: 1 },
+});

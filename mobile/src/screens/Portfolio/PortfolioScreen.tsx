@@ -11,9 +11,9 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
 import { UploadList } from '@/components/UploadList';
 import { useProfile } from '@/hooks/profiles';
-import { SAMPLE_UPLOAD_SCOPE, startSampleUpload, useReorderSamples } from '@/hooks/samples';
+import { SAMPLE_UPLOAD_TARGET, useReorderSamples } from '@/hooks/samples';
 import { runAction } from '@/lib/errors';
-import { pickDocument, pickFromGallery } from '@/lib/pickers';
+import { uploadFromFiles, uploadFromGallery } from '@/lib/pickers';
 import { getSampleTitle } from '@/lib/samples';
 import { MAX_SAMPLE_COUNT, type WorkSample } from '@crewfolk/contract/samples';
 import { useNavigation } from '@react-navigation/native';
@@ -26,14 +26,10 @@ function AddSampleButtons({ freeSlotCount }: { freeSlotCount: number }): ReactNo
   const navigation = useNavigation();
   const isDisabled = freeSlotCount === 0;
 
-  async function addFromGallery(): Promise<void> {
-    for (const file of await pickFromGallery({ allowsVideos: true, maxCount: freeSlotCount }))
-      startSampleUpload(file);
-  }
-  async function addDocument(): Promise<void> {
-    const file = await pickDocument(['application/pdf', 'audio/*']);
-    if (file) startSampleUpload(file);
-  }
+  const addFromGallery = (): Promise<void> =>
+    uploadFromGallery(SAMPLE_UPLOAD_TARGET, { allowsVideos: true, maxCount: freeSlotCount });
+  const addDocument = (): Promise<void> =>
+    uploadFromFiles(SAMPLE_UPLOAD_TARGET, ['application/pdf', 'audio/*']);
 
   return (
     <View style={styles.stack}>
@@ -129,7 +125,7 @@ export function PortfolioScreen(): ReactNode {
         {({ samples }) => (
           <ScrollContent>
             <AddSampleButtons freeSlotCount={MAX_SAMPLE_COUNT - samples.length} />
-            <UploadList scope={SAMPLE_UPLOAD_SCOPE} />
+            <UploadList scope={SAMPLE_UPLOAD_TARGET.scope} />
             <SampleList samples={samples} />
           </ScrollContent>
         )}

@@ -1,7 +1,7 @@
 import { useCurrentUser } from '@/auth/currentUser';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { AlertCard } from '@/components/Alert';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
@@ -29,7 +29,7 @@ export function RejectedLinkRow({ rejection, onDismiss }: Props): ReactNode {
   }
 
   return (
-    <Card role="alert">
+    <AlertCard message={`${title}. ${hint}`}>
       <ListRow
         title={title}
         subtitle={hint}
@@ -53,6 +53,6 @@ export function RejectedLinkRow({ rejection, onDismiss }: Props): ReactNode {
           onPress={() => runAction(saveHandle)}
         />
       )}
-    </Card>
+    </AlertCard>
   );
 }

@@ -3,7 +3,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Thumbnail } from '@/components/samples/Thumbnail';
-import { getSampleCredit, getSampleTitle, getSampleType, getThumbnailKind } from '@/lib/samples';
+import { getSampleCredit, getSampleTitle, getSampleType, getThumbnailProps } from '@/lib/samples';
 import { useColors } from '@/theme/colors';
 import type { WorkSample } from '@crewfolk/contract/samples';
 import { useNavigation } from '@react-navigation/native';
@@ -50,7 +50,7 @@ export function SampleRow({ sample, trailing }: Props): ReactNode {
         subtitle={renderSubtitle(sample)}
         numberOfLines={2}
         leading={
-          <Thumbnail kind={getThumbnailKind(sample)} url={sample.thumbnailUrl} size={ROW_THUMBNAIL_SIZE}>
+          <Thumbnail {...getThumbnailProps(sample)} size={ROW_THUMBNAIL_SIZE}>
             {!sample.thumbnailUrl && placeholder}
           </Thumbnail>
         }

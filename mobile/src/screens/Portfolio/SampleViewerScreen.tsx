@@ -1,52 +1,40 @@
-import { resolveMediaUrl } from '@/api/client';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { Icon } from '@/components/Icon';
+import { RowErrorBoundary } from '@/components/ErrorBoundary';
 import { IconButton } from '@/components/IconButton';
+import { MediaView } from '@/components/media/MediaView';
 import { QueryView } from '@/components/QueryView';
-import { RemoteImage } from '@/components/RemoteImage';
-import { SamplePlayer } from '@/components/samples/SamplePlayer';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useProfile } from '@/hooks/profiles';
 import { joinDetails } from '@/lib/format';
 import { openExternalUrl } from '@/lib/links';
-import { getSampleCredit, getSampleTitle, getSampleType } from '@/lib/samples';
+import { openMediaExternally } from '@/lib/media';
+import { getSampleCredit, getSampleMedia, getSampleTitle } from '@/lib/samples';
 import type { ScreenProps } from '@/navigation/types';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/layout';
+import { TEXT_STYLES } from '@/theme/typography';
 import type { WorkSample } from '@crewfolk/contract/samples';
+import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-
-function SamplePage({ sample, isCurrent }: { sample: WorkSample; isCurrent: boolean }): ReactNode {
-  if (sample.kind === 'video' && isCurrent) return <SamplePlayer url={sample.url} />;
-  if (sample.imageUrl)
-    return (
-      <RemoteImage url={sample.imageUrl} contentFit="contain" accessibilityLabel={getSampleTitle(sample)} />
-    );
-  return <Icon name={getSampleType(sample).icon} size={96} color="accent" />;
-}
+import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 function OpenSampleButton({ sample }: { sample: WorkSample }): ReactNode {
   if (sample.kind === 'instagram_link')
     return (
       <Button icon="logo-instagram" label="Open on Instagram" onPress={() => openExternalUrl(sample.url)} />
     );
-  if (sample.kind === 'file')
-    return (
-      <Button
-        icon="open-outline"
-        label="Open file"
-        onPress={() => openExternalUrl(resolveMediaUrl(sample.url))}
-      />
-    );
+  if (sample.kind === 'file' && !getSampleMedia(sample).playback)
+    return <Button icon="open-outline" label="Open file" onPress={() => openMediaExternally(sample.url)} />;
   return null;
 }
 
 function SamplePager({ samples, initialId }: { samples: WorkSample[]; initialId: string }): ReactNode {
   const pageWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
   const [pageHeight, setPageHeight] = useState(0);
+  const [isZoomed, setIsZoomed] = useState(false);
+  const isFocused = useIsFocused();
   const listRef = useRef<FlatList<WorkSample>>(null);
   const initialIndex = Math.max(
     samples.findIndex(({ id }) => id === initialId),
@@ -61,9 +49,10 @@ function SamplePager({ samples, initialId }: { samples: WorkSample[]; initialId:
     <>
       <FlatList
         ref={listRef}
-        tabIndex={0}
+        testID="sample-pager"
         horizontal
         pagingEnabled
+        scrollEnabled={!isZoomed}
         showsHorizontalScrollIndicator={false}
         data={samples}
         initialScrollIndex={initialIndex}
@@ -77,15 +66,26 @@ function SamplePager({ samples, initialId }: { samples: WorkSample[]; initialId:
         })}
         onScroll={({ nativeEvent }) => setScrolledIndex(Math.round(nativeEvent.contentOffset.x / pageWidth))}
         renderItem={({ item }) => (
-          <View style={[styles.page, { width: pageWidth, height: pageHeight }]}>
-            <SamplePage sample={item} isCurrent={item === sample} />
+          <View style={{ width: pageWidth, height: pageHeight }}>
+            <RowErrorBoundary
+              item={item}
+              renderRow={() => (
+                <MediaView
+                  item={getSampleMedia(item)}
+                  isActive={isFocused && item === sample}
+                  onZoomChange={setIsZoomed}
+                />
+              )}
+            />
           </View>
         )}
       />
       <View style={styles.footer}>
-        <AppText variant="subheader" isCentered numberOfLines={3}>
-          {getSampleTitle(sample)}
-        </AppText>
+        <ScrollView key={sample.id} focusable persistentScrollbar style={styles.caption}>
+          <AppText variant="subheader" isCentered>
+            {getSampleTitle(sample)}
+          </AppText>
+        </ScrollView>
         <AppText variant="detail" color="secondary" isCentered>
           {joinDetails([getSampleCredit(sample), `${index + 1} of ${samples.length}`])}
         </AppText>
@@ -124,7 +124,8 @@ export function SampleViewerScreen({ route }: ScreenProps<'SampleViewer'>): Reac
 
 const styles = StyleSheet.create({
   pager: { flex: 1 },
-  page: { alignItems: 'center', justifyContent: 'center' },
+  // The half line shows that a longer caption scrolls.
+  caption: { maxHeight: TEXT_STYLES.subheader.lineHeight * 5.5 },
   footer: { gap: SPACING.xs, padding: SPACING.md },
   controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.sm },
   openButton: { flex: 1 },

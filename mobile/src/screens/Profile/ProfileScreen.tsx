@@ -25,7 +25,7 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
   const query = useProfile(route.params.userId);
   const refreshProps = usePullToRefresh(query.refetch);
   const isOwn = route.params.userId === useCurrentUser().id;
-  const coverUrl = query.data?.samples.find((sample) => sample.imageUrl)?.imageUrl;
+  const cover = query.data?.samples.find((sample) => sample.imageUrl);
   const [isInviting, setIsInviting] = useState(false);
 
   const inviteButton: ButtonProps = {
@@ -53,7 +53,11 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
               contentContainerStyle={styles.content}
             >
               <LinearGradient colors={colors.primaryGradient} style={styles.cover}>
-                {coverUrl && <RemoteImage url={coverUrl} />}
+                {cover?.imageUrl && (
+                  <View style={[styles.fill, { backgroundColor: cover.image?.backgroundColor ?? undefined }]}>
+                    <RemoteImage url={cover.imageUrl} thumbHash={cover.image?.thumbHash} />
+                  </View>
+                )}
               </LinearGradient>
               <View style={[styles.panel, { backgroundColor: colors.surface }]}>
                 <ProfileSummary profile={profile} />

@@ -2,7 +2,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { SampleGrid } from '@/components/samples/SampleGrid';
 import { SectionHeader } from '@/components/SectionHeader';
 import { UploadList } from '@/components/UploadList';
-import { SAMPLE_UPLOAD_SCOPE } from '@/hooks/samples';
+import { SAMPLE_UPLOAD_TARGET } from '@/hooks/samples';
 import { getFirstName } from '@/lib/format';
 import { SPACING } from '@/theme/layout';
 import type { Profile } from '@crewfolk/contract/profiles';
@@ -35,7 +35,7 @@ export function ProfileWork({ profile, isOwn }: Props): ReactNode {
         title="Work"
         action={isOwn ? { label: 'Add or edit', onPress: () => navigation.navigate('Portfolio') } : null}
       />
-      {isOwn && <UploadList scope={SAMPLE_UPLOAD_SCOPE} />}
+      {isOwn && <UploadList scope={SAMPLE_UPLOAD_TARGET.scope} />}
       {profile.samples.length > 0 ? <SampleGrid samples={profile.samples} /> : emptyState}
       <ProfileCredits userId={profile.id} isOwn={isOwn} />
     </View>
