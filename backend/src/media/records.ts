@@ -75,13 +75,6 @@ export async function storeImage(
   );
 }
 
-export function createMedia(
-  context: AppContext,
-  media: NewMedia & { isDocument: true; writeFiles: (paths: { filePath: string }) => Promise<string> },
-): Promise<StoredMedia> {
-  return storeMedia(context, media, async (filePath) => ({ mime: await media.writeFiles({ filePath }) }));
-}
-
 /** Loads the public upload at `url` if `ownerId` uploaded it. Otherwise throws a 422 for `field`. */
 export async function loadOwnUpload(
   db: Queryable,

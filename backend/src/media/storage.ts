@@ -50,7 +50,3 @@ export async function runWithTemporaryPath<Result>(
     await deleteFiles(temporaryPath);
   }
 }
-
-export function getMediaPaths(config: Config, mediaId: string): { filePath: string } {
-  return { filePath: getMediaPath(config, mediaId) };
-}
