@@ -150,7 +150,10 @@ test('a photo and a file reach the chat, and a failed upload can be retried', as
     mimeType: 'image/jpeg',
     buffer: await createImage(),
   });
-  await expect(getButton(page, 'Open still.jpeg').locator('img')).toHaveJSProperty('naturalWidth', 64);
+  await expect(getButton(page, 'Open still.jpeg').locator('img[src*="/media/"]')).toHaveJSProperty(
+    'naturalWidth',
+    64,
+  );
 
   await page.route(/\/media\?/, (route) => route.abort(), { times: 1 });
   await getButton(page, 'Attach').click();

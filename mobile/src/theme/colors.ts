@@ -7,6 +7,7 @@ const SHARED_COLORS = {
   onPrimary: '#FFFFFF',
   primaryGradient: ['#7C3AED', '#5B21B6'] as Gradient,
   scrim: 'rgba(8, 5, 20, 0.66)',
+  letterbox: '#000000',
   avatars: ['#BE185D', '#047857', '#4F46E5', '#B45309', '#0E7490', '#7E22CE', '#B91C1C', '#1D4ED8'],
 };
 

@@ -18,7 +18,7 @@ export function VideoPlayer({ isInline = false, ...playerProps }: Props): ReactN
   });
 
   return (
-    <View style={[StyleSheet.absoluteFill, isInline && styles.inline]}>
+    <View style={[StyleSheet.absoluteFill, isInline ? styles.inline : { backgroundColor: colors.letterbox }]}>
       <VideoView
         player={player}
         playsInline
@@ -29,7 +29,7 @@ export function VideoPlayer({ isInline = false, ...playerProps }: Props): ReactN
         style={styles.video}
       />
       {!isLoaded && (
-        <ActivityIndicator aria-label="Loading" color={colors.accent} style={StyleSheet.absoluteFill} />
+        <ActivityIndicator aria-label="Loading" color={colors.onPrimary} style={StyleSheet.absoluteFill} />
       )}
     </View>
   );

@@ -13,12 +13,15 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { ScreenProps } from '@/navigation/types';
 import { useColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
+import type { ImageSize } from '@crewfolk/contract/images';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { InviteToGroupSheet } from '../Groups/InviteToGroupSheet';
 import { ProfileSummary } from './ProfileSummary';
 import { ProfileWork } from './ProfileWork';
+
+const COVER_SIZE: ImageSize = 'cover';
 
 export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): ReactNode {
   const colors = useColors();
@@ -53,10 +56,8 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
               contentContainerStyle={styles.content}
             >
               <LinearGradient colors={colors.primaryGradient} style={styles.cover}>
-                {cover?.imageUrl && (
-                  <View style={[styles.fill, { backgroundColor: cover.image?.backgroundColor ?? undefined }]}>
-                    <RemoteImage url={cover.imageUrl} thumbHash={cover.image?.thumbHash} />
-                  </View>
+                {cover && (
+                  <RemoteImage url={`${cover.imageUrl}/${COVER_SIZE}`} thumbHash={cover.image?.thumbHash} />
                 )}
               </LinearGradient>
               <View style={[styles.panel, { backgroundColor: colors.surface }]}>
