@@ -78,6 +78,12 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/^(#[0-9a-f]{6,8}$|rgba?\\()/i]', message: 'Take colors from the theme.' },
+        {
+          selector:
+            'Program:not(:has(ImportSpecifier[local.name="useAnnouncement"])) JSXAttribute[name.name="role"][value.value="alert"]',
+          message:
+            'iOS and Android do not announce role="alert". Use AlertText, AlertCard or useAnnouncement.',
+        },
       ],
     },
   },
