@@ -1,6 +1,7 @@
 import { rm, writeFile } from 'node:fs/promises';
 import { enqueueJob } from '@crewfolk/backend/core/jobs';
 import { MODULES } from '@crewfolk/backend/modules';
+import { authRoutes } from '@crewfolk/contract/auth';
 import { healthRoutes } from '@crewfolk/contract/health';
 import { profileRoutes } from '@crewfolk/contract/profiles';
 import { describe, expect, onTestFinished, test } from 'vitest';
@@ -59,6 +60,11 @@ describe('metrics', () => {
   test('show the job backlog', async () => {
     await enqueueJob(server.context.db, 'job_without_a_runner', {});
     await expect.poll(scrapeMetrics).toContain('crewfolk_due_jobs 1\n');
+  });
+
+  test('show the remaining SMS allowance', async () => {
+    await server.anonymous.call(authRoutes.requestCode, { phone: '+919876543210' });
+    expect(await scrapeMetrics()).toContain('crewfolk_sms_remaining 99\n');
   });
 
   test('count preview outcomes', async () => {
