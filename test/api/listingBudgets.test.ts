@@ -25,3 +25,11 @@ test('an amount becomes a chip', async () => {
   const { chips } = await user.call(listingRoutes.search, { q: 'editor under 5k' });
   expect(chips).toContainEqual({ label: 'Up to ₹5,000', remainingQuery: 'editor' });
 });
+
+test('an edited rate shows in the next search', async () => {
+  const listing = await createListing(user, { title: 'Cellist', rateMin: 900, currency: 'EUR' });
+  await user.call(listingRoutes.update, { ...listing, rateMin: 100, currency: 'GBP' });
+  expect(await listTitles(user, listingRoutes.list, { budgetMax: 200, currency: 'GBP' })).toEqual([
+    'Cellist',
+  ]);
+});

@@ -83,3 +83,14 @@ test('the command repairs missing and surplus postings', async () => {
   await runCommand();
   expect([await countResults('#klezmer'), await countResults('#stray')]).toEqual([CREATOR_COUNT, 0]);
 });
+
+test("the command repairs the vocabulary's counts", async () => {
+  const readVocabulary = () => server.queryRows('SELECT * FROM search_vocabulary ORDER BY term');
+  const vocabulary = await readVocabulary();
+  await server.queryRows(`
+    UPDATE search_vocabulary SET document_count = 99;
+    UPDATE search_vocabulary SET term = 'w:stray' WHERE term = 'w:klezmer';
+    UPDATE counted_hashtags SET term = '#stray' WHERE profile_number % 2 = 0`);
+  await runCommand();
+  expect(await readVocabulary()).toEqual(vocabulary);
+});

@@ -1,32 +1,16 @@
 import type { CatalogFilters, CatalogSearchPage } from '@crewfolk/contract/catalog';
-import type { Page } from '@crewfolk/contract/route';
+import type { IdInput, Page } from '@crewfolk/contract/route';
 import type { SearchInput } from '@crewfolk/contract/search';
 import type { UserContext } from '../core/context';
 import { enforceRateLimit } from '../core/rateLimits';
 import type { RequestContext } from '../core/routes';
 import { listChips } from '../search/cards/chips';
 import { describeMissingCity, mergeNotices } from '../search/cards/notice';
-import { limitSteps, matchFilters, planDescription, planRemainder } from '../search/plan/description';
-import type { Step } from '../search/plan/steps';
+import { matchFilters } from '../search/plan/description';
 import { SEARCH_LIMIT } from '../search/searchLimit';
-import { formatTsquery, MATCH_EVERYTHING, matchAll, type TermQuery } from '../search/terms';
 import { parseQuery, type ParsedQuery } from '../search/understanding/query';
+import { planCatalogSearch } from './plan';
 import { queryCatalog, type CatalogRequest } from './query';
-
-/** With several crafts, the matches for all of them come before any near miss. */
-function listCatalogSteps(query: ParsedQuery): Step[] {
-  const steps =
-    query.crafts.length > 0
-      ? query.crafts.flatMap((craft) => planDescription(query, craft))
-      : planDescription(query, undefined);
-  return [...steps.filter(({ heading }) => !heading), ...steps.filter(({ heading }) => heading)];
-}
-
-/** A repeated step matches nothing new, but costs an index scan in every band. */
-function removeRepeatedSteps(steps: Step[]): Step[] {
-  const tsqueries = steps.map(({ query }) => formatTsquery(query));
-  return steps.filter(({ query }, index) => tsqueries.indexOf(formatTsquery(query)) === index);
-}
 
 export async function parseCatalogQuery(
   context: RequestContext,
@@ -36,14 +20,13 @@ export async function parseCatalogQuery(
   return parseQuery(context.db, q, context.session.city);
 }
 
-export async function searchCatalog<Item>(
+export async function searchCatalog<Item extends IdInput>(
   context: UserContext,
   request: CatalogRequest,
   query: ParsedQuery,
-  filter: TermQuery,
+  filters: CatalogFilters,
 ): Promise<CatalogSearchPage<Item>> {
-  const rankedSteps = [...listCatalogSteps(query), ...planRemainder(query, filter !== MATCH_EVERYTHING)];
-  const steps = removeRepeatedSteps(limitSteps(query, rankedSteps, filter));
+  const steps = planCatalogSearch(query, matchFilters(filters));
   const stepQueries = steps.map((step) => step.query);
   const { items, next } = await queryCatalog<Item>(context, request, stepQueries);
   return {
@@ -54,15 +37,12 @@ export async function searchCatalog<Item>(
   };
 }
 
-/** Lists the items that meet `filters` and `conditions`, which must not be empty, in the catalog's order. */
-export async function browseCatalog<Item>(
+/** Lists the items that meet `filters`, in the catalog's order. */
+export async function browseCatalog<Item extends IdInput>(
   context: UserContext,
   request: CatalogRequest,
   filters: CatalogFilters,
-  conditions: TermQuery[],
 ): Promise<Page<Item>> {
-  const { items, next } = await queryCatalog<Item>(context, request, [
-    matchAll([...conditions, matchFilters(filters)]),
-  ]);
+  const { items, next } = await queryCatalog<Item>(context, request, [matchFilters(filters)]);
   return { items: items.map(({ item }) => item), next };
 }

@@ -3,7 +3,7 @@ import type { Module } from '../core/module';
 import { implementRoute } from '../core/routes';
 import { createReindexJob } from '../search/indexing/reindex';
 import { bookEvent, cancelBooking } from './bookings';
-import { EVENT_INDEX } from './eventIndex';
+import { EVENT_INDEX, unindexStartedEventsJob } from './eventIndex';
 import { cancelEvent, createEvent, updateEvent } from './events';
 import { eventHooks } from './hooks';
 import { listAttendees, listBookedEvents, listHostedEvents } from './lists';
@@ -26,6 +26,6 @@ export const eventsModule: Module = {
     implementRoute(bookingRoutes.listOwn, listBookedEvents),
     implementRoute(bookingRoutes.listAttendees, listAttendees),
   ],
-  jobs: [createReindexJob(EVENT_INDEX)],
+  jobs: [createReindexJob(EVENT_INDEX), unindexStartedEventsJob],
   hooks: eventHooks,
 };

@@ -1,37 +1,33 @@
 import type { ListingInput } from '@crewfolk/contract/marketplace';
-import { writeCatalogEntry } from '../catalog/entries';
 import { listCatalogTerms } from '../catalog/terms';
-import { queryOptionalRow, type Transaction } from '../core/database';
-import type { SearchIndex } from '../search/indexing/reindex';
+import { executeSql, queryOptionalRow, type Transaction } from '../core/database';
+import { ANALYSER_VERSION, type SearchIndex } from '../search/indexing/reindex';
 import { buildTerm } from '../search/terms';
-import { listFilterTerms } from './filterTerms';
 import { LISTING_INPUT_COLUMNS } from './queries';
-import { LISTING_CATALOG } from './search';
 
 export function listListingTerms(listing: ListingInput): string[] {
   const labels = listing.remote ? [listing.kind, 'remote'] : [listing.kind];
-  return [
-    ...listCatalogTerms(listing),
-    ...labels.map((label) => buildTerm('word', label)),
-    ...listFilterTerms(listing),
-  ];
+  return [...listCatalogTerms(listing), ...labels.map((label) => buildTerm('word', label))];
 }
 
 /** Rewrites the search terms of an open listing. A trigger removes them when it closes. */
 export async function indexListing(tx: Transaction, id: string): Promise<void> {
-  // As text, created_at keeps its microseconds.
-  const listing = await queryOptionalRow<ListingInput & { sortAt: string }>(
+  const listing = await queryOptionalRow<ListingInput>(
     tx,
-    `SELECT ${LISTING_INPUT_COLUMNS}, l.created_at::text AS "sortAt"
-     FROM listings l WHERE l.id = $1 AND l.status = 'open' FOR NO KEY UPDATE`,
+    `SELECT ${LISTING_INPUT_COLUMNS} FROM listings l WHERE l.id = $1 AND l.status = 'open' FOR NO KEY UPDATE`,
     [id],
   );
   if (!listing) return;
-  await writeCatalogEntry(tx, LISTING_CATALOG, {
-    id,
-    sortAt: listing.sortAt,
-    terms: listListingTerms(listing),
-  });
+  await executeSql(
+    tx,
+    `INSERT INTO listing_search (id, sort_at, profile_number, kind, is_remote, currency, rates, terms, analyser_version)
+     SELECT l.id, l.created_at, u.profile_number, l.kind, l.is_remote, l.currency,
+       build_rate_range(l.rate_min, l.rate_max), array_to_tsvector($2), $3
+     FROM listings l JOIN users u ON u.id = l.poster_id WHERE l.id = $1
+     ON CONFLICT (id) DO UPDATE SET (sort_at, kind, is_remote, currency, rates, terms, analyser_version) =
+       (excluded.sort_at, excluded.kind, excluded.is_remote, excluded.currency, excluded.rates, excluded.terms, $3)`,
+    [id, listListingTerms(listing), ANALYSER_VERSION],
+  );
 }
 
 export const LISTING_INDEX: SearchIndex = {

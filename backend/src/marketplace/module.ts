@@ -1,6 +1,5 @@
 import { connectionRoutes } from '@crewfolk/contract/connections';
 import { creditRoutes, enquiryRoutes, listingRoutes } from '@crewfolk/contract/marketplace';
-import { advanceBandsJob } from '../catalog/bandJob';
 import type { Module } from '../core/module';
 import { implementRoute } from '../core/routes';
 import { createReindexJob } from '../search/indexing/reindex';
@@ -36,7 +35,7 @@ export const marketplaceModule: Module = {
     implementRoute(creditRoutes.list, listCredits),
     implementRoute(creditRoutes.update, updateCredit),
   ],
-  jobs: [advanceBandsJob, createReindexJob(LISTING_INDEX)],
+  jobs: [createReindexJob(LISTING_INDEX)],
   hooks: {
     connectionAccepted: deliverEnquiries,
     requestClosed: deleteWaitingEnquiries,

@@ -2,30 +2,30 @@ import type { CatalogSearchPage } from '@crewfolk/contract/catalog';
 import type { Listing, ListingFilters } from '@crewfolk/contract/marketplace';
 import type { Page, PageInput } from '@crewfolk/contract/route';
 import type { SearchInput } from '@crewfolk/contract/search';
-import { NEWEST_FIRST, type Catalog } from '../catalog/catalog';
+import type { Catalog, CatalogRequest } from '../catalog/query';
 import { browseCatalog, parseCatalogQuery, searchCatalog } from '../catalog/search';
 import type { UserContext } from '../core/context';
 import type { RequestContext } from '../core/routes';
-import { matchFilters } from '../search/plan/description';
-import { matchAll } from '../search/terms';
-import { matchFilterTerms } from './filterTerms';
 import { LISTING_COLUMNS, VISIBLE_LISTINGS } from './queries';
 
-/** `$6` and `$7` are the ends of the budget. A NULL end of either range is unbounded. */
-export const LISTING_CATALOG: Catalog = {
+const LISTING_CATALOG: Catalog = {
   searchTable: 'listing_search',
-  order: NEWEST_FIRST,
-  itemQuery: `SELECT ${LISTING_COLUMNS} FROM ${VISIBLE_LISTINGS}
-    WHERE l.id = hit.id AND int4range(l.rate_min, l.rate_max, '[]') && int4range($6, $7, '[]')`,
+  order: 'newestFirst',
+  filterSql: `($7::text IS NULL OR kind = $7) AND (NOT $8 OR is_remote)
+    AND (build_rate_range($9, $10) IS NULL OR (rates && build_rate_range($9, $10) AND currency = $11))`,
+  itemsQuery: `SELECT ${LISTING_COLUMNS} FROM ${VISIBLE_LISTINGS} WHERE l.id = ANY($2) AND l.status = 'open'`,
 };
+
+function buildListingRequest(input: ListingFilters & PageInput): CatalogRequest {
+  const { cursor, kind, remote = false, budgetMin, budgetMax, currency } = input;
+  return { catalog: LISTING_CATALOG, cursor, filterValues: [kind, remote, budgetMin, budgetMax, currency] };
+}
 
 export function listListings(
   context: UserContext,
   input: ListingFilters & PageInput,
 ): Promise<Page<Listing>> {
-  const { cursor, budgetMin, budgetMax } = input;
-  const request = { catalog: LISTING_CATALOG, cursor, itemValues: [budgetMin, budgetMax] };
-  return browseCatalog(context, request, input, [matchFilterTerms(input)]);
+  return browseCatalog(context, buildListingRequest(input), input);
 }
 
 export async function searchListings(
@@ -34,7 +34,6 @@ export async function searchListings(
 ): Promise<CatalogSearchPage<Listing>> {
   const query = await parseCatalogQuery(context, input);
   const { rateMin: budgetMin, rateMax: budgetMax, currency } = query.budget?.value ?? {};
-  const budgetConditions = query.budget ? [matchFilterTerms({ budgetMin, budgetMax, currency })] : [];
-  const request = { catalog: LISTING_CATALOG, cursor: input.cursor, itemValues: [budgetMin, budgetMax] };
-  return searchCatalog(context, request, query, matchAll([matchFilters(input), ...budgetConditions]));
+  const request = buildListingRequest({ cursor: input.cursor, budgetMin, budgetMax, currency });
+  return searchCatalog(context, request, query, input);
 }
