@@ -1,4 +1,5 @@
-import { createServer, IncomingMessage, ServerResponse, type Server } from 'node:http';
+import { createServer, IncomingMessage, ServerResponse, type RequestListener, type Server } from 'node:http';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { ApiError } from '@crewfolk/contract/errors';
 import { UPLOAD_TIMEOUT_MS } from '@crewfolk/contract/route';
 import cors from 'cors';
@@ -15,6 +16,7 @@ import { Histogram, type Registry } from 'prom-client';
 import { resolveClientAddress } from './clientAddress';
 import type { AppContext } from './context';
 import { convertToApiError, createNotFoundError, RetryableError } from './errors';
+import { createKeyedQueue } from './queues';
 import { BODY_TIMEOUT_MS, createBodyMiddleware } from './requestBodies';
 import type { RouteHandler } from './routes';
 
@@ -93,6 +95,16 @@ function createHttpApp(context: AppContext, routes: RouteHandler[]): Express {
   return app;
 }
 
+/** Passes on one request per client and event loop iteration, so the middleware for a burst never runs in one go. */
+function interleaveClients({ config }: AppContext, listener: RequestListener): RequestListener {
+  const runQueued = createKeyedQueue({ concurrency: 1 });
+  return (request, response) =>
+    void runQueued(request.headers.authorization ?? resolveClientAddress(request, config), () => {
+      if (!request.socket.destroyed) listener(request, response);
+      return yieldToEventLoop();
+    });
+}
+
 export function createHttpServer(context: AppContext, routes: RouteHandler[]): Server {
   const app = createHttpApp(context, routes);
   // Express sets the prototype of each request and response, which makes V8 treat every one as a new
@@ -110,6 +122,6 @@ export function createHttpServer(context: AppContext, routes: RouteHandler[]): S
       // Longer than the app allows an upload, so the app's own timeout comes first.
       requestTimeout: UPLOAD_TIMEOUT_MS + BODY_TIMEOUT_MS,
     },
-    app,
+    interleaveClients(context, app),
   );
 }

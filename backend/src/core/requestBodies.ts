@@ -47,7 +47,13 @@ function createLargeBodyLimiter(config: Config): RequestHandler {
     if (requestsByAddress.countItems(address) >= MAX_LARGE_BODIES_PER_ADDRESS) {
       throw new RateLimitError('This network is sending too much at once.', RETRY_DELAY_MS);
     }
-    response.once('close', requestsByAddress.addItem(address, request));
+    const removeRequest = requestsByAddress.addItem(address, request);
+    // A pipelined response that is still waiting emits no `close` when its socket closes.
+    request.socket.once('close', removeRequest);
+    response.once('finish', () => {
+      request.socket.off('close', removeRequest);
+      removeRequest();
+    });
     next();
   };
 }
