@@ -175,3 +175,21 @@ test('a stalled upload is overtaken and can be cancelled', async ({ openApp }) =
   await getButton(page, 'Cancel first.png').click();
   expect((await failedRequest).url()).toMatch(/\/media$/);
 });
+
+test('a tile shows its ThumbHash while its picture loads', async ({ openApp }) => {
+  await addSample(await createImage(), 'Violet');
+  const page = await openApp(user);
+  await page.route('**/media/**', () => {});
+  await page.goto(`/people/${user.id}`);
+  await expect(getButton(page, 'Violet').locator('img[src^="data:"]')).toBeVisible();
+});
+
+test('a profile loads only the cover and tile sizes', async ({ openApp }) => {
+  await addSample(await createImage(), 'Violet');
+  const [{ imageUrl }] = await listOwnSamples(user);
+  const page = await openApp(user, `/people/${user.id}`);
+  const images = page.locator('img[src*="/media/"]');
+  await expect
+    .poll(() => images.evaluateAll((nodes) => nodes.map(({ src }) => new URL(src).pathname)))
+    .toEqual([`${imageUrl}/cover`, `${imageUrl}/tile`]);
+});

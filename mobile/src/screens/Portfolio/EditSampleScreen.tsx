@@ -22,6 +22,7 @@ import { getSampleMedia, getSampleType, getThumbnailProps } from '@/lib/samples'
 import { goBack } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/types';
 import { showToast } from '@/store/toastStore';
+import { RADIUS } from '@/theme/layout';
 import { MAX_CAPTION_LENGTH, sampleRoutes, type WorkSample } from '@crewfolk/contract/samples';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -119,5 +120,5 @@ export function EditSampleScreen({ route }: ScreenProps<'EditSample'>): ReactNod
 }
 
 const styles = StyleSheet.create({
-  picture: { aspectRatio: 1 },
+  picture: { aspectRatio: 1, borderRadius: RADIUS.control, overflow: 'hidden' },
 });
