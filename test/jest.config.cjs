@@ -8,6 +8,8 @@ const ESM_PACKAGES = [
   '@shopify/flash-list',
   '@gorhom',
   'axios',
+  'p-queue',
+  'p-timeout',
 ];
 
 function createProject(platform) {

@@ -24,6 +24,7 @@ export interface IdeaInput extends IdInput {
   ideaId: string;
 }
 
+const textSchema = buildTextSchema('The idea', { maxLength: MAX_IDEA_LENGTH, isMultiline: true }).required();
 const ideaFields = { ...idFields, ideaId: idSchema.required() };
 
 /** In each input, `id` is the group's id. */
@@ -36,7 +37,11 @@ export const ideaRoutes = {
   create: defineRoute<NewIdea, Idea>('post', '/groups/:id/ideas', {
     ...idFields,
     ...clientIdFields,
-    text: buildTextSchema('The idea', { maxLength: MAX_IDEA_LENGTH, isMultiline: true }).required(),
+    text: textSchema,
+  }),
+  update: defineRoute<IdeaInput & Pick<Idea, 'text'>, Idea>('put', '/groups/:id/ideas/:ideaId', {
+    ...ideaFields,
+    text: textSchema,
   }),
   setPinned: defineRoute<IdeaInput & Pick<Idea, 'pinned'>, Idea>('patch', '/groups/:id/ideas/:ideaId', {
     ...ideaFields,

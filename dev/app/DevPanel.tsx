@@ -1,9 +1,9 @@
 import { callApi } from '@/api/client';
-import { signOut, startSession } from '@/auth/session';
+import { signOut, startSession } from '@/queries/session/session';
 import { AppText } from '@/components/AppText';
 import { Chip, ChipRow } from '@/components/Chip';
 import { ListRow } from '@/components/ListRow';
-import { runAction } from '@/lib/errors';
+import { runAction } from '@/store/toastStore';
 import { useSessionStore } from '@/store/sessionStore';
 import { useColors } from '@/theme/colors';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/layout';

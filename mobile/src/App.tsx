@@ -10,13 +10,15 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { trackDeviceState } from './api/network';
 import { queryClient } from './api/queryClient';
-import { CurrentUserContext } from './auth/currentUser';
-import { SessionGate } from './auth/SessionGate';
+import { DoubleTapGuard } from './components/DoubleTapGuard';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { OfflineAnnouncer } from './components/OfflineBanner';
 import { DialogHost } from './components/overlays/Dialog';
 import { ToastHost } from './components/overlays/ToastHost';
+import './queries';
+import { CurrentUserContext } from './queries/session/currentUser';
 import { setServices, type Services } from './services/services';
+import { SessionGate } from './SessionGate';
 import { useSessionStore } from './store/sessionStore';
 import { useColors } from './theme/colors';
 import { MAX_CONTENT_WIDTH } from './theme/layout';
@@ -48,6 +50,7 @@ function App(): ReactNode {
           </QueryClientProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
+      <DoubleTapGuard />
     </GestureHandlerRootView>
   );
 }

@@ -1,25 +1,48 @@
-import { useLiveUpdates } from '@/hooks/useLiveUpdates';
-import { chatScreens } from '@/screens/Chat/routes';
-import { ConnectionsScreen } from '@/screens/Connections/ConnectionsScreen';
-import { eventScreens } from '@/screens/Events/routes';
-import { groupScreens } from '@/screens/Groups/routes';
-import { marketplaceScreens } from '@/screens/Marketplace/routes';
-import { NotificationsScreen } from '@/screens/Notifications/NotificationsScreen';
-import { AddInstagramPostsScreen } from '@/screens/Portfolio/AddInstagramPostsScreen';
-import { EditSampleScreen } from '@/screens/Portfolio/EditSampleScreen';
-import { PortfolioScreen } from '@/screens/Portfolio/PortfolioScreen';
-import { SampleViewerScreen } from '@/screens/Portfolio/SampleViewerScreen';
-import { EditProfileScreen } from '@/screens/Profile/EditProfileScreen';
-import { ProfileScreen } from '@/screens/Profile/ProfileScreen';
-import { settingsScreens } from '@/screens/Settings/routes';
-import { useColors } from '@/theme/colors';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { navigationRef } from './actions';
-import { LINKING } from './linking';
-import { Stack } from './stack';
+import { navigationRef } from './navigation/actions';
+import type { ScreenDefinition, ScreenDefinitions, StackParams } from './navigation/types';
+import { useLiveUpdates } from './queries/liveUpdates';
+import { CHAT_SCREENS } from './screens/Chat/routes';
+import { CONNECTION_SCREENS } from './screens/Connections/routes';
+import { EVENT_SCREENS } from './screens/Events/routes';
+import { GROUP_SCREENS } from './screens/Groups/routes';
+import { MARKETPLACE_SCREENS } from './screens/Marketplace/routes';
+import { NOTIFICATION_SCREENS } from './screens/Notifications/routes';
+import { PORTFOLIO_SCREENS } from './screens/Portfolio/routes';
+import { PROFILE_SCREENS } from './screens/Profile/routes';
+import { SETTINGS_SCREENS } from './screens/Settings/routes';
 import { TabNavigator } from './TabNavigator';
+import { useColors } from './theme/colors';
+
+const SCREENS: Required<ScreenDefinitions> = {
+  ...CHAT_SCREENS,
+  ...CONNECTION_SCREENS,
+  ...EVENT_SCREENS,
+  ...GROUP_SCREENS,
+  ...MARKETPLACE_SCREENS,
+  ...NOTIFICATION_SCREENS,
+  ...PORTFOLIO_SCREENS,
+  ...PROFILE_SCREENS,
+  ...SETTINGS_SCREENS,
+};
+
+const SCREEN_ENTRIES = Object.entries(SCREENS) as [keyof StackParams, ScreenDefinition<object>][];
+
+const LINKING: LinkingOptions<StackParams> = {
+  prefixes: ['crewfolk://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Search: '', Chats: 'chats', Groups: 'groups', Market: 'market', Events: 'events' } },
+      ...Object.fromEntries(SCREEN_ENTRIES.map(([name, { path }]) => [name, path])),
+    },
+  },
+};
+
+const Stack = createNativeStackNavigator<StackParams>();
 
 /** The screens of a signed-in user. */
 export function AppNavigator(): ReactNode {
@@ -32,19 +55,9 @@ export function AppNavigator(): ReactNode {
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="Profile" component={ProfileScreen} />
-          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-          <Stack.Screen name="Portfolio" component={PortfolioScreen} />
-          <Stack.Screen name="AddInstagramPosts" component={AddInstagramPostsScreen} />
-          <Stack.Screen name="EditSample" component={EditSampleScreen} />
-          <Stack.Screen name="SampleViewer" component={SampleViewerScreen} options={{ animation: 'fade' }} />
-          <Stack.Screen name="Connections" component={ConnectionsScreen} />
-          <Stack.Screen name="Notifications" component={NotificationsScreen} />
-          {chatScreens}
-          {eventScreens}
-          {groupScreens}
-          {marketplaceScreens}
-          {settingsScreens}
+          {SCREEN_ENTRIES.map(([name, { component, options }]) => (
+            <Stack.Screen key={name} name={name} component={component} options={options} />
+          ))}
         </Stack.Navigator>
       </BottomSheetModalProvider>
     </NavigationContainer>

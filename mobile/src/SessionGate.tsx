@@ -1,15 +1,16 @@
-import { ErrorState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
-import { getErrorMessage, reportUnexpectedError } from '@/lib/errors';
-import { AppNavigator } from '@/navigation/AppNavigator';
-import { SignInScreen } from '@/screens/Auth/SignInScreen';
-import { OnboardingScreen } from '@/screens/Onboarding/OnboardingScreen';
-import { PendingDeletionScreen } from '@/screens/Settings/PendingDeletionScreen';
-import { useSessionStore } from '@/store/sessionStore';
 import { useMutation } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
-import { restoreSession } from './session';
+import { AppNavigator } from './AppNavigator';
+import { ErrorState } from './components/EmptyState';
+import { Screen } from './components/Screen';
+import { getErrorMessage } from './lib/errors';
+import { restoreSession } from './queries/session/session';
+import { SignInScreen } from './screens/Auth/SignInScreen';
+import { OnboardingScreen } from './screens/Onboarding/OnboardingScreen';
+import { PendingDeletionScreen } from './screens/Settings/PendingDeletionScreen';
+import { reportUnexpectedError } from './services/errorReports';
+import { useSessionStore } from './store/sessionStore';
 
 /** Restores the stored session, then shows the part of the app that it allows. */
 export function SessionGate(): ReactNode {

@@ -1,19 +1,20 @@
-import { useApiQuery } from '@/api/queries';
-import { formatBadgeCount } from '@/components/Badge';
-import { Icon, type IconName } from '@/components/Icon';
-import { usePushNotifications } from '@/hooks/push';
-import { ChatsScreen } from '@/screens/Chat/ChatsScreen';
-import { EventsScreen } from '@/screens/Events/EventsScreen';
-import { GroupsScreen } from '@/screens/Groups/GroupsScreen';
-import { MarketplaceScreen } from '@/screens/Marketplace/MarketplaceScreen';
-import { SearchScreen } from '@/screens/Search/SearchScreen';
-import { useColors } from '@/theme/colors';
-import { TEXT_STYLES } from '@/theme/typography';
-import { chatRoutes } from '@crewfolk/contract/chat';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { TabParams } from './types';
+import { formatBadgeCount } from './components/Badge';
+import { Icon } from './components/Icon';
+import type { IconName } from './lib/iconName';
+import type { TabParams } from './navigation/types';
+import { useUnreadMessageCount } from './queries/chat/threads';
+import { usePushNotifications } from './queries/push';
+import { ChatsScreen } from './screens/Chat/ChatsScreen';
+import { EventsScreen } from './screens/Events/EventsScreen';
+import { GroupsScreen } from './screens/Groups/GroupsScreen';
+import { MarketplaceScreen } from './screens/Marketplace/MarketplaceScreen';
+import { showNotification } from './screens/Notifications/showNotification';
+import { SearchScreen } from './screens/Search/SearchScreen';
+import { useColors } from './theme/colors';
+import { TEXT_STYLES } from './theme/typography';
 
 const TAB_BAR_HEIGHT = 60;
 const TAB_ICONS: Record<keyof TabParams, { focused: IconName; idle: IconName }> = {
@@ -29,9 +30,9 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function TabNavigator(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const unreadCount = useApiQuery(chatRoutes.countUnread, {}).data?.count;
+  const unreadCount = useUnreadMessageCount({}).data?.count;
   const unreadBadge = unreadCount ? formatBadgeCount(unreadCount) : undefined;
-  usePushNotifications();
+  usePushNotifications(showNotification);
 
   return (
     <Tab.Navigator

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { boundedStorage } from '@/api/boundedStorage';
 import { getQueryKey, queryClient } from '@/api/queryClient';
-import { signOut } from '@/auth/session';
+import { signOut } from '@/queries/session/session';
 import { goBack, navigationRef } from '@/navigation/actions';
 import { chatRoutes } from '@crewfolk/contract/chat';
 import { ApiError } from '@crewfolk/contract/errors';

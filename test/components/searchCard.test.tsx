@@ -1,5 +1,5 @@
 import { queryClient } from '@/api/queryClient';
-import * as relationshipCache from '@/hooks/relationships/cache';
+import * as relationshipCache from '@/queries/connections/relationships';
 import { connectionRoutes } from '@crewfolk/contract/connections';
 import { searchRoutes } from '@crewfolk/contract/search';
 import { act, fireEvent, screen } from '@testing-library/react-native';

@@ -1,4 +1,4 @@
-import { clearPendingSignIn, setPendingSignIn } from '@/auth/pendingSignIn';
+import { clearPendingSignIn, setPendingSignIn } from '@/queries/session/pendingSignIn';
 import { authRoutes } from '@crewfolk/contract/auth';
 import { createValidationError } from '@crewfolk/contract/errors';
 import { act, fireEvent, screen } from '@testing-library/react-native';

@@ -25,5 +25,6 @@ async function refreshSharedThreads(tx: Transaction, pair: UserPair): Promise<vo
 
 export const chatHooks: Hooks = {
   userBlocked: refreshSharedThreads,
+  userUnblocked: refreshSharedThreads,
   deletionRequested: (tx, { userId }) => publishEvent(tx, participantDeletedTopic, { userId }),
 };

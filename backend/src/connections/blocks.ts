@@ -46,11 +46,13 @@ export function blockUser(context: UserContext, { id }: IdInput): Promise<void> 
   });
 }
 
-export function unblockUser({ db, viewerId }: UserContext, { id }: IdInput): Promise<void> {
+export function unblockUser({ db, runHook, viewerId }: UserContext, { id }: IdInput): Promise<void> {
+  const pair = { userId: viewerId, otherId: id };
   return runTransaction(db, async (tx) => {
     await lockPair(tx, viewerId, id);
-    await executeSql(tx, 'DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2', [viewerId, id]);
-    await publishEvent(tx, relationshipTopic, { userId: viewerId, otherId: id });
+    const sql = 'DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2';
+    if ((await executeSql(tx, sql, [viewerId, id])) > 0) await runHook('userUnblocked', tx, pair);
+    await publishEvent(tx, relationshipTopic, pair);
   });
 }
 

@@ -17,6 +17,7 @@ interface HookPayloads {
   profileChanged: { userId: string };
   /** `userId` blocked `otherId`. */
   userBlocked: UserPair;
+  userUnblocked: UserPair;
   connectionAccepted: RequestParties & { threadId: string };
   /** A pending request was declined or withdrawn, or ended by a block or a deletion. */
   requestClosed: RequestParties;

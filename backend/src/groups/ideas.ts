@@ -1,3 +1,4 @@
+import { ApiError } from '@crewfolk/contract/errors';
 import type { Idea, IdeaInput, NewIdea } from '@crewfolk/contract/ideas';
 import type { IdInput, Page, PageInput } from '@crewfolk/contract/route';
 import type { UserContext } from '../core/context';
@@ -57,6 +58,17 @@ export function createIdea(context: UserContext, { id: groupId, text, clientId }
       await publishIdeaChange(tx, { groupId, authorId: viewerId });
     });
     return loadIdea(tx, viewerId, { id: groupId, ideaId });
+  });
+}
+
+export function updateIdea(context: UserContext, input: IdeaInput & Pick<Idea, 'text'>): Promise<Idea> {
+  return changeGroup(context, input.id, async (tx) => {
+    const idea = await loadIdea(tx, context.viewerId, input);
+    if (idea.authorId !== context.viewerId)
+      throw new ApiError(403, 'forbidden', 'Only its author can edit an idea.');
+    await executeSql(tx, 'UPDATE ideas SET text = $2 WHERE id = $1', [idea.id, input.text]);
+    await publishIdeaChange(tx, idea);
+    return { ...idea, text: input.text };
   });
 }
 

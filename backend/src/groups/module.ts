@@ -6,7 +6,7 @@ import { implementRoute } from '../core/routes';
 import { deleteGroup, purgeDeletedGroupsJob } from './deletion';
 import { createGroup, updateGroup } from './groups';
 import { groupHooks } from './hooks';
-import { createIdea, deleteIdea, ideasChangedTopic, listIdeas, setIdeaPinned } from './ideas';
+import { createIdea, deleteIdea, ideasChangedTopic, listIdeas, setIdeaPinned, updateIdea } from './ideas';
 import { removeMember, transferOwnership } from './members';
 import { listGroups, listGroupsForInvitee, listInviteCandidates, loadGroupDetails } from './queries';
 import { acceptInvitation, declineInvitation, loadInvitation } from './receivedInvitations';
@@ -31,6 +31,7 @@ export const groupsModule: Module = {
     implementRoute(invitationRoutes.decline, declineInvitation),
     implementRoute(ideaRoutes.list, listIdeas),
     implementRoute(ideaRoutes.create, createIdea),
+    implementRoute(ideaRoutes.update, updateIdea),
     implementRoute(ideaRoutes.setPinned, setIdeaPinned),
     implementRoute(ideaRoutes.delete, deleteIdea),
     implementRoute(taskRoutes.list, listTasks),

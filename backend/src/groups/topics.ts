@@ -9,6 +9,7 @@ export interface Audience {
   groupId: string;
   /** Leaves out the members who have a block with this user. */
   authorId?: string;
+  includesInvitees?: boolean;
 }
 
 export const getGroupOrderingKey = ({ groupId }: Audience): string => groupId;
@@ -16,15 +17,16 @@ export const getGroupOrderingKey = ({ groupId }: Audience): string => groupId;
 /** Reads the recipients at delivery, so a member who was removed meanwhile receives nothing. */
 export async function emitToMembers<Name extends keyof ServerEvents>(
   { db, io }: AppContext,
-  { groupId, authorId }: Audience,
+  { groupId, authorId, includesInvitees = false }: Audience,
   name: Name,
   ...payload: Parameters<ServerEvents[Name]>
 ): Promise<void> {
   const members = await queryRows<{ userId: string }>(
     db,
     `SELECT m.user_id AS "userId" FROM group_members m
-     WHERE m.group_id = $1 AND m.status = 'active' AND ${buildNotBlockedSql('m.user_id', '$2')}`,
-    [groupId, authorId],
+     WHERE m.group_id = $1 AND (m.status = 'active' OR $3 AND m.status = 'invited')
+       AND ${buildNotBlockedSql('m.user_id', '$2')}`,
+    [groupId, authorId, includesInvitees],
   );
   for (const { userId } of members) io.to(getUserRoom(userId)).emit(name, ...payload);
 }
@@ -32,7 +34,8 @@ export async function emitToMembers<Name extends keyof ServerEvents>(
 export const groupChangedTopic: Topic<{ groupId: string }> = {
   name: 'group_changed',
   getOrderingKey: getGroupOrderingKey,
-  deliver: (context, { groupId }) => emitToMembers(context, { groupId }, 'group:changed', { groupId }),
+  deliver: (context, { groupId }) =>
+    emitToMembers(context, { groupId, includesInvitees: true }, 'group:changed', { groupId }),
 };
 
 export const membershipEndedTopic: Topic<{ groupId: string; userId: string }> = {

@@ -53,8 +53,3 @@ export async function callApi<Input extends object, Output>(
     throw error;
   }
 }
-
-/** The server gives media as paths, so they work at whatever address the app reaches it. */
-export function resolveMediaUrl(path: string): string {
-  return getServices().apiUrl.replace(/\/$/, '') + path;
-}

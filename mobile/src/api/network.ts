@@ -1,8 +1,7 @@
-import { reportUnexpectedError } from '@/lib/errors';
+import { reportUnexpectedError } from '@/services/errorReports';
 import { healthRoutes } from '@crewfolk/contract/health';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { callApi } from './client';
 
@@ -28,12 +27,4 @@ export function trackDeviceState(): void {
     });
     return () => subscription.remove();
   });
-}
-
-export function useIsOnline(): boolean {
-  return useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
-}
-
-function subscribeToOnlineState(onChange: () => void): () => void {
-  return onlineManager.subscribe(onChange);
 }

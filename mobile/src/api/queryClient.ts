@@ -1,13 +1,10 @@
+import { isClientError } from '@/lib/errors';
+import { updatePagedItems } from '@/lib/pagedData';
 import { registerSessionCleanup } from '@/store/sessionStore';
-import { ApiError } from '@crewfolk/contract/errors';
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import type { Page, Route } from '@crewfolk/contract/route';
+import { QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 
 const STALE_TIME_MS = 15_000;
-
-/** Whether the server rejected the request, so that repeating it cannot help. */
-export function isClientError(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status >= 400 && error.status < 500;
-}
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -15,7 +12,7 @@ export const queryClient = new QueryClient({
       staleTime: STALE_TIME_MS,
       retry: (failureCount, error) => failureCount < 1 && !isClientError(error),
     },
-    // Offline, a write fails at once and does not wait for the network.
+    // Offline, a mutation fails at once and does not wait for the network.
     mutations: { networkMode: 'always' },
   },
 });
@@ -33,6 +30,34 @@ export function invalidateRoute(route: { path: string }, input: object = {}): vo
   void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
 }
 
-export function invalidateRoutes(routes: { path: string }[]): void {
-  for (const route of routes) invalidateRoute(route);
+export function invalidateAllQueries(): void {
+  void queryClient.invalidateQueries();
+}
+
+export function cacheResponse<Input extends object, Output>(
+  route: Route<Input, Output>,
+  input: NoInfer<Input>,
+  output: NoInfer<Output>,
+): void {
+  queryClient.setQueryData(getQueryKey(route, input), output);
+}
+
+export type Rollback = () => void;
+
+/** Does nothing unless the query has data. Returns a function that restores the previous data. */
+export function updateCachedData<Data>(queryKey: QueryKey, update: (data: Data) => Data): Rollback {
+  const previousData = queryClient.getQueryData<Data>(queryKey);
+  if (previousData !== undefined) queryClient.setQueryData(queryKey, update(previousData));
+  return () => queryClient.setQueryData<Data>(queryKey, (data) => data && previousData);
+}
+
+/** `updateCachedData` for the items of a paged route. */
+export function updateCachedItems<Input extends object, Item>(
+  route: Route<Input, Page<Item>>,
+  input: NoInfer<Input>,
+  update: (items: Item[]) => Item[],
+): Rollback {
+  return updateCachedData<InfiniteData<Page<Item>>>(getQueryKey(route, input), (data) =>
+    updatePagedItems(data, update),
+  );
 }

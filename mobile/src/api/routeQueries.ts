@@ -1,47 +1,44 @@
-import { showError } from '@/lib/errors';
+import { flattenPages, type ListItem, type PagedData } from '@/lib/pagedData';
 import type { Page, PageInput, Route } from '@crewfolk/contract/route';
 import { parseInput } from '@crewfolk/contract/validation';
+import { NavigationContext } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
-  useMutation,
   useQuery,
-  type InfiniteData,
+  type QueryKey,
   type UseInfiniteQueryResult,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { use, useEffect, useEffectEvent } from 'react';
 import { callApi } from './client';
-import { getQueryKey, invalidateRoutes } from './queryClient';
+import { getQueryKey, queryClient } from './queryClient';
 
-export interface QueryOptions<Output> {
-  enabled?: boolean;
-  /** Shows the previous input's data while the new input loads. */
+export interface QueryDefinition<Output> {
+  /** Refetches whenever its screen opens or comes back into view. */
+  refetchesOnFocus?: boolean;
+  /** Gives the previous input's data as a placeholder while the new input loads. */
   keepsPreviousData?: boolean;
   /** Forgets an input's data when the input changes, so that returning to it never shows an old answer. */
   discardsUnusedData?: boolean;
+  /** Refetches at an interval for as long as it returns `true`. A paged query passes its first page. */
+  isIncomplete?: (output: Output) => boolean;
   /** Receives each response with the time at which its request started. */
   onResponse?: (output: Output, requestedAt: number) => void;
 }
 
-export interface PagedData<PageType extends Page<unknown>> {
-  items: PageType['items'];
-  firstPage: PageType | undefined;
+export interface QueryOptions {
+  enabled?: boolean;
 }
 
-export type PagedQuery<Item> = UseInfiniteQueryResult<PagedData<Page<Item>>>;
-
-interface MutationOptions<Input, Output> {
-  /** Routes whose data the mutation changes. They are also refetched after a refusal, which implies stale data. */
-  invalidates?: { path: string }[];
-  onSuccess?: (output: Output, input: Input) => void;
-}
+const MIN_POLL_INTERVAL_MS = 700;
+const MAX_POLL_INTERVAL_MS = 15_000;
 
 async function fetchRoute<Input extends object, Output>(
   route: Route<Input, Output>,
   input: Input,
   signal: AbortSignal,
-  { onResponse }: QueryOptions<Output>,
+  { onResponse }: QueryDefinition<Output>,
 ): Promise<Output> {
   // An overlong query string would be dropped by the HTTP server before it could be refused in words.
   parseInput(route.schema, input);
@@ -51,63 +48,72 @@ async function fetchRoute<Input extends object, Output>(
   return output;
 }
 
-function convertOptions({ enabled, keepsPreviousData, discardsUnusedData }: QueryOptions<never>): {
-  enabled?: boolean;
+function getPollInterval<Output>(
+  { isIncomplete }: QueryDefinition<Output>,
+  output: Output | undefined,
+  responseCount: number,
+): number | false {
+  if (output === undefined || !isIncomplete?.(output)) return false;
+  return Math.min(responseCount * MIN_POLL_INTERVAL_MS, MAX_POLL_INTERVAL_MS);
+}
+
+/** Returns the react-query options that single and paged queries share. */
+function useSharedOptions(
+  queryKey: QueryKey,
+  {
+    enabled = true,
+    refetchesOnFocus,
+    keepsPreviousData,
+    discardsUnusedData,
+  }: QueryDefinition<never> & QueryOptions,
+): {
+  queryKey: QueryKey;
+  enabled: boolean;
   placeholderData?: typeof keepPreviousData;
+  staleTime?: number;
   gcTime?: number;
 } {
+  // Dialogs and the sign-in screens are outside the navigator.
+  const navigation = use(NavigationContext);
+  const handleFocus = useEffectEvent(() => {
+    if (refetchesOnFocus)
+      void queryClient.refetchQueries({ queryKey, exact: true, type: 'active' }, { cancelRefetch: false });
+  });
+  useEffect(() => navigation?.addListener('focus', () => handleFocus()), [navigation]);
+
   return {
+    queryKey,
     enabled,
-    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    ...(keepsPreviousData && enabled && { placeholderData: keepPreviousData }),
+    ...(refetchesOnFocus && { staleTime: 0 }),
     ...(discardsUnusedData && { gcTime: 0 }),
   };
 }
 
-export function useApiQuery<Input extends object, Output>(
+export function useRouteQuery<Input extends object, Output>(
   route: Route<Input, Output>,
-  input: NoInfer<Input>,
-  options: QueryOptions<NoInfer<Output>> = {},
+  input: Input,
+  options: QueryDefinition<Output> & QueryOptions,
 ): UseQueryResult<Output> {
   return useQuery({
-    queryKey: getQueryKey(route, input),
+    ...useSharedOptions(getQueryKey(route, input), options),
     queryFn: ({ signal }) => fetchRoute(route, input, signal, options),
-    ...convertOptions(options),
+    refetchInterval: ({ state }) => getPollInterval(options, state.data, state.dataUpdateCount),
   });
 }
 
-function flattenPages<PageType extends Page<{ id: string; key?: string }>>({
-  pages,
-}: InfiniteData<PageType>): PagedData<PageType> {
-  // An item that moves between two page loads can appear on both.
-  const itemsById = new Map(pages.flatMap((page) => page.items).map((item) => [item.key ?? item.id, item]));
-  return { items: [...itemsById.values()], firstPage: pages[0] };
-}
-
-export function usePagedQuery<Input extends PageInput, PageType extends Page<{ id: string }>>(
+export function usePagedRouteQuery<Input extends PageInput, PageType extends Page<ListItem>>(
   route: Route<Input, PageType>,
-  input: NoInfer<Input>,
-  options: QueryOptions<NoInfer<PageType>> = {},
+  input: Input,
+  options: QueryDefinition<PageType> & QueryOptions,
 ): UseInfiniteQueryResult<PagedData<PageType>> {
   return useInfiniteQuery({
-    queryKey: getQueryKey(route, input),
+    ...useSharedOptions(getQueryKey(route, input), options),
     queryFn: ({ pageParam, signal }) =>
       fetchRoute(route, { ...input, cursor: pageParam ?? undefined }, signal, options),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next,
+    refetchInterval: ({ state }) => getPollInterval(options, state.data?.pages[0], state.dataUpdateCount),
     select: flattenPages,
-    ...convertOptions(options),
-  });
-}
-
-/** A write whose failure is shown as a toast. Forms use `useSchemaForm`, which shows errors beside fields. */
-export function useApiMutation<Input extends object, Output>(
-  route: Route<Input, Output>,
-  { invalidates = [], onSuccess }: MutationOptions<NoInfer<Input>, NoInfer<Output>> = {},
-): UseMutationResult<Output, Error, Input> {
-  return useMutation<Output, Error, Input>({
-    mutationFn: (input: Input) => callApi(route, input),
-    onSuccess,
-    onError: showError,
-    onSettled: () => invalidateRoutes(invalidates),
   });
 }

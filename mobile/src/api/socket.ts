@@ -1,6 +1,6 @@
-import { runAction } from '@/lib/errors';
 import { getServices } from '@/services/services';
 import { clearSession } from '@/store/sessionStore';
+import { runAction } from '@/store/toastStore';
 import type { ErrorBody } from '@crewfolk/contract/errors';
 import type { ClientEvents, ServerEvents } from '@crewfolk/contract/socket';
 import { focusManager, onlineManager } from '@tanstack/react-query';
@@ -67,6 +67,12 @@ export function subscribeToSocketEvent<Name extends keyof SocketEvents>(
     unsubscribeFromStore();
     removeListener(socketStore.getState().socket);
   };
+}
+
+/** Calls `listener` whenever events may have been missed, by this device or by the server. */
+export function subscribeToMissedEvents(listener: () => void): void {
+  subscribeToSocketEvent('connect', listener);
+  subscribeToSocketEvent('sync:required', listener);
 }
 
 export function useSocketEvent<Name extends keyof SocketEvents>(

@@ -1,5 +1,5 @@
-import { createVideoPoster } from '@/lib/videos';
-import { getServices, type LocalFile } from '@/services/services';
+import { getServices, type LocalFile, type UploadTask } from '@/services/services';
+import { createVideoPoster } from '@/services/videos';
 import {
   createFileTooLargeError,
   MAX_UPLOAD_BYTES,
@@ -9,11 +9,6 @@ import {
 } from '@crewfolk/contract/media';
 import { UPLOAD_TIMEOUT_MS } from '@crewfolk/contract/route';
 import { callApi } from './client';
-
-export interface UploadTask {
-  signal: AbortSignal;
-  onProgress: (fraction: number) => void;
-}
 
 const isTooLarge = (file: LocalFile): boolean => (file.sizeBytes ?? 0) > MAX_UPLOAD_BYTES;
 

@@ -1,9 +1,10 @@
+import type { IconName } from '@/lib/iconName';
 import { useColors } from '@/theme/colors';
 import type { PersonSummary } from '@crewfolk/contract/people';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { RemoteImage } from './RemoteImage';
 
 interface Props {

@@ -1,10 +1,11 @@
+import type { IconName } from '@/lib/iconName';
 import { useColors, type ColorName } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 const LABEL_COLORS = {

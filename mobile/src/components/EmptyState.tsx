@@ -1,11 +1,12 @@
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { IconName } from '@/lib/iconName';
 import { useColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 export interface EmptyStateProps {
   icon: IconName;

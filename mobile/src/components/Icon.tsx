@@ -1,8 +1,7 @@
+import type { IconName } from '@/lib/iconName';
 import { useColors, type ColorName } from '@/theme/colors';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
-
-export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface Props {
   name: IconName;

@@ -1,9 +1,10 @@
+import type { IconName } from '@/lib/iconName';
 import { useColors } from '@/theme/colors';
 import { RADIUS } from '@/theme/layout';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, formatBadgeCount } from './Badge';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 const ICON_COLORS = { outline: 'text', plain: 'secondary', primary: 'onPrimary' } as const;
@@ -15,6 +16,7 @@ interface Props {
   variant?: keyof typeof ICON_COLORS;
   badgeCount?: number;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -24,12 +26,14 @@ export function IconButton({
   variant = 'outline',
   badgeCount = 0,
   isDisabled,
+  isRepeatable,
 }: Props): ReactNode {
   const colors = useColors();
   return (
     <Touchable
       aria-label={badgeCount > 0 ? `${label}, ${formatBadgeCount(badgeCount)} new` : label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[
         styles.button,

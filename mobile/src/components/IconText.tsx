@@ -1,8 +1,9 @@
+import type { IconName } from '@/lib/iconName';
 import type { ColorName } from '@/theme/colors';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 interface Props {
   icon: IconName;

@@ -1,10 +1,10 @@
-import { uploadFile } from '@/api/upload';
-import { runAction } from '@/lib/errors';
-import { uploadFromGallery } from '@/lib/pickers';
+import { createImageTarget } from '@/queries/uploads';
+import { runAction } from '@/store/toastStore';
 import { SPACING } from '@/theme/layout';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from './Button';
+import { uploadFromGallery } from './media/pickers';
 import { showConfirmation } from './overlays/ConfirmDialog';
 import { UploadList } from './UploadList';
 
@@ -21,17 +21,6 @@ interface Props {
 
 /** Adds, replaces or removes a single image, and saves it at once. */
 export function ImageEditor({ noun, uploadScope, hasImage, onSave, children }: Props): ReactNode {
-  function chooseImage(): Promise<void> {
-    return uploadFromGallery({
-      scope: uploadScope,
-      isSingle: true,
-      async transfer(file, task) {
-        const { url } = await uploadFile(file, task);
-        return () => onSave(url);
-      },
-    });
-  }
-
   function confirmRemoval(): void {
     showConfirmation({
       title: `Remove this ${noun}?`,
@@ -51,7 +40,7 @@ export function ImageEditor({ noun, uploadScope, hasImage, onSave, children }: P
             variant="text"
             icon="image-outline"
             label={hasImage ? `Change ${noun}` : `Add a ${noun}`}
-            onPress={() => runAction(chooseImage)}
+            onPress={() => runAction(() => uploadFromGallery(createImageTarget(uploadScope, onSave)))}
           />
           {hasImage && <Button variant="text" label={`Remove ${noun}`} onPress={confirmRemoval} />}
         </View>

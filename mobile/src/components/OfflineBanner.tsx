@@ -1,5 +1,5 @@
-import { useIsOnline } from '@/api/network';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsOnline } from '@/queries/network';
 import { useColors } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
 import type { ReactNode } from 'react';

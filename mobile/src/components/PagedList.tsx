@@ -1,5 +1,5 @@
-import type { PagedQuery } from '@/api/queries';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { getItemKey, type PagedQuery } from '@/lib/pagedData';
 import { useColors } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
 import {
@@ -13,6 +13,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { RowErrorBoundary } from './ErrorBoundary';
+import { PlaceholderOverlay } from './PlaceholderOverlay';
 import { QueryView } from './QueryView';
 
 type ListProps<Item> = Pick<
@@ -25,9 +26,6 @@ interface Props<Item> extends ListProps<Item> {
   emptyState: EmptyStateProps;
   ref?: Ref<FlashListRef<Item>>;
 }
-
-// `key` is set where one `id` can appear twice, as a person can in a crew's sections.
-const getItemKey = (item: { id: string; key?: string }): string => item.key ?? item.id;
 
 function Separator(): ReactNode {
   return <View style={styles.separator} />;
@@ -68,23 +66,25 @@ export function PagedList<Item extends { id: string }>({
   return (
     <QueryView query={query}>
       {({ items }) => (
-        <FlashList
-          {...listProps}
-          {...refreshProps}
-          data={items}
-          renderItem={renderRow}
-          keyExtractor={getItemKey}
-          ItemSeparatorComponent={Separator}
-          ListEmptyComponent={<EmptyState {...emptyState} />}
-          ListFooterComponent={footer}
-          onEndReached={loadNextPage}
-          onEndReachedThreshold={1.5}
-          // FlashList would otherwise keep the old first row in view and hide a new one above it.
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        />
+        <PlaceholderOverlay isActive={isPlaceholderData}>
+          <FlashList
+            {...listProps}
+            {...refreshProps}
+            data={items}
+            renderItem={renderRow}
+            keyExtractor={getItemKey}
+            ItemSeparatorComponent={Separator}
+            ListEmptyComponent={<EmptyState {...emptyState} />}
+            ListFooterComponent={footer}
+            onEndReached={loadNextPage}
+            onEndReachedThreshold={1.5}
+            // FlashList would otherwise keep the old first row in view and hide a new one above it.
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          />
+        </PlaceholderOverlay>
       )}
     </QueryView>
   );

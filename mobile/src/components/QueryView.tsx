@@ -1,5 +1,5 @@
-import { isClientError } from '@/api/queryClient';
-import { getErrorMessage } from '@/lib/errors';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { getErrorMessage, isAccessError, isClientError } from '@/lib/errors';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { EmptyState, ErrorState } from './EmptyState';
@@ -7,18 +7,25 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { Skeleton } from './Skeleton';
 
 interface Props<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & { refetch: () => Promise<unknown> };
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused' | 'isPlaceholderData'> & {
+    refetch: () => Promise<unknown>;
+  };
   children: (data: Data) => ReactNode;
 }
+
+/** How long the previous input's data may stand in for the data that is loading. */
+const MAX_PLACEHOLDER_MS = 600;
 
 const BROKEN_LINK_MESSAGE = "This link doesn't work. Check that you have all of it.";
 
 /** Renders a query's data, or else its loading, offline or error state. */
 export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
-  const { data, error, isPaused, refetch } = query;
+  const { error, isPaused, isPlaceholderData, refetch } = query;
+  const isPlaceholderExpired = useDebouncedValue(isPlaceholderData, MAX_PLACEHOLDER_MS) || isPaused;
+  const data = isPlaceholderData && isPlaceholderExpired ? undefined : query.data;
 
   // Cached data outlasts a network failure, but not the loss of access.
-  if (isClientError(error) && [403, 404].includes(error.status)) {
+  if (isAccessError(error)) {
     return <ErrorState icon="eye-off-outline" message={error.message} />;
   }
   if (isClientError(error) && error.status === 422) {

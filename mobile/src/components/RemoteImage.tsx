@@ -1,4 +1,4 @@
-import { resolveMediaUrl } from '@/api/client';
+import { resolveServerUrl } from '@/services/serverUrls';
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -18,7 +18,7 @@ export function RemoteImage({ url, thumbHash, contentFit = 'cover', ...imageProp
   const [cacheKey] = url.split('?');
   return (
     <Image
-      source={{ uri: resolveMediaUrl(url), cacheKey }}
+      source={{ uri: resolveServerUrl(url), cacheKey }}
       recyclingKey={cacheKey}
       placeholder={thumbHash ? { thumbhash: thumbHash } : null}
       contentFit={contentFit}

@@ -1,6 +1,7 @@
-import { callApi } from '@/api/client';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { getFirstName } from '@/lib/format';
+import type { IconName } from '@/lib/iconName';
+import { createReport } from '@/queries/support';
 import { closeDialog, openDialog } from '@/store/dialogStore';
 import { showToast } from '@/store/toastStore';
 import type { PersonSummary } from '@crewfolk/contract/people';
@@ -15,7 +16,6 @@ import {
 import type { ReactNode } from 'react';
 import { AppText } from './AppText';
 import { FormTextField } from './forms/TextField';
-import type { IconName } from './Icon';
 import { showConfirmation } from './overlays/ConfirmDialog';
 import { FormDialog } from './overlays/FormDialog';
 import { showMenu } from './overlays/MenuDialog';
@@ -60,10 +60,9 @@ function ReportDialog({
   const { form, submitForm } = useSchemaForm({
     schema: supportRoutes.createReport.schema,
     defaultValues: { targetType, targetId, reason, details: '' },
-    async onSubmit(report) {
-      await callApi(supportRoutes.createReport, report);
-      acknowledgeReport(author);
-    },
+    subject: 'Your report',
+    onSubmit: createReport,
+    onSuccess: () => acknowledgeReport(author),
   });
 
   return (

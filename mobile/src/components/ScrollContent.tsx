@@ -1,8 +1,13 @@
 import { SPACING } from '@/theme/layout';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ErrorScrollArea } from './forms/ErrorScrollArea';
 
 interface Props {
   children: ReactNode;
@@ -16,14 +21,17 @@ const FOCUSED_FIELD_MARGIN = 140;
 /** The scrolling body of a form or detail screen. */
 export function ScrollContent({ children, footer }: Props): ReactNode {
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   return (
     <>
       <KeyboardAwareScrollView
         bottomOffset={FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        ref={scrollRef}
       >
-        {children}
+        <ErrorScrollArea scrollRef={scrollRef} style={styles.content}>
+          {children}
+        </ErrorScrollArea>
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>

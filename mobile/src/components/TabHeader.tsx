@@ -1,9 +1,8 @@
-import { useApiQuery } from '@/api/queries';
-import { useCurrentUser } from '@/auth/currentUser';
 import { openProfile } from '@/navigation/actions';
+import { useReceivedRequestCount } from '@/queries/connections/lists';
+import { useUnreadNotificationCount } from '@/queries/notifications';
+import { useCurrentUser } from '@/queries/session/currentUser';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
-import { connectionRoutes } from '@crewfolk/contract/connections';
-import { notificationRoutes } from '@crewfolk/contract/notifications';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -20,8 +19,8 @@ interface Props {
 export function TabHeader({ title }: Props): ReactNode {
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const requestCount = useApiQuery(connectionRoutes.countReceived, {}).data?.count;
-  const unreadCount = useApiQuery(notificationRoutes.countUnread, {}).data?.count;
+  const requestCount = useReceivedRequestCount({}).data?.count;
+  const unreadCount = useUnreadNotificationCount({}).data?.count;
 
   return (
     <HeaderBar>

@@ -1,5 +1,5 @@
 import { assertOnline } from '@/api/client';
-import { runAction } from '@/lib/errors';
+import { runAction } from '@/store/toastStore';
 import type { RefetchOptions } from '@tanstack/react-query';
 import { useState } from 'react';
 

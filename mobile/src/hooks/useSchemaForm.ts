@@ -1,14 +1,22 @@
-import { getErrorMessage, reportUnexpectedError } from '@/lib/errors';
+import { getErrorMessage } from '@/lib/errors';
 import { ApiError } from '@crewfolk/contract/errors';
 import { validateInput, type ObjectSchema } from '@crewfolk/contract/validation';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type FieldValues, type Resolver, type UseFormReturn } from 'react-hook-form';
+import { useRecovery } from './useRecovery';
+import { useWrite, type WriteOptions } from './useWrite';
 
-interface Options<Input> {
+interface Options<Input, Output> {
   /** The contract's schema, so the form and the server apply the same rules. */
   schema: ObjectSchema<Input>;
+  /** Names the content if it fails to save after the form has closed, such as "Your listing". */
+  subject: string;
   /** The fields as they are typed; the schema converts them to `Input`. */
   defaultValues: Partial<Record<keyof Input, unknown>>;
-  onSubmit: (input: Input) => Promise<unknown>;
+  /** `clientId` is the same for every attempt, so that a retry creates no second record. */
+  onSubmit: (input: Input, clientId: string) => Promise<Output>;
+  onSuccess?: WriteOptions<Input, Output>['onSuccess'];
 }
 
 export interface SchemaForm<Input> {
@@ -29,25 +37,47 @@ function createResolver<Input>(schema: ObjectSchema<Input>): Resolver<FieldValue
 }
 
 /** A form that shows the schema's and the server's errors beside their fields, and keeps what was typed. */
-export function useSchemaForm<Input>({ schema, defaultValues, onSubmit }: Options<Input>): SchemaForm<Input> {
+export function useSchemaForm<Input, Output>({
+  schema,
+  subject,
+  defaultValues,
+  onSubmit,
+  onSuccess,
+}: Options<Input, Output>): SchemaForm<Input> {
   const form = useForm<FieldValues, unknown, Input>({ defaultValues, resolver: createResolver(schema) });
+  const { restored, offerRecovery } = useRecovery<{ values: FieldValues; clientId: string }>(subject);
+  const [clientId] = useState(() => restored?.draft.clientId ?? randomUUID());
 
-  async function submitInput(input: Input): Promise<void> {
-    try {
-      await onSubmit(input);
-    } catch (error) {
-      reportUnexpectedError(error);
-      const serverErrors = Object.entries((error instanceof ApiError && error.fields) || {});
-      const fieldErrors = serverErrors.filter(([name]) => name in defaultValues);
-      for (const [name, message] of fieldErrors) form.setError(name, { message }, { shouldFocus: true });
-      if (fieldErrors.length === 0) form.setError('root', { message: getErrorMessage(error) });
-    }
+  function showServerError(error: unknown): void {
+    const serverErrors = Object.entries((error instanceof ApiError && error.fields) || {});
+    const fieldErrors = serverErrors.filter(([name]) => name in defaultValues);
+    for (const [name, message] of fieldErrors) form.setError(name, { message }, { shouldFocus: true });
+    if (fieldErrors.length === 0) form.setError('root', { message: getErrorMessage(error) });
   }
+
+  const restoreDraft = useEffectEvent(() => {
+    if (!restored) return;
+    for (const [name, value] of Object.entries(restored.draft.values))
+      form.setValue(name, value, { shouldDirty: true });
+    showServerError(restored.error);
+  });
+  useEffect(() => restoreDraft(), []);
+
+  const { awaitWrite } = useWrite(
+    ({ input }: { input: Input; values: FieldValues }) => onSubmit(input, clientId),
+    {
+      onSuccess: (output, { input }) => onSuccess?.(output, input),
+      onError: showServerError,
+      onLateError: (error, { values }) => offerRecovery(error, { values, clientId }),
+    },
+  );
 
   // Read during render, which subscribes to it.
   const { isSubmitting } = form.formState;
+
   function submitForm(): void {
-    if (!isSubmitting) void form.handleSubmit(submitInput)();
+    if (!isSubmitting) void form.handleSubmit((input) => awaitWrite({ input, values: form.getValues() }))();
   }
+
   return { form, submitForm };
 }

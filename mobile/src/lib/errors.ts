@@ -1,22 +1,15 @@
-import { getServices } from '@/services/services';
-import { showToast } from '@/store/toastStore';
 import { ApiError, UNEXPECTED_ERROR_MESSAGE } from '@crewfolk/contract/errors';
 
-/** An `ApiError` is an expected outcome; anything else is a bug and goes to crash reporting. */
-export function reportUnexpectedError(error: unknown): void {
-  if (!(error instanceof ApiError)) getServices().reportError(error);
+/** Whether the server rejected the request, so that repeating it cannot help. */
+export function isClientError(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status >= 400 && error.status < 500;
+}
+
+/** Whether the record is deleted or the user has lost access to it. */
+export function isAccessError(error: unknown): error is ApiError {
+  return isClientError(error) && [403, 404].includes(error.status);
 }
 
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : UNEXPECTED_ERROR_MESSAGE;
-}
-
-export function showError(error: unknown): void {
-  reportUnexpectedError(error);
-  showToast(getErrorMessage(error));
-}
-
-/** Starts an asynchronous action from an event handler, and shows its failure as a toast. */
-export function runAction(action: () => Promise<unknown>): void {
-  action().catch(showError);
 }

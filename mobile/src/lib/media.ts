@@ -1,7 +1,5 @@
-import { resolveMediaUrl } from '@/api/client';
-import type { IconName } from '@/components/Icon';
 import type { ImageDetails } from '@crewfolk/contract/images';
-import { openExternalUrl } from './links';
+import type { IconName } from './iconName';
 
 /** A work sample or a chat attachment, as `MediaView` shows it. */
 export interface MediaItem {
@@ -18,8 +16,4 @@ export interface MediaItem {
 export function getPlayback(url: string, mime: string): MediaItem['playback'] {
   const [type] = mime.split('/');
   return type === 'video' || type === 'audio' ? { type, url } : null;
-}
-
-export function openMediaExternally(url: string): void {
-  openExternalUrl(resolveMediaUrl(url));
 }

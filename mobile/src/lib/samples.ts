@@ -1,5 +1,5 @@
-import type { IconName } from '@/components/Icon';
 import type { SampleKind, WorkSample } from '@crewfolk/contract/samples';
+import type { IconName } from './iconName';
 import { getPlayback, type MediaItem } from './media';
 
 /** What the sample is, for example "Instagram reel". */

@@ -1,5 +1,6 @@
 // Navigation for code that runs outside a screen, such as dialogs, toasts and recycled list rows.
-import { setSearchFilters, submitSearch } from '@/store/searchStore';
+import { submitSearch } from '@/queries/search';
+import { setSearchFilters } from '@/store/searchStore';
 import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
 import type { StackParams } from './types';
 
@@ -15,6 +16,10 @@ export function openProfile(userId: string, searchQuery?: string): void {
 
 export function openThread(threadId: string): void {
   navigationRef.navigate('Thread', { threadId });
+}
+
+export function openGroup({ id }: { id: string }): void {
+  navigationRef.navigate('Group', { groupId: id });
 }
 
 export function openSearch(): void {

@@ -1,10 +1,6 @@
-import type { ChatParams } from '@/screens/Chat/routes';
-import type { EventParams } from '@/screens/Events/routes';
-import type { GroupParams } from '@/screens/Groups/routes';
-import type { MarketplaceParams } from '@/screens/Marketplace/routes';
-import type { SettingsParams } from '@/screens/Settings/routes';
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { NativeStackNavigationOptions, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
 
 export type TabParams = {
   Search: undefined;
@@ -14,27 +10,26 @@ export type TabParams = {
   Events: undefined;
 };
 
-type DiscoveryParams = {
+/** The parameters of each screen. Every area adds its own in its `routes` file. */
+export interface ScreenParams {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  /** `searchQuery` explains a connection request that is sent from the profile. */
-  Profile: { userId: string; searchQuery?: string };
-  EditProfile: undefined;
-  Portfolio: undefined;
-  AddInstagramPosts: undefined;
-  EditSample: { sampleId: string };
-  SampleViewer: { userId: string; sampleId: string };
-  Connections: undefined;
-  Notifications: undefined;
-};
+}
 
-export type StackParams = DiscoveryParams &
-  ChatParams &
-  EventParams &
-  GroupParams &
-  MarketplaceParams &
-  SettingsParams;
+// React Navigation needs a type with an implicit index signature, which an interface lacks.
+export type StackParams = Pick<ScreenParams, keyof ScreenParams>;
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export interface ScreenDefinition<Props> {
+  /** The deep link. */
+  path: string;
+  component: ComponentType<Props>;
+  options?: NativeStackNavigationOptions;
+}
+
+export type ScreenDefinitions = {
+  [Name in Exclude<keyof StackParams, 'Tabs'>]?: ScreenDefinition<ScreenProps<Name>>;
+};
 
 // Types `useNavigation()` everywhere, in the way that React Navigation documents.
 declare global {

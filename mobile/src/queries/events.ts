@@ -1,40 +1,33 @@
-import { useApiMutation } from '@/api/queries';
-import { getQueryKey, invalidateRoutes, queryClient } from '@/api/queryClient';
-import { useSocketEvent } from '@/api/socket';
+import { cacheResponse } from '@/api/queryClient';
+import { Resource } from '@/api/resource';
 import { bookingRoutes, eventRoutes, type HostedEvent } from '@crewfolk/contract/events';
-import type { IdInput, Route } from '@crewfolk/contract/route';
-import type { UseMutationResult } from '@tanstack/react-query';
+import { notifications } from './notifications';
 
-/** Routes that show the events which the user hosts or has booked. */
-const OWN_EVENT_ROUTES = [
-  eventRoutes.get,
-  eventRoutes.listHosted,
-  bookingRoutes.listOwn,
-  bookingRoutes.listAttendees,
-];
-const ALL_EVENT_ROUTES = [...OWN_EVENT_ROUTES, eventRoutes.list, eventRoutes.search];
+const events = new Resource();
+
+export const useUpcomingEvents = events.definePagedQuery(eventRoutes.list);
+export const useEventSearch = events.definePagedQuery(eventRoutes.search, {
+  keepsPreviousData: true,
+  discardsUnusedData: true,
+});
+
+// A booking, and a change to a booked event, come with a notification or its removal.
+const ownEvents = new Resource({ dependsOn: [events, notifications] });
+
+export const useEvent = ownEvents.defineQuery(eventRoutes.get);
+export const useHostedEvents = ownEvents.definePagedQuery(eventRoutes.listHosted);
+export const useBookedEvents = ownEvents.definePagedQuery(bookingRoutes.listOwn);
+export const useAttendees = ownEvents.definePagedQuery(bookingRoutes.listAttendees);
 
 function cacheEvent(event: HostedEvent): void {
-  queryClient.setQueryData(getQueryKey(eventRoutes.get, { id: event.id }), event);
+  cacheResponse(eventRoutes.get, { id: event.id }, event);
 }
 
-/** Shows the response to a write at once, and refetches what depends on it. */
-export function storeEvent(event: HostedEvent): void {
-  cacheEvent(event);
-  invalidateRoutes(ALL_EVENT_ROUTES);
-}
-
-export function useEventMutation(
-  route: Route<IdInput, HostedEvent>,
-): UseMutationResult<HostedEvent, Error, IdInput> {
-  return useApiMutation(route, { invalidates: ALL_EVENT_ROUTES, onSuccess: cacheEvent });
-}
-
-export function useEventUpdates(): void {
-  useSocketEvent('notification:new', ({ type }) => {
-    if (type === 'booking' || type === 'event_changed' || type === 'event_cancelled')
-      invalidateRoutes(ALL_EVENT_ROUTES);
-  });
-  // A cancelled booking and a muted notification arrive without an alert.
-  useSocketEvent('notifications:changed', () => invalidateRoutes(OWN_EVENT_ROUTES));
-}
+export const updateEvent = events.defineMutation(eventRoutes.update, { onSuccess: cacheEvent });
+export const createEvent = events.defineCreation(eventRoutes.create, {
+  onSuccess: cacheEvent,
+  updateRecord: ({ id }, input) => updateEvent({ ...input, id }),
+});
+export const cancelEvent = events.defineMutation(eventRoutes.cancel, { onSuccess: cacheEvent });
+export const bookSeat = events.defineMutation(bookingRoutes.book, { onSuccess: cacheEvent });
+export const cancelBooking = events.defineMutation(bookingRoutes.cancel, { onSuccess: cacheEvent });

@@ -1,40 +1,22 @@
-import { queryClient } from '@/api/queryClient';
-import { openSocket, useSocketEvent } from '@/api/socket';
-import { refreshCurrentUser } from '@/auth/session';
-import { reportUnexpectedError } from '@/lib/errors';
+import { invalidateAllQueries } from '@/api/queryClient';
+import { openSocket, subscribeToMissedEvents, subscribeToSocketEvent } from '@/api/socket';
+import { reportUnexpectedError } from '@/services/errorReports';
 import { useSessionStore } from '@/store/sessionStore';
 import { useEffect } from 'react';
-import { useChatUpdates } from './chat';
-import { useEventUpdates } from './events';
-import { useGroupUpdates } from './groups';
-import { useMarketplaceUpdates } from './marketplace';
-import { useNotificationUpdates } from './notifications';
-import { useRelationshipUpdates } from './relationships/queries';
-import { useSampleUpdates } from './samples';
+import { useOutboxSender } from './chat/outbox';
+import { refreshCurrentUser } from './session/session';
 
 function refetchCurrentUser(): void {
   refreshCurrentUser().catch(reportUnexpectedError);
 }
 
-function refetchEverything(): void {
-  void queryClient.invalidateQueries();
-  refetchCurrentUser();
-}
+subscribeToMissedEvents(invalidateAllQueries);
+subscribeToMissedEvents(refetchCurrentUser);
+subscribeToSocketEvent('profile:changed', refetchCurrentUser);
 
-/** Keeps the signed-in user's data current for as long as the calling component is mounted. */
+/** Keeps the socket open and the outbox sending for as long as the calling component is mounted. */
 export function useLiveUpdates(): void {
   const token = useSessionStore((state) => state.token);
   useEffect(() => (token ? openSocket(token) : undefined), [token]);
-
-  useSocketEvent('connect', refetchEverything);
-  useSocketEvent('sync:required', refetchEverything);
-  useSocketEvent('profile:changed', refetchCurrentUser);
-
-  useChatUpdates();
-  useEventUpdates();
-  useGroupUpdates();
-  useMarketplaceUpdates();
-  useNotificationUpdates();
-  useRelationshipUpdates();
-  useSampleUpdates();
+  useOutboxSender();
 }

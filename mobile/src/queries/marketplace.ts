@@ -1,69 +1,67 @@
-import { callApi } from '@/api/client';
-import { useApiQuery, usePagedQuery, type PagedQuery } from '@/api/queries';
-import { getQueryKey, invalidateRoutes, queryClient } from '@/api/queryClient';
-import { useSocketEvent } from '@/api/socket';
+import { cacheResponse } from '@/api/queryClient';
+import { Resource } from '@/api/resource';
+import { sendWrite } from '@/api/writes';
 import { connectionRoutes } from '@crewfolk/contract/connections';
 import {
   creditRoutes,
   enquiryRoutes,
   listingRoutes,
   type Enquiry,
-  type EnquiryListInput,
   type ListingDetail,
 } from '@crewfolk/contract/marketplace';
-import type { Page, Route } from '@crewfolk/contract/route';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { changeRelationship, getRelationship, storeRelationships } from './relationships/cache';
+import type { Page } from '@crewfolk/contract/route';
+import { changeRelationship, getRelationship, storeRelationships } from './connections/relationships';
+import { connections } from './connections/resource';
+import { notifications } from './notifications';
 
-/** Routes whose data another user's enquiry, acceptance or hire can change. */
-const ENQUIRY_DEPENDENT_ROUTES = [
-  listingRoutes.get,
-  enquiryRoutes.listReceived,
-  enquiryRoutes.listSent,
-  creditRoutes.list,
-];
+const listings = new Resource();
 
-function refetchEnquiryData(): void {
-  invalidateRoutes(ENQUIRY_DEPENDENT_ROUTES);
-}
+export const useOpenListings = listings.definePagedQuery(listingRoutes.list);
+export const useOwnListings = listings.definePagedQuery(listingRoutes.listOwn);
+export const useListingSearch = listings.definePagedQuery(listingRoutes.search, {
+  keepsPreviousData: true,
+  discardsUnusedData: true,
+});
 
-/** Shows the response to a write at once, and refetches what depends on it. */
-export function storeListing(listing: ListingDetail): void {
-  queryClient.setQueryData(getQueryKey(listingRoutes.get, { id: listing.id }), listing);
-  invalidateRoutes([listingRoutes.list, listingRoutes.listOwn, listingRoutes.search]);
-  refetchEnquiryData();
-}
+// Another user's enquiry, acceptance or hire comes with a changed relationship or a notification.
+const enquiries = new Resource({ dependsOn: [listings, connections, notifications] });
 
-export function useListing(listingId: string): UseQueryResult<ListingDetail> {
-  return useApiQuery(
-    listingRoutes.get,
-    { id: listingId },
-    { onResponse: ({ poster }, requestedAt) => storeRelationships([poster], requestedAt) },
+function storeEnquiryRelationships({ items }: Page<Enquiry>, requestedAt: number): void {
+  storeRelationships(
+    items.map(({ person }) => person),
+    requestedAt,
   );
 }
 
-export function useEnquiries(
-  route: Route<EnquiryListInput, Page<Enquiry>>,
-  input: EnquiryListInput,
-): PagedQuery<Enquiry> {
-  return usePagedQuery(route, input, {
-    onResponse({ items }, requestedAt) {
-      const people = items.map(({ person }) => person);
-      storeRelationships(people, requestedAt);
-    },
-  });
+export const useListing = enquiries.defineQuery(listingRoutes.get, {
+  onResponse: ({ poster }, requestedAt) => storeRelationships([poster], requestedAt),
+});
+export const useReceivedEnquiries = enquiries.definePagedQuery(enquiryRoutes.listReceived, {
+  onResponse: storeEnquiryRelationships,
+});
+export const useSentEnquiries = enquiries.definePagedQuery(enquiryRoutes.listSent, {
+  onResponse: storeEnquiryRelationships,
+});
+export const useCredits = enquiries.definePagedQuery(creditRoutes.list);
+
+function cacheListing(listing: ListingDetail): void {
+  cacheResponse(listingRoutes.get, { id: listing.id }, listing);
 }
+
+export const updateListing = listings.defineMutation(listingRoutes.update, { onSuccess: cacheListing });
+export const createListing = listings.defineCreation(listingRoutes.create, {
+  onSuccess: cacheListing,
+  updateRecord: ({ id }, input) => updateListing({ ...input, id }),
+});
+export const closeListing = listings.defineMutation(listingRoutes.close, { onSuccess: cacheListing });
+export const agreeHire = listings.defineMutation(listingRoutes.hire, { onSuccess: cacheListing });
+export const updateCredit = enquiries.defineMutation(creditRoutes.update);
 
 export async function sendEnquiry(listing: ListingDetail, note: string | null): Promise<void> {
   await changeRelationship(listing.poster, {}, () =>
-    callApi(connectionRoutes.request, { id: listing.posterId, listingId: listing.id, note }),
+    sendWrite(connectionRoutes.request, { id: listing.posterId, listingId: listing.id, note }),
   );
   const isWaiting = getRelationship(listing.poster).connection !== 'connected';
-  storeListing({ ...listing, ownEnquiry: { isWaiting, note } });
-}
-
-export function useMarketplaceUpdates(): void {
-  useSocketEvent('relationship:changed', refetchEnquiryData);
-  useSocketEvent('notification:new', refetchEnquiryData);
-  useSocketEvent('notifications:changed', refetchEnquiryData);
+  cacheListing({ ...listing, ownEnquiry: { isWaiting, note } });
+  enquiries.invalidateQueries();
 }

@@ -1,28 +1,26 @@
-import { usePagedQuery, type PagedQuery } from '@/api/queries';
-import { invalidateRoutes } from '@/api/queryClient';
-import { useSocketEvent } from '@/api/socket';
-import { notificationRoutes, type Notification } from '@crewfolk/contract/notifications';
-import { storeRelationships } from './relationships/cache';
+import { cacheResponse } from '@/api/queryClient';
+import { Resource } from '@/api/resource';
+import { notificationRoutes } from '@crewfolk/contract/notifications';
+import { storeRelationships } from './connections/relationships';
 
-export function useNotifications(): PagedQuery<Notification> {
-  return usePagedQuery(
-    notificationRoutes.list,
-    {},
-    {
-      onResponse: ({ items }, requestedAt) =>
-        storeRelationships(
-          items.flatMap(({ actor }) => actor ?? []),
-          requestedAt,
-        ),
-    },
-  );
-}
+export const notifications = new Resource({
+  isLive: true,
+  changesOn: ['notification:new', 'notifications:changed'],
+});
 
-export function refetchNotifications(): void {
-  invalidateRoutes([notificationRoutes.list, notificationRoutes.countUnread]);
-}
+export const useNotifications = notifications.definePagedQuery(notificationRoutes.list, {
+  onResponse: ({ items }, requestedAt) =>
+    storeRelationships(
+      items.flatMap(({ actor }) => actor ?? []),
+      requestedAt,
+    ),
+});
+export const useUnreadNotificationCount = notifications.defineQuery(notificationRoutes.countUnread);
+export const markNotificationsRead = notifications.defineMutation(notificationRoutes.markRead);
 
-export function useNotificationUpdates(): void {
-  useSocketEvent('notification:new', refetchNotifications);
-  useSocketEvent('notifications:changed', refetchNotifications);
-}
+const settings = new Resource({ changesOn: ['notifications:changed'] });
+
+export const useNotificationSettings = settings.defineQuery(notificationRoutes.getSettings);
+export const setNotificationToggle = settings.defineMutation(notificationRoutes.setToggle, {
+  onSuccess: (savedSettings) => cacheResponse(notificationRoutes.getSettings, {}, savedSettings),
+});

@@ -1,22 +1,20 @@
-import { callApi } from '@/api/client';
-import { useApiQuery } from '@/api/queries';
-import { invalidateRoute } from '@/api/queryClient';
-import { setCurrentUser } from '@/auth/session';
-import { profileRoutes, type Profile, type ProfileChanges, type User } from '@crewfolk/contract/profiles';
+import { Resource } from '@/api/resource';
+import { profileRoutes, type Profile } from '@crewfolk/contract/profiles';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { storeRelationships } from './relationships/cache';
+import { storeRelationships } from './connections/relationships';
+import { connections } from './connections/resource';
+import { useCurrentUser } from './session/currentUser';
+import { setCurrentUser } from './session/session';
 
-export function useProfile(userId: string): UseQueryResult<Profile> {
-  return useApiQuery(
-    profileRoutes.getProfile,
-    { id: userId },
-    { onResponse: (profile, requestedAt) => storeRelationships([profile], requestedAt) },
-  );
+export const profiles = new Resource({ changesOn: ['profile:changed'], dependsOn: [connections] });
+
+export const useProfile = profiles.defineQuery(profileRoutes.getProfile, {
+  isAvailableOffline: true,
+  onResponse: (profile, requestedAt) => storeRelationships([profile], requestedAt),
+});
+
+export function useOwnProfile(): UseQueryResult<Profile> {
+  return useProfile({ id: useCurrentUser().id });
 }
 
-export async function updateProfile(changes: ProfileChanges): Promise<User> {
-  const user = await callApi(profileRoutes.updateMe, changes);
-  await setCurrentUser(user);
-  invalidateRoute(profileRoutes.getProfile, { id: user.id });
-  return user;
-}
+export const updateProfile = profiles.defineMutation(profileRoutes.updateMe, { onSuccess: setCurrentUser });

@@ -1,7 +1,7 @@
-import type { LocalFile } from '@/services/services';
 import { getStoredDimensions, type Dimensions } from '@crewfolk/contract/images';
 import { MAX_UPLOAD_BYTES } from '@crewfolk/contract/media';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import type { LocalFile } from './services';
 
 interface SourceImage extends Dimensions {
   source: Parameters<typeof ImageManipulator.manipulate>[0];

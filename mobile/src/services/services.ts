@@ -19,6 +19,11 @@ export interface LocalFile {
   sizeBytes?: number;
 }
 
+export interface UploadTask {
+  signal: AbortSignal;
+  onProgress: (fraction: number) => void;
+}
+
 export interface TimePickerProps {
   value: PlainTime;
   onChange: (time: PlainTime) => void;

@@ -1,11 +1,10 @@
-import type { UploadTask } from '@/api/upload';
-import { getServices, type LocalFile } from '@/services/services';
 import { ApiError } from '@crewfolk/contract/errors';
 import { MAX_UPLOAD_BYTES } from '@crewfolk/contract/media';
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import { SaveFormat } from 'expo-image-manipulator';
-import { reportUnexpectedError } from './errors';
+import { reportUnexpectedError } from './errorReports';
 import { encodeImage } from './images';
+import { getServices, type LocalFile, type UploadTask } from './services';
 
 const MAX_VIDEO_SIZE = 1280;
 const MAX_VIDEO_BITRATE = 5_000_000;

@@ -1,4 +1,4 @@
-import { reportUnexpectedError } from '@/lib/errors';
+import { reportUnexpectedError } from '@/services/errorReports';
 import type { NewMessage } from '@crewfolk/contract/chat';
 import type { UploadedMedia } from '@crewfolk/contract/media';
 import AsyncStorage from '@react-native-async-storage/async-storage';

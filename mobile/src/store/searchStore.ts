@@ -1,7 +1,4 @@
-import { invalidateRoutes } from '@/api/queryClient';
-import { eventRoutes } from '@crewfolk/contract/events';
-import { listingRoutes } from '@crewfolk/contract/marketplace';
-import { searchRoutes, shortenSearchText, type SearchFilters } from '@crewfolk/contract/search';
+import { shortenSearchText, type SearchFilters } from '@crewfolk/contract/search';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -64,14 +61,6 @@ export function saveRecentQuery(): void {
   useSearchStore.setState(({ query, recentQueries }) => ({
     recentQueries: [...new Set([query, ...recentQueries])].filter(Boolean).slice(0, MAX_RECENT_QUERY_COUNT),
   }));
-}
-
-export function submitSearch(text: string): void {
-  // An unchanged query would otherwise send no request.
-  if (shortenSearchText(text) === useSearchStore.getState().query)
-    invalidateRoutes([searchRoutes.searchPeople, listingRoutes.search, eventRoutes.search]);
-  setSearchText(text);
-  saveRecentQuery();
 }
 
 export function openCraftSearch(craftQuery: string): void {

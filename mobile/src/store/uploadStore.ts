@@ -1,6 +1,7 @@
-import type { UploadTask } from '@/api/upload';
-import { getErrorMessage, reportUnexpectedError } from '@/lib/errors';
-import type { LocalFile } from '@/services/services';
+import { getErrorMessage } from '@/lib/errors';
+import { createKeyedQueue } from '@/lib/keyedQueue';
+import { reportUnexpectedError } from '@/services/errorReports';
+import type { LocalFile, UploadTask } from '@/services/services';
 import { ApiError } from '@crewfolk/contract/errors';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
@@ -51,7 +52,7 @@ const REJECTED_FILE_CODES = ['file_too_large', 'unsupported_file'];
 export const useUploadStore = create<UploadState>(() => ({ uploads: [], pickerScope: null }));
 
 // A scope's next upload starts when the previous one ends or stalls, so files normally keep their order.
-const queueTails = new Map<string, Promise<void>>();
+const runInOrder = createKeyedQueue();
 
 function updateUpload(id: string, changes: Partial<Upload>): void {
   useUploadStore.setState(({ uploads }) => ({
@@ -121,11 +122,7 @@ function runUpload(upload: Upload): Promise<void> {
 }
 
 function enqueueUpload(upload: Upload): void {
-  const { scope } = upload.target;
-  queueTails.set(
-    scope,
-    Promise.resolve(queueTails.get(scope)).then(() => runUpload(upload)),
-  );
+  void runInOrder(upload.target.scope, () => runUpload(upload));
 }
 
 export function retryUpload(id: string): void {

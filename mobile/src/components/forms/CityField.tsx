@@ -1,6 +1,5 @@
-import { useApiQuery } from '@/api/queries';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { searchRoutes } from '@crewfolk/contract/search';
+import { useCitySuggestions } from '@/queries/search';
 import type { ReactNode } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -22,11 +21,7 @@ const MAX_NEARBY_CITY_COUNT = 6;
 /** With no prefix, offers the user's own city and its neighbours. */
 export function CitySuggestions({ prefix, onSelect }: Props): ReactNode {
   const debouncedPrefix = useDebouncedValue(prefix.trim());
-  const { data } = useApiQuery(
-    searchRoutes.suggestCities,
-    { prefix: debouncedPrefix },
-    { keepsPreviousData: true, discardsUnusedData: true },
-  );
+  const { data } = useCitySuggestions({ prefix: debouncedPrefix });
   if (!data || data.items.includes(prefix)) return null;
   return (
     <ChipGroup>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AlertText } from '../Alert';
 import { AppText } from '../AppText';
+import { useRevealOnError } from './ErrorScrollArea';
 
 export interface FieldProps {
   label: string;
@@ -29,8 +30,9 @@ export function Field({
   hintColor = 'secondary',
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  const fieldRef = useRevealOnError(Boolean(error));
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       <AppText variant="detailBold" color="secondary">
         {label}
       </AppText>

@@ -1,5 +1,5 @@
-import { useApiQuery } from '@/api/queries';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useHandleAvailability } from '@/queries/session/onboarding';
 import { HANDLE_TAKEN_MESSAGE, profileRoutes } from '@crewfolk/contract/profiles';
 import { validateInput } from '@crewfolk/contract/validation';
 import type { ReactNode } from 'react';
@@ -13,7 +13,7 @@ export function HandleField({ currentHandle }: { currentHandle?: string }): Reac
   const handle =
     validateInput(profileRoutes.checkHandle.schema, { handle: debouncedText }).value?.handle ?? '';
   const shouldCheck = handle !== '' && handle !== currentHandle && text === debouncedText;
-  const { data } = useApiQuery(profileRoutes.checkHandle, { handle }, { enabled: shouldCheck });
+  const { data } = useHandleAvailability({ handle }, { enabled: shouldCheck });
   const isAvailable = shouldCheck ? data?.available : undefined;
 
   return (

@@ -1,9 +1,10 @@
+import type { IconName } from '@/lib/iconName';
 import { useColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../AppText';
-import { Icon, type IconName } from '../Icon';
+import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { Field } from './Field';
 

@@ -1,9 +1,10 @@
+import type { IconName } from '@/lib/iconName';
 import { useColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { TEXT_STYLES } from '@/theme/typography';
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { Icon, type IconName } from '../Icon';
+import { Icon } from '../Icon';
 
 export interface TextInputBoxProps extends Omit<TextInputProps, 'onFocus'> {
   icon?: IconName;

@@ -1,7 +1,7 @@
-import { showError } from '@/lib/errors';
 import { getServices } from '@/services/services';
 import { openAndroidTimePicker } from '@/services/timePickers';
 import { closeDialog, openDialog } from '@/store/dialogStore';
+import { showError } from '@/store/toastStore';
 import { formatPlainTime, type PlainTime } from '@crewfolk/contract/times';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';

@@ -1,4 +1,5 @@
-import { openMediaExternally, type MediaItem } from '@/lib/media';
+import type { MediaItem } from '@/lib/media';
+import { openMediaExternally } from '@/navigation/externalLinks';
 import { SPACING } from '@/theme/layout';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,6 +1,6 @@
-import { runAction } from '@/lib/errors';
 import { getServices } from '@/services/services';
 import { closeDialog, openDialog } from '@/store/dialogStore';
+import { runAction } from '@/store/toastStore';
 import { AppText } from '../AppText';
 import { ButtonRow } from '../ButtonRow';
 import { Dialog } from '../overlays/Dialog';

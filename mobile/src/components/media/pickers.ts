@@ -1,12 +1,12 @@
-import { showPhotoAccessDialog } from '@/components/media/PhotoAccessDialog';
+import { prepareImage } from '@/services/images';
 import { getServices } from '@/services/services';
+import { prepareVideo } from '@/services/videos';
 import { registerSessionCleanup } from '@/store/sessionStore';
+import { runAction } from '@/store/toastStore';
 import { setPickerScope, startUpload, type PickedFile, type UploadTarget } from '@/store/uploadStore';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync, VideoExportPreset, type ImagePickerAsset } from 'expo-image-picker';
-import { runAction } from './errors';
-import { prepareImage } from './images';
-import { prepareVideo } from './videos';
+import { showPhotoAccessDialog } from './PhotoAccessDialog';
 
 interface GalleryOptions {
   allowsVideos?: boolean;

@@ -1,4 +1,4 @@
-import { resolveMediaUrl } from '@/api/client';
+import { resolveServerUrl } from '@/services/serverUrls';
 import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
 import { useEffect, useEffectEvent, useState } from 'react';
 
@@ -14,7 +14,7 @@ export function usePlayer(
   configurePlayer: (player: VideoPlayer) => void,
 ): { player: VideoPlayer; isLoaded: boolean } {
   const [isLoaded, setIsLoaded] = useState(false);
-  const player = useVideoPlayer(resolveMediaUrl(url), (newPlayer) => {
+  const player = useVideoPlayer(resolveServerUrl(url), (newPlayer) => {
     // Interrupts other apps only while it makes sound. iOS defaults to `doNotMix`, even when muted.
     newPlayer.audioMixingMode = 'auto';
     configurePlayer(newPlayer);

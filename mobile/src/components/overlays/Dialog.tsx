@@ -3,12 +3,13 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { closeDialog, useDialogStore } from '@/store/dialogStore';
 import { useColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
-import type { ReactNode } from 'react';
+import { Fragment, useRef, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../AppText';
 import { ErrorBoundary } from '../ErrorBoundary';
+import { ErrorScrollArea } from '../forms/ErrorScrollArea';
 
 interface Props {
   title: string;
@@ -22,6 +23,7 @@ interface Props {
 export function Dialog({ title, isDismissible = true, isWide = false, children }: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef<ScrollView>(null);
   function dismissDialog(): void {
     if (isDismissible) closeDialog();
   }
@@ -45,15 +47,13 @@ export function Dialog({ title, isDismissible = true, isWide = false, children }
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Pressable role="button" aria-label="Close" onPress={dismissDialog} style={styles.fill} />
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={[styles.panel, panelStyle]}
-          contentContainerStyle={styles.content}
-        >
-          <AppText role="heading" variant="header">
-            {title}
-          </AppText>
-          <ErrorBoundary>{children}</ErrorBoundary>
+        <ScrollView keyboardShouldPersistTaps="handled" style={[styles.panel, panelStyle]} ref={scrollRef}>
+          <ErrorScrollArea scrollRef={scrollRef} style={styles.content}>
+            <AppText role="heading" variant="header">
+              {title}
+            </AppText>
+            <ErrorBoundary>{children}</ErrorBoundary>
+          </ErrorScrollArea>
         </ScrollView>
       </KeyboardAvoidingView>
     </View>
@@ -62,14 +62,14 @@ export function Dialog({ title, isDismissible = true, isWide = false, children }
 
 /** Not a native modal, because iOS cannot present a picker or a second modal while one is closing. */
 export function DialogHost({ children }: { children: ReactNode }): ReactNode {
-  const dialog = useDialogStore((state) => state.dialog);
+  const { dialog, openCount } = useDialogStore();
   return (
     <>
       {/* Fabric would otherwise flatten this view unless it is hidden, and reparent the app for each dialog. */}
       <View collapsable={false} aria-hidden={dialog !== null} style={styles.fill}>
         {children}
       </View>
-      {dialog}
+      <Fragment key={openCount}>{dialog}</Fragment>
     </>
   );
 }

@@ -13,16 +13,16 @@ interface Props<Input> {
   children: ReactNode;
 }
 
-/** A short form in a dialog. Once it is edited, only its buttons close it. */
+/** A short form in a dialog. Once it is edited, only its buttons close it. A save cannot be cancelled. */
 export function FormDialog<Input>({ title, form, submitLabel, onSubmit, children }: Props<Input>): ReactNode {
   const { isDirty, isSubmitting, errors } = form.formState;
   return (
-    <Dialog title={title} isDismissible={!isDirty}>
+    <Dialog title={title} isDismissible={!isDirty && !isSubmitting}>
       <FormProvider {...form}>{children}</FormProvider>
       <ErrorText message={errors.root?.message} />
       <ButtonRow
         buttons={[
-          { variant: 'outline', label: 'Cancel', onPress: closeDialog },
+          { variant: 'outline', label: 'Cancel', isDisabled: isSubmitting, onPress: closeDialog },
           { label: submitLabel, isLoading: isSubmitting, onPress: onSubmit },
         ]}
       />

@@ -1,7 +1,8 @@
+import type { IconName } from '@/lib/iconName';
 import { closeDialog, openDialog } from '@/store/dialogStore';
 import { View } from 'react-native';
 import { Button } from '../Button';
-import { Icon, type IconName } from '../Icon';
+import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { Dialog } from './Dialog';
 

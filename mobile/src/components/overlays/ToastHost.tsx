@@ -1,5 +1,5 @@
 import { announceMessage } from '@/hooks/useAnnouncement';
-import { hideToast, useToastStore } from '@/store/toastStore';
+import { hidePersistentToast, hideToast, useToastStore, type Toast } from '@/store/toastStore';
 import { useColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { useEffect, type ReactNode } from 'react';
@@ -14,48 +14,57 @@ const DURATION_WITH_ACTIONS_MS = 8000;
 // Clears the tab bar, a form's main button and the message composer.
 const BOTTOM_OFFSET = 76;
 
-export function ToastHost(): ReactNode {
+function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): ReactNode {
   const colors = useColors();
+  useEffect(() => announceMessage(toast.message), [toast]);
+
+  return (
+    <View role="status" style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
+      <AppText color="inverseText" style={styles.message}>
+        {toast.message}
+      </AppText>
+      {toast.actions.map(({ label, onPress }) => (
+        <Touchable
+          key={label}
+          onPress={() => {
+            onHide();
+            onPress?.();
+          }}
+        >
+          <AppText variant="bodyBold" color="inverseAccent" isCentered>
+            {label}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  const toast = useToastStore((state) => state.toast);
+  const { toast, persistentToasts } = useToastStore();
+  const [persistentToast] = persistentToasts;
 
   useEffect(() => {
     if (!toast) return;
-    announceMessage(toast.message);
     const timer = setTimeout(hideToast, toast.actions.length > 0 ? DURATION_WITH_ACTIONS_MS : DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
+  if (!toast && !persistentToast) return null;
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
       style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
-      <View role="status" style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
-        <AppText color="inverseText" style={styles.message}>
-          {toast.message}
-        </AppText>
-        {toast.actions.map(({ label, onPress }) => (
-          <Touchable
-            key={label}
-            onPress={() => {
-              hideToast();
-              onPress();
-            }}
-          >
-            <AppText variant="bodyBold" color="inverseAccent" isCentered>
-              {label}
-            </AppText>
-          </Touchable>
-        ))}
-      </View>
+      {toast && <ToastView toast={toast} onHide={hideToast} />}
+      {persistentToast && <ToastView toast={persistentToast} onHide={hidePersistentToast} />}
     </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: 12, right: 12 },
+  container: { position: 'absolute', left: 12, right: 12, gap: SPACING.sm },
   toast: {
     flexDirection: 'row',
     flexWrap: 'wrap',

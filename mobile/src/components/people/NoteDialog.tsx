@@ -1,32 +1,31 @@
-import { enqueueMessage } from '@/hooks/chatOutbox';
-import { setRequestNote } from '@/hooks/relationships/actions';
-import { useRelationship } from '@/hooks/relationships/cache';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { getFirstName } from '@/lib/format';
 import { openThread } from '@/navigation/actions';
+import { saveRequestNote } from '@/queries/connections/actions';
+import { getRelationship, useRelationship } from '@/queries/connections/relationships';
 import { closeDialog } from '@/store/dialogStore';
 import { showToast } from '@/store/toastStore';
 import { connectionRoutes, MAX_NOTE_LENGTH } from '@crewfolk/contract/connections';
 import type { RelatedPerson } from '@crewfolk/contract/people';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FormTextField } from '../forms/TextField';
 import { FormDialog } from '../overlays/FormDialog';
 
 export function NoteDialog({ person }: { person: RelatedPerson }): ReactNode {
-  const { sentNote, threadId } = useRelationship(person) ?? {};
+  const { connection, sentNote, threadId } = useRelationship(person) ?? {};
+  const [initialNote] = useState(sentNote);
+  const noteLabel = connection === 'sent' ? 'Save note' : 'Send request';
   const { form, submitForm } = useSchemaForm({
     schema: connectionRoutes.setNote.schema,
     defaultValues: { id: person.id, note: sentNote ?? '' },
-    async onSubmit({ note }) {
-      if (threadId) {
-        // They accepted while the note was being typed.
-        if (note && form.getFieldState('note').isDirty) enqueueMessage({ threadId, body: note });
-        openThread(threadId);
-      } else {
-        await setRequestNote(person, note);
-        showToast(note ? 'Note added to your request' : 'Your request has no note');
-      }
+    subject: 'Your note',
+    // An accepted request has already put its note in the chat.
+    onSubmit: async ({ note }) => (threadId && note === initialNote) || saveRequestNote(person, note),
+    onSuccess(_output, { note }) {
       closeDialog();
+      const chatId = getRelationship(person).threadId;
+      if (chatId) openThread(chatId);
+      else showToast(note ? 'Note added to your request' : 'Your request has no note');
     },
   });
 
@@ -34,7 +33,7 @@ export function NoteDialog({ person }: { person: RelatedPerson }): ReactNode {
     <FormDialog
       title={threadId ? `${getFirstName(person)} has accepted` : `Tell ${getFirstName(person)} why`}
       form={form}
-      submitLabel={threadId ? 'Send as a message' : 'Save note'}
+      submitLabel={threadId ? 'Send as a message' : noteLabel}
       onSubmit={submitForm}
     >
       <FormTextField

@@ -1,4 +1,4 @@
-import { useRelationship } from '@/hooks/relationships/cache';
+import { useRelationship } from '@/queries/connections/relationships';
 import type { RelatedPerson } from '@crewfolk/contract/people';
 import type { ReactNode } from 'react';
 import { IconButton } from '../IconButton';

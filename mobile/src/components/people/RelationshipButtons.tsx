@@ -1,12 +1,12 @@
-import { setFollowing, updateConnection } from '@/hooks/relationships/actions';
-import { useRelationship } from '@/hooks/relationships/cache';
-import { reportUnexpectedError, runAction } from '@/lib/errors';
 import { formatShortDate } from '@/lib/format';
 import { openThread } from '@/navigation/actions';
+import { setFollowing, updateConnection } from '@/queries/connections/actions';
+import { useRelationship } from '@/queries/connections/relationships';
+import { reportUnexpectedError } from '@/services/errorReports';
+import { runAction } from '@/store/toastStore';
 import type { RelatedPerson, Relationship } from '@crewfolk/contract/people';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ReactNode } from 'react';
-import { create } from 'zustand';
 import type { ButtonProps } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { IconText } from '../IconText';
@@ -20,24 +20,9 @@ interface Props {
   extraButtons?: ButtonProps[];
 }
 
-const DOUBLE_TAP_INTERVAL_MS = 500;
-
-// A connection tap puts a different button under the finger, so the second tap of a double tap is ignored.
-// An answered request also leaves its list and the next one moves up, so an answer guards every card.
-const ALL_PEOPLE = 'all';
-const useTapGuardStore = create<{ guardedId: string | null }>(() => ({ guardedId: null }));
-let tapGuardTimer: ReturnType<typeof setTimeout> | undefined;
-
 function runWithHaptic(action: () => Promise<void>): void {
   impactAsync(ImpactFeedbackStyle.Light).catch(reportUnexpectedError);
   runAction(action);
-}
-
-function runConnectionAction(guardedId: string, action: () => Promise<void>): void {
-  runWithHaptic(action);
-  useTapGuardStore.setState({ guardedId });
-  clearTimeout(tapGuardTimer);
-  tapGuardTimer = setTimeout(() => useTapGuardStore.setState({ guardedId: null }), DOUBLE_TAP_INTERVAL_MS);
 }
 
 function getFollowButton(person: RelatedPerson, { following }: Relationship): ButtonProps {
@@ -55,7 +40,7 @@ function listConnectionButtons({ person, searchQuery }: Props, relationship: Rel
         {
           label: 'Connect',
           icon: 'person-add-outline',
-          onPress: () => runConnectionAction(person.id, () => sendRequest(person, searchQuery)),
+          onPress: () => runWithHaptic(() => sendRequest(person, searchQuery)),
         },
       ];
     case 'sent':
@@ -72,11 +57,11 @@ function listConnectionButtons({ person, searchQuery }: Props, relationship: Rel
         {
           label: 'Decline',
           variant: 'outline',
-          onPress: () => runConnectionAction(ALL_PEOPLE, () => updateConnection(person, 'decline')),
+          onPress: () => runWithHaptic(() => updateConnection(person, 'decline')),
         },
         {
           label: 'Accept',
-          onPress: () => runConnectionAction(ALL_PEOPLE, () => acceptRequest(person)),
+          onPress: () => runWithHaptic(() => acceptRequest(person)),
         },
       ];
     case 'connected':
@@ -100,7 +85,6 @@ function listConnectionButtons({ person, searchQuery }: Props, relationship: Rel
 export function RelationshipButtons(props: Props): ReactNode {
   const { person, extraButtons = [] } = props;
   const relationship = useRelationship(person);
-  const isGuarded = useTapGuardStore(({ guardedId }) => guardedId === person.id || guardedId === ALL_PEOPLE);
   if (!relationship) {
     return (
       <IconText icon="eye-off-outline" color="secondary">
@@ -114,7 +98,5 @@ export function RelationshipButtons(props: Props): ReactNode {
     ...listConnectionButtons(props, relationship),
     ...extraButtons,
   ];
-  return (
-    <ButtonRow buttons={buttons.map((button) => ({ ...button, isInert: button.isInert || isGuarded }))} />
-  );
+  return <ButtonRow buttons={buttons} />;
 }

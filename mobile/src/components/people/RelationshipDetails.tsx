@@ -1,5 +1,5 @@
-import { useRelationship } from '@/hooks/relationships/cache';
 import { joinDetails } from '@/lib/format';
+import { useRelationship } from '@/queries/connections/relationships';
 import type { RelatedPerson } from '@crewfolk/contract/people';
 import { formatCount } from '@crewfolk/contract/text';
 import type { ReactNode } from 'react';
@@ -7,8 +7,9 @@ import { IconText } from '../IconText';
 
 /** For example "2 mutual connections · Follows you". */
 export function RelationshipDetails({ person }: { person: RelatedPerson }): ReactNode {
-  const { mutualCount = 0, followsYou = false } = useRelationship(person) ?? {};
+  const { mutualCount = 0, followsYou = false, isSendingRequest = false } = useRelationship(person) ?? {};
   const text = joinDetails([
+    isSendingRequest && 'Sending your request…',
     mutualCount > 0 && formatCount(mutualCount, 'mutual connection'),
     followsYou && 'Follows you',
   ]);

@@ -1,7 +1,7 @@
-import { removeFollower, updateConnection } from '@/hooks/relationships/actions';
-import { runAction } from '@/lib/errors';
 import { getFirstName } from '@/lib/format';
+import { removeFollower, updateConnection } from '@/queries/connections/actions';
 import { openDialog } from '@/store/dialogStore';
+import { runAction } from '@/store/toastStore';
 import type { PersonSummary, RelatedPerson, Relationship } from '@crewfolk/contract/people';
 import { showConfirmation } from '../overlays/ConfirmDialog';
 import { showMenu } from '../overlays/MenuDialog';

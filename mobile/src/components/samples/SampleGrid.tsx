@@ -1,7 +1,6 @@
-import { openExternalUrl } from '@/lib/links';
-import { openMediaExternally } from '@/lib/media';
 import { getSampleTitle, getSampleType, getThumbnailProps } from '@/lib/samples';
 import { navigationRef } from '@/navigation/actions';
+import { openExternalUrl, openMediaExternally } from '@/navigation/externalLinks';
 import { showToast } from '@/store/toastStore';
 import { SPACING } from '@/theme/layout';
 import type { WorkSample } from '@crewfolk/contract/samples';

@@ -1,9 +1,10 @@
+import type { IconName } from '@/lib/iconName';
 import { useColors } from '@/theme/colors';
 import { RADIUS } from '@/theme/layout';
 import type { SampleKind } from '@crewfolk/contract/samples';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from '../Icon';
+import { Icon } from '../Icon';
 import { RemoteImage } from '../RemoteImage';
 
 interface Props {

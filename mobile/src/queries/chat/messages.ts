@@ -1,6 +1,8 @@
 import { callApi } from '@/api/client';
-import { getQueryKey, invalidateRoute, invalidateRoutes, queryClient } from '@/api/queryClient';
-import { reportUnexpectedError } from '@/lib/errors';
+import { evictRoute, registerOfflineRoute } from '@/api/offlineCache';
+import { getQueryKey, invalidateRoute, queryClient, updateCachedData } from '@/api/queryClient';
+import { Resource } from '@/api/resource';
+import { subscribeToMissedEvents, subscribeToSocketEvent } from '@/api/socket';
 import {
   applyChanges,
   getLatestChangeTime,
@@ -8,6 +10,7 @@ import {
   truncateHistory,
   type MessageHistory,
 } from '@/lib/messageHistory';
+import { reportUnexpectedError } from '@/services/errorReports';
 import { removeOutboxEntries } from '@/store/outboxStore';
 import { chatRoutes, type Message } from '@crewfolk/contract/chat';
 import type { Timestamp } from '@crewfolk/contract/dates';
@@ -20,9 +23,14 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { threads } from './resource';
 
 /** Limits the requests that one reconnection makes for closed threads. */
 const MAX_REFRESHED_HISTORY_COUNT = 10;
+
+const files = new Resource({ isLive: true });
+
+export const useThreadFiles = files.definePagedQuery(chatRoutes.listFiles);
 
 const getHistoryKey = (threadId: string): QueryKey => getQueryKey(chatRoutes.listMessages, { id: threadId });
 
@@ -31,7 +39,7 @@ function getCachedHistory(threadId: string): MessageHistory | undefined {
 }
 
 function updateCachedHistory(threadId: string, update: (history: MessageHistory) => MessageHistory): void {
-  queryClient.setQueryData<MessageHistory>(getHistoryKey(threadId), (history) => history && update(history));
+  updateCachedData(getHistoryKey(threadId), update);
 }
 
 /** A thread can be open on two screens at once: its own and Group home. */
@@ -87,7 +95,7 @@ async function refreshClosedHistory(threadId: string): Promise<void> {
 }
 
 /** Refreshes the most recently used closed threads, one request at a time. */
-export async function refreshRecentHistories(): Promise<void> {
+async function refreshRecentHistories(): Promise<void> {
   const recentQueries = queryClient
     .getQueryCache()
     .findAll({ queryKey: getQueryKey(chatRoutes.listMessages, {}), type: 'inactive' })
@@ -126,16 +134,16 @@ export function useOlderMessages(threadId: string): UseMutationResult<void, Erro
   });
 }
 
-export function reloadHistory(threadId: string): void {
+function reloadHistory(threadId: string): void {
   updateCachedHistory(threadId, truncateHistory);
   invalidateRoute(chatRoutes.listMessages, { id: threadId });
-  invalidateRoute(chatRoutes.listFiles, { id: threadId });
+  files.invalidateQueries();
   void refreshClosedHistory(threadId);
 }
 
-export function refetchThreadSummary(threadId: string): void {
-  invalidateRoute(chatRoutes.getThread, { id: threadId });
-  invalidateRoutes([chatRoutes.listThreads, chatRoutes.countUnread]);
+export function evictMessages(threadId: string): void {
+  evictRoute(chatRoutes.listMessages, threadId);
+  files.evictQueries(threadId);
 }
 
 function addToClosedHistory(message: Message): void {
@@ -155,7 +163,19 @@ export function storeMessage(message: Message): void {
   } else {
     addToClosedHistory(message);
   }
-  if (message.attachment || message.deletedAt) invalidateRoute(chatRoutes.listFiles, { id: threadId });
+  if (message.attachment || message.deletedAt) files.invalidateQueries();
   removeDeliveredEntries([message]);
-  refetchThreadSummary(threadId);
+  threads.invalidateQueries();
 }
+
+export const deleteMessage = files.defineMutation(chatRoutes.deleteMessage, { onSuccess: storeMessage });
+
+registerOfflineRoute(chatRoutes.listMessages, truncateHistory);
+
+subscribeToSocketEvent('message:new', storeMessage);
+subscribeToSocketEvent('message:deleted', storeMessage);
+subscribeToSocketEvent('thread:changed', ({ threadId }) => reloadHistory(threadId));
+subscribeToMissedEvents(() => {
+  invalidateRoute(chatRoutes.listMessages);
+  refreshRecentHistories().catch(reportUnexpectedError);
+});

@@ -1,5 +1,5 @@
 import { waitForConnectedSocket } from '@/api/socket';
-import { reportUnexpectedError } from '@/lib/errors';
+import { reportUnexpectedError } from '@/services/errorReports';
 import {
   addOutboxEntry,
   updateOutboxEntries,
@@ -13,7 +13,7 @@ import { parseInput } from '@crewfolk/contract/validation';
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
-import { storeMessage } from './chatMessages';
+import { storeMessage } from './messages';
 
 const MAX_ATTEMPT_COUNT = 3;
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 8000;

@@ -1,10 +1,12 @@
-import { callApi } from '@/api/client';
-import { useIsOnline } from '@/api/network';
-import { reportUnexpectedError } from '@/lib/errors';
-import { chatRoutes, type Thread } from '@crewfolk/contract/chat';
+import { useSocketEvent } from '@/api/socket';
+import { sendWrite } from '@/api/writes';
+import { reportUnexpectedError } from '@/services/errorReports';
+import { chatRoutes, type Message, type Thread } from '@crewfolk/contract/chat';
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
+import { useIsOnline } from '../network';
+import { useCurrentUser } from '../session/currentUser';
 
 const visibleThreadIds = new Set<string>();
 
@@ -30,6 +32,15 @@ export function useMarkThreadRead({ id, unreadCount }: Thread, newestId: string 
 
   useEffect(() => {
     if (shouldMarkRead && newestId)
-      callApi(chatRoutes.markRead, { id, newestId }).catch(reportUnexpectedError);
+      sendWrite(chatRoutes.markRead, { id, newestId }).catch(reportUnexpectedError);
   }, [id, newestId, shouldMarkRead]);
+}
+
+/** Reports other people's messages that arrive while the thread is on screen. */
+export function useIncomingMessages(threadId: string, onMessage: (message: Message) => void): void {
+  const viewerId = useCurrentUser().id;
+  useSocketEvent('message:new', (message) => {
+    if (message.threadId === threadId && message.senderId !== viewerId && isThreadVisible(threadId))
+      onMessage(message);
+  });
 }

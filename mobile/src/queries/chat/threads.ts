@@ -1,13 +1,11 @@
-import { clearImageCache, evictListItem, evictRoutes } from '@/api/offlineCache';
-import { usePagedQuery, type PagedQuery } from '@/api/queries';
-import { getQueryKey, invalidateRoutes, queryClient } from '@/api/queryClient';
-import { useSocketEvent } from '@/api/socket';
-import { reportUnexpectedError } from '@/lib/errors';
+import { clearImageCache } from '@/api/offlineCache';
+import { getQueryKey, queryClient, updateCachedItems } from '@/api/queryClient';
+import { subscribeToMissedEvents, subscribeToSocketEvent } from '@/api/socket';
 import { removeOutboxEntries } from '@/store/outboxStore';
 import { chatRoutes, type Thread, type ThreadEvent } from '@crewfolk/contract/chat';
 import type { Page } from '@crewfolk/contract/route';
-import { refetchThreadSummary, refreshRecentHistories, reloadHistory, storeMessage } from './chatMessages';
-import { useOutboxSender } from './chatOutbox';
+import { evictMessages } from './messages';
+import { threads } from './resource';
 
 /** Lets a listed thread open, and take messages, offline even if it was never opened before. */
 function seedThreads({ items }: Page<Thread>, requestedAt: number): void {
@@ -18,42 +16,26 @@ function seedThreads({ items }: Page<Thread>, requestedAt: number): void {
   }
 }
 
-export function useThreads(): PagedQuery<Thread> {
-  return usePagedQuery(chatRoutes.listThreads, {}, { onResponse: seedThreads });
-}
-
-function reloadThread({ threadId }: ThreadEvent): void {
-  reloadHistory(threadId);
-  refetchThreadSummary(threadId);
-}
+export const useThreads = threads.definePagedQuery(chatRoutes.listThreads, {
+  isAvailableOffline: true,
+  onResponse: seedThreads,
+});
+export const useThread = threads.defineQuery(chatRoutes.getThread, { isAvailableOffline: true });
+export const useUnreadMessageCount = threads.defineQuery(chatRoutes.countUnread, {
+  isAvailableOffline: true,
+});
 
 /** Discards everything that the device holds of a thread that the user can no longer access. */
 export function dropThread({ threadId }: ThreadEvent): void {
   removeOutboxEntries((entry) => entry.threadId === threadId);
-  evictRoutes([chatRoutes.getThread, chatRoutes.listMessages, chatRoutes.listFiles], threadId);
-  evictListItem(chatRoutes.listThreads, threadId);
+  evictMessages(threadId);
+  threads.evictQueries(threadId);
+  // The list is refetched only while it is on screen and online.
+  updateCachedItems(chatRoutes.listThreads, {}, (items) => items.filter(({ id }) => id !== threadId));
   clearImageCache();
-  invalidateRoutes([chatRoutes.listThreads, chatRoutes.countUnread]);
+  threads.invalidateQueries();
 }
 
-/** Unlike a plain invalidation, this restarts a first fetch, whose response may predate the missed events. */
-function catchUpOnThreads(): void {
-  invalidateRoutes([
-    chatRoutes.listMessages,
-    chatRoutes.getThread,
-    chatRoutes.listThreads,
-    chatRoutes.countUnread,
-  ]);
-  refreshRecentHistories().catch(reportUnexpectedError);
-}
-
-export function useChatUpdates(): void {
-  useSocketEvent('connect', catchUpOnThreads);
-  useSocketEvent('sync:required', catchUpOnThreads);
-  useSocketEvent('message:new', storeMessage);
-  useSocketEvent('message:deleted', storeMessage);
-  useSocketEvent('thread:read', ({ threadId }) => refetchThreadSummary(threadId));
-  useSocketEvent('thread:changed', reloadThread);
-  useSocketEvent('thread:removed', dropThread);
-  useOutboxSender();
-}
+subscribeToSocketEvent('thread:removed', dropThread);
+// Unlike `invalidateAllQueries`, this restarts a first fetch, whose response may predate the missed events.
+subscribeToMissedEvents(() => threads.invalidateQueries());

@@ -1,8 +1,10 @@
-import { callApi } from '@/api/client';
-import { queryClient } from '@/api/queryClient';
+import { invalidateAllQueries } from '@/api/queryClient';
+import { sendWrite } from '@/api/writes';
 import { blockRoutes, connectionRoutes, followRoutes } from '@crewfolk/contract/connections';
-import type { ConnectionState, PersonSummary, RelatedPerson } from '@crewfolk/contract/people';
-import { changeRelationship, storePushedRelationship } from './cache';
+import type { ConnectionState, RelatedPerson } from '@crewfolk/contract/people';
+import { enqueueMessage } from '../chat/outbox';
+import { changeRelationship, storePushedRelationship } from './relationships';
+import { connections } from './resource';
 
 const RESULTING_STATES = {
   accept: 'connected',
@@ -15,21 +17,21 @@ export function setFollowing(person: RelatedPerson, following: boolean): Promise
   return changeRelationship(person, { following }, async ({ confirmed, intended }) => {
     // Fast taps collapse into one call for the last intent, or into none.
     if (confirmed.following === intended.following) return confirmed;
-    return callApi(intended.following ? followRoutes.follow : followRoutes.unfollow, { id: person.id });
+    return sendWrite(intended.following ? followRoutes.follow : followRoutes.unfollow, { id: person.id });
   });
 }
 
 export function removeFollower(person: RelatedPerson): Promise<void> {
   return changeRelationship(person, { followsYou: false }, () =>
-    callApi(followRoutes.removeFollower, { id: person.id }),
+    sendWrite(followRoutes.removeFollower, { id: person.id }),
   );
 }
 
 /** Returns how many more requests the user can send today. */
 export async function requestConnection(person: RelatedPerson, searchQuery?: string): Promise<number> {
   let remainingCount = 0;
-  await changeRelationship(person, { connection: 'sent' }, async () => {
-    const { requestsLeft, ...relationship } = await callApi(connectionRoutes.request, {
+  await changeRelationship(person, { connection: 'sent', isSendingRequest: true }, async () => {
+    const { requestsLeft, ...relationship } = await sendWrite(connectionRoutes.request, {
       id: person.id,
       q: searchQuery,
     });
@@ -43,24 +45,31 @@ export function updateConnection(
   person: RelatedPerson,
   action: keyof typeof RESULTING_STATES,
 ): Promise<void> {
-  return changeRelationship(person, { connection: RESULTING_STATES[action] }, () =>
-    callApi(connectionRoutes[action], { id: person.id }),
+  return changeRelationship(person, { connection: RESULTING_STATES[action], isSendingRequest: false }, () =>
+    sendWrite(connectionRoutes[action], { id: person.id }),
   );
 }
 
-export function setRequestNote(person: RelatedPerson, note: string | null): Promise<void> {
-  return changeRelationship(person, { sentNote: note }, () =>
-    callApi(connectionRoutes.setNote, { id: person.id, note }),
-  );
+/** Delivers the note whatever became of the request: with a new request if it never arrived, or as a message if it was accepted. */
+export function saveRequestNote(person: RelatedPerson, note: string | null): Promise<void> {
+  const { id } = person;
+  return changeRelationship(person, {}, async ({ confirmed }) => {
+    if (confirmed.threadId) {
+      if (note) enqueueMessage({ threadId: confirmed.threadId, body: note });
+      return confirmed;
+    }
+    const relationship =
+      confirmed.connection === 'sent' ? confirmed : await sendWrite(connectionRoutes.request, { id, note });
+    const isNoteMissing = relationship.connection === 'sent' && relationship.sentNote !== note;
+    return isNoteMissing ? sendWrite(connectionRoutes.setNote, { id, note }) : relationship;
+  });
 }
 
-export async function blockPerson(person: PersonSummary): Promise<void> {
-  await callApi(blockRoutes.block, { id: person.id });
-  storePushedRelationship(person.id, null);
-}
+export const blockPerson = connections.defineMutation(blockRoutes.block, {
+  onSuccess: (_output, { id }) => storePushedRelationship(id, null),
+});
 
-export async function unblockPerson(person: PersonSummary): Promise<void> {
-  await callApi(blockRoutes.unblock, { id: person.id });
-  // They can reappear in any list.
-  await queryClient.invalidateQueries();
-}
+// They can reappear in any list.
+export const unblockPerson = connections.defineMutation(blockRoutes.unblock, {
+  onSuccess: invalidateAllQueries,
+});

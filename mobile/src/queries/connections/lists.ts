@@ -1,29 +1,16 @@
-import { usePagedQuery, type PagedData, type QueryOptions } from '@/api/queries';
-import { queryClient } from '@/api/queryClient';
-import { useSocketEvent } from '@/api/socket';
-import type { RelatedPerson } from '@crewfolk/contract/people';
-import type { Page, PageInput, Route } from '@crewfolk/contract/route';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { storePushedRelationship, storeRelationships } from './cache';
-import { refetchRelationshipViews } from './views';
+import { blockRoutes, connectionRoutes, followRoutes } from '@crewfolk/contract/connections';
+import { storePageRelationships } from './relationships';
+import { connections } from './resource';
 
-/** A paged list of people whose relationships feed the shared cache. */
-export function usePeopleQuery<Input extends PageInput, PageType extends Page<RelatedPerson>>(
-  route: Route<Input, PageType>,
-  input: NoInfer<Input>,
-  options?: QueryOptions<NoInfer<PageType>>,
-): UseInfiniteQueryResult<PagedData<PageType>> {
-  return usePagedQuery(route, input, {
-    ...options,
-    onResponse: (page, requestedAt) => storeRelationships(page.items, requestedAt),
-  });
-}
+const PEOPLE_LIST = { onResponse: storePageRelationships };
 
-export function useRelationshipUpdates(): void {
-  useSocketEvent('relationship:changed', ({ userId, relationship }) => {
-    storePushedRelationship(userId, relationship);
-    // Someone who is no longer visible can be in any list.
-    if (relationship) refetchRelationshipViews(userId);
-    else void queryClient.invalidateQueries();
-  });
-}
+export const useReceivedRequests = connections.definePagedQuery(connectionRoutes.listReceived, PEOPLE_LIST);
+export const useReceivedRequestCount = connections.defineQuery(connectionRoutes.countReceived);
+export const useSentRequests = connections.definePagedQuery(connectionRoutes.listSent, PEOPLE_LIST);
+export const useConnectedPeople = connections.definePagedQuery(connectionRoutes.listConnected, {
+  ...PEOPLE_LIST,
+  keepsPreviousData: true,
+});
+export const useFollowers = connections.definePagedQuery(followRoutes.listFollowers, PEOPLE_LIST);
+export const useFollowedPeople = connections.definePagedQuery(followRoutes.listFollowing, PEOPLE_LIST);
+export const useBlockedPeople = connections.definePagedQuery(blockRoutes.listBlocked);

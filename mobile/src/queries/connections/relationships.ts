@@ -1,25 +1,34 @@
 // Each person's relationship is one react-query entry, which every card and screen reads.
 // `null` means that the person is no longer visible.
 import { assertOnline, callApi } from '@/api/client';
-import { getQueryKey, isClientError, queryClient } from '@/api/queryClient';
-import { reportUnexpectedError } from '@/lib/errors';
+import { getQueryKey, invalidateAllQueries, queryClient } from '@/api/queryClient';
+import { subscribeToSocketEvent } from '@/api/socket';
+import { isClientError } from '@/lib/errors';
+import { createKeyedQueue } from '@/lib/keyedQueue';
+import { reportUnexpectedError } from '@/services/errorReports';
 import { registerSessionCleanup } from '@/store/sessionStore';
 import { connectionRoutes } from '@crewfolk/contract/connections';
 import type { RelatedPerson, Relationship } from '@crewfolk/contract/people';
+import type { Page } from '@crewfolk/contract/route';
 import { skipToken, useQuery, type QueryKey } from '@tanstack/react-query';
-import { refetchRelationshipViews } from './views';
+import { connections } from './resource';
+
+interface LocalRelationship extends Relationship {
+  /** The server has not yet confirmed the request that `connection` shows. */
+  isSendingRequest?: boolean;
+}
 
 /** The optimistic changes for one person that the server has not answered yet. */
 interface ChangeQueue {
   confirmed: Relationship;
-  patches: Partial<Relationship>[];
-  tail: Promise<unknown>;
+  patches: Partial<LocalRelationship>[];
   needsRefetch: boolean;
 }
 
 /** Sends a change when its turn comes. `intended` includes the changes queued after it. */
 type SendChange = (state: { confirmed: Relationship; intended: Relationship }) => Promise<Relationship>;
 
+const runInOrder = createKeyedQueue();
 const changeQueues = new Map<string, ChangeQueue>();
 
 registerSessionCleanup(() => changeQueues.clear());
@@ -36,7 +45,7 @@ export function getRelationship(person: RelatedPerson): Relationship {
   return queryClient.getQueryData<Relationship>(getKey(person.id)) ?? person.relationship;
 }
 
-export function useRelationship(person: RelatedPerson): Relationship | null {
+export function useRelationship(person: RelatedPerson): LocalRelationship | null {
   const { data } = useQuery<Relationship | null>({ queryKey: getKey(person.id), queryFn: skipToken });
   return data === undefined ? person.relationship : data;
 }
@@ -54,6 +63,10 @@ function storeFetchedRelationship(
 
 export function storeRelationships(people: RelatedPerson[], requestedAt: number): void {
   for (const { id, relationship } of people) storeFetchedRelationship(id, relationship, requestedAt);
+}
+
+export function storePageRelationships({ items }: Page<RelatedPerson>, requestedAt: number): void {
+  storeRelationships(items, requestedAt);
 }
 
 /** Stores a relationship from a socket event. During a change its order is unknown, so it is refetched afterwards. */
@@ -75,6 +88,9 @@ async function refetchRelationship(userId: string): Promise<void> {
 }
 
 async function sendNextChange(userId: string, queue: ChangeQueue, sendChange: SendChange): Promise<void> {
+  // The queue is gone if its user signed out meanwhile.
+  const isQueueCurrent = (): boolean => changeQueues.get(userId) === queue;
+  if (!isQueueCurrent()) return;
   try {
     queue.confirmed = await sendChange({ confirmed: queue.confirmed, intended: applyPatches(queue) });
   } catch (error) {
@@ -83,8 +99,7 @@ async function sendNextChange(userId: string, queue: ChangeQueue, sendChange: Se
     throw error;
   } finally {
     queue.patches.shift();
-    // The queue is gone if its user signed out meanwhile.
-    if (changeQueues.get(userId) === queue) publishQueue(userId, queue);
+    if (isQueueCurrent()) publishQueue(userId, queue);
   }
 }
 
@@ -92,31 +107,34 @@ function publishQueue(userId: string, queue: ChangeQueue): void {
   queryClient.setQueryData(getKey(userId), applyPatches(queue));
   if (queue.patches.length > 0) return;
   changeQueues.delete(userId);
-  refetchRelationshipViews(userId);
+  connections.invalidateQueries();
   if (queue.needsRefetch) refetchRelationship(userId).catch(reportUnexpectedError);
 }
 
 /** Shows `patch` at once and sends one change at a time per person. A failed change is rolled back and rejects. */
 export async function changeRelationship(
   person: RelatedPerson,
-  patch: Partial<Relationship>,
+  patch: Partial<LocalRelationship>,
   sendChange: SendChange,
 ): Promise<void> {
   assertOnline();
   const queue = changeQueues.get(person.id) ?? {
     confirmed: getRelationship(person),
     patches: [],
-    tail: Promise.resolve(),
     needsRefetch: false,
   };
   changeQueues.set(person.id, queue);
   queue.patches.push(patch);
   publishQueue(person.id, queue);
 
-  const result = queue.tail.then(() => sendNextChange(person.id, queue, sendChange));
-  queue.tail = Promise.allSettled([result]);
-  return result;
+  return runInOrder(person.id, () => sendNextChange(person.id, queue, sendChange));
 }
 
 // An entry must outlive every cached list that holds an older copy of it.
 queryClient.setQueryDefaults([connectionRoutes.getRelationship.path], { gcTime: Infinity });
+
+subscribeToSocketEvent('relationship:changed', ({ userId, relationship }) => {
+  storePushedRelationship(userId, relationship);
+  // Someone who is no longer visible can be in any list.
+  if (!relationship) invalidateAllQueries();
+});

@@ -1,48 +1,46 @@
 import { callApi } from '@/api/client';
-import { evictListItem, evictRoutes } from '@/api/offlineCache';
-import { getQueryKey, invalidateRoute, invalidateRoutes, queryClient } from '@/api/queryClient';
-import { useSocketEvent } from '@/api/socket';
-import { reportUnexpectedError } from '@/lib/errors';
+import { cacheResponse, getQueryKey, queryClient, updateCachedItems } from '@/api/queryClient';
+import { Resource } from '@/api/resource';
+import { subscribeToMissedEvents, subscribeToSocketEvent } from '@/api/socket';
+import { reportUnexpectedError } from '@/services/errorReports';
 import { chatRoutes } from '@crewfolk/contract/chat';
-import { groupRoutes, invitationRoutes, type GroupDetails } from '@crewfolk/contract/groups';
-import { ideaRoutes } from '@crewfolk/contract/ideas';
+import { groupRoutes, type GroupDetails } from '@crewfolk/contract/groups';
 import type { IdInput, Route } from '@crewfolk/contract/route';
-import { taskRoutes } from '@crewfolk/contract/tasks';
-import { dropThread } from './chat';
-import { refetchTasks } from './groupTasks';
+import { dropThread } from '../chat/threads';
 
-/** Routes whose `id` is a group's id. */
-const GROUP_ROUTES = [groupRoutes.get, invitationRoutes.listCandidates, ideaRoutes.list, taskRoutes.list];
+// `thread:changed` follows a block or an unblock, which changes how members are named.
+export const groups = new Resource({ isLive: true, changesOn: ['group:changed', 'thread:changed'] });
 
-/** Other routes that show a group's name, cover, owner or members. */
-const DEPENDENT_ROUTES = [
-  groupRoutes.list,
-  invitationRoutes.listGroupsForUser,
-  chatRoutes.listThreads,
-  chatRoutes.getThread,
-];
+export const useGroups = groups.definePagedQuery(groupRoutes.list, { isAvailableOffline: true });
+export const useGroup = groups.defineQuery(groupRoutes.get, { isAvailableOffline: true });
 
-export function refetchGroup(groupId: string): void {
-  for (const route of GROUP_ROUTES) invalidateRoute(route, { id: groupId });
-  invalidateRoutes(DEPENDENT_ROUTES);
-}
-
-export function refetchIdeas({ groupId }: { groupId: string }): void {
-  invalidateRoute(ideaRoutes.list, { id: groupId });
-}
-
-/** Shows the response to a write at once, and refetches what depends on it. */
-export function storeGroup(group: GroupDetails): void {
-  queryClient.setQueryData(getQueryKey(groupRoutes.get, { id: group.id }), group);
-  refetchGroup(group.id);
+export function cacheGroup(group: GroupDetails): void {
+  cacheResponse(groupRoutes.get, { id: group.id }, group);
 }
 
 /** Discards the cached copy. An open screen refetches, and shows the server's reason for the rejection. */
-export function evictGroup(groupId: string): void {
-  evictRoutes(GROUP_ROUTES, groupId);
-  evictListItem(groupRoutes.list, groupId);
-  invalidateRoutes(DEPENDENT_ROUTES);
+function evictGroup(groupId: string): void {
+  groups.evictQueries(groupId);
+  // The list is refetched only while it is on screen and online.
+  updateCachedItems(groupRoutes.list, {}, (items) => items.filter(({ id }) => id !== groupId));
+  groups.invalidateQueries();
 }
+
+export const updateGroup = groups.defineMutation(groupRoutes.update, { onSuccess: cacheGroup });
+export const createGroup = groups.defineCreation(groupRoutes.create, {
+  onSuccess: cacheGroup,
+  updateRecord: ({ id }, { name }) => updateGroup({ id, name }),
+});
+export const transferOwnership = groups.defineMutation(groupRoutes.transferOwnership, {
+  onSuccess: cacheGroup,
+});
+export const removeMember = groups.defineMutation(groupRoutes.removeMember);
+export const leaveGroup = groups.defineMutation(groupRoutes.removeMember, {
+  onSuccess: (_output, { id }) => evictGroup(id),
+});
+export const deleteGroup = groups.defineMutation(groupRoutes.delete, {
+  onSuccess: (_output, { id }) => evictGroup(id),
+});
 
 function listCachedResponses<Output>(route: Route<IdInput, Output>): Output[] {
   const entries = queryClient.getQueriesData<Output>({ queryKey: getQueryKey(route, {}) });
@@ -71,17 +69,5 @@ async function evictFormerGroups(): Promise<void> {
   }
 }
 
-function catchUpOnRemovals(): void {
-  evictFormerGroups().catch(reportUnexpectedError);
-}
-
-export function useGroupUpdates(): void {
-  useSocketEvent('connect', catchUpOnRemovals);
-  useSocketEvent('sync:required', catchUpOnRemovals);
-  useSocketEvent('group:changed', ({ groupId }) => refetchGroup(groupId));
-  useSocketEvent('group:removed', ({ groupId }) => evictGroup(groupId));
-  useSocketEvent('relationship:changed', () => invalidateRoute(invitationRoutes.listCandidates));
-  useSocketEvent('ideas:changed', refetchIdeas);
-  useSocketEvent('task:updated', refetchTasks);
-  useSocketEvent('task:deleted', refetchTasks);
-}
+subscribeToSocketEvent('group:removed', ({ groupId }) => evictGroup(groupId));
+subscribeToMissedEvents(() => void evictFormerGroups().catch(reportUnexpectedError));

@@ -1,35 +1,24 @@
-import { assertOnline, callApi } from '@/api/client';
-import { getQueryKey, invalidateRoute, queryClient } from '@/api/queryClient';
-import type { Page } from '@crewfolk/contract/route';
-import { TASK_STATUSES, taskRoutes, type Task, type TaskStatus } from '@crewfolk/contract/tasks';
-import type { InfiniteData } from '@tanstack/react-query';
+import { updateCachedItems } from '@/api/queryClient';
+import { Resource } from '@/api/resource';
+import { TASK_STATUSES, taskRoutes } from '@crewfolk/contract/tasks';
+import { groups } from './groups';
 
-export function refetchTasks({ groupId }: { groupId: string }): void {
-  invalidateRoute(taskRoutes.list, { id: groupId });
-}
+const tasks = new Resource({
+  isLive: true,
+  changesOn: ['task:updated', 'task:deleted'],
+  dependsOn: [groups],
+});
 
-/** Replaces the task in the cached pages, and keeps them sorted by status. */
-function replaceCachedTask(task: Task): void {
-  const queryKey = getQueryKey(taskRoutes.list, { id: task.groupId });
-  queryClient.setQueryData<InfiniteData<Page<Task>>>(queryKey, (data) => {
-    if (!data) return data;
-    const tasks = data.pages.flatMap((page) => page.items).map((item) => (item.id === task.id ? task : item));
-    const sortedTasks = TASK_STATUSES.flatMap((status) => tasks.filter((item) => item.status === status));
-    const pages = data.pages.map((page) => ({ ...page, items: sortedTasks.splice(0, page.items.length) }));
-    return { ...data, pages };
-  });
-}
+export const useTasks = tasks.definePagedQuery(taskRoutes.list, { isAvailableOffline: true });
 
-/** Moves the task optimistically, and moves it back if the request fails. */
-export async function setTaskStatus(task: Task, status: TaskStatus): Promise<void> {
-  assertOnline();
-  replaceCachedTask({ ...task, status });
-  try {
-    await callApi(taskRoutes.update, { id: task.groupId, taskId: task.id, status });
-  } catch (error) {
-    replaceCachedTask(task);
-    throw error;
-  } finally {
-    refetchTasks(task);
-  }
-}
+export const updateTask = tasks.defineMutation(taskRoutes.update, {
+  applyOptimistically: ({ id, taskId, ...changes }) =>
+    updateCachedItems(taskRoutes.list, { id }, (items) => {
+      const changedItems = items.map((task) => (task.id === taskId ? { ...task, ...changes } : task));
+      return TASK_STATUSES.flatMap((status) => changedItems.filter((task) => task.status === status));
+    }),
+});
+export const createTask = tasks.defineCreation(taskRoutes.create, {
+  updateRecord: (task, input) => updateTask({ ...input, taskId: task.id }),
+});
+export const deleteTask = tasks.defineMutation(taskRoutes.delete);

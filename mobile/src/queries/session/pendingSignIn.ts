@@ -1,5 +1,5 @@
-import { callApi } from '@/api/client';
-import { reportUnexpectedError } from '@/lib/errors';
+import { sendWrite } from '@/api/writes';
+import { reportUnexpectedError } from '@/services/errorReports';
 import { authRoutes, type CodeReceipt, type SignInAddress } from '@crewfolk/contract/auth';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addMinutes } from 'date-fns';
@@ -20,7 +20,7 @@ export const usePendingSignInStore = create<{ pendingSignIn: PendingSignIn | nul
 }));
 
 export async function requestCode(address: SignInAddress, deviceId: string): Promise<PendingSignIn> {
-  const receipt = await callApi(authRoutes.requestCode, { ...address, deviceId });
+  const receipt = await sendWrite(authRoutes.requestCode, { ...address, deviceId });
   return {
     ...receipt,
     address,

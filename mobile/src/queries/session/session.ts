@@ -1,6 +1,6 @@
 import { callApi } from '@/api/client';
 import { restoreOfflineCache } from '@/api/offlineCache';
-import { reportUnexpectedError } from '@/lib/errors';
+import { reportUnexpectedError } from '@/services/errorReports';
 import { getServices } from '@/services/services';
 import { restoreOutbox } from '@/store/outboxStore';
 import { clearSession, USER_STORAGE_PREFIX, useSessionStore } from '@/store/sessionStore';

@@ -1,4 +1,3 @@
-import { useApiQuery } from '@/api/queries';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { SubmitButton } from '@/components/forms/SubmitButton';
@@ -8,8 +7,7 @@ import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { COMMUNITY_RULES, PRIVACY_TERMS, type Policy } from '@/screens/Policies/policies';
-import { PolicyScreen } from '@/screens/Policies/PolicyScreen';
+import { useSignInMethods } from '@/queries/session/account';
 import { SPACING } from '@/theme/layout';
 import { authRoutes, type SignInAddress } from '@crewfolk/contract/auth';
 import { Image } from 'expo-image';
@@ -17,6 +15,8 @@ import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import logo from '../../../assets/splash-icon.png';
+import { COMMUNITY_RULES, PRIVACY_TERMS, type Policy } from '../Policies/policies';
+import { PolicyScreen } from '../Policies/PolicyScreen';
 
 interface Props {
   address: SignInAddress;
@@ -43,10 +43,11 @@ const PHONE_FIELD = {
 
 export function AddressStep({ address, onChangeMethod, onSubmit }: Props): ReactNode {
   const isPhone = 'phone' in address;
-  const methods = useApiQuery(authRoutes.getMethods, {}).data;
+  const methods = useSignInMethods({}).data;
   const { form, submitForm } = useSchemaForm({
     schema: authRoutes.requestCode.schema,
     defaultValues: address,
+    subject: 'Your address',
     onSubmit,
   });
   // Shown from here, so that the form keeps what was typed.

@@ -1,6 +1,3 @@
-import { callApi } from '@/api/client';
-import { requestCode, setPendingSignIn, type PendingSignIn } from '@/auth/pendingSignIn';
-import { startSession } from '@/auth/session';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { SubmitButton } from '@/components/forms/SubmitButton';
@@ -10,10 +7,11 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { showError } from '@/lib/errors';
+import { useWrite } from '@/hooks/useWrite';
+import { verifyCode } from '@/queries/session/account';
+import { requestCode, setPendingSignIn, type PendingSignIn } from '@/queries/session/pendingSignIn';
 import { showToast } from '@/store/toastStore';
 import { authRoutes, normalizeCode, type CodeDelivery } from '@crewfolk/contract/auth';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { Platform, StyleSheet } from 'react-native';
@@ -46,26 +44,21 @@ export function CodeStep({ pendingSignIn, onBack }: Props): ReactNode {
   const { form, submitForm } = useSchemaForm({
     schema: authRoutes.verifyCode.schema,
     defaultValues: { ...address, deviceId, code: '' },
-    onSubmit: async (input) => startSession(await callApi(authRoutes.verifyCode, input)),
+    subject: 'Your code',
+    onSubmit: verifyCode,
   });
-  const resend = useMutation({ mutationFn: () => requestCode(address, deviceId) });
+  const resend = useWrite<void, PendingSignIn>(() => requestCode(address, deviceId), {
+    onSuccess(newSignIn) {
+      setPendingSignIn(newSignIn);
+      form.reset();
+      showToast(DELIVERY_TEXTS[newSignIn.delivery].resendToast);
+    },
+  });
   useBackButton(onBack);
 
   const code = normalizeCode(String(useWatch({ control: form.control, name: 'code' })));
   const submitIfComplete = useEffectEvent(() => code.length === codeLength && submitForm());
   useEffect(() => void submitIfComplete(), [code]);
-
-  function resendCode(): void {
-    // These callbacks do not run once the step has closed, so a late response cannot reopen it.
-    resend.mutate(undefined, {
-      onSuccess(newSignIn) {
-        setPendingSignIn(newSignIn);
-        form.reset();
-        showToast(DELIVERY_TEXTS[newSignIn.delivery].resendToast);
-      },
-      onError: showError,
-    });
-  }
 
   return (
     <Screen header={<ScreenHeader onBack={onBack} />}>
@@ -90,7 +83,12 @@ export function CodeStep({ pendingSignIn, onBack }: Props): ReactNode {
             style={codeLength <= MAX_LARGE_DIGITS && styles.largeDigits}
           />
           <SubmitButton label="Continue" onPress={submitForm} />
-          <Button variant="text" label="Send a new code" isLoading={resend.isPending} onPress={resendCode} />
+          <Button
+            variant="text"
+            label="Send a new code"
+            isLoading={resend.isPending}
+            onPress={resend.startWrite}
+          />
         </ScrollContent>
       </FormProvider>
     </Screen>

@@ -3,7 +3,7 @@ import {
   requestCode,
   setPendingSignIn,
   usePendingSignInStore,
-} from '@/auth/pendingSignIn';
+} from '@/queries/session/pendingSignIn';
 import type { SignInAddress } from '@crewfolk/contract/auth';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';

@@ -22,7 +22,7 @@ export function AttachmentTile({ attachment, onLongPress }: Props): ReactNode {
   return (
     <Touchable
       aria-label={`Open ${name}`}
-      onPress={() => openAttachment(attachment)}
+      onPress={() => openAttachment(message)}
       onLongPress={onLongPress}
       style={[styles.tile, previewUrl ? styles.image : styles.file, { backgroundColor: colors.raised }]}
     >

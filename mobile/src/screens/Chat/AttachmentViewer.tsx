@@ -4,15 +4,24 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackButton } from '@/hooks/useBackButton';
-import { getPlayback, openMediaExternally, type MediaItem } from '@/lib/media';
+import { getPlayback, type MediaItem } from '@/lib/media';
+import { openMediaExternally } from '@/navigation/externalLinks';
+import { useMessageRemoval } from '@/queries/chat/attachments';
 import { closeDialog, openDialog } from '@/store/dialogStore';
 import { SPACING } from '@/theme/layout';
-import type { Attachment } from '@crewfolk/contract/chat';
+import type { Message } from '@crewfolk/contract/chat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getFileIcon } from './fileDetails';
 
-function AttachmentViewer({ item, url }: { item: MediaItem; url: string }): ReactNode {
+interface Props {
+  message: Message;
+  item: MediaItem;
+  url: string;
+}
+
+function AttachmentViewer({ message, item, url }: Props): ReactNode {
+  useMessageRemoval(message, closeDialog);
   useBackButton(closeDialog);
   useAnnouncement(item.title);
   const downloadButton = (
@@ -36,7 +45,9 @@ function AttachmentViewer({ item, url }: { item: MediaItem; url: string }): Reac
 }
 
 /** Shows photos, videos and audio in the app, and hands any other file to the phone. */
-export function openAttachment({ url, name, mime, thumbnailUrl, posterUrl, image }: Attachment): void {
+export function openAttachment(message: Message): void {
+  if (!message.attachment) return;
+  const { url, name, mime, thumbnailUrl, posterUrl, image } = message.attachment;
   const item: MediaItem = {
     title: name,
     icon: getFileIcon(mime),
@@ -44,7 +55,8 @@ export function openAttachment({ url, name, mime, thumbnailUrl, posterUrl, image
     image,
     playback: getPlayback(url, mime),
   };
-  if (item.imageUrl || item.playback) openDialog(<AttachmentViewer item={item} url={url} />);
+  if (item.imageUrl || item.playback)
+    openDialog(<AttachmentViewer message={message} item={item} url={url} />);
   else openMediaExternally(url);
 }
 

@@ -1,8 +1,8 @@
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
-import { useThreads } from '@/hooks/chat';
 import { openSearch } from '@/navigation/actions';
+import { useThreads } from '@/queries/chat/threads';
 import type { ReactNode } from 'react';
 import { ThreadRow } from './ThreadRow';
 

@@ -1,8 +1,9 @@
 import { ErrorText } from '@/components/forms/Field';
 import { TextInputBox } from '@/components/forms/TextInputBox';
 import { IconButton } from '@/components/IconButton';
-import { enqueueMessage } from '@/hooks/chatOutbox';
-import { getErrorMessage, reportUnexpectedError } from '@/lib/errors';
+import { getErrorMessage } from '@/lib/errors';
+import { enqueueMessage } from '@/queries/chat/outbox';
+import { reportUnexpectedError } from '@/services/errorReports';
 import { setDraft, useDraftStore } from '@/store/draftStore';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 import { useState, type ReactNode } from 'react';

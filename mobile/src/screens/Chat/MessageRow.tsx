@@ -1,10 +1,10 @@
-import { useCurrentUser } from '@/auth/currentUser';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { IconText } from '@/components/IconText';
 import { ListingSummaryCard } from '@/components/ListingSummaryCard';
 import { Touchable } from '@/components/Touchable';
 import { formatDay } from '@/lib/format';
+import { useCurrentUser } from '@/queries/session/currentUser';
 import { useColors } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
 import type { Message, Thread } from '@crewfolk/contract/chat';

@@ -2,7 +2,7 @@ import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { IconText } from '@/components/IconText';
 import { Touchable } from '@/components/Touchable';
-import { retryEntry } from '@/hooks/chatOutbox';
+import { retryEntry } from '@/queries/chat/outbox';
 import type { OutboxEntry } from '@/store/outboxStore';
 import { useColors } from '@/theme/colors';
 import type { ReactNode } from 'react';

@@ -1,5 +1,3 @@
-import { useApiQuery, usePagedQuery } from '@/api/queries';
-import { useCurrentUser } from '@/auth/currentUser';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -9,10 +7,13 @@ import { PagedList } from '@/components/PagedList';
 import { QueryView } from '@/components/QueryView';
 import { RemoteImage } from '@/components/RemoteImage';
 import { formatDay, joinDetails } from '@/lib/format';
+import { useThreadFiles } from '@/queries/chat/messages';
+import { useThread } from '@/queries/chat/threads';
+import { useCurrentUser } from '@/queries/session/currentUser';
 import { useOutboxStore } from '@/store/outboxStore';
 import { useColors } from '@/theme/colors';
 import { RADIUS } from '@/theme/layout';
-import { chatRoutes, type Message, type Thread } from '@crewfolk/contract/chat';
+import type { Message, Thread } from '@crewfolk/contract/chat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openAttachment } from './AttachmentViewer';
@@ -55,7 +56,7 @@ function FileRow({ message, thread }: { message: Message; thread: Thread }): Rea
             onPress={() => showMessageMenu(message, thread, viewerId)}
           />
         }
-        onPress={() => openAttachment(attachment)}
+        onPress={() => openAttachment(message)}
       />
     </Card>
   );
@@ -69,9 +70,9 @@ function UnsentFiles({ threadId }: { threadId: string }): ReactNode {
 
 /** A thread's attachments, newest first. A file added here is sent as a message. */
 export function ThreadFiles({ threadId }: { threadId: string }): ReactNode {
-  const files = usePagedQuery(chatRoutes.listFiles, { id: threadId });
+  const files = useThreadFiles({ id: threadId });
   return (
-    <QueryView query={useApiQuery(chatRoutes.getThread, { id: threadId })}>
+    <QueryView query={useThread({ id: threadId })}>
       {(thread) => (
         <>
           <View style={styles.list}>

@@ -1,4 +1,3 @@
-import { useCurrentUser } from '@/auth/currentUser';
 import { AppText } from '@/components/AppText';
 import { Badge, formatBadgeCount } from '@/components/Badge';
 import { Card } from '@/components/Card';
@@ -6,6 +5,7 @@ import { ListRow } from '@/components/ListRow';
 import { Touchable } from '@/components/Touchable';
 import { formatElapsedTime } from '@/lib/format';
 import { openThread } from '@/navigation/actions';
+import { useCurrentUser } from '@/queries/session/currentUser';
 import { useOutboxStore } from '@/store/outboxStore';
 import { SPACING } from '@/theme/layout';
 import type { Thread } from '@crewfolk/contract/chat';

@@ -1,11 +1,11 @@
-import { useApiQuery } from '@/api/queries';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Touchable } from '@/components/Touchable';
 import { navigationRef, openProfile } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/types';
+import { useThread } from '@/queries/chat/threads';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
-import { chatRoutes, type Thread } from '@crewfolk/contract/chat';
+import type { Thread } from '@crewfolk/contract/chat';
 import type { ReactNode } from 'react';
 import { getThreadTitle } from './labels';
 import { ThreadAvatar } from './ThreadAvatar';
@@ -36,7 +36,7 @@ function DetailsButton({ thread }: { thread: Thread }): ReactNode {
 
 export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
   const { threadId } = route.params;
-  const thread = useApiQuery(chatRoutes.getThread, { id: threadId }).data;
+  const thread = useThread({ id: threadId }).data;
   const header = thread ? (
     <ScreenHeader title={getThreadTitle(thread)} trailing={<DetailsButton thread={thread} />} />
   ) : (

@@ -1,8 +1,8 @@
 import { UploadList } from '@/components/UploadList';
+import { getAttachmentScope } from '@/queries/chat/attachments';
 import { SPACING } from '@/theme/layout';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { getUploadScope } from './attachMenu';
 
 /** The thread's running and failed uploads. They scroll, so ten at once do not cover the thread. */
 export function ThreadUploads({ threadId }: { threadId: string }): ReactNode {
@@ -12,7 +12,7 @@ export function ThreadUploads({ threadId }: { threadId: string }): ReactNode {
       style={styles.list}
       contentContainerStyle={styles.content}
     >
-      <UploadList scope={getUploadScope(threadId)} />
+      <UploadList scope={getAttachmentScope(threadId)} />
     </ScrollView>
   );
 }

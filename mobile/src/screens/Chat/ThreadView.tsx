@@ -1,8 +1,7 @@
-import { useApiQuery } from '@/api/queries';
 import { AlertText } from '@/components/Alert';
 import { QueryView } from '@/components/QueryView';
+import { useThread } from '@/queries/chat/threads';
 import { SPACING } from '@/theme/layout';
-import { chatRoutes } from '@crewfolk/contract/chat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -17,7 +16,7 @@ import { ThreadUploads } from './ThreadUploads';
  */
 export function ThreadView({ threadId }: { threadId: string }): ReactNode {
   return (
-    <QueryView query={useApiQuery(chatRoutes.getThread, { id: threadId })}>
+    <QueryView query={useThread({ id: threadId })}>
       {(thread) => (
         <KeyboardAvoidingView key={threadId} behavior="padding" style={styles.container}>
           <View style={styles.messages}>

@@ -1,13 +1,12 @@
-import { callApi } from '@/api/client';
 import { showConfirmation } from '@/components/overlays/ConfirmDialog';
 import { showMenu, type MenuItem } from '@/components/overlays/MenuDialog';
 import { showReportDialog } from '@/components/ReportDialog';
-import { storeMessage } from '@/hooks/chatMessages';
-import { retryEntry } from '@/hooks/chatOutbox';
-import { runAction } from '@/lib/errors';
 import { openProfile } from '@/navigation/actions';
+import { deleteMessage } from '@/queries/chat/messages';
+import { retryEntry } from '@/queries/chat/outbox';
 import { removeOutboxEntries, type OutboxEntry } from '@/store/outboxStore';
-import { chatRoutes, type Message, type Thread } from '@crewfolk/contract/chat';
+import { runAction } from '@/store/toastStore';
+import type { Message, Thread } from '@crewfolk/contract/chat';
 import { setStringAsync } from 'expo-clipboard';
 
 function createCopyItem(body: string): MenuItem | false {
@@ -28,10 +27,6 @@ function createDeleteItem(title: string, message: string, onConfirm: () => void)
     onPress: () =>
       showConfirmation({ title, message, confirmLabel: 'Delete', isDestructive: true, onConfirm }),
   };
-}
-
-async function deleteMessage(id: string): Promise<void> {
-  storeMessage(await callApi(chatRoutes.deleteMessage, { id }));
 }
 
 export function showMessageMenu(message: Message, thread: Thread, viewerId: string): void {
@@ -57,7 +52,7 @@ export function showMessageMenu(message: Message, thread: Thread, viewerId: stri
       createDeleteItem(
         attachment ? 'Delete this file?' : 'Delete this message?',
         'It will be removed for everyone in this chat.',
-        () => runAction(() => deleteMessage(id)),
+        () => runAction(() => deleteMessage({ id })),
       ),
   ]);
 }

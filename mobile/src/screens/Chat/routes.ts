@@ -1,16 +1,12 @@
-import { Stack } from '@/navigation/stack';
+import type { ScreenDefinitions } from '@/navigation/types';
 import { ThreadScreen } from './ThreadScreen';
 
-export type ChatParams = {
-  Thread: { threadId: string };
-};
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    Thread: { threadId: string };
+  }
+}
 
-export const CHAT_PATHS: Record<keyof ChatParams, string> = {
-  Thread: 'chats/:threadId',
-};
-
-export const chatScreens = (
-  <>
-    <Stack.Screen name="Thread" component={ThreadScreen} />
-  </>
-);
+export const CHAT_SCREENS = {
+  Thread: { path: 'chats/:threadId', component: ThreadScreen },
+} satisfies ScreenDefinitions;

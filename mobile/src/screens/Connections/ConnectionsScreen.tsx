@@ -1,9 +1,8 @@
-import { useApiQuery } from '@/api/queries';
 import { formatBadgeCount } from '@/components/Badge';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { TabBar } from '@/components/TabBar';
-import { connectionRoutes } from '@crewfolk/contract/connections';
+import { useReceivedRequestCount } from '@/queries/connections/lists';
 import { useState, type ReactNode } from 'react';
 import { ConnectedList, FollowList } from './PeopleLists';
 import { ReceivedRequestList, SentRequestList } from './RequestLists';
@@ -17,7 +16,7 @@ const LISTS = {
 
 export function ConnectionsScreen(): ReactNode {
   const [tab, setTab] = useState<keyof typeof LISTS>('received');
-  const requestCount = useApiQuery(connectionRoutes.countReceived, {}).data?.count;
+  const requestCount = useReceivedRequestCount({}).data?.count;
   const labels = {
     received: requestCount ? `Requests ${formatBadgeCount(requestCount)}` : 'Requests',
     sent: 'Sent',

@@ -6,11 +6,10 @@ import { PersonMenuButton } from '@/components/people/PersonMenuButton';
 import { PersonRow } from '@/components/people/PersonRow';
 import { RelationshipButtons } from '@/components/people/RelationshipButtons';
 import { SearchField } from '@/components/SearchField';
-import { usePeopleQuery } from '@/hooks/relationships/queries';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { openSearch } from '@/navigation/actions';
+import { useConnectedPeople, useFollowedPeople, useFollowers } from '@/queries/connections/lists';
 import { SPACING } from '@/theme/layout';
-import { connectionRoutes, followRoutes } from '@crewfolk/contract/connections';
 import type { RelatedPerson } from '@crewfolk/contract/people';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -31,7 +30,7 @@ function renderPerson({ item }: { item: RelatedPerson }): ReactElement {
 export function ConnectedList(): ReactNode {
   const [text, setText] = useState('');
   const q = useDebouncedValue(text.trim());
-  const query = usePeopleQuery(connectionRoutes.listConnected, { q }, { keepsPreviousData: true });
+  const query = useConnectedPeople({ q });
   const emptyState = q
     ? buildEmptyState('No connection by that name', 'Check the spelling, or search all of Crewfolk.')
     : buildEmptyState('No connections yet', 'Connect with creators to chat and work together.');
@@ -46,7 +45,9 @@ export function ConnectedList(): ReactNode {
 
 export function FollowList(): ReactNode {
   const [showsFollowers, setShowsFollowers] = useState(true);
-  const query = usePeopleQuery(showsFollowers ? followRoutes.listFollowers : followRoutes.listFollowing, {});
+  const followers = useFollowers({}, { enabled: showsFollowers });
+  const followedPeople = useFollowedPeople({}, { enabled: !showsFollowers });
+  const query = showsFollowers ? followers : followedPeople;
   const emptyState = showsFollowers
     ? buildEmptyState('No followers yet', 'People you follow often follow back.')
     : buildEmptyState(

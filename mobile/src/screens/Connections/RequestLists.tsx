@@ -1,14 +1,13 @@
 import { PagedList } from '@/components/PagedList';
-import { usePeopleQuery } from '@/hooks/relationships/queries';
 import { openSearch } from '@/navigation/actions';
-import { connectionRoutes } from '@crewfolk/contract/connections';
+import { useReceivedRequests, useSentRequests } from '@/queries/connections/lists';
 import type { ReactNode } from 'react';
 import { RequestCard } from './RequestCard';
 
 export function ReceivedRequestList(): ReactNode {
   return (
     <PagedList
-      query={usePeopleQuery(connectionRoutes.listReceived, {})}
+      query={useReceivedRequests({})}
       emptyState={{
         icon: 'mail-open-outline',
         title: 'No requests waiting',
@@ -22,7 +21,7 @@ export function ReceivedRequestList(): ReactNode {
 export function SentRequestList(): ReactNode {
   return (
     <PagedList
-      query={usePeopleQuery(connectionRoutes.listSent, {})}
+      query={useSentRequests({})}
       emptyState={{
         icon: 'paper-plane-outline',
         title: 'No open requests',

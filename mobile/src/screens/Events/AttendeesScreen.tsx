@@ -1,18 +1,17 @@
-import { usePagedQuery } from '@/api/queries';
 import { Card } from '@/components/Card';
 import { PagedList } from '@/components/PagedList';
 import { PersonRow } from '@/components/people/PersonRow';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { ScreenProps } from '@/navigation/types';
-import { bookingRoutes } from '@crewfolk/contract/events';
+import { useAttendees } from '@/queries/events';
 import type { ReactNode } from 'react';
 
 export function AttendeesScreen({ route }: ScreenProps<'Attendees'>): ReactNode {
   return (
     <Screen header={<ScreenHeader title="Attendees" />}>
       <PagedList
-        query={usePagedQuery(bookingRoutes.listAttendees, { id: route.params.eventId })}
+        query={useAttendees({ id: route.params.eventId })}
         emptyState={{
           icon: 'people-outline',
           title: 'No bookings yet',

@@ -4,9 +4,11 @@ import { IconButton } from '@/components/IconButton';
 import { showConfirmation } from '@/components/overlays/ConfirmDialog';
 import { showMenu, type MenuItem } from '@/components/overlays/MenuDialog';
 import { showReportDialog } from '@/components/ReportDialog';
-import { useEventMutation } from '@/hooks/events';
+import { useWrite } from '@/hooks/useWrite';
 import { navigationRef } from '@/navigation/actions';
-import { bookingRoutes, eventRoutes, type HostedEvent } from '@crewfolk/contract/events';
+import { bookSeat, cancelBooking, cancelEvent } from '@/queries/events';
+import { runAction } from '@/store/toastStore';
+import type { HostedEvent } from '@crewfolk/contract/events';
 import { formatCount } from '@crewfolk/contract/text';
 import type { ReactNode } from 'react';
 
@@ -20,7 +22,6 @@ function isUpcoming({ status, hasStarted }: HostedEvent): boolean {
 
 export function EventMenuButton({ event, isHost }: Props & { isHost: boolean }): ReactNode {
   const { id, title, status, hasEnded, host } = event;
-  const cancellation = useEventMutation(eventRoutes.cancel);
   if (isHost && (status === 'cancelled' || hasEnded)) return null;
 
   function confirmCancellation(): void {
@@ -30,7 +31,7 @@ export function EventMenuButton({ event, isHost }: Props & { isHost: boolean }):
       confirmLabel: 'Cancel event',
       cancelLabel: 'Keep event',
       isDestructive: true,
-      onConfirm: () => cancellation.mutate({ id }),
+      onConfirm: () => runAction(() => cancelEvent({ id })),
     });
   }
   const item: MenuItem = isHost
@@ -69,8 +70,8 @@ export function HostActions({ event }: Props): ReactNode {
 
 export function BookingButton({ event }: Props): ReactNode {
   const { id, isBooked, hasEnded, bookedCount, capacity } = event;
-  const booking = useEventMutation(bookingRoutes.book);
-  const cancellation = useEventMutation(bookingRoutes.cancel);
+  const booking = useWrite(bookSeat);
+  const cancellation = useWrite(cancelBooking);
 
   function confirmCancellation(): void {
     showConfirmation({
@@ -79,7 +80,7 @@ export function BookingButton({ event }: Props): ReactNode {
       confirmLabel: 'Cancel booking',
       cancelLabel: 'Keep seat',
       isDestructive: true,
-      onConfirm: () => cancellation.mutate({ id }),
+      onConfirm: () => cancellation.startWrite({ id }),
     });
   }
   if (isBooked && !hasEnded) {
@@ -100,7 +101,7 @@ export function BookingButton({ event }: Props): ReactNode {
       label="Book"
       icon="ticket-outline"
       isLoading={booking.isPending}
-      onPress={() => booking.mutate({ id })}
+      onPress={() => booking.startWrite({ id })}
     />
   );
 }

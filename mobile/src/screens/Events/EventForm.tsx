@@ -1,4 +1,3 @@
-import { useCurrentUser } from '@/auth/currentUser';
 import { CityField } from '@/components/forms/CityField';
 import { DateField } from '@/components/forms/DateField';
 import { FieldPair } from '@/components/forms/FieldPair';
@@ -8,8 +7,9 @@ import { TimeField } from '@/components/forms/TimeField';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useCurrentUser } from '@/queries/session/currentUser';
 import { MAX_DESCRIPTION_LENGTH } from '@crewfolk/contract/catalog';
-import { MAX_EVENT_TITLE_LENGTH, type EventInput } from '@crewfolk/contract/events';
+import { MAX_EVENT_TITLE_LENGTH, type EventInput, type HostedEvent } from '@crewfolk/contract/events';
 import type { PlainTime } from '@crewfolk/contract/times';
 import type { ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
@@ -24,7 +24,8 @@ import { TimeZoneField } from './TimeZoneField';
 interface Props {
   /** Absent for a new event. */
   event?: EventInput;
-  onSubmit: (input: EventInput) => Promise<void>;
+  onSubmit: (input: EventInput, clientId: string) => Promise<HostedEvent>;
+  onSuccess: (event: HostedEvent) => void;
 }
 
 const DEFAULT_START_TIME = '18:00';
@@ -39,12 +40,14 @@ function TimeFields(): ReactNode {
   );
 }
 
-export function EventForm({ event, onSubmit }: Props): ReactNode {
+export function EventForm({ event, onSubmit, onSuccess }: Props): ReactNode {
   const user = useCurrentUser();
   const { form, submitForm } = useSchemaForm({
     schema: eventFormSchema,
     defaultValues: event ? convertToFormValues(event) : buildBlankValues(user.city),
-    onSubmit: (values) => onSubmit(convertToEventInput(values, event)),
+    subject: 'Your event',
+    onSubmit: (values, clientId) => onSubmit(convertToEventInput(values, event), clientId),
+    onSuccess,
   });
   useDiscardConfirmation(form.formState);
 

@@ -1,42 +1,37 @@
-import { callApi } from '@/api/client';
-import { useApiQuery } from '@/api/queries';
 import { ErrorState } from '@/components/EmptyState';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { storeEvent } from '@/hooks/events';
+import { useOwnScreen } from '@/hooks/useOwnScreen';
 import type { ScreenProps } from '@/navigation/types';
-import { eventRoutes, type EventInput } from '@crewfolk/contract/events';
+import { createEvent, updateEvent, useEvent } from '@/queries/events';
 import { formatTimeZone, isTimeZone } from '@crewfolk/contract/timeZones';
 import type { ReactNode } from 'react';
 import { EventForm } from './EventForm';
 
-export function NewEventScreen({ navigation }: ScreenProps<'NewEvent'>): ReactNode {
-  async function createEvent(input: EventInput): Promise<void> {
-    const event = await callApi(eventRoutes.create, input);
-    storeEvent(event);
-    // The user can leave the screen while the request runs.
-    if (navigation.isFocused()) navigation.replace('Event', { eventId: event.id });
-  }
+export function NewEventScreen(): ReactNode {
+  const { replaceScreen } = useOwnScreen();
   return (
     <Screen header={<ScreenHeader title="New event" />}>
-      <EventForm onSubmit={createEvent} />
+      <EventForm onSubmit={createEvent} onSuccess={({ id }) => replaceScreen('Event', { eventId: id })} />
     </Screen>
   );
 }
 
-export function EditEventScreen({ route, navigation }: ScreenProps<'EditEvent'>): ReactNode {
+export function EditEventScreen({ route }: ScreenProps<'EditEvent'>): ReactNode {
   const id = route.params.eventId;
-  async function saveEvent(input: EventInput): Promise<void> {
-    storeEvent(await callApi(eventRoutes.update, { ...input, id }));
-    if (navigation.isFocused()) navigation.goBack();
-  }
+  const { closeScreen } = useOwnScreen();
+
   return (
     <Screen header={<ScreenHeader title="Edit event" />}>
-      <QueryView query={useApiQuery(eventRoutes.get, { id })}>
+      <QueryView query={useEvent({ id })}>
         {(event) =>
           isTimeZone(event.timeZone) ? (
-            <EventForm event={event} onSubmit={saveEvent} />
+            <EventForm
+              event={event}
+              onSubmit={(input) => updateEvent({ ...input, id })}
+              onSuccess={closeScreen}
+            />
           ) : (
             <ErrorState
               icon="time-outline"

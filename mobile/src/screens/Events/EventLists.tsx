@@ -1,10 +1,10 @@
-import { usePagedQuery } from '@/api/queries';
 import { ChipRow } from '@/components/Chip';
 import type { EmptyStateProps } from '@/components/EmptyState';
 import { CityFilterChip, DisciplineFilterChip } from '@/components/FilterChips';
 import { PagedList } from '@/components/PagedList';
+import { useBookedEvents, useHostedEvents, useUpcomingEvents } from '@/queries/events';
 import type { CatalogFilters } from '@crewfolk/contract/catalog';
-import { bookingRoutes, eventRoutes, type HostedEvent } from '@crewfolk/contract/events';
+import type { HostedEvent } from '@crewfolk/contract/events';
 import type { ReactElement, ReactNode } from 'react';
 import { EventCard } from './EventCard';
 
@@ -39,7 +39,7 @@ export function UpcomingEventList({ filters, onChangeFilters }: Props): ReactNod
       <PagedList
         // Another filter starts at the top.
         key={JSON.stringify(filters)}
-        query={usePagedQuery(eventRoutes.list, filters)}
+        query={useUpcomingEvents(filters)}
         emptyState={emptyState}
         renderItem={renderEvent}
       />
@@ -50,7 +50,7 @@ export function UpcomingEventList({ filters, onChangeFilters }: Props): ReactNod
 export function BookedEventList(): ReactNode {
   return (
     <PagedList
-      query={usePagedQuery(bookingRoutes.listOwn, {})}
+      query={useBookedEvents({})}
       emptyState={{
         icon: 'ticket-outline',
         title: 'No bookings',
@@ -64,7 +64,7 @@ export function BookedEventList(): ReactNode {
 export function HostedEventList(): ReactNode {
   return (
     <PagedList
-      query={usePagedQuery(eventRoutes.listHosted, {})}
+      query={useHostedEvents({})}
       emptyState={{
         icon: 'mic-outline',
         title: 'Not hosting yet',

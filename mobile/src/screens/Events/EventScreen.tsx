@@ -1,5 +1,3 @@
-import { useApiQuery } from '@/api/queries';
-import { useCurrentUser } from '@/auth/currentUser';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { HeroCard } from '@/components/HeroCard';
@@ -11,14 +9,15 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
 import type { ScreenProps } from '@/navigation/types';
-import { eventRoutes } from '@crewfolk/contract/events';
+import { useEvent } from '@/queries/events';
+import { useCurrentUser } from '@/queries/session/currentUser';
 import type { ReactNode } from 'react';
 import { BookingButton, EventMenuButton, HostActions } from './EventActions';
 import { EventStatus } from './EventStatus';
 import { formatEventTime } from './labels';
 
 export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
-  const query = useApiQuery(eventRoutes.get, { id: route.params.eventId });
+  const query = useEvent({ id: route.params.eventId });
   const isHost = useCurrentUser().id === query.data?.hostId;
   const menuButton = query.data && <EventMenuButton event={query.data} isHost={isHost} />;
 

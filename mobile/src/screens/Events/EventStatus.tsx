@@ -1,5 +1,5 @@
-import type { IconName } from '@/components/Icon';
 import { IconText } from '@/components/IconText';
+import type { IconName } from '@/lib/iconName';
 import type { ColorName } from '@/theme/colors';
 import { FULLY_BOOKED_MESSAGE, type HostedEvent } from '@crewfolk/contract/events';
 import { formatCount } from '@crewfolk/contract/text';

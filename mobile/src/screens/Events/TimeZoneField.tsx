@@ -1,4 +1,3 @@
-import { useApiQuery } from '@/api/queries';
 import { AppText } from '@/components/AppText';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { FilterChip } from '@/components/FilterChips';
@@ -7,8 +6,8 @@ import { TextField } from '@/components/forms/TextField';
 import { Dialog } from '@/components/overlays/Dialog';
 import { QueryView } from '@/components/QueryView';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useTimeZoneSuggestions } from '@/queries/search';
 import { closeDialog, openDialog } from '@/store/dialogStore';
-import { eventRoutes } from '@crewfolk/contract/events';
 import { formatTimeZone, isTimeZone } from '@crewfolk/contract/timeZones';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -39,11 +38,7 @@ function TimeZoneChips({ timeZones, onSelect }: Props & { timeZones: string[] })
 
 function TimeZoneDialog({ onSelect }: Props): ReactNode {
   const [text, setText] = useState('');
-  const query = useApiQuery(
-    eventRoutes.suggestTimeZones,
-    { q: useDebouncedValue(text) },
-    { keepsPreviousData: true },
-  );
+  const query = useTimeZoneSuggestions({ q: useDebouncedValue(text) });
 
   function selectTimeZone(timeZone: string): void {
     closeDialog();

@@ -1,7 +1,7 @@
+import type { NotificationPresenter } from '@/lib/notificationPresenter';
 import { navigationRef } from '@/navigation/actions';
 import type { EventNotificationType } from '@crewfolk/contract/events';
 import type { Notification } from '@crewfolk/contract/notifications';
-import type { NotificationPresenter } from '../Notifications/presenters';
 
 const openEvent = ({ refId }: Notification): void => navigationRef.navigate('Event', { eventId: refId });
 

@@ -1,27 +1,20 @@
-import { Stack } from '@/navigation/stack';
+import type { ScreenDefinitions } from '@/navigation/types';
 import { AttendeesScreen } from './AttendeesScreen';
 import { EditEventScreen, NewEventScreen } from './EventFormScreens';
 import { EventScreen } from './EventScreen';
 
-export type EventParams = {
-  Event: { eventId: string };
-  NewEvent: undefined;
-  EditEvent: { eventId: string };
-  Attendees: { eventId: string };
-};
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    Event: { eventId: string };
+    NewEvent: undefined;
+    EditEvent: { eventId: string };
+    Attendees: { eventId: string };
+  }
+}
 
-export const EVENT_PATHS: Record<keyof EventParams, string> = {
-  Event: 'events/:eventId',
-  NewEvent: 'events/new',
-  EditEvent: 'events/:eventId/edit',
-  Attendees: 'events/:eventId/attendees',
-};
-
-export const eventScreens = (
-  <>
-    <Stack.Screen name="Event" component={EventScreen} />
-    <Stack.Screen name="NewEvent" component={NewEventScreen} />
-    <Stack.Screen name="EditEvent" component={EditEventScreen} />
-    <Stack.Screen name="Attendees" component={AttendeesScreen} />
-  </>
-);
+export const EVENT_SCREENS = {
+  Event: { path: 'events/:eventId', component: EventScreen },
+  NewEvent: { path: 'events/new', component: NewEventScreen },
+  EditEvent: { path: 'events/:eventId/edit', component: EditEventScreen },
+  Attendees: { path: 'events/:eventId/attendees', component: AttendeesScreen },
+} satisfies ScreenDefinitions;

@@ -2,21 +2,27 @@ import { FormTextField } from '@/components/forms/TextField';
 import { FormDialog } from '@/components/overlays/FormDialog';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { closeDialog } from '@/store/dialogStore';
-import { groupRoutes, MAX_GROUP_NAME_LENGTH } from '@crewfolk/contract/groups';
+import { groupRoutes, MAX_GROUP_NAME_LENGTH, type Group, type NewGroup } from '@crewfolk/contract/groups';
 import type { ReactNode } from 'react';
 
 interface Props {
   title: string;
   submitLabel: string;
   initialName?: string;
-  onSave: (name: string) => Promise<void>;
+  onSave: (input: NewGroup, clientId: string) => Promise<Group>;
+  onSaved?: (group: Group) => void;
 }
 
-export function GroupNameDialog({ initialName = '', onSave, ...dialogProps }: Props): ReactNode {
+export function GroupNameDialog({ initialName = '', onSave, onSaved, ...dialogProps }: Props): ReactNode {
   const { form, submitForm } = useSchemaForm({
     schema: groupRoutes.create.schema,
     defaultValues: { name: initialName },
-    onSubmit: ({ name }) => onSave(name).then(closeDialog),
+    subject: 'Your group',
+    onSubmit: onSave,
+    onSuccess(group) {
+      closeDialog();
+      onSaved?.(group);
+    },
   });
 
   return (

@@ -1,13 +1,12 @@
-import { useApiQuery } from '@/api/queries';
-import { useCurrentUser } from '@/auth/currentUser';
 import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { TabBar } from '@/components/TabBar';
 import type { ScreenProps } from '@/navigation/types';
+import { useGroup } from '@/queries/groups/groups';
+import { useCurrentUser } from '@/queries/session/currentUser';
 import { SPACING } from '@/theme/layout';
-import { groupRoutes } from '@crewfolk/contract/groups';
 import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThreadFiles } from '../Chat/ThreadFiles';
@@ -20,7 +19,7 @@ const TAB_LABELS = { chat: 'Chat', ideas: 'Ideas', files: 'Files', tasks: 'Tasks
 
 export function GroupScreen({ route, navigation }: ScreenProps<'Group'>): ReactNode {
   const { groupId } = route.params;
-  const query = useApiQuery(groupRoutes.get, { id: groupId });
+  const query = useGroup({ id: groupId });
   const isOwner = useCurrentUser().id === query.data?.ownerId;
   const [tab, setTab] = useState<keyof typeof TAB_LABELS>('chat');
 

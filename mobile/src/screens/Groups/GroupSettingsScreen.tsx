@@ -1,5 +1,3 @@
-import { useApiQuery } from '@/api/queries';
-import { useCurrentUser } from '@/auth/currentUser';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { QueryView } from '@/components/QueryView';
@@ -7,7 +5,8 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
 import type { ScreenProps } from '@/navigation/types';
-import { groupRoutes } from '@crewfolk/contract/groups';
+import { useGroup } from '@/queries/groups/groups';
+import { useCurrentUser } from '@/queries/session/currentUser';
 import type { ReactNode } from 'react';
 import { confirmGroupDeletion, confirmLeavingGroup } from './confirmations';
 import { InviteeList, MemberList } from './MemberList';
@@ -16,7 +15,7 @@ import { OwnerSettings } from './OwnerSettings';
 /** A member who is not the owner sees only the people and Leave group. */
 export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): ReactNode {
   const user = useCurrentUser();
-  const query = useApiQuery(groupRoutes.get, { id: route.params.groupId });
+  const query = useGroup({ id: route.params.groupId });
   const isOwner = user.id === query.data?.ownerId;
 
   return (

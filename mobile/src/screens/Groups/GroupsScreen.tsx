@@ -1,36 +1,26 @@
-import { callApi } from '@/api/client';
-import { usePagedQuery } from '@/api/queries';
-import { useCurrentUser } from '@/auth/currentUser';
 import { Card } from '@/components/Card';
 import { ListFooterButtons } from '@/components/ListFooterButtons';
 import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
-import { storeGroup } from '@/hooks/groups';
 import { joinDetails } from '@/lib/format';
+import { openGroup } from '@/navigation/actions';
+import { createGroup, useGroups } from '@/queries/groups/groups';
+import { useCurrentUser } from '@/queries/session/currentUser';
 import { openDialog } from '@/store/dialogStore';
-import { groupRoutes } from '@crewfolk/contract/groups';
 import { formatCount } from '@crewfolk/contract/text';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { GroupCover } from './GroupCover';
 import { GroupNameDialog } from './GroupNameDialog';
 
 export function GroupsScreen(): ReactNode {
-  const navigation = useNavigation();
   const user = useCurrentUser();
-
-  async function createGroup(name: string): Promise<void> {
-    const group = await callApi(groupRoutes.create, { name });
-    storeGroup(group);
-    navigation.navigate('Group', { groupId: group.id });
-  }
 
   return (
     <Screen header={<TabHeader title="Groups" />}>
       <PagedList
-        query={usePagedQuery(groupRoutes.list, {})}
+        query={useGroups({})}
         emptyState={{
           icon: 'albums-outline',
           title: 'No groups yet',
@@ -46,7 +36,7 @@ export function GroupsScreen(): ReactNode {
               ])}
               numberOfLines={2}
               leading={<GroupCover group={item} size={56} />}
-              onPress={() => navigation.navigate('Group', { groupId: item.id })}
+              onPress={() => openGroup(item)}
             />
           </Card>
         )}
@@ -57,7 +47,14 @@ export function GroupsScreen(): ReactNode {
             label: 'New group',
             icon: 'add',
             onPress: () =>
-              openDialog(<GroupNameDialog title="New group" submitLabel="Create" onSave={createGroup} />),
+              openDialog(
+                <GroupNameDialog
+                  title="New group"
+                  submitLabel="Create"
+                  onSave={createGroup}
+                  onSaved={openGroup}
+                />,
+              ),
           },
         ]}
       />

@@ -1,5 +1,3 @@
-import { callApi } from '@/api/client';
-import { useCurrentUser } from '@/auth/currentUser';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
@@ -8,10 +6,11 @@ import { IconText } from '@/components/IconText';
 import { ListRow } from '@/components/ListRow';
 import { showConfirmation } from '@/components/overlays/ConfirmDialog';
 import { showMenu } from '@/components/overlays/MenuDialog';
-import { refetchIdeas } from '@/hooks/groups';
-import { runAction } from '@/lib/errors';
 import { formatElapsedTime } from '@/lib/format';
-import { ideaRoutes, type Idea } from '@crewfolk/contract/ideas';
+import { deleteIdea, setIdeaPinned } from '@/queries/groups/ideas';
+import { useCurrentUser } from '@/queries/session/currentUser';
+import { runAction } from '@/store/toastStore';
+import type { Idea, IdeaInput } from '@crewfolk/contract/ideas';
 import { DELETED_USER_NAME } from '@crewfolk/contract/people';
 import type { ReactNode } from 'react';
 
@@ -20,15 +19,7 @@ interface Props {
   groupOwnerId: string;
 }
 
-async function togglePinned(idea: Idea): Promise<void> {
-  await callApi(ideaRoutes.setPinned, { id: idea.groupId, ideaId: idea.id, pinned: !idea.pinned });
-  refetchIdeas(idea);
-}
-
-async function deleteIdea(idea: Idea): Promise<void> {
-  await callApi(ideaRoutes.delete, { id: idea.groupId, ideaId: idea.id });
-  refetchIdeas(idea);
-}
+const getIdeaInput = ({ groupId, id }: Idea): IdeaInput => ({ id: groupId, ideaId: id });
 
 function confirmIdeaDeletion(idea: Idea): void {
   showConfirmation({
@@ -36,7 +27,7 @@ function confirmIdeaDeletion(idea: Idea): void {
     message: 'It is deleted for everyone in the group.',
     confirmLabel: 'Delete',
     isDestructive: true,
-    onConfirm: () => runAction(() => deleteIdea(idea)),
+    onConfirm: () => runAction(() => deleteIdea(getIdeaInput(idea))),
   });
 }
 
@@ -45,7 +36,7 @@ function showIdeaMenu(idea: Idea, canPin: boolean): void {
     canPin && {
       label: idea.pinned ? 'Unpin' : 'Pin to top',
       icon: 'pin-outline',
-      onPress: () => runAction(() => togglePinned(idea)),
+      onPress: () => runAction(() => setIdeaPinned({ ...getIdeaInput(idea), pinned: !idea.pinned })),
     },
     {
       label: 'Delete idea',

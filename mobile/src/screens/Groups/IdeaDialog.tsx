@@ -1,8 +1,7 @@
-import { callApi } from '@/api/client';
 import { FormTextField } from '@/components/forms/TextField';
 import { FormDialog } from '@/components/overlays/FormDialog';
-import { refetchIdeas } from '@/hooks/groups';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { createIdea } from '@/queries/groups/ideas';
 import { closeDialog } from '@/store/dialogStore';
 import { ideaRoutes, MAX_IDEA_LENGTH } from '@crewfolk/contract/ideas';
 import type { ReactNode } from 'react';
@@ -11,11 +10,9 @@ export function IdeaDialog({ groupId }: { groupId: string }): ReactNode {
   const { form, submitForm } = useSchemaForm({
     schema: ideaRoutes.create.schema,
     defaultValues: { id: groupId, text: '' },
-    async onSubmit(idea) {
-      await callApi(ideaRoutes.create, idea);
-      refetchIdeas({ groupId });
-      closeDialog();
-    },
+    subject: 'Your idea',
+    onSubmit: createIdea,
+    onSuccess: closeDialog,
   });
 
   return (

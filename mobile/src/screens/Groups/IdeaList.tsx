@@ -1,9 +1,8 @@
-import { usePagedQuery } from '@/api/queries';
 import { ListFooterButtons } from '@/components/ListFooterButtons';
 import { PagedList } from '@/components/PagedList';
+import { useIdeas } from '@/queries/groups/ideas';
 import { openDialog } from '@/store/dialogStore';
 import type { Group } from '@crewfolk/contract/groups';
-import { ideaRoutes } from '@crewfolk/contract/ideas';
 import type { ReactNode } from 'react';
 import { IdeaCard } from './IdeaCard';
 import { IdeaDialog } from './IdeaDialog';
@@ -12,7 +11,7 @@ export function IdeaList({ group }: { group: Group }): ReactNode {
   return (
     <>
       <PagedList
-        query={usePagedQuery(ideaRoutes.list, { id: group.id })}
+        query={useIdeas({ id: group.id })}
         emptyState={{
           icon: 'bulb-outline',
           title: 'No ideas yet',

@@ -1,9 +1,7 @@
-import { useApiMutation } from '@/api/queries';
 import { ButtonRow } from '@/components/ButtonRow';
-import { storeGroup } from '@/hooks/groups';
+import { useWrite } from '@/hooks/useWrite';
+import { acceptInvitation, declineInvitation } from '@/queries/groups/invitations';
 import { showToast } from '@/store/toastStore';
-import { invitationRoutes } from '@crewfolk/contract/groups';
-import { notificationRoutes } from '@crewfolk/contract/notifications';
 import type { ReactNode } from 'react';
 
 interface Props {
@@ -13,15 +11,8 @@ interface Props {
 }
 
 export function InvitationButtons({ groupId, onAccepted, onDeclined }: Props): ReactNode {
-  const acceptMutation = useApiMutation(invitationRoutes.accept, {
-    invalidates: [notificationRoutes.list],
-    onSuccess(group) {
-      storeGroup(group);
-      onAccepted();
-    },
-  });
-  const declineMutation = useApiMutation(invitationRoutes.decline, {
-    invalidates: [notificationRoutes.list],
+  const acceptance = useWrite(acceptInvitation, { onSuccess: onAccepted });
+  const rejection = useWrite(declineInvitation, {
     onSuccess() {
       showToast("Invitation declined. They won't be told.");
       onDeclined?.();
@@ -34,15 +25,15 @@ export function InvitationButtons({ groupId, onAccepted, onDeclined }: Props): R
         {
           label: 'Decline',
           variant: 'outline',
-          isLoading: declineMutation.isPending,
-          isInert: acceptMutation.isPending,
-          onPress: () => declineMutation.mutate({ id: groupId }),
+          isLoading: rejection.isPending,
+          isInert: acceptance.isPending,
+          onPress: () => rejection.startWrite({ id: groupId }),
         },
         {
           label: 'Accept',
-          isLoading: acceptMutation.isPending,
-          isInert: declineMutation.isPending,
-          onPress: () => acceptMutation.mutate({ id: groupId }),
+          isLoading: acceptance.isPending,
+          isInert: rejection.isPending,
+          onPress: () => acceptance.startWrite({ id: groupId }),
         },
       ]}
     />

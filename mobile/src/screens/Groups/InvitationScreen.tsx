@@ -1,4 +1,3 @@
-import { useApiQuery } from '@/api/queries';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { QueryView } from '@/components/QueryView';
@@ -6,10 +5,10 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
 import { SectionHeader } from '@/components/SectionHeader';
-import { goBack } from '@/navigation/actions';
+import { useOwnScreen } from '@/hooks/useOwnScreen';
 import type { ScreenProps } from '@/navigation/types';
+import { useInvitation } from '@/queries/groups/invitations';
 import { SPACING } from '@/theme/layout';
-import { invitationRoutes } from '@crewfolk/contract/groups';
 import { formatCount } from '@crewfolk/contract/text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,19 +16,20 @@ import { GroupCover } from './GroupCover';
 import { InvitationButtons } from './InvitationButtons';
 import { MemberRow } from './MemberRow';
 
-export function InvitationScreen({ route, navigation }: ScreenProps<'GroupInvitation'>): ReactNode {
+export function InvitationScreen({ route }: ScreenProps<'GroupInvitation'>): ReactNode {
   const { groupId } = route.params;
+  const { closeScreen, replaceScreen } = useOwnScreen();
   const buttons = (
     <InvitationButtons
       groupId={groupId}
-      onAccepted={() => navigation.replace('Group', { groupId })}
-      onDeclined={goBack}
+      onAccepted={() => replaceScreen('Group', { groupId })}
+      onDeclined={closeScreen}
     />
   );
 
   return (
     <Screen header={<ScreenHeader title="Invitation" />}>
-      <QueryView query={useApiQuery(invitationRoutes.get, { id: groupId })}>
+      <QueryView query={useInvitation({ id: groupId })}>
         {(invitation) => (
           <ScrollContent footer={buttons}>
             <View style={styles.summary}>

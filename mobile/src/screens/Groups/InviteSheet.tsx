@@ -1,12 +1,11 @@
-import { useApiMutation, usePagedQuery } from '@/api/queries';
 import { Button } from '@/components/Button';
 import { Sheet, SheetFooter, SheetHeader } from '@/components/overlays/Sheet';
 import { PagedList } from '@/components/PagedList';
 import { SearchField } from '@/components/SearchField';
-import { storeGroup } from '@/hooks/groups';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useWrite } from '@/hooks/useWrite';
+import { sendInvitations, useInviteCandidates } from '@/queries/groups/invitations';
 import { showToast } from '@/store/toastStore';
-import { invitationRoutes } from '@crewfolk/contract/groups';
 import { formatCount } from '@crewfolk/contract/text';
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
@@ -24,15 +23,10 @@ function InviteePicker({ groupId, onClose }: Props): ReactNode {
   const [text, setText] = useState('');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const q = useDebouncedValue(text.trim());
-  const query = usePagedQuery(
-    invitationRoutes.listCandidates,
-    { id: groupId, q },
-    { keepsPreviousData: true },
-  );
+  const query = useInviteCandidates({ id: groupId, q });
   const renderScrollComponent = useBottomSheetScrollableCreator();
-  const sendMutation = useApiMutation(invitationRoutes.send, {
-    onSuccess(group, { userIds }) {
-      storeGroup(group);
+  const { startWrite, isPending } = useWrite(sendInvitations, {
+    onSuccess(_group, { userIds }) {
       showToast(`${formatCount(userIds.length, 'invitation')} sent`);
       onClose();
     },
@@ -65,8 +59,8 @@ function InviteePicker({ groupId, onClose }: Props): ReactNode {
               : 'Send invitations'
           }
           isDisabled={selectedIds.length === 0}
-          isLoading={sendMutation.isPending}
-          onPress={() => sendMutation.mutate({ id: groupId, userIds: selectedIds })}
+          isLoading={isPending}
+          onPress={() => startWrite({ id: groupId, userIds: selectedIds })}
         />
       </SheetFooter>
     </>

@@ -1,15 +1,14 @@
-import { useApiMutation, usePagedQuery } from '@/api/queries';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { Sheet, SheetHeader } from '@/components/overlays/Sheet';
 import { PagedList } from '@/components/PagedList';
-import { storeGroup } from '@/hooks/groups';
-import { setFollowing } from '@/hooks/relationships/actions';
-import { useRelationship } from '@/hooks/relationships/cache';
-import { runAction } from '@/lib/errors';
+import { useWrite } from '@/hooks/useWrite';
 import { getFirstName } from '@/lib/format';
-import { invitationRoutes } from '@crewfolk/contract/groups';
+import { setFollowing } from '@/queries/connections/actions';
+import { useRelationship } from '@/queries/connections/relationships';
+import { sendInvitations, useGroupsForInvitee } from '@/queries/groups/invitations';
+import { runAction } from '@/store/toastStore';
 import type { RelatedPerson } from '@crewfolk/contract/people';
 import { formatCount } from '@crewfolk/contract/text';
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
@@ -24,9 +23,9 @@ interface Props {
 }
 
 function GroupPicker({ inviteeId }: { inviteeId: string }): ReactNode {
-  const query = usePagedQuery(invitationRoutes.listGroupsForUser, { id: inviteeId });
+  const query = useGroupsForInvitee({ id: inviteeId });
   const renderScrollComponent = useBottomSheetScrollableCreator();
-  const sendMutation = useApiMutation(invitationRoutes.send, { onSuccess: storeGroup });
+  const { startWrite, pendingInput } = useWrite(sendInvitations);
 
   return (
     <PagedList
@@ -50,8 +49,8 @@ function GroupPicker({ inviteeId }: { inviteeId: string }): ReactNode {
                 variant="tonal"
                 label="Invite"
                 accessibilityLabel={`Invite to ${item.name}`}
-                isLoading={sendMutation.isPending && sendMutation.variables.id === item.id}
-                onPress={() => sendMutation.mutate({ id: item.id, userIds: [inviteeId] })}
+                isLoading={pendingInput?.id === item.id}
+                onPress={() => startWrite({ id: item.id, userIds: [inviteeId] })}
               />
             )
           }

@@ -1,6 +1,6 @@
-import { useCurrentUser } from '@/auth/currentUser';
 import type { ButtonProps } from '@/components/Button';
 import { SectionHeader } from '@/components/SectionHeader';
+import { useCurrentUser } from '@/queries/session/currentUser';
 import { canInvite, type Group } from '@crewfolk/contract/groups';
 import { formatCount } from '@crewfolk/contract/text';
 import { useState, type ReactNode } from 'react';

@@ -1,13 +1,12 @@
-import { callApi } from '@/api/client';
-import { useApiMutation } from '@/api/queries';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ImageEditor } from '@/components/ImageEditor';
 import { ListRow } from '@/components/ListRow';
 import { ToggleRow } from '@/components/ToggleRow';
-import { storeGroup } from '@/hooks/groups';
+import { useWrite } from '@/hooks/useWrite';
+import { updateGroup } from '@/queries/groups/groups';
 import { openDialog } from '@/store/dialogStore';
-import { groupRoutes, type Group, type GroupChanges } from '@crewfolk/contract/groups';
+import type { Group } from '@crewfolk/contract/groups';
 import type { ReactNode } from 'react';
 import { GroupCover } from './GroupCover';
 import { GroupNameDialog } from './GroupNameDialog';
@@ -19,30 +18,25 @@ interface PermissionToggleProps {
 }
 
 function PermissionToggle({ group, permission, title }: PermissionToggleProps): ReactNode {
-  const { mutate, isPending, variables } = useApiMutation(groupRoutes.update, { onSuccess: storeGroup });
-  const pendingValue = isPending ? variables[permission] : undefined;
+  const { startWrite, pendingInput } = useWrite(updateGroup);
   return (
     <ToggleRow
       title={title}
-      value={pendingValue ?? group[permission]}
-      onValueChange={(value) => mutate({ id: group.id, [permission]: value })}
+      value={pendingInput?.[permission] ?? group[permission]}
+      onValueChange={(value) => startWrite({ id: group.id, [permission]: value })}
     />
   );
 }
 
 /** The cover, name and permissions. Each change is saved at once. */
 export function OwnerSettings({ group }: { group: Group }): ReactNode {
-  async function saveChanges(changes: Omit<GroupChanges, 'id'>): Promise<void> {
-    storeGroup(await callApi(groupRoutes.update, { id: group.id, ...changes }));
-  }
-
   function showRenameDialog(): void {
     openDialog(
       <GroupNameDialog
         title="Rename group"
         submitLabel="Save"
         initialName={group.name}
-        onSave={(name) => saveChanges({ name })}
+        onSave={({ name }) => updateGroup({ id: group.id, name })}
       />,
     );
   }
@@ -53,7 +47,7 @@ export function OwnerSettings({ group }: { group: Group }): ReactNode {
         noun="cover"
         uploadScope={`group-cover:${group.id}`}
         hasImage={group.coverUrl !== null}
-        onSave={(coverUrl) => saveChanges({ coverUrl })}
+        onSave={(coverUrl) => updateGroup({ id: group.id, coverUrl })}
       >
         <GroupCover group={group} size={88} />
       </ImageEditor>

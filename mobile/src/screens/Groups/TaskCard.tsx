@@ -1,11 +1,12 @@
 import { Card } from '@/components/Card';
-import { Icon, type IconName } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Touchable } from '@/components/Touchable';
-import { setTaskStatus } from '@/hooks/groupTasks';
-import { runAction } from '@/lib/errors';
 import { formatShortDate, joinDetails } from '@/lib/format';
+import type { IconName } from '@/lib/iconName';
+import { updateTask } from '@/queries/groups/tasks';
 import { openDialog } from '@/store/dialogStore';
+import { runAction } from '@/store/toastStore';
 import { SPACING } from '@/theme/layout';
 import type { GroupDetails } from '@crewfolk/contract/groups';
 import type { Task, TaskStatus } from '@crewfolk/contract/tasks';
@@ -39,7 +40,9 @@ export function TaskCard({ group, task }: Props): ReactNode {
         role="checkbox"
         aria-label={`Done: ${task.title}`}
         aria-checked={isDone}
-        onPress={() => runAction(() => setTaskStatus(task, isDone ? 'todo' : 'done'))}
+        onPress={() =>
+          runAction(() => updateTask({ id: group.id, taskId: task.id, status: isDone ? 'todo' : 'done' }))
+        }
         style={styles.checkbox}
       >
         <Icon name={STATUS_ICONS[task.status]} size={26} color={isDone ? 'success' : 'accent'} />

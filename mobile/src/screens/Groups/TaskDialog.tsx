@@ -1,13 +1,12 @@
-import { callApi } from '@/api/client';
 import { Button } from '@/components/Button';
 import { DateField } from '@/components/forms/DateField';
 import { FormTextField } from '@/components/forms/TextField';
 import { showConfirmation } from '@/components/overlays/ConfirmDialog';
 import { FormDialog } from '@/components/overlays/FormDialog';
-import { refetchTasks } from '@/hooks/groupTasks';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { runAction } from '@/lib/errors';
+import { createTask, deleteTask, updateTask } from '@/queries/groups/tasks';
 import { closeDialog } from '@/store/dialogStore';
+import { runAction } from '@/store/toastStore';
 import type { GroupDetails } from '@crewfolk/contract/groups';
 import {
   MAX_TASK_TITLE_LENGTH,
@@ -32,20 +31,16 @@ const STATUS_OPTIONS = TASK_STATUSES.map((status) => ({ value: status, label: TA
 /** Sends only the edited fields, so that another member's change to the rest is kept. */
 function saveTaskChanges(task: Task, fields: TaskFields): Promise<Task> {
   const changes = Object.entries(fields).filter(([name, value]) => value !== task[name as keyof TaskFields]);
-  return callApi(taskRoutes.update, { ...Object.fromEntries(changes), id: task.groupId, taskId: task.id });
+  return updateTask({ ...Object.fromEntries(changes), id: task.groupId, taskId: task.id });
 }
 
 function confirmTaskDeletion(task: Task): void {
-  async function deleteTask(): Promise<void> {
-    await callApi(taskRoutes.delete, { id: task.groupId, taskId: task.id });
-    refetchTasks(task);
-  }
   showConfirmation({
     title: 'Delete this task?',
     message: `"${task.title}" is deleted for everyone in the group.`,
     confirmLabel: 'Delete',
     isDestructive: true,
-    onConfirm: () => runAction(deleteTask),
+    onConfirm: () => runAction(() => deleteTask({ id: task.groupId, taskId: task.id })),
   });
 }
 
@@ -54,12 +49,10 @@ export function TaskDialog({ group, task }: Props): ReactNode {
   const { form, submitForm } = useSchemaForm({
     schema: taskRoutes.create.schema,
     defaultValues: { id: group.id, title, assigneeId, dueDate, status },
-    async onSubmit({ id, ...fields }) {
-      if (task) await saveTaskChanges(task, fields);
-      else await callApi(taskRoutes.create, { id, ...fields });
-      refetchTasks({ groupId: id });
-      closeDialog();
-    },
+    subject: 'Your task',
+    onSubmit: ({ id, ...fields }, clientId) =>
+      task ? saveTaskChanges(task, fields) : createTask({ id, ...fields }, clientId),
+    onSuccess: closeDialog,
   });
   const memberOptions = group.members.flatMap(({ person }) =>
     person ? { value: person.id, label: person.displayName } : [],

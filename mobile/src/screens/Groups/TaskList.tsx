@@ -1,16 +1,16 @@
-import { usePagedQuery } from '@/api/queries';
 import { ListFooterButtons } from '@/components/ListFooterButtons';
 import { PagedList } from '@/components/PagedList';
 import { SectionHeader } from '@/components/SectionHeader';
+import { useTasks } from '@/queries/groups/tasks';
 import { openDialog } from '@/store/dialogStore';
 import type { GroupDetails } from '@crewfolk/contract/groups';
-import { TASK_STATUS_LABELS, taskRoutes } from '@crewfolk/contract/tasks';
+import { TASK_STATUS_LABELS } from '@crewfolk/contract/tasks';
 import type { ReactNode } from 'react';
 import { TaskCard } from './TaskCard';
 import { TaskDialog } from './TaskDialog';
 
 export function TaskList({ group }: { group: GroupDetails }): ReactNode {
-  const query = usePagedQuery(taskRoutes.list, { id: group.id });
+  const query = useTasks({ id: group.id });
   const tasks = query.data?.items ?? [];
 
   return (

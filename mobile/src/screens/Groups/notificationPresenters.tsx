@@ -1,10 +1,10 @@
-import { useApiQuery } from '@/api/queries';
 import { IconText } from '@/components/IconText';
+import type { NotificationPresenter } from '@/lib/notificationPresenter';
 import { navigationRef } from '@/navigation/actions';
-import { invitationRoutes, type GroupMember, type GroupNotificationType } from '@crewfolk/contract/groups';
+import { useInvitation } from '@/queries/groups/invitations';
+import type { GroupMember, GroupNotificationType } from '@crewfolk/contract/groups';
 import { formatCount } from '@crewfolk/contract/text';
 import type { ReactNode } from 'react';
-import type { NotificationPresenter } from '../Notifications/presenters';
 import { InvitationButtons } from './InvitationButtons';
 import { getMemberName } from './MemberRow';
 
@@ -17,7 +17,7 @@ function describeMembers(members: GroupMember[]): string {
 }
 
 function InvitationActions({ groupId }: { groupId: string }): ReactNode {
-  const invitation = useApiQuery(invitationRoutes.get, { id: groupId }).data;
+  const invitation = useInvitation({ id: groupId }).data;
   return (
     <>
       <IconText icon="people-outline" color="secondary">

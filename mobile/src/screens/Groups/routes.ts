@@ -1,24 +1,18 @@
-import { Stack } from '@/navigation/stack';
+import type { ScreenDefinitions } from '@/navigation/types';
 import { GroupScreen } from './GroupScreen';
 import { GroupSettingsScreen } from './GroupSettingsScreen';
 import { InvitationScreen } from './InvitationScreen';
 
-export type GroupParams = {
-  Group: { groupId: string };
-  GroupSettings: { groupId: string };
-  GroupInvitation: { groupId: string };
-};
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    Group: { groupId: string };
+    GroupSettings: { groupId: string };
+    GroupInvitation: { groupId: string };
+  }
+}
 
-export const GROUP_PATHS: Record<keyof GroupParams, string> = {
-  Group: 'groups/:groupId',
-  GroupSettings: 'groups/:groupId/settings',
-  GroupInvitation: 'groups/:groupId/invitation',
-};
-
-export const groupScreens = (
-  <>
-    <Stack.Screen name="Group" component={GroupScreen} />
-    <Stack.Screen name="GroupSettings" component={GroupSettingsScreen} />
-    <Stack.Screen name="GroupInvitation" component={InvitationScreen} />
-  </>
-);
+export const GROUP_SCREENS = {
+  Group: { path: 'groups/:groupId', component: GroupScreen },
+  GroupSettings: { path: 'groups/:groupId/settings', component: GroupSettingsScreen },
+  GroupInvitation: { path: 'groups/:groupId/invitation', component: InvitationScreen },
+} satisfies ScreenDefinitions;

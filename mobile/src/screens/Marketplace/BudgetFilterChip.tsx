@@ -29,6 +29,7 @@ function BudgetDialog({ budget, onChange }: Props): ReactNode {
       budgetMax: String(budget.budgetMax ?? ''),
       currency: budget.currency ?? DEFAULT_CURRENCY,
     },
+    subject: 'Your budget',
     onSubmit: (newBudget) => Promise.resolve(applyBudget(newBudget)),
   });
 

@@ -2,9 +2,8 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { TabBar } from '@/components/TabBar';
-import { useEnquiries } from '@/hooks/marketplace';
 import type { ScreenProps } from '@/navigation/types';
-import { enquiryRoutes } from '@crewfolk/contract/marketplace';
+import { useReceivedEnquiries, useSentEnquiries } from '@/queries/marketplace';
 import { useState, type ReactNode } from 'react';
 import { EnquiryCard } from './EnquiryCard';
 
@@ -13,7 +12,7 @@ const TAB_LABELS = { received: 'Received', sent: 'Sent' };
 function ReceivedEnquiryList({ listingId }: { listingId?: string }): ReactNode {
   return (
     <PagedList
-      query={useEnquiries(enquiryRoutes.listReceived, { listingId })}
+      query={useReceivedEnquiries({ listingId })}
       emptyState={{
         icon: 'mail-open-outline',
         title: 'No enquiries yet',
@@ -27,7 +26,7 @@ function ReceivedEnquiryList({ listingId }: { listingId?: string }): ReactNode {
 function SentEnquiryList(): ReactNode {
   return (
     <PagedList
-      query={useEnquiries(enquiryRoutes.listSent, {})}
+      query={useSentEnquiries({})}
       emptyState={{
         icon: 'paper-plane-outline',
         title: 'Nothing sent yet',

@@ -1,16 +1,14 @@
-import { callApi } from '@/api/client';
 import type { ButtonProps } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconText } from '@/components/IconText';
 import { ListingSummaryCard } from '@/components/ListingSummaryCard';
 import { showConfirmation } from '@/components/overlays/ConfirmDialog';
 import { RelationshipButtons } from '@/components/people/RelationshipButtons';
-import { storeListing } from '@/hooks/marketplace';
-import { useRelationship } from '@/hooks/relationships/cache';
-import { runAction } from '@/lib/errors';
 import { getFirstName } from '@/lib/format';
-import { showToast } from '@/store/toastStore';
-import { listingRoutes, type Enquiry } from '@crewfolk/contract/marketplace';
+import { useRelationship } from '@/queries/connections/relationships';
+import { agreeHire } from '@/queries/marketplace';
+import { runAction, showToast } from '@/store/toastStore';
+import type { Enquiry } from '@crewfolk/contract/marketplace';
 import type { ReactNode } from 'react';
 import { RequestHeader, RequestNote } from '../Connections/RequestCard';
 
@@ -20,15 +18,15 @@ interface Props {
 }
 
 function confirmHire({ listing, person }: Enquiry): void {
-  async function agreeHire(): Promise<void> {
-    storeListing(await callApi(listingRoutes.hire, { id: listing.id, userId: person.id }));
+  async function saveHire(): Promise<void> {
+    await agreeHire({ id: listing.id, userId: person.id });
     showToast('The credit is on both your profiles');
   }
   showConfirmation({
     title: `Agreed with ${getFirstName(person)}?`,
     message: `“${listing.title}” closes and becomes a credit on both your profiles. This can't be undone.`,
     confirmLabel: 'Agreed',
-    onConfirm: () => runAction(agreeHire),
+    onConfirm: () => runAction(saveHire),
   });
 }
 

@@ -8,11 +8,11 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
-import { useListing } from '@/hooks/marketplace';
-import { updateConnection } from '@/hooks/relationships/actions';
-import { runAction } from '@/lib/errors';
 import { getFirstName } from '@/lib/format';
 import type { ScreenProps } from '@/navigation/types';
+import { updateConnection } from '@/queries/connections/actions';
+import { useListing } from '@/queries/marketplace';
+import { runAction } from '@/store/toastStore';
 import { useColors } from '@/theme/colors';
 import type { ListingDetail } from '@crewfolk/contract/marketplace';
 import type { RelatedPerson } from '@crewfolk/contract/people';
@@ -75,7 +75,7 @@ function EnquiryChat({ listing }: Props): ReactNode {
 
 /** The chat with a listing's poster, which starts before the two have a thread. */
 export function EnquiryChatScreen({ route }: ScreenProps<'EnquiryChat'>): ReactNode {
-  const query = useListing(route.params.listingId);
+  const query = useListing({ id: route.params.listingId });
   const poster = query.data?.poster;
   const menuButton = poster && <PersonMenuButton person={poster} />;
   return (

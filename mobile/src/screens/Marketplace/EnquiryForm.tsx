@@ -3,11 +3,11 @@ import { FormTextField } from '@/components/forms/TextField';
 import { IconText } from '@/components/IconText';
 import { ListingSummaryCard } from '@/components/ListingSummaryCard';
 import { ScrollContent } from '@/components/ScrollContent';
-import { sendEnquiry } from '@/hooks/marketplace';
-import { useRelationship } from '@/hooks/relationships/cache';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { formatShortDate, getFirstName } from '@/lib/format';
+import { useRelationship } from '@/queries/connections/relationships';
+import { sendEnquiry } from '@/queries/marketplace';
 import { connectionRoutes, MAX_NOTE_LENGTH } from '@crewfolk/contract/connections';
 import type { ListingDetail } from '@crewfolk/contract/marketplace';
 import type { Relationship } from '@crewfolk/contract/people';
@@ -26,6 +26,7 @@ export function EnquiryForm({ listing }: { listing: ListingDetail }): ReactNode 
   const { form, submitForm } = useSchemaForm({
     schema: connectionRoutes.request.schema,
     defaultValues: { id: listing.posterId, note: '' },
+    subject: 'Your enquiry',
     onSubmit: ({ note = null }) => sendEnquiry(listing, note),
   });
   useDiscardConfirmation(form.formState);

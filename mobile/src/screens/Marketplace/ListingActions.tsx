@@ -1,4 +1,3 @@
-import { callApi } from '@/api/client';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
@@ -6,10 +5,10 @@ import { IconButton } from '@/components/IconButton';
 import { showConfirmation } from '@/components/overlays/ConfirmDialog';
 import { showMenu, type MenuItem } from '@/components/overlays/MenuDialog';
 import { showReportDialog } from '@/components/ReportDialog';
-import { storeListing } from '@/hooks/marketplace';
-import { runAction } from '@/lib/errors';
 import { navigationRef } from '@/navigation/actions';
-import { listingRoutes, type ListingDetail } from '@crewfolk/contract/marketplace';
+import { closeListing } from '@/queries/marketplace';
+import { runAction } from '@/store/toastStore';
+import type { ListingDetail } from '@crewfolk/contract/marketplace';
 import type { ReactNode } from 'react';
 import { useEnquiryState } from './useEnquiryState';
 
@@ -23,7 +22,7 @@ function confirmClose(id: string): void {
     message: 'It leaves the marketplace and takes no new enquiries. You can post it again later.',
     confirmLabel: 'Close listing',
     isDestructive: true,
-    onConfirm: () => runAction(async () => storeListing(await callApi(listingRoutes.close, { id }))),
+    onConfirm: () => runAction(() => closeListing({ id })),
   });
 }
 

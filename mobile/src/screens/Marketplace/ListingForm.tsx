@@ -1,7 +1,7 @@
 import { Chip, ChipGroup } from '@/components/Chip';
 import { CityField } from '@/components/forms/CityField';
 import { DisciplinesField } from '@/components/forms/DisciplinesField';
-import { ErrorText, Field } from '@/components/forms/Field';
+import { Field } from '@/components/forms/Field';
 import { formatHashtags, HashtagsField } from '@/components/forms/HashtagsField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FormTextField } from '@/components/forms/TextField';
@@ -13,6 +13,7 @@ import { MAX_DESCRIPTION_LENGTH } from '@crewfolk/contract/catalog';
 import {
   listingRoutes,
   MAX_LISTING_TITLE_LENGTH,
+  type Listing,
   type ListingInput,
   type ListingKind,
 } from '@crewfolk/contract/marketplace';
@@ -24,7 +25,8 @@ interface Props {
   /** The initial values. */
   listing: ListingInput;
   submitLabel: string;
-  onSubmit: (input: ListingInput) => Promise<void>;
+  onSubmit: (input: ListingInput, clientId: string) => Promise<Listing>;
+  onSuccess: (listing: Listing) => void;
 }
 
 const KIND_CHOICES: Record<ListingKind, string> = { gig: "Gig: I'm hiring", service: 'Service: hire me' };
@@ -60,7 +62,7 @@ function RemoteField(): ReactNode {
   );
 }
 
-export function ListingForm({ listing, submitLabel, onSubmit }: Props): ReactNode {
+export function ListingForm({ listing, submitLabel, onSubmit, onSuccess }: Props): ReactNode {
   const { form, submitForm } = useSchemaForm({
     schema: listingRoutes.create.schema,
     defaultValues: {
@@ -69,20 +71,15 @@ export function ListingForm({ listing, submitLabel, onSubmit }: Props): ReactNod
       rateMin: String(listing.rateMin ?? ''),
       rateMax: String(listing.rateMax ?? ''),
     },
+    subject: 'Your listing',
     onSubmit,
+    onSuccess,
   });
   useDiscardConfirmation(form.formState);
-  const footer = (
-    <>
-      {/* An invalid text field takes the focus, which scrolls to it. Chips cannot. */}
-      <ErrorText message={form.formState.errors.disciplines && 'Pick a discipline above to continue.'} />
-      <SubmitButton label={submitLabel} onPress={submitForm} />
-    </>
-  );
 
   return (
     <FormProvider {...form}>
-      <ScrollContent footer={footer}>
+      <ScrollContent footer={<SubmitButton label={submitLabel} onPress={submitForm} />}>
         <KindField />
         <FormTextField
           name="title"

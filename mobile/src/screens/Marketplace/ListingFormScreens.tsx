@@ -1,13 +1,13 @@
-import { callApi } from '@/api/client';
-import { useCurrentUser } from '@/auth/currentUser';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { storeListing, useListing } from '@/hooks/marketplace';
+import { useOwnScreen } from '@/hooks/useOwnScreen';
 import type { ScreenProps } from '@/navigation/types';
+import { createListing, updateListing, useListing } from '@/queries/marketplace';
+import { useCurrentUser } from '@/queries/session/currentUser';
 import { DEFAULT_CURRENCY } from '@crewfolk/contract/currencies';
-import { listingRoutes, type ListingInput } from '@crewfolk/contract/marketplace';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ListingInput } from '@crewfolk/contract/marketplace';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ListingForm } from './ListingForm';
 
@@ -24,14 +24,14 @@ const BLANK_LISTING: Omit<ListingInput, 'kind' | 'city'> = {
 
 function NewListingForm({ listing }: { listing: ListingInput }): ReactNode {
   const navigation = useNavigation();
-  async function postListing(input: ListingInput): Promise<void> {
-    const postedListing = await callApi(listingRoutes.create, input);
-    storeListing(postedListing);
-    // The user can leave the screen while the request runs.
-    if (navigation.isFocused())
-      navigation.dispatch(StackActions.replace('Listing', { listingId: postedListing.id }));
-  }
-  return <ListingForm listing={listing} submitLabel="Post listing" onSubmit={postListing} />;
+  return (
+    <ListingForm
+      listing={listing}
+      submitLabel="Post listing"
+      onSubmit={createListing}
+      onSuccess={({ id }) => replaceScreen('Listing', { listingId: id })}
+    />
+  );
 }
 
 export function NewListingScreen({ route }: ScreenProps<'NewListing'>): ReactNode {
@@ -46,23 +46,28 @@ export function NewListingScreen({ route }: ScreenProps<'NewListing'>): ReactNod
 export function RepostListingScreen({ route }: ScreenProps<'RepostListing'>): ReactNode {
   return (
     <Screen header={<ScreenHeader title="Post again" />}>
-      <QueryView query={useListing(route.params.listingId)}>
+      <QueryView query={useListing({ id: route.params.listingId })}>
         {(listing) => <NewListingForm listing={listing} />}
       </QueryView>
     </Screen>
   );
 }
 
-export function EditListingScreen({ route, navigation }: ScreenProps<'EditListing'>): ReactNode {
+export function EditListingScreen({ route }: ScreenProps<'EditListing'>): ReactNode {
   const { listingId } = route.params;
-  async function saveListing(input: ListingInput): Promise<void> {
-    storeListing(await callApi(listingRoutes.update, { ...input, id: listingId }));
-    if (navigation.isFocused()) navigation.goBack();
-  }
+  const { closeScreen } = useOwnScreen();
+
   return (
     <Screen header={<ScreenHeader title="Edit listing" />}>
-      <QueryView query={useListing(listingId)}>
-        {(listing) => <ListingForm listing={listing} submitLabel="Save" onSubmit={saveListing} />}
+      <QueryView query={useListing({ id: listingId })}>
+        {(listing) => (
+          <ListingForm
+            listing={listing}
+            submitLabel="Save"
+            onSubmit={(input) => updateListing({ ...input, id: listingId })}
+            onSuccess={closeScreen}
+          />
+        )}
       </QueryView>
     </Screen>
   );

@@ -1,9 +1,9 @@
-import { usePagedQuery } from '@/api/queries';
 import { Chip, ChipRow } from '@/components/Chip';
 import type { EmptyStateProps } from '@/components/EmptyState';
 import { CityFilterChip, DisciplineFilterChip } from '@/components/FilterChips';
 import { PagedList } from '@/components/PagedList';
-import { listingRoutes, type ListingFilters, type ListingKind } from '@crewfolk/contract/marketplace';
+import { useOpenListings, useOwnListings } from '@/queries/marketplace';
+import type { ListingFilters, ListingKind } from '@crewfolk/contract/marketplace';
 import type { ReactNode } from 'react';
 import { BudgetFilterChip } from './BudgetFilterChip';
 import { ListingCard } from './ListingCard';
@@ -48,7 +48,7 @@ export function OpenListingList(props: Props): ReactNode {
       <PagedList
         // Another tab or filter starts at the top.
         key={JSON.stringify(input)}
-        query={usePagedQuery(listingRoutes.list, input)}
+        query={useOpenListings(input)}
         emptyState={getEmptyState(props)}
         renderItem={({ item }) => <ListingCard listing={item} />}
       />
@@ -59,7 +59,7 @@ export function OpenListingList(props: Props): ReactNode {
 export function OwnListingList(): ReactNode {
   return (
     <PagedList
-      query={usePagedQuery(listingRoutes.listOwn, {})}
+      query={useOwnListings({})}
       emptyState={{
         icon: 'briefcase-outline',
         title: 'Nothing posted yet',

@@ -1,4 +1,3 @@
-import { useCurrentUser } from '@/auth/currentUser';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { HashtagLinks } from '@/components/HashtagLinks';
@@ -10,16 +9,17 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
-import { useListing } from '@/hooks/marketplace';
 import { formatShortDate } from '@/lib/format';
 import type { ScreenProps } from '@/navigation/types';
+import { useListing } from '@/queries/marketplace';
+import { useCurrentUser } from '@/queries/session/currentUser';
 import { formatRateRange } from '@crewfolk/contract/rates';
 import type { ReactNode } from 'react';
 import { describeListing } from './labels';
 import { EnquirerActions, ListingMenuButton, PosterActions } from './ListingActions';
 
 export function ListingScreen({ route }: ScreenProps<'Listing'>): ReactNode {
-  const query = useListing(route.params.listingId);
+  const query = useListing({ id: route.params.listingId });
   const isOwn = useCurrentUser().id === query.data?.posterId;
   const menuButton = query.data && <ListingMenuButton listing={query.data} isOwn={isOwn} />;
 

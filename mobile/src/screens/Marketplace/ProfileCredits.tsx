@@ -1,11 +1,12 @@
-import { useApiMutation, usePagedQuery } from '@/api/queries';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
+import { useWrite } from '@/hooks/useWrite';
 import { joinDetails } from '@/lib/format';
+import { updateCredit, useCredits } from '@/queries/marketplace';
 import { SPACING } from '@/theme/layout';
-import { creditRoutes, type Credit } from '@crewfolk/contract/marketplace';
+import type { Credit } from '@crewfolk/contract/marketplace';
 import { format } from 'date-fns';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +18,7 @@ interface Props {
 }
 
 function VisibilityButton({ credit: { id, title, isHidden } }: { credit: Credit }): ReactNode {
-  const { mutate, isPending } = useApiMutation(creditRoutes.update, { invalidates: [creditRoutes.list] });
+  const { startWrite, isPending } = useWrite(updateCredit);
   const label = isHidden ? 'Show' : 'Hide';
   return (
     <Button
@@ -25,17 +26,14 @@ function VisibilityButton({ credit: { id, title, isHidden } }: { credit: Credit 
       label={label}
       accessibilityLabel={`${label} ${title}`}
       isDisabled={isPending}
-      onPress={() => mutate({ id, isHidden: !isHidden })}
+      onPress={() => startWrite({ id, isHidden: !isHidden })}
     />
   );
 }
 
 /** Most profiles have no credits, so this renders nothing until it has some or fails. */
 export function ProfileCredits({ userId, isOwn }: Props): ReactNode {
-  const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } = usePagedQuery(
-    creditRoutes.list,
-    { id: userId },
-  );
+  const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useCredits({ id: userId });
   const credits = data?.items ?? [];
   if (credits.length === 0 && !isError) return null;
 

@@ -1,7 +1,7 @@
 import { RelationshipButtons } from '@/components/people/RelationshipButtons';
+import type { NotificationPresenter } from '@/lib/notificationPresenter';
 import { navigationRef } from '@/navigation/actions';
 import type { MarketplaceNotificationType } from '@crewfolk/contract/marketplace';
-import type { NotificationPresenter } from '../Notifications/presenters';
 
 export const MARKETPLACE_PRESENTERS: Record<MarketplaceNotificationType, NotificationPresenter> = {
   enquiry: {

@@ -1,40 +1,28 @@
-import { Stack } from '@/navigation/stack';
+import type { ScreenDefinitions } from '@/navigation/types';
 import type { ListingKind } from '@crewfolk/contract/marketplace';
 import { EnquiriesScreen, ListingEnquiriesScreen } from './EnquiriesScreen';
 import { EnquiryChatScreen } from './EnquiryChatScreen';
 import { EditListingScreen, NewListingScreen, RepostListingScreen } from './ListingFormScreens';
 import { ListingScreen } from './ListingScreen';
 
-type ListingParams = { listingId: string };
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    Listing: { listingId: string };
+    NewListing: { kind: ListingKind };
+    EditListing: { listingId: string };
+    RepostListing: { listingId: string };
+    EnquiryChat: { listingId: string };
+    ListingEnquiries: { listingId: string };
+    Enquiries: undefined;
+  }
+}
 
-export type MarketplaceParams = {
-  Listing: ListingParams;
-  NewListing: { kind: ListingKind };
-  EditListing: ListingParams;
-  RepostListing: ListingParams;
-  EnquiryChat: ListingParams;
-  ListingEnquiries: ListingParams;
-  Enquiries: undefined;
-};
-
-export const MARKETPLACE_PATHS: Record<keyof MarketplaceParams, string> = {
-  Listing: 'listings/:listingId',
-  NewListing: 'market/new/:kind',
-  EditListing: 'listings/:listingId/edit',
-  RepostListing: 'listings/:listingId/repost',
-  EnquiryChat: 'listings/:listingId/chat',
-  ListingEnquiries: 'listings/:listingId/enquiries',
-  Enquiries: 'enquiries',
-};
-
-export const marketplaceScreens = (
-  <>
-    <Stack.Screen name="Listing" component={ListingScreen} />
-    <Stack.Screen name="NewListing" component={NewListingScreen} />
-    <Stack.Screen name="EditListing" component={EditListingScreen} />
-    <Stack.Screen name="RepostListing" component={RepostListingScreen} />
-    <Stack.Screen name="EnquiryChat" component={EnquiryChatScreen} />
-    <Stack.Screen name="ListingEnquiries" component={ListingEnquiriesScreen} />
-    <Stack.Screen name="Enquiries" component={EnquiriesScreen} />
-  </>
-);
+export const MARKETPLACE_SCREENS = {
+  Listing: { path: 'listings/:listingId', component: ListingScreen },
+  NewListing: { path: 'market/new/:kind', component: NewListingScreen },
+  EditListing: { path: 'listings/:listingId/edit', component: EditListingScreen },
+  RepostListing: { path: 'listings/:listingId/repost', component: RepostListingScreen },
+  EnquiryChat: { path: 'listings/:listingId/chat', component: EnquiryChatScreen },
+  ListingEnquiries: { path: 'listings/:listingId/enquiries', component: ListingEnquiriesScreen },
+  Enquiries: { path: 'enquiries', component: EnquiriesScreen },
+} satisfies ScreenDefinitions;

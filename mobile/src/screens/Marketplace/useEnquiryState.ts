@@ -1,4 +1,4 @@
-import { useRelationship } from '@/hooks/relationships/cache';
+import { useRelationship } from '@/queries/connections/relationships';
 import type { ListingDetail } from '@crewfolk/contract/marketplace';
 
 interface EnquiryState {

@@ -1,11 +1,9 @@
-import { callApi } from '@/api/client';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { refetchNotifications, useNotifications } from '@/hooks/notifications';
-import { reportUnexpectedError } from '@/lib/errors';
 import { openSearch } from '@/navigation/actions';
-import { notificationRoutes } from '@crewfolk/contract/notifications';
+import { markNotificationsRead, useNotifications } from '@/queries/notifications';
+import { reportUnexpectedError } from '@/services/errorReports';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { NotificationRow } from './NotificationRow';
@@ -22,8 +20,7 @@ export function NotificationsScreen(): ReactNode {
     setHighlightedIds(new Set([...highlightedIds, ...unreadIds]));
 
   useEffect(() => {
-    if (isFocused && newestId)
-      callApi(notificationRoutes.markRead, { newestId }).then(refetchNotifications, reportUnexpectedError);
+    if (isFocused && newestId) markNotificationsRead({ newestId }).catch(reportUnexpectedError);
   }, [isFocused, newestId]);
 
   return (

@@ -1,21 +1,11 @@
-import type { IconName } from '@/components/Icon';
 import { RelationshipButtons } from '@/components/people/RelationshipButtons';
+import type { NotificationPresenter } from '@/lib/notificationPresenter';
 import { navigationRef, openProfile, openThread } from '@/navigation/actions';
 import type { Notification, NotificationType } from '@crewfolk/contract/notifications';
 import type { ReactNode } from 'react';
 import { EVENT_PRESENTERS } from '../Events/notificationPresenters';
 import { GROUP_PRESENTERS } from '../Groups/notificationPresenters';
 import { MARKETPLACE_PRESENTERS } from '../Marketplace/notificationPresenters';
-
-/** How one type of notification reads and behaves. */
-export interface NotificationPresenter {
-  /** The avatar of a type that has no actor. */
-  icon?: IconName;
-  /** The sentence that follows the actor's name, or stands alone when there is no actor. */
-  getText: (notification: Notification) => string;
-  openTarget: (notification: Notification) => void;
-  renderActions?: (notification: Notification) => ReactNode;
-}
 
 const renderRelationshipButtons = ({ actor }: Notification): ReactNode =>
   actor && <RelationshipButtons person={actor} />;

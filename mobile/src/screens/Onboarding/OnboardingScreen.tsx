@@ -1,6 +1,3 @@
-import { callApi } from '@/api/client';
-import { isClientError } from '@/api/queryClient';
-import { refreshCurrentUser, setCurrentUser, signOut } from '@/auth/session';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { SubmitButton } from '@/components/forms/SubmitButton';
@@ -10,11 +7,13 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { runAction, showError } from '@/lib/errors';
+import { useWrite } from '@/hooks/useWrite';
+import { isClientError } from '@/lib/errors';
 import { describeSavedCity } from '@/lib/savedCity';
-import { showToast } from '@/store/toastStore';
+import { createProfile } from '@/queries/session/onboarding';
+import { setCurrentUser, signOut } from '@/queries/session/session';
+import { runAction, showToast } from '@/store/toastStore';
 import { profileRoutes, type NewUser } from '@crewfolk/contract/profiles';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { STEPS } from './steps';
@@ -34,15 +33,13 @@ export function OnboardingScreen(): ReactNode {
   const step = STEPS[stepIndex] ?? STEPS[0];
   const isLastStep = stepIndex === STEPS.length - 1;
 
-  async function createProfile(input: NewUser): Promise<void> {
+  async function saveProfile(input: NewUser): Promise<void> {
     try {
-      const user = await callApi(profileRoutes.createMe, input);
+      const user = await createProfile(input);
       await setCurrentUser(user);
       const cityNote = describeSavedCity(input.city, user);
       if (cityNote) showToast(cityNote);
     } catch (error) {
-      // An earlier attempt succeeded, but its response was lost.
-      if (isClientError(error) && error.code === 'profile_exists') return refreshCurrentUser();
       const invalidStepIndex = STEPS.findIndex(({ fieldNames }) =>
         fieldNames.some((name) => isClientError(error) && error.fields?.[name]),
       );
@@ -54,7 +51,8 @@ export function OnboardingScreen(): ReactNode {
   const { form, submitForm } = useSchemaForm({
     schema: profileRoutes.createMe.schema,
     defaultValues: { displayName: '', handle: '', dob: '', disciplines: [], city: '', instagramHandle: '' },
-    onSubmit: createProfile,
+    subject: 'Your profile',
+    onSubmit: saveProfile,
   });
 
   // react-hook-form clears an error on edit only after a submit, which the earlier steps never do.
@@ -75,8 +73,8 @@ export function OnboardingScreen(): ReactNode {
     if (errors.length === 0) setStepIndex((index) => (index === stepIndex ? index + 1 : index));
   }
 
-  const stepCompletion = useMutation({ mutationFn: completeStep, onError: showError });
-  const handleContinue = (): void => (isLastStep ? submitForm() : stepCompletion.mutate());
+  const stepCompletion = useWrite<void, void>(completeStep);
+  const handleContinue = (): void => (isLastStep ? submitForm() : stepCompletion.startWrite());
   const handleBack = (): void => (stepIndex > 0 ? setStepIndex(stepIndex - 1) : confirmSignOut());
   useBackButton(handleBack);
 

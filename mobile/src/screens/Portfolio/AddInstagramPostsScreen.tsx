@@ -1,18 +1,17 @@
-import { useCurrentUser } from '@/auth/currentUser';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorText } from '@/components/forms/Field';
 import { TextInputBox } from '@/components/forms/TextInputBox';
 import { IconButton } from '@/components/IconButton';
+import { IconText } from '@/components/IconText';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
-import { useProfile } from '@/hooks/profiles';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
-import { runAction } from '@/lib/errors';
 import { getSampleTitle } from '@/lib/samples';
 import type { ScreenProps } from '@/navigation/types';
-import { showToast } from '@/store/toastStore';
+import { useOwnProfile } from '@/queries/profiles';
+import { runAction, showToast } from '@/store/toastStore';
 import { getStringAsync, hasStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -24,10 +23,10 @@ import { usePastedPosts } from './usePastedPosts';
 export function AddInstagramPostsScreen({ navigation }: ScreenProps<'AddInstagramPosts'>): ReactNode {
   const { text, errorMessage, isSaving, sampleIds, rejections, changeText, saveText, dismissRejection } =
     usePastedPosts();
-  const ownSamples = useProfile(useCurrentUser().id).data?.samples ?? [];
+  const ownSamples = useOwnProfile().data?.samples ?? [];
   const samples = ownSamples.filter(({ id }) => sampleIds.includes(id));
   const hasText = text.trim() !== '';
-  useDiscardConfirmation({ isDirty: hasText, isSubmitting: isSaving });
+  useDiscardConfirmation({ isDirty: hasText, isSubmitting: false });
 
   async function pasteFromClipboard(): Promise<void> {
     const clipboardText = await getStringAsync();
@@ -53,14 +52,13 @@ export function AddInstagramPostsScreen({ navigation }: ScreenProps<'AddInstagra
             onChangeText={changeText}
           />
           <ErrorText message={errorMessage} />
+          {isSaving && (
+            <IconText icon="cloud-upload-outline" color="secondary">
+              Saving your links…
+            </IconText>
+          )}
           {hasText ? (
-            <Button
-              variant="tonal"
-              icon="add"
-              label="Add these links"
-              isLoading={isSaving}
-              onPress={() => saveText(text)}
-            />
+            <Button variant="tonal" icon="add" label="Add these links" onPress={() => saveText(text)} />
           ) : (
             <Button
               variant="outline"

@@ -1,4 +1,3 @@
-import { useCurrentUser } from '@/auth/currentUser';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -13,16 +12,17 @@ import { Thumbnail } from '@/components/samples/Thumbnail';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
-import { useProfile } from '@/hooks/profiles';
-import { retryPreview, updateSample } from '@/hooks/samples';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { useOwnScreen } from '@/hooks/useOwnScreen';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { runAction } from '@/lib/errors';
+import { useWrite } from '@/hooks/useWrite';
 import { getSampleMedia, getSampleType, getThumbnailProps } from '@/lib/samples';
-import { goBack } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/types';
-import { showToast } from '@/store/toastStore';
+import { useOwnProfile } from '@/queries/profiles';
+import { removeSample, retryPreview, updateSample } from '@/queries/samples';
+import { runAction, showToast } from '@/store/toastStore';
 import { RADIUS } from '@/theme/layout';
+import type { IdInput } from '@crewfolk/contract/route';
 import { MAX_CAPTION_LENGTH, sampleRoutes, type WorkSample } from '@crewfolk/contract/samples';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -31,7 +31,7 @@ import { confirmSampleRemoval } from './confirmSampleRemoval';
 
 function MissingPreviewCard({ sample }: { sample: WorkSample }): ReactNode {
   async function requestPreview(): Promise<void> {
-    const { preview } = await retryPreview(sample.id);
+    const { preview } = await retryPreview({ id: sample.id });
     showToast(
       preview?.status === 'pending' ? 'Asked Instagram again' : 'Previews are turned off at the moment',
     );
@@ -56,12 +56,20 @@ function MissingPreviewCard({ sample }: { sample: WorkSample }): ReactNode {
 
 function SampleForm({ sample }: { sample: WorkSample }): ReactNode {
   const { id, kind, imageUrl, preview } = sample;
+  const { closeScreen } = useOwnScreen();
   const { form, submitForm } = useSchemaForm({
     schema: sampleRoutes.update.schema,
     defaultValues: { id, caption: sample.caption ?? '' },
-    onSubmit: ({ caption }) => updateSample(id, { caption }).then(goBack),
+    subject: 'Your caption',
+    onSubmit: updateSample,
+    onSuccess: closeScreen,
   });
-  useDiscardConfirmation(form.formState);
+  // The form unmounts with its sample, so the screen is closed as part of the write.
+  const removal = useWrite((input: IdInput) => removeSample(input).then(closeScreen));
+  useDiscardConfirmation({
+    isDirty: form.formState.isDirty,
+    isSubmitting: form.formState.isSubmitting || removal.isPending,
+  });
 
   return (
     <FormProvider {...form}>
@@ -75,7 +83,7 @@ function SampleForm({ sample }: { sample: WorkSample }): ReactNode {
             noun="cover"
             uploadScope={`cover:${id}`}
             hasImage={sample.coverUrl !== null}
-            onSave={(coverUrl) => updateSample(id, { coverUrl })}
+            onSave={(coverUrl) => updateSample({ id, coverUrl })}
           >
             <Thumbnail {...getThumbnailProps(sample)} size={180}>
               {!imageUrl && <Icon name={getSampleType(sample).icon} size={48} color="accent" />}
@@ -94,7 +102,7 @@ function SampleForm({ sample }: { sample: WorkSample }): ReactNode {
           variant="danger"
           icon="trash-outline"
           label="Remove from my work"
-          onPress={() => confirmSampleRemoval(sample, goBack)}
+          onPress={() => confirmSampleRemoval(sample, () => removal.startWrite({ id }))}
         />
       </ScrollContent>
     </FormProvider>
@@ -102,7 +110,7 @@ function SampleForm({ sample }: { sample: WorkSample }): ReactNode {
 }
 
 export function EditSampleScreen({ route }: ScreenProps<'EditSample'>): ReactNode {
-  const profile = useProfile(useCurrentUser().id);
+  const profile = useOwnProfile();
   const sample = profile.data?.samples.find(({ id }) => id === route.params.sampleId);
   return (
     <Screen header={<ScreenHeader title="Edit sample" />}>

@@ -1,20 +1,19 @@
-import { useCurrentUser } from '@/auth/currentUser';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
+import { uploadFromFiles, uploadFromGallery } from '@/components/media/pickers';
 import { showMenu } from '@/components/overlays/MenuDialog';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
 import { UploadList } from '@/components/UploadList';
-import { useProfile } from '@/hooks/profiles';
-import { SAMPLE_UPLOAD_TARGET, useReorderSamples } from '@/hooks/samples';
-import { runAction } from '@/lib/errors';
-import { uploadFromFiles, uploadFromGallery } from '@/lib/pickers';
 import { getSampleTitle } from '@/lib/samples';
+import { useOwnProfile } from '@/queries/profiles';
+import { reorderSamples, SAMPLE_UPLOAD_TARGET } from '@/queries/samples';
+import { runAction } from '@/store/toastStore';
 import { MAX_SAMPLE_COUNT, type WorkSample } from '@crewfolk/contract/samples';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -62,12 +61,14 @@ function AddSampleButtons({ freeSlotCount }: { freeSlotCount: number }): ReactNo
 }
 
 function SampleList({ samples }: { samples: WorkSample[] }): ReactNode {
-  const reorderSamples = useReorderSamples();
-
   function showSampleMenu(sample: WorkSample, index: number): void {
     const others = samples.filter((other) => other !== sample);
     const moveSample = (newIndex: number): void =>
-      reorderSamples([...others.slice(0, newIndex), sample, ...others.slice(newIndex)]);
+      runAction(() =>
+        reorderSamples({
+          ids: [...others.slice(0, newIndex), sample, ...others.slice(newIndex)].map(({ id }) => id),
+        }),
+      );
     showMenu(getSampleTitle(sample), [
       index > 1 && { label: 'Move to the top', icon: 'star-outline', onPress: () => moveSample(0) },
       index > 0 && { label: 'Move up', icon: 'arrow-up', onPress: () => moveSample(index - 1) },
@@ -118,7 +119,7 @@ function SampleList({ samples }: { samples: WorkSample[] }): ReactNode {
 }
 
 export function PortfolioScreen(): ReactNode {
-  const profile = useProfile(useCurrentUser().id);
+  const profile = useOwnProfile();
   return (
     <Screen header={<ScreenHeader title="Your work" />}>
       <QueryView query={profile}>

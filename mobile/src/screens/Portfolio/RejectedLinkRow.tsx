@@ -1,14 +1,13 @@
-import { useCurrentUser } from '@/auth/currentUser';
+import { AlertCard } from '@/components/Alert';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { AlertCard } from '@/components/Alert';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { Thumbnail } from '@/components/samples/Thumbnail';
-import { updateProfile } from '@/hooks/profiles';
-import { runAction } from '@/lib/errors';
-import { showToast } from '@/store/toastStore';
+import { updateProfile } from '@/queries/profiles';
+import { useCurrentUser } from '@/queries/session/currentUser';
+import { runAction, showToast } from '@/store/toastStore';
 import type { RejectedLink } from '@crewfolk/contract/instagram/posts';
 import type { ReactNode } from 'react';
 import { ROW_THUMBNAIL_SIZE } from './SampleRow';

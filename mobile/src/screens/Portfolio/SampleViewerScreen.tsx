@@ -7,12 +7,11 @@ import { MediaView } from '@/components/media/MediaView';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { useProfile } from '@/hooks/profiles';
 import { joinDetails } from '@/lib/format';
-import { openExternalUrl } from '@/lib/links';
-import { openMediaExternally } from '@/lib/media';
 import { getSampleCredit, getSampleMedia, getSampleTitle } from '@/lib/samples';
+import { openExternalUrl, openMediaExternally } from '@/navigation/externalLinks';
 import type { ScreenProps } from '@/navigation/types';
+import { useProfile } from '@/queries/profiles';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/layout';
 import { TEXT_STYLES } from '@/theme/typography';
 import type { WorkSample } from '@crewfolk/contract/samples';
@@ -93,6 +92,7 @@ function SamplePager({ samples, initialId }: { samples: WorkSample[]; initialId:
           <IconButton
             icon="chevron-back"
             label="Previous"
+            isRepeatable
             isDisabled={index === 0}
             onPress={() => listRef.current?.scrollToIndex({ index: index - 1 })}
           />
@@ -102,6 +102,7 @@ function SamplePager({ samples, initialId }: { samples: WorkSample[]; initialId:
           <IconButton
             icon="chevron-forward"
             label="Next"
+            isRepeatable
             isDisabled={index === samples.length - 1}
             onPress={() => listRef.current?.scrollToIndex({ index: index + 1 })}
           />
@@ -112,7 +113,7 @@ function SamplePager({ samples, initialId }: { samples: WorkSample[]; initialId:
 }
 
 export function SampleViewerScreen({ route }: ScreenProps<'SampleViewer'>): ReactNode {
-  const profile = useProfile(route.params.userId);
+  const profile = useProfile({ id: route.params.userId });
   return (
     <Screen header={<ScreenHeader title={profile.data?.displayName ?? 'Work'} />}>
       <QueryView query={profile}>

@@ -1,9 +1,12 @@
 import { showConfirmation } from '@/components/overlays/ConfirmDialog';
-import { removeSample } from '@/hooks/samples';
-import { runAction } from '@/lib/errors';
+import { removeSample } from '@/queries/samples';
+import { runAction } from '@/store/toastStore';
 import type { WorkSample } from '@crewfolk/contract/samples';
 
-export function confirmSampleRemoval(sample: WorkSample, onRemoved?: () => void): void {
+export function confirmSampleRemoval(
+  sample: WorkSample,
+  onConfirm = (): void => runAction(() => removeSample({ id: sample.id })),
+): void {
   showConfirmation({
     title: 'Remove this from your work?',
     message: sample.preview
@@ -11,6 +14,6 @@ export function confirmSampleRemoval(sample: WorkSample, onRemoved?: () => void)
       : 'The uploaded file will be deleted from Crewfolk.',
     confirmLabel: 'Remove',
     isDestructive: true,
-    onConfirm: () => runAction(() => removeSample(sample.id).then(onRemoved)),
+    onConfirm,
   });
 }

@@ -1,11 +1,11 @@
-import { addInstagramPosts } from '@/hooks/samples';
-import { getErrorMessage, reportUnexpectedError } from '@/lib/errors';
+import { useRecovery } from '@/hooks/useRecovery';
+import { useWrite } from '@/hooks/useWrite';
+import { getErrorMessage } from '@/lib/errors';
+import { addInstagramPosts } from '@/queries/samples';
 import { showToast } from '@/store/toastStore';
 import { findLinks } from '@crewfolk/contract/instagram/links';
 import type { RejectedLink } from '@crewfolk/contract/instagram/posts';
-import type { PasteResult } from '@crewfolk/contract/samples';
 import { formatCount } from '@crewfolk/contract/text';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 interface PastedPosts {
@@ -36,35 +36,42 @@ function mergeRejections(previous: RejectedLink[], latest: RejectedLink[]): Reje
   ];
 }
 
-/** The state of the paste box: pasted links are saved at once, and text stays until it is saved. */
+/** The state of the paste box. Pasted links leave it to be saved at once, and return to it if that fails. */
 export function usePastedPosts(): PastedPosts {
-  const [text, setText] = useState('');
+  const { restored, offerRecovery } = useRecovery<string>('Your links');
+  const [text, setText] = useState(restored?.draft ?? '');
+  const [error, setError] = useState(restored?.error);
   const [sampleIds, setSampleIds] = useState<string[]>([]);
   const [rejections, setRejections] = useState<RejectedLink[]>([]);
 
-  function storeResults(results: PasteResult[], savedText: string): void {
-    const saved = results.filter((result) => 'sample' in result);
-    const rejected = results.filter((result) => 'refused' in result);
-    const newIds = saved.filter(({ isDuplicate }) => !isDuplicate).map(({ sample }) => sample.id);
-    setSampleIds((ids) => [...ids, ...newIds]);
-    setRejections((previous) => mergeRejections(previous, rejected));
-    if (rejected[0]?.refused !== 'no_link') setText((current) => current.replace(savedText, '').trim());
-
-    const duplicateCount = saved.length - newIds.length;
-    if (duplicateCount > 0) {
-      showToast(`${formatCount(duplicateCount, 'post was', 'posts were')} already in your work`);
-    }
+  function restoreText(unsavedText: string): void {
+    setText((current) => (current.includes(unsavedText) ? current : `${unsavedText}\n${current}`.trim()));
   }
 
-  const { mutate, error, isPending } = useMutation({
-    mutationFn: addInstagramPosts,
-    onSuccess: storeResults,
-    onError: reportUnexpectedError,
+  const { startWrite, isPending } = useWrite(addInstagramPosts, {
+    onSuccess({ results }, input) {
+      const saved = results.filter((result) => 'sample' in result);
+      const rejected = results.filter((result) => 'refused' in result);
+      const newIds = saved.filter(({ isDuplicate }) => !isDuplicate).map(({ sample }) => sample.id);
+      setSampleIds((ids) => [...ids, ...newIds]);
+      setRejections((previous) => mergeRejections(previous, rejected));
+      if (rejected[0]?.refused === 'no_link') restoreText(input.text);
+
+      const duplicateCount = saved.length - newIds.length;
+      if (duplicateCount > 0)
+        showToast(`${formatCount(duplicateCount, 'post was', 'posts were')} already in your work`);
+    },
+    onError(saveError, input) {
+      setError(saveError);
+      restoreText(input.text);
+    },
+    onLateError: (saveError, input) => offerRecovery(saveError, input.text),
   });
 
   function saveText(newText: string): void {
-    setText(newText);
-    mutate(newText);
+    setText('');
+    setError(undefined);
+    startWrite({ text: newText });
   }
 
   function changeText(newText: string): void {

@@ -1,9 +1,9 @@
-import { useCurrentUser } from '@/auth/currentUser';
 import { IconText } from '@/components/IconText';
 import { PersonCardView } from '@/components/people/PersonCardView';
 import { SectionHeader } from '@/components/SectionHeader';
-import { useProfile } from '@/hooks/profiles';
 import { openProfile } from '@/navigation/actions';
+import { useOwnProfile } from '@/queries/profiles';
+import { useCurrentUser } from '@/queries/session/currentUser';
 import { SPACING } from '@/theme/layout';
 import type { PersonCard } from '@crewfolk/contract/people';
 import { profileRoutes, type ProfileChanges } from '@crewfolk/contract/profiles';
@@ -39,7 +39,7 @@ function getValidChanges(values: Record<string, unknown>): ProfileChanges {
 export function DiscoveryPreview(): ReactNode {
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const samples = useProfile(user.id).data?.samples ?? [];
+  const samples = useOwnProfile().data?.samples ?? [];
   const [thumbnail = null] = samples.flatMap(({ kind, thumbnailUrl }) =>
     thumbnailUrl ? { kind, url: thumbnailUrl } : [],
   );

@@ -1,4 +1,3 @@
-import { useCurrentUser } from '@/auth/currentUser';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { CityField } from '@/components/forms/CityField';
@@ -12,8 +11,9 @@ import { ImageEditor } from '@/components/ImageEditor';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
-import { updateProfile } from '@/hooks/profiles';
 import type { ScreenProps } from '@/navigation/types';
+import { updateProfile } from '@/queries/profiles';
+import { useCurrentUser } from '@/queries/session/currentUser';
 import { MAX_BIO_LENGTH } from '@crewfolk/contract/profiles';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';

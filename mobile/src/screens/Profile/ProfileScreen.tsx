@@ -1,4 +1,3 @@
-import { useCurrentUser } from '@/auth/currentUser';
 import type { ButtonProps } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { IconButton } from '@/components/IconButton';
@@ -8,9 +7,10 @@ import { QueryView } from '@/components/QueryView';
 import { RemoteImage } from '@/components/RemoteImage';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { useProfile } from '@/hooks/profiles';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { ScreenProps } from '@/navigation/types';
+import { useProfile } from '@/queries/profiles';
+import { useCurrentUser } from '@/queries/session/currentUser';
 import { useColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
 import type { ImageSize } from '@crewfolk/contract/images';
@@ -25,7 +25,7 @@ const COVER_SIZE: ImageSize = 'cover';
 
 export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): ReactNode {
   const colors = useColors();
-  const query = useProfile(route.params.userId);
+  const query = useProfile({ id: route.params.userId });
   const refreshProps = usePullToRefresh(query.refetch);
   const isOwn = route.params.userId === useCurrentUser().id;
   const cover = query.data?.samples.find((sample) => sample.imageUrl);

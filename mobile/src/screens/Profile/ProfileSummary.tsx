@@ -4,7 +4,7 @@ import { Chip } from '@/components/Chip';
 import { HashtagLinks } from '@/components/HashtagLinks';
 import { RelationshipDetails } from '@/components/people/RelationshipDetails';
 import { describePerson, joinDetails } from '@/lib/format';
-import { openExternalUrl } from '@/lib/links';
+import { openExternalUrl } from '@/navigation/externalLinks';
 import { useColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { buildProfileUrl } from '@crewfolk/contract/instagram/links';

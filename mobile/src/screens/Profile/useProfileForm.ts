@@ -1,9 +1,9 @@
 import { formatHashtags } from '@/components/forms/HashtagsField';
-import { updateProfile } from '@/hooks/profiles';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { useOwnScreen } from '@/hooks/useOwnScreen';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import { describeSavedCity } from '@/lib/savedCity';
-import { goBack } from '@/navigation/actions';
+import { updateProfile } from '@/queries/profiles';
 import { showToast } from '@/store/toastStore';
 import { profileRoutes, type ProfileChanges, type User } from '@crewfolk/contract/profiles';
 import { useEffect } from 'react';
@@ -27,13 +27,14 @@ export function useProfileForm(user: User): SchemaForm<ProfileChanges> {
       Object.fromEntries(Object.entries(values).filter(([name]) => form.getFieldState(name).isDirty)),
     );
     showToast(describeSavedCity(values.city, savedUser) ?? 'Profile saved');
-    goBack();
   }
 
   const { form, submitForm } = useSchemaForm({
     schema: profileRoutes.updateMe.schema,
     defaultValues: getFormValues(user),
+    subject: 'Your profile',
     onSubmit: saveEditedFields,
+    onSuccess: useOwnScreen().closeScreen,
   });
   useDiscardConfirmation(form.formState);
 

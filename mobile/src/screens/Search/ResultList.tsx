@@ -1,5 +1,5 @@
-import type { PagedData } from '@/api/queries';
 import { PagedList } from '@/components/PagedList';
+import type { PagedData } from '@/lib/pagedData';
 import { useSearchStore } from '@/store/searchStore';
 import type { SearchPage } from '@crewfolk/contract/search';
 import type { FlashListRef } from '@shopify/flash-list';

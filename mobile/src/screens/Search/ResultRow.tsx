@@ -1,9 +1,9 @@
-import { useCurrentUser } from '@/auth/currentUser';
 import { PersonCardView } from '@/components/people/PersonCardView';
 import { RelationshipButtons } from '@/components/people/RelationshipButtons';
 import { RelationshipDetails } from '@/components/people/RelationshipDetails';
 import { SectionHeader } from '@/components/SectionHeader';
 import { openProfile } from '@/navigation/actions';
+import { useCurrentUser } from '@/queries/session/currentUser';
 import { openCraftSearch, saveRecentQuery } from '@/store/searchStore';
 import type { PersonResult, ResultSection } from '@crewfolk/contract/search';
 import { memo, type ReactNode } from 'react';

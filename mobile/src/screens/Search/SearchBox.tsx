@@ -1,9 +1,8 @@
-import { useApiQuery } from '@/api/queries';
 import { Chip, ChipRow } from '@/components/Chip';
 import { SearchField } from '@/components/SearchField';
-import { submitSearch, typeSearchText, useSearchStore } from '@/store/searchStore';
+import { submitSearch, useHashtagSuggestions } from '@/queries/search';
+import { typeSearchText, useSearchStore } from '@/store/searchStore';
 import { HASHTAG_CHARACTER, normalizeHashtag } from '@crewfolk/contract/hashtags';
-import { searchRoutes } from '@crewfolk/contract/search';
 import type { ReactNode } from 'react';
 
 const TRAILING_HASHTAG = new RegExp(`#${HASHTAG_CHARACTER}{0,50}$`, 'u');
@@ -15,8 +14,7 @@ function HashtagSuggestions({
   prefix: string;
   onSelect: (hashtag: string) => void;
 }): ReactNode {
-  const items =
-    useApiQuery(searchRoutes.suggestHashtags, { prefix }, { keepsPreviousData: true }).data?.items ?? [];
+  const items = useHashtagSuggestions({ prefix }).data?.items ?? [];
   const hashtags = items.filter((hashtag) => hashtag.startsWith(prefix) && hashtag !== prefix);
   if (hashtags.length === 0) return null;
   return (

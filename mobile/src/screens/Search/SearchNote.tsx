@@ -1,7 +1,8 @@
 import { AppText } from '@/components/AppText';
 import { Button, type ButtonProps } from '@/components/Button';
 import { navigationRef } from '@/navigation/actions';
-import { setSearchFilters, submitSearch } from '@/store/searchStore';
+import { submitSearch } from '@/queries/search';
+import { setSearchFilters } from '@/store/searchStore';
 import { SPACING } from '@/theme/layout';
 import type { SearchAction, SearchNotice } from '@crewfolk/contract/search';
 import type { ReactNode } from 'react';

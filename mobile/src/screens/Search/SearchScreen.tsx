@@ -1,12 +1,10 @@
-import { usePagedQuery, type QueryOptions } from '@/api/queries';
 import { Screen } from '@/components/Screen';
 import { TabBar } from '@/components/TabBar';
 import { TabHeader } from '@/components/TabHeader';
-import { usePeopleQuery } from '@/hooks/relationships/queries';
+import { useEventSearch } from '@/queries/events';
+import { useListingSearch } from '@/queries/marketplace';
+import { usePeopleSearch } from '@/queries/search';
 import { setSearchTab, useSearchStore, type SearchTab } from '@/store/searchStore';
-import { eventRoutes } from '@crewfolk/contract/events';
-import { listingRoutes } from '@crewfolk/contract/marketplace';
-import { searchRoutes } from '@crewfolk/contract/search';
 import { useEffect, type ReactNode } from 'react';
 import { EventCard } from '../Events/EventCard';
 import { ListingCard } from '../Marketplace/ListingCard';
@@ -30,22 +28,19 @@ export function SearchScreen(): ReactNode {
   }, [isSearching]);
 
   const isShown = (name: SearchTab): boolean => isSearching && tab === name;
-  const getOptions = (name: SearchTab): QueryOptions<unknown> => ({
-    enabled: isShown(name),
-    keepsPreviousData: isShown(name),
-    discardsUnusedData: true,
-  });
   const input = { q: query, ...filters };
   const results = {
-    people: usePeopleQuery(searchRoutes.searchPeople, input, getOptions('people')),
-    listings: usePagedQuery(listingRoutes.search, input, getOptions('listings')),
-    events: usePagedQuery(eventRoutes.search, input, getOptions('events')),
+    people: usePeopleSearch(input, { enabled: isShown('people') }),
+    listings: useListingSearch(input, { enabled: isShown('listings') }),
+    events: useEventSearch(input, { enabled: isShown('events') }),
   };
 
   return (
     <Screen header={<TabHeader title="Crewfolk" />}>
       <SearchBox />
-      <SearchChips queryChips={results[tab].data?.firstPage?.chips ?? []} />
+      <SearchChips
+        queryChips={results[tab].isPlaceholderData ? [] : (results[tab].data?.firstPage?.chips ?? [])}
+      />
       {isSearching ? (
         <TabBar labels={TAB_LABELS} selectedKey={tab} onSelect={setSearchTab} />
       ) : (

@@ -1,4 +1,3 @@
-import { useApiQuery } from '@/api/queries';
 import { AppText } from '@/components/AppText';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { HeroCard } from '@/components/HeroCard';
@@ -7,8 +6,8 @@ import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { ScrollContent } from '@/components/ScrollContent';
 import { SectionHeader } from '@/components/SectionHeader';
-import { removeRecentQuery, submitSearch, useSearchStore } from '@/store/searchStore';
-import { searchRoutes } from '@crewfolk/contract/search';
+import { submitSearch, useHashtagSuggestions } from '@/queries/search';
+import { removeRecentQuery, useSearchStore } from '@/store/searchStore';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -35,7 +34,7 @@ function QuerySection({ title, queries }: { title: string; queries: string[] }):
 
 export function SearchStart(): ReactNode {
   const recentQueries = useSearchStore((state) => state.recentQueries);
-  const popularHashtags = useApiQuery(searchRoutes.suggestHashtags, { prefix: '' }).data?.items ?? [];
+  const popularHashtags = useHashtagSuggestions({ prefix: '' }).data?.items ?? [];
 
   return (
     <ScrollContent>

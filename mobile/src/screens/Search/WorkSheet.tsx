@@ -5,7 +5,7 @@ import { RelationshipButtons } from '@/components/people/RelationshipButtons';
 import { RelationshipDetails } from '@/components/people/RelationshipDetails';
 import { QueryView } from '@/components/QueryView';
 import { SampleGrid } from '@/components/samples/SampleGrid';
-import { useProfile } from '@/hooks/profiles';
+import { useProfile } from '@/queries/profiles';
 import { SPACING } from '@/theme/layout';
 import type { PersonCard } from '@crewfolk/contract/people';
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
@@ -23,7 +23,7 @@ interface Props {
 export function WorkSheet({ person, searchQuery, onClose }: Props): ReactNode {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const profile = useProfile(person.id);
+  const profile = useProfile({ id: person.id });
 
   // A sheet floats above every screen, so it hides while the viewer or a profile is open, and returns after.
   if (!isFocused) return null;

@@ -1,4 +1,3 @@
-import { usePagedQuery } from '@/api/queries';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -6,9 +5,9 @@ import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { unblockPerson } from '@/hooks/relationships/actions';
-import { runAction } from '@/lib/errors';
-import { blockRoutes } from '@crewfolk/contract/connections';
+import { unblockPerson } from '@/queries/connections/actions';
+import { useBlockedPeople } from '@/queries/connections/lists';
+import { runAction } from '@/store/toastStore';
 import type { PersonSummary } from '@crewfolk/contract/people';
 import type { ReactElement, ReactNode } from 'react';
 
@@ -21,7 +20,11 @@ function renderBlockedUser({ item }: { item: PersonSummary }): ReactElement {
         numberOfLines={1}
         leading={<Avatar person={item} />}
         trailing={
-          <Button variant="tonal" label="Unblock" onPress={() => runAction(() => unblockPerson(item))} />
+          <Button
+            variant="tonal"
+            label="Unblock"
+            onPress={() => runAction(() => unblockPerson({ id: item.id }))}
+          />
         }
       />
     </Card>
@@ -32,7 +35,7 @@ export function BlockedUsersScreen(): ReactNode {
   return (
     <Screen header={<ScreenHeader title="Blocked users" />}>
       <PagedList
-        query={usePagedQuery(blockRoutes.listBlocked, {})}
+        query={useBlockedPeople({})}
         emptyState={{
           icon: 'shield-checkmark-outline',
           title: 'Nobody is blocked',

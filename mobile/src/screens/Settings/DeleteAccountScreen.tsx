@@ -1,18 +1,18 @@
-import { useApiMutation } from '@/api/queries';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Icon, type IconName } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { showConfirmation } from '@/components/overlays/ConfirmDialog';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
 import { SectionHeader } from '@/components/SectionHeader';
-import { runAction } from '@/lib/errors';
-import { clearSession } from '@/store/sessionStore';
+import { useWrite } from '@/hooks/useWrite';
+import type { IconName } from '@/lib/iconName';
+import { requestAccountDeletion } from '@/queries/session/account';
 import { showToast } from '@/store/toastStore';
-import { accountRoutes, PURGE_DELAY_DAYS } from '@crewfolk/contract/account';
+import { PURGE_DELAY_DAYS } from '@crewfolk/contract/account';
 import { DELETED_USER_NAME } from '@crewfolk/contract/people';
 import type { ReactNode } from 'react';
 
@@ -39,15 +39,13 @@ const IMMEDIATE_EFFECTS: { icon: IconName; title: string; subtitle: string }[] =
   },
 ];
 
-async function leaveDeletedAccount(): Promise<void> {
-  await clearSession();
+async function deleteAccount(): Promise<void> {
+  await requestAccountDeletion({});
   showToast(`Your account will be erased in ${PURGE_DELAY_DAYS} days.`);
 }
 
 export function DeleteAccountScreen(): ReactNode {
-  const { mutate, isPending } = useApiMutation(accountRoutes.requestDeletion, {
-    onSuccess: () => runAction(leaveDeletedAccount),
-  });
+  const { startWrite, isPending } = useWrite<void, void>(deleteAccount);
 
   function confirmDeletion(): void {
     showConfirmation({
@@ -55,7 +53,7 @@ export function DeleteAccountScreen(): ReactNode {
       message: `Your profile is hidden now and erased in ${PURGE_DELAY_DAYS} days. The changes to your requests, listings, events and groups can't be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
-      onConfirm: () => mutate({}),
+      onConfirm: startWrite,
     });
   }
 

@@ -1,13 +1,12 @@
-import { useApiMutation, useApiQuery } from '@/api/queries';
-import { getQueryKey, queryClient } from '@/api/queryClient';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { QueryView } from '@/components/QueryView';
 import { SectionHeader } from '@/components/SectionHeader';
 import { ToggleRow } from '@/components/ToggleRow';
+import { useWrite } from '@/hooks/useWrite';
+import { setNotificationToggle, useNotificationSettings } from '@/queries/notifications';
 import {
   NOTIFICATION_CATEGORIES,
-  notificationRoutes,
   type NotificationCategory,
   type NotificationToggle,
 } from '@crewfolk/contract/notifications';
@@ -23,17 +22,13 @@ const CATEGORY_LABELS: Record<NotificationCategory, string> = {
 };
 
 function CategoryToggle({ category, enabled }: NotificationToggle): ReactNode {
-  const { mutate, isPending, variables } = useApiMutation(notificationRoutes.setToggle, {
-    invalidates: [notificationRoutes.getSettings],
-    onSuccess: (settings) =>
-      queryClient.setQueryData(getQueryKey(notificationRoutes.getSettings, {}), settings),
-  });
+  const { startWrite, pendingInput } = useWrite(setNotificationToggle);
   // The switch moves at once, and moves back if the save fails.
   return (
     <ToggleRow
       title={CATEGORY_LABELS[category]}
-      value={isPending ? variables.enabled : enabled}
-      onValueChange={(value) => mutate({ category, enabled: value })}
+      value={pendingInput?.enabled ?? enabled}
+      onValueChange={(value) => startWrite({ category, enabled: value })}
     />
   );
 }
@@ -42,7 +37,7 @@ export function NotificationToggles(): ReactNode {
   return (
     <Card>
       <SectionHeader title="Notifications" />
-      <QueryView query={useApiQuery(notificationRoutes.getSettings, {})}>
+      <QueryView query={useNotificationSettings({})}>
         {({ mutedCategories }) =>
           NOTIFICATION_CATEGORIES.map((category) => (
             <CategoryToggle

@@ -1,5 +1,3 @@
-import { useApiMutation } from '@/api/queries';
-import { signOut } from '@/auth/session';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -9,13 +7,15 @@ import { showConfirmation } from '@/components/overlays/ConfirmDialog';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
-import { runAction } from '@/lib/errors';
+import { useWrite } from '@/hooks/useWrite';
 import { openThread } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/types';
-import { COMMUNITY_RULES, PRIVACY_TERMS } from '@/screens/Policies/policies';
-import { supportRoutes } from '@crewfolk/contract/support';
+import { signOut } from '@/queries/session/session';
+import { openSupportThread } from '@/queries/support';
+import { runAction } from '@/store/toastStore';
 import type { ReactNode } from 'react';
 import { version } from '../../../package.json';
+import { COMMUNITY_RULES, PRIVACY_TERMS } from '../Policies/policies';
 import { NotificationToggles } from './NotificationToggles';
 import { SignInCard } from './SignInCard';
 
@@ -30,7 +30,7 @@ function confirmSignOut(): void {
 }
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
-  const supportThread = useApiMutation(supportRoutes.openThread, { onSuccess: ({ id }) => openThread(id) });
+  const supportThread = useWrite(openSupportThread, { onSuccess: ({ id }) => openThread(id) });
   return (
     <Screen header={<ScreenHeader title="Settings" />}>
       <ScrollContent>
@@ -39,7 +39,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             title="Support"
             subtitle="Chat with the Crewfolk team"
             leading={<Icon name="help-buoy-outline" color="accent" />}
-            onPress={() => supportThread.mutate({})}
+            onPress={() => supportThread.startWrite({})}
           />
           <ListRow
             title="Blocked users"

@@ -1,15 +1,15 @@
-import { useApiMutation, useApiQuery } from '@/api/queries';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { showConfirmation } from '@/components/overlays/ConfirmDialog';
+import { useWrite } from '@/hooks/useWrite';
+import { signOutOtherDevices, useSignInAddress } from '@/queries/session/account';
 import { showToast } from '@/store/toastStore';
-import { authRoutes } from '@crewfolk/contract/auth';
 import type { ReactNode } from 'react';
 
 export function SignInCard(): ReactNode {
-  const { data, isFetching, refetch } = useApiQuery(authRoutes.getAddress, {});
-  const { mutate } = useApiMutation(authRoutes.signOutOthers, {
+  const { data, isFetching, refetch } = useSignInAddress({});
+  const { startWrite } = useWrite(signOutOtherDevices, {
     onSuccess: () => showToast("You're now signed in on this device only"),
   });
 
@@ -19,7 +19,7 @@ export function SignInCard(): ReactNode {
       message: "Every other device will need a new code to get in. You'll stay signed in here.",
       confirmLabel: 'Sign out others',
       isDestructive: true,
-      onConfirm: () => mutate({}),
+      onConfirm: () => startWrite({}),
     });
   }
 

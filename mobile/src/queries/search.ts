@@ -1,0 +1,36 @@
+import { invalidateRoute } from '@/api/queryClient';
+import { Resource } from '@/api/resource';
+import { saveRecentQuery, setSearchText, useSearchStore } from '@/store/searchStore';
+import { eventRoutes } from '@crewfolk/contract/events';
+import { listingRoutes } from '@crewfolk/contract/marketplace';
+import { searchRoutes, shortenSearchText } from '@crewfolk/contract/search';
+import { storePageRelationships } from './connections/relationships';
+
+const search = new Resource();
+
+// Results keep their order while the user opens them one by one. Their relationships are live.
+export const usePeopleSearch = search.definePagedQuery(searchRoutes.searchPeople, {
+  refetchesOnFocus: false,
+  keepsPreviousData: true,
+  discardsUnusedData: true,
+  onResponse: storePageRelationships,
+});
+
+const SUGGESTIONS = { refetchesOnFocus: false, keepsPreviousData: true };
+
+export const useHashtagSuggestions = search.defineQuery(searchRoutes.suggestHashtags, SUGGESTIONS);
+export const useCitySuggestions = search.defineQuery(searchRoutes.suggestCities, {
+  ...SUGGESTIONS,
+  discardsUnusedData: true,
+});
+export const useTimeZoneSuggestions = search.defineQuery(eventRoutes.suggestTimeZones, SUGGESTIONS);
+
+export function submitSearch(text: string): void {
+  // An unchanged query would otherwise send no request.
+  if (shortenSearchText(text) === useSearchStore.getState().query) {
+    for (const route of [searchRoutes.searchPeople, listingRoutes.search, eventRoutes.search])
+      invalidateRoute(route);
+  }
+  setSearchText(text);
+  saveRecentQuery();
+}
