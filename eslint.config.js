@@ -17,6 +17,35 @@ function forbidImports(workspace, forbiddenWorkspaces) {
   };
 }
 
+/** Each folder of the app imports only from those after it. */
+const APP_LAYERS = [
+  'screens',
+  'components',
+  'hooks',
+  'navigation',
+  'queries',
+  'api',
+  'store',
+  'services',
+  'theme',
+  'lib',
+];
+
+const getLayerPath = (layer) => `mobile/src/${layer}`;
+
+const APP_IMPORT_ZONES = [
+  ...APP_LAYERS.slice(1).map((layer, index) => ({
+    target: getLayerPath(layer),
+    from: APP_LAYERS.slice(0, index + 1).map(getLayerPath),
+  })),
+  { target: APP_LAYERS.map(getLayerPath), from: 'mobile/src/*.tsx' },
+  {
+    target: ['screens', 'components'].map(getLayerPath),
+    from: getLayerPath('api'),
+    message: 'Use a hook from queries/.',
+  },
+];
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', '.data/', 'coverage/', 'test-results/']),
   expoConfig,
@@ -57,8 +86,14 @@ export default defineConfig(
     },
   },
   {
-    files: ['{contract,backend}/**/*.ts'],
+    files: ['{contract,backend}/**/*.ts', 'mobile/src/**'],
     rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  {
+    files: ['mobile/src/**'],
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: APP_IMPORT_ZONES }],
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],

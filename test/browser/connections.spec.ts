@@ -30,7 +30,7 @@ test('Acceptance 11: Block', async ({ openApp }) => {
   await expect(getTextbox(bodhiPage, 'Message')).toHaveCount(0);
   await getButton(bodhiPage, 'Back').click();
   await searchFor(bodhiPage, `@${anya.handle}`);
-  await expect(bodhiPage.getByText('No creators match')).toBeVisible();
+  await expect(bodhiPage.getByText(`Nobody on Crewfolk lists @${anya.handle}`)).toBeVisible();
 });
 
 test('a request shows its context, note and work', async ({ openApp }) => {

@@ -11,7 +11,15 @@ import {
   listInviteNotifications,
   removeMember,
 } from '../support/groups';
-import { chooseFile, getButton, getCard, getTextbox, getVisibleText } from './support/actions';
+import {
+  chooseFile,
+  getButton,
+  getCard,
+  getTextbox,
+  getVisibleText,
+  pressButtons,
+  selectTab,
+} from './support/actions';
 import { checkScreen } from './support/checkScreen';
 import { createUser, expect, signInAsDemoUser, test } from './support/fixtures';
 
@@ -23,12 +31,7 @@ test.beforeEach(async () => {
   member = await createUser({ displayName: 'Anya Sen' });
 });
 
-const selectTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 const readDeviceStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));
-
-async function pressButtons(page, names) {
-  for (const name of names) await getButton(page, name).click();
-}
 
 test('Acceptance 5: Group setup', async ({ openApp }) => {
   await connectUsers(owner, member);

@@ -116,6 +116,7 @@ export const ACCESS_TABLE = [
   ['POST /groups/:id/invite/decline', GROUP, ALLOWED],
   ['GET /groups/:id/ideas', GROUP, MEMBERS_ONLY],
   ['POST /groups/:id/ideas', { ...GROUP, text: 'Idea' }, MEMBERS_ONLY],
+  ['PUT /groups/:id/ideas/:ideaId', { ...GROUP, ideaId: '$idea', text: 'Idea' }, MEMBERS_ONLY],
   ['PATCH /groups/:id/ideas/:ideaId', { ...GROUP, ideaId: '$idea', pinned: true }, MEMBERS_ONLY],
   ['DELETE /groups/:id/ideas/:ideaId', { ...GROUP, ideaId: '$idea' }, MEMBERS_ONLY],
   ['GET /groups/:id/tasks', GROUP, MEMBERS_ONLY],

@@ -24,8 +24,8 @@ export async function emitToMembers<Name extends keyof ServerEvents>(
   const members = await queryRows<{ userId: string }>(
     db,
     `SELECT m.user_id AS "userId" FROM group_members m
-     WHERE m.group_id = $1 AND (m.status = 'active' OR $3 AND m.status = 'invited')
-       AND ${buildNotBlockedSql('m.user_id', '$2')}`,
+     WHERE m.group_id = $1 AND m.status = 'active' AND ${buildNotBlockedSql('m.user_id', '$2')}
+     UNION SELECT invitee_id FROM group_invitations WHERE $3 AND group_id = $1 AND NOT is_declined`,
     [groupId, authorId, includesInvitees],
   );
   for (const { userId } of members) io.to(getUserRoom(userId)).emit(name, ...payload);

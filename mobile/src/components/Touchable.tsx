@@ -1,6 +1,13 @@
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { recordTap } from './DoubleTapGuard';
 
 interface Props extends PressableProps {
@@ -12,7 +19,7 @@ interface Props extends PressableProps {
 /** The base of every control: a button role, a thumb-sized target and press feedback. */
 export function Touchable({ style, isRepeatable, onPress, ...pressableProps }: Props): ReactNode {
   function handlePress(event: GestureResponderEvent): void {
-    if (!isRepeatable) recordTap(event.nativeEvent);
+    if (!isRepeatable) recordTap(event?.nativeEvent);
     onPress?.(event);
   }
 

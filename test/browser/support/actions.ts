@@ -32,3 +32,11 @@ export async function scrollList(page, distance) {
   await page.mouse.move(195, 500);
   await page.mouse.wheel(0, distance);
 }
+
+export function selectTab(page, name) {
+  return page.getByRole('tab', { name, exact: true }).click();
+}
+
+export async function pressButtons(scope, names) {
+  for (const name of names) await getButton(scope, name).click();
+}

@@ -2,6 +2,7 @@ import { getFirstName } from '@/lib/format';
 import { openThread } from '@/navigation/actions';
 import { requestConnection, updateConnection } from '@/queries/connections/actions';
 import { getRelationship } from '@/queries/connections/relationships';
+import { useDialogStore } from '@/store/dialogStore';
 import { runAction, showToast } from '@/store/toastStore';
 import type { RelatedPerson } from '@crewfolk/contract/people';
 import { formatCount } from '@crewfolk/contract/text';
@@ -15,20 +16,23 @@ function showConnectedToast(person: RelatedPerson, threadId: string): void {
   ]);
 }
 
-/** Requests a connection, and offers a note and an undo once the server has it. */
+/** Requests a connection, and offers a note and an undo at once. It says "sent" only when the server has it. */
 export async function sendRequest(person: RelatedPerson, searchQuery?: string): Promise<void> {
+  const actions = [
+    { label: 'Add a note', onPress: () => showNoteDialog(person) },
+    { label: 'Undo', onPress: () => runAction(() => withdrawRequest(person)) },
+  ];
+  showToast(`Sending your request to ${getFirstName(person)}…`, actions);
   const requestsLeft = await requestConnection(person, searchQuery);
-  const { connection, threadId } = getRelationship(person);
+
   // Two requests that cross make a connection.
-  if (threadId) showConnectedToast(person, threadId);
-  if (connection !== 'sent') return;
+  const { connection, threadId } = getRelationship(person);
+  if (threadId) return showConnectedToast(person, threadId);
+  if (connection !== 'sent' || useDialogStore.getState().dialog) return;
 
   const quotaNote =
     requestsLeft <= LOW_QUOTA_THRESHOLD ? `. ${formatCount(requestsLeft, 'request')} left today.` : '';
-  showToast(`Request sent to ${getFirstName(person)}${quotaNote}`, [
-    { label: 'Add a note', onPress: () => showNoteDialog(person) },
-    { label: 'Undo', onPress: () => runAction(() => withdrawRequest(person)) },
-  ]);
+  showToast(`Request sent to ${getFirstName(person)}${quotaNote}`, actions);
 }
 
 /** The other person may have accepted while the toast was shown. */

@@ -7,22 +7,22 @@ import { RADIUS } from '@/theme/layout';
 import type { Attachment } from '@crewfolk/contract/chat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openAttachment } from './AttachmentViewer';
 import { formatFileSize, getFileIcon } from './fileDetails';
 
 interface Props {
   attachment: Attachment;
+  onPress: () => void;
   onLongPress: () => void;
 }
 
-export function AttachmentTile({ attachment, onLongPress }: Props): ReactNode {
+export function AttachmentTile({ attachment, onPress, onLongPress }: Props): ReactNode {
   const colors = useColors();
   const { name, mime, sizeBytes, posterUrl, image } = attachment;
   const previewUrl = attachment.thumbnailUrl ?? posterUrl;
   return (
     <Touchable
       aria-label={`Open ${name}`}
-      onPress={() => openAttachment(message)}
+      onPress={onPress}
       onLongPress={onLongPress}
       style={[styles.tile, previewUrl ? styles.image : styles.file, { backgroundColor: colors.raised }]}
     >

@@ -10,7 +10,7 @@ export function ChatsScreen(): ReactNode {
   return (
     <Screen header={<TabHeader title="Chats" />}>
       <PagedList
-        query={useThreads()}
+        query={useThreads({})}
         emptyState={{
           icon: 'chatbubbles-outline',
           title: 'No chats yet',

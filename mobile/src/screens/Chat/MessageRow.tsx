@@ -12,6 +12,7 @@ import { format, isSameDay } from 'date-fns';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AttachmentTile } from './AttachmentTile';
+import { openAttachment } from './AttachmentViewer';
 import { bubbleStyles } from './bubbleStyles';
 import { DELETED_MESSAGE_TEXT, getSenderName, UNAVAILABLE_LISTING_TEXT } from './labels';
 import { MembershipLine } from './MembershipLine';
@@ -35,7 +36,13 @@ function MessageContent({ thread, message }: Omit<Props, 'previous'>): ReactNode
   return (
     <>
       {listing && <ListingSummaryCard listing={listing} />}
-      {attachment && <AttachmentTile attachment={attachment} onLongPress={openMenu} />}
+      {attachment && (
+        <AttachmentTile
+          attachment={attachment}
+          onPress={() => openAttachment(message)}
+          onLongPress={openMenu}
+        />
+      )}
       <Touchable
         accessibilityHint="Shows message options"
         onPress={openMenu}

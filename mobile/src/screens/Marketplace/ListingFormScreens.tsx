@@ -7,7 +7,6 @@ import { createListing, updateListing, useListing } from '@/queries/marketplace'
 import { useCurrentUser } from '@/queries/session/currentUser';
 import { DEFAULT_CURRENCY } from '@crewfolk/contract/currencies';
 import type { ListingInput } from '@crewfolk/contract/marketplace';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ListingForm } from './ListingForm';
 
@@ -23,7 +22,7 @@ const BLANK_LISTING: Omit<ListingInput, 'kind' | 'city'> = {
 };
 
 function NewListingForm({ listing }: { listing: ListingInput }): ReactNode {
-  const navigation = useNavigation();
+  const { replaceScreen } = useOwnScreen();
   return (
     <ListingForm
       listing={listing}

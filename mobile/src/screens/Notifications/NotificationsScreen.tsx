@@ -9,7 +9,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { NotificationRow } from './NotificationRow';
 
 export function NotificationsScreen(): ReactNode {
-  const query = useNotifications();
+  const query = useNotifications({});
   const isFocused = useIsFocused();
   const unreadIds = query.data?.items.filter(({ read }) => !read).map(({ id }) => id) ?? [];
   const [newestId] = unreadIds;
