@@ -18,7 +18,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     rootDir: '.',
     roots: ['<rootDir>/test/components', '<rootDir>/mobile/src'],
-    fakeTimers: { enableGlobally: true },
+    fakeTimers: { enableGlobally: true, doNotFake: ['queueMicrotask'] },
     testMatch: ['**/*.test.ts?(x)'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/src/$1' },
     transform: {

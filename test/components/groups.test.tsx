@@ -85,7 +85,7 @@ test('a new idea is sent trimmed', async () => {
   await pressTexts(['Ideas', 'Add an idea']);
   fireEvent.changeText(screen.getByLabelText('Idea'), ' Rain machine ');
   await pressTexts(['Share']);
-  await waitForInput(ideaRoutes.create, { text: 'Rain machine' });
+  await waitForInput(ideaRoutes.create, { clientId: expect.any(String), text: 'Rain machine' });
 });
 
 test('the owner pins an idea from its menu', async () => {

@@ -33,7 +33,7 @@ export function refineNearMisses(query: ParsedQuery, tiers: Step[]): Step[] {
 }
 
 /** "Bridal" and "for a wedding" qualify a craft; "for my cousin" does not. */
-export function qualifiesCraft({ word, modifiedCraft, genreId, craft }: Keyword): boolean {
+function qualifiesCraft({ word, modifiedCraft, genreId, craft }: Keyword): boolean {
   return Boolean(modifiedCraft ?? genreId ?? craft) || !isEnglishWord(word);
 }
 
