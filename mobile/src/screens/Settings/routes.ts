@@ -1,8 +1,7 @@
 import type { ScreenDefinitions } from '@/navigation/types';
-import { COMMUNITY_RULES, PRIVACY_TERMS } from '../Policies/policies';
-import { PolicyScreen } from '../Policies/PolicyScreen';
 import { BlockedUsersScreen } from './BlockedUsersScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { CommunityRulesScreen, PrivacyTermsScreen } from './PolicyScreens';
 import { SettingsScreen } from './SettingsScreen';
 
 declare module '@/navigation/types' {
@@ -19,6 +18,6 @@ export const SETTINGS_SCREENS = {
   Settings: { path: 'settings', component: SettingsScreen },
   BlockedUsers: { path: 'settings/blocked', component: BlockedUsersScreen },
   DeleteAccount: { path: 'settings/delete-account', component: DeleteAccountScreen },
-  CommunityRules: { path: 'settings/rules', component: () => <PolicyScreen policy={COMMUNITY_RULES} /> },
-  PrivacyTerms: { path: 'settings/privacy', component: () => <PolicyScreen policy={PRIVACY_TERMS} /> },
+  CommunityRules: { path: 'settings/rules', component: CommunityRulesScreen },
+  PrivacyTerms: { path: 'settings/privacy', component: PrivacyTermsScreen },
 } satisfies ScreenDefinitions;
