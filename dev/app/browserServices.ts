@@ -1,5 +1,6 @@
 import type { PlatformServices } from '@/services/services';
 import { showToast } from '@/store/toastStore';
+import { browserFileStore } from './browserFileStore';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { extractFrameWithCanvas } from './videoStandIns';
 
@@ -12,6 +13,7 @@ export const browserServices: PlatformServices = {
     saveToken: (token) => Promise.resolve(localStorage.setItem(TOKEN_KEY, token)),
     deleteToken: () => Promise.resolve(localStorage.removeItem(TOKEN_KEY)),
   },
+  fileStore: browserFileStore,
   requestPhotoAccess: () => Promise.resolve(localStorage.getItem('dev:photoAccess') !== 'denied'),
   openSettings: () => Promise.resolve(showToast('On a phone, this opens the system settings.')),
   createFormPart: async ({ uri, name, mime }) =>

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
+import { deviceFileStore } from './fileStore';
 import type { PlatformServices, TokenStore } from './services';
 import { IosTimePicker } from './timePickers';
 import { extractFirstFrame } from './videoFrame';
@@ -25,6 +26,7 @@ const secureTokenStore: TokenStore = {
 /** The iOS and Android implementations. */
 export const deviceServices: PlatformServices = {
   tokenStore: secureTokenStore,
+  fileStore: deviceFileStore,
   requestPhotoAccess: async () => (await requestMediaLibraryPermissionsAsync()).granted,
   openSettings,
   // React Native streams the file from `uri`; the DOM typings know only Blob.

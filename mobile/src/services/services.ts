@@ -2,6 +2,7 @@ import type { Notification } from '@crewfolk/contract/notifications';
 import type { PlainTime } from '@crewfolk/contract/times';
 import type { ComponentType } from 'react';
 import type { ManagerOptions, SocketOptions } from 'socket.io-client';
+import type { FileStore } from './fileStore';
 import type { VideoCompressor } from './videoCompressor';
 import type { VideoFrame } from './videoFrame';
 
@@ -31,6 +32,7 @@ export interface TimePickerProps {
 
 export interface PlatformServices {
   tokenStore: TokenStore;
+  fileStore: FileStore;
   requestPhotoAccess: () => Promise<boolean>;
   openSettings: () => Promise<void>;
   /** Returns the value that this platform's `FormData` takes for a file. */
