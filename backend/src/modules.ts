@@ -14,7 +14,9 @@ import { profilesModule } from './profiles/module';
 import { pushModule } from './push/module';
 import { samplesModule } from './samples/module';
 import { searchModule } from './search/module';
+import { shortlistsModule } from './shortlists/module';
 import { supportModule } from './support/module';
+import { webModule } from './web/module';
 
 export const MODULES: Module[] = [
   coreModule,
@@ -28,9 +30,11 @@ export const MODULES: Module[] = [
   chatModule,
   pushModule,
   groupsModule,
+  shortlistsModule,
   marketplaceModule,
   eventsModule,
   supportModule,
   accountModule,
   notificationsModule,
+  webModule,
 ];

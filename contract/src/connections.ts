@@ -1,6 +1,6 @@
 import type { Timestamp } from './dates';
 import type { Enquiry } from './marketplace';
-import type { PersonSummary, RelatedPerson, Relationship } from './people';
+import type { PersonCard, PersonSummary, RelatedPerson, Relationship } from './people';
 import {
   defineRoute,
   type BadgeCount,
@@ -30,7 +30,7 @@ export interface RequestResult extends Relationship {
 }
 
 /** The other party of a pending request. */
-export interface ConnectionRequest extends RelatedPerson {
+export interface ConnectionRequest extends PersonCard {
   /** Always `null` for a recipient under 18. */
   note: string | null;
   /** Crafts, cities and hashtags, such as "Drummer · Pune". */
@@ -38,6 +38,7 @@ export interface ConnectionRequest extends RelatedPerson {
   /** The latest enquiries that wait on this request. */
   enquiries: Pick<Enquiry, 'listing' | 'note'>[];
   thumbnails: SampleThumbnail[];
+  hasJoinedThisWeek: boolean;
   requestedAt: Timestamp;
 }
 

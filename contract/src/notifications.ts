@@ -20,6 +20,9 @@ export type NotificationType =
   | 'connection_accepted'
   | 'message'
   | 'support_reply'
+  | 'instagram_disputed'
+  | 'instagram_lost'
+  | 'instagram_removed'
   | GroupNotificationType
   | MarketplaceNotificationType
   | EventNotificationType;

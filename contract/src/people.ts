@@ -1,6 +1,6 @@
 import type { Timestamp } from './dates';
 import type { Discipline } from './disciplines';
-import type { SampleThumbnail } from './samples';
+import type { CardSample, SampleThumbnail } from './samples';
 
 export const DELETED_USER_NAME = 'Deleted user';
 
@@ -18,6 +18,8 @@ export interface Relationship {
   /** The direct thread, while the two are connected. */
   threadId: string | null;
   mutualCount: number;
+  /** They are on one of the viewer's shortlists. */
+  isSaved: boolean;
 }
 
 export interface PersonSummary {
@@ -38,10 +40,16 @@ export interface PublicProfile extends PersonSummary {
   bio: string;
   hashtags: string[];
   instagramHandle: string | null;
+  isInstagramConfirmed: boolean;
   followerCount: number;
 }
 
 export interface PersonCard extends PublicProfile, RelatedPerson {
-  /** The first work sample that has an image. */
+  /** The specific craft, such as "Cinematographer", where the profile shows one. */
+  craft: { label: string; plural: string } | null;
+  /** The first three work samples. */
+  samples: CardSample[];
+  sampleCount: number;
+  /** The first of `samples` that has a picture. */
   thumbnail: SampleThumbnail | null;
 }

@@ -16,12 +16,22 @@ export const MAX_BIO_LENGTH = 300;
 export const HANDLE_TAKEN_MESSAGE = 'That handle is taken. Try another.';
 export const MIN_AGE = 13;
 
+/** Whose connection requests a user sees. `network`: people they follow or share a connection with. */
+export type RequestAudience = 'everyone' | 'network';
+
 /** The signed-in user's own record. */
 export interface User extends PublicProfile {
   authId: string;
   dob: PlainDate;
   createdAt: Timestamp;
   deletionRequestedAt: Timestamp | null;
+  /** Whether the profile's link shows it in a browser. */
+  isPublic: boolean;
+  /** Only an adult's can. */
+  canBePublic: boolean;
+  /** Another member lists the same Instagram handle, and neither has confirmed it. */
+  isInstagramDisputed: boolean;
+  requestAudience: RequestAudience;
 }
 
 export interface Profile extends PublicProfile, RelatedPerson {
@@ -35,12 +45,14 @@ export interface NewUser {
   disciplines: Discipline[];
   city?: string | null;
   instagramHandle?: string | null;
+  hashtags?: string[];
 }
 
 export interface ProfileChanges extends Partial<Omit<NewUser, 'dob'>> {
   bio?: string;
-  hashtags?: string[];
   avatarUrl?: string | null;
+  isPublic?: boolean;
+  requestAudience?: RequestAudience;
   dob?: never;
 }
 
@@ -75,6 +87,11 @@ export const displayNameSchema = buildPublicNameSchema('Name', { maxLength: 60 }
     return isReserved ? reportInvalid(helpers, 'That name is reserved. Use your own.') : name;
   },
 );
+/** A handle as it stands in a link, where anything invalid leads to nobody. */
+export const linkedHandleFields = {
+  handle: Joi.string().custom((text: string) => /^[\w.]{3,30}$/.exec(text.toLowerCase())?.[0] ?? '-'),
+};
+
 export const citySchema = buildNullableTextSchema('City', { maxLength: 80 });
 
 export const profileRoutes = {
@@ -85,6 +102,9 @@ export const profileRoutes = {
       handle: handleSchema.required(),
     },
   ),
+  suggestHandle: defineSessionRoute<{ name: string }, { handle: string }>('get', '/handles/suggestion', {
+    name: buildTextSchema('Name', { maxLength: 200 }).required(),
+  }),
   checkAge: defineSessionRoute<{ dob: PlainDate }, NoContent>('post', '/me/age-check', {
     dob: dobSchema.required(),
   }),
@@ -95,6 +115,7 @@ export const profileRoutes = {
     disciplines: disciplineListSchema.required(),
     city: citySchema,
     instagramHandle: instagramHandleSchema,
+    hashtags: hashtagListSchema,
   }),
   getMe: defineSessionRoute<NoInput, User>('get', '/me', {}),
   updateMe: defineRoute<ProfileChanges, User>('patch', '/me', {
@@ -106,9 +127,12 @@ export const profileRoutes = {
     bio: buildTextSchema('Bio', { minLength: 0, maxLength: MAX_BIO_LENGTH, isMultiline: true }),
     hashtags: hashtagListSchema,
     avatarUrl: mediaUrlSchema.allow(null),
+    isPublic: Joi.boolean(),
+    requestAudience: Joi.string().valid('everyone', 'network'),
     dob: Joi.forbidden().messages({ 'any.unknown': 'Only support can change your date of birth.' }),
   }),
   getProfile: defineRoute<IdInput, Profile>('get', '/users/:id', idFields),
+  resolveHandle: defineRoute<{ handle: string }, IdInput>('get', '/handles/:handle/user', linkedHandleFields),
 };
 
 export interface ProfileEvents {

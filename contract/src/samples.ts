@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import type { Timestamp } from './dates';
 import type { ImageDetails } from './images';
-import type { PostKind } from './instagram/links';
+import { pastedTextSchema, type InstagramPreview } from './instagram';
 import type { RejectedLink } from './instagram/posts';
 import { mediaUrlSchema } from './media';
 import { defineRoute, type IdInput, type NoContent } from './route';
@@ -9,17 +9,11 @@ import { buildNullableTextSchema, idFields, idSchema } from './schemas';
 
 export const MAX_SAMPLE_COUNT = 30;
 export const MAX_CAPTION_LENGTH = 140;
-// Instagram's embed code is about 7,000 characters per post.
-const MAX_PASTE_LENGTH = 50_000;
 
 export type SampleKind = 'image' | 'video' | 'instagram_link' | 'file';
 
-export interface InstagramPreview {
-  status: 'pending' | 'ready' | 'unavailable';
-  kind: PostKind;
-  caption: string | null;
-  authorHandle: string | null;
-}
+/** What a sample is to a viewer, which is finer than how it is stored. */
+export type SampleType = 'image' | 'video' | 'audio' | 'file' | 'post' | 'reel';
 
 export interface WorkSample {
   id: string;
@@ -49,6 +43,17 @@ export interface SampleThumbnail {
   thumbHash?: string | null;
 }
 
+/** A sample as a card shows it. Without a picture it is drawn as a plain tile. */
+export interface CardSample {
+  id: string;
+  type: SampleType;
+  /** Set for a plain tile that has one. */
+  title: string | null;
+  /** The `card` size of the sample's picture. */
+  imageUrl: string | null;
+  thumbHash: string | null;
+}
+
 export type PasteResult = { sample: WorkSample; isDuplicate: boolean } | RejectedLink;
 
 export interface SampleChanges {
@@ -65,14 +70,7 @@ export const sampleRoutes = {
   addInstagramPosts: defineRoute<{ text: string }, { results: PasteResult[] }>(
     'post',
     '/me/samples/instagram',
-    {
-      text: Joi.string()
-        .allow('')
-        .max(MAX_PASTE_LENGTH)
-        .required()
-        .label('Text')
-        .messages({ 'string.max': 'That is too much text. Paste fewer links at a time.' }),
-    },
+    { text: pastedTextSchema },
   ),
   addUpload: defineRoute<SampleChanges & { url: string }, WorkSample>('post', '/me/samples', {
     ...changeFields,

@@ -1,10 +1,12 @@
 import Joi from 'joi';
 import { disciplineSchema, type Discipline } from './disciplines';
+import type { LinkedPost } from './instagram';
 import { findLinks } from './instagram/links';
 import { locateMentions } from './mentions';
-import type { PersonCard } from './people';
+import type { PersonCard, RelatedPerson } from './people';
 import { citySchema } from './profiles';
-import { defineRoute, defineSessionRoute, type Page, type PageInput } from './route';
+import { defineRoute, defineSessionRoute, type NoInput, type Page, type PageInput } from './route';
+import type { CardSample } from './samples';
 import { buildTextSchema, pageFields } from './schemas';
 import { countCharacters } from './text';
 
@@ -70,7 +72,32 @@ export interface PersonResult extends PersonCard {
   matches: { displayName: TextRange[]; bio: TextRange[]; hashtags: string[]; fields: MatchedField[] };
 }
 
+export interface PeoplePage extends SearchPage<PersonResult> {
+  /** The first post that the query links to. */
+  post?: LinkedPost;
+  /** The handles in the query, or in that post, that no member whom the searcher can see lists. */
+  unlistedHandles?: string[];
+}
+
+/** The title of the section of people whom a post's caption mentions. */
+export const CREDITS_HEADING = 'Credited in the caption';
+
+/** The label of a request whose sender found its addressee by an Instagram link or handle. */
+export const INSTAGRAM_SEARCH_LABEL = 'Instagram';
+
 export const NO_MATCHES: PersonResult['matches'] = { displayName: [], bio: [], hashtags: [], fields: [] };
+
+/** What Search shows before anything is typed. */
+export interface SearchStartData {
+  /** People, nearest first. */
+  items: PersonCard[];
+  /** The searcher's city, if `items` are near it. */
+  nearbyCity: string | null;
+  /** Queries that each find one of `items`. */
+  examples: string[];
+  /** The newest sample of each of the people whom the searcher follows. */
+  newWork: { person: RelatedPerson; sample: CardSample }[];
+}
 
 export interface Suggestions {
   items: string[];
@@ -106,7 +133,8 @@ export const searchFields = {
 const prefixFields = { prefix: buildTextSchema('Prefix', { minLength: 0, maxLength: 80 }).default('') };
 
 export const searchRoutes = {
-  searchPeople: defineRoute<SearchInput, SearchPage<PersonResult>>('get', '/search/people', searchFields),
+  searchPeople: defineRoute<SearchInput, PeoplePage>('get', '/search/people', searchFields),
+  getStart: defineRoute<NoInput, SearchStartData>('get', '/search/start', {}),
   /** An empty prefix returns the most used hashtags. */
   suggestHashtags: defineRoute<{ prefix: string }, Suggestions>('get', '/search/hashtags', prefixFields),
   suggestCities: defineSessionRoute<{ prefix: string }, Suggestions>('get', '/search/cities', prefixFields),

@@ -14,12 +14,20 @@ import { CodeInbox } from './codeInbox';
 import { ensureDatabase, getDevDatabaseUrl } from './database';
 import { DEMO_ACCOUNTS } from './demo/accounts';
 import { seedDemoData } from './demo/seed';
-import { startFakeInstagram } from './instagram/fakeInstagram';
+import { startFakeInstagram, type FakeInstagram } from './instagram/fakeInstagram';
 
-function createDevModule(inbox: CodeInbox, status: Omit<DevStatus, 'latestCode'>): Module {
+function createDevModule(
+  inbox: CodeInbox,
+  { posts }: FakeInstagram,
+  status: Omit<DevStatus, 'latestCode'>,
+): Module {
   return {
     routes: [
       implementRoute(devRoutes.signIn, ({ db }, { email }) => signIn(db, email)),
+      implementRoute(
+        devRoutes.setInstagramPost,
+        (_context, { code, ...content }) => void posts.set(code, content),
+      ),
       implementRoute(devRoutes.getStatus, () => ({ ...status, latestCode: inbox.findLatest() })),
       implementRoute(devRoutes.getCode, (_context, { to }) => {
         const sentCode = inbox.findLatest(to);
@@ -38,6 +46,7 @@ await runServerProcess(async () => {
     LOG_LEVEL: 'warn',
     CORS_ORIGINS: 'http://localhost:8081,http://127.0.0.1:8081',
     SMS_COUNTRIES: 'IN,US,GB',
+    ...(process.env.DEV_INSTAGRAM !== 'live' && { INSTAGRAM_FETCHES_PER_MINUTE: '6000' }),
     ...process.env,
     DATABASE_URL: getDevDatabaseUrl(),
   });
@@ -46,11 +55,12 @@ await runServerProcess(async () => {
   const shouldSeed = process.env.DEV_SEED !== '0';
   const instagram = process.env.DEV_INSTAGRAM === 'live' ? 'live' : 'stand-in';
   const inbox = new CodeInbox(({ to, code }) => console.log(`Sign-in code for ${to}: ${code}`));
+  const fakeInstagram = await startFakeInstagram();
   const services = {
     logger: createLogger(config.logLevel),
     mailSender: inbox,
     smsSender: inbox,
-    instagramAgent: instagram === 'live' ? createPublicInternetAgent() : (await startFakeInstagram()).agent,
+    instagramAgent: instagram === 'live' ? createPublicInternetAgent() : fakeInstagram.agent,
   };
 
   if (shouldSeed) {
@@ -60,7 +70,7 @@ await runServerProcess(async () => {
     await seedServer.stop();
   }
 
-  const devModule = createDevModule(inbox, {
+  const devModule = createDevModule(inbox, fakeInstagram, {
     accounts: shouldSeed ? DEMO_ACCOUNTS : [],
     instagram: config.isInstagramFetchEnabled ? instagram : 'off',
   });

@@ -12,7 +12,7 @@ let user;
 beforeEach(async () => {
   user = await server.createUser();
   await server.queryRows(
-    `UPDATE instagram_circuit_breaker SET paused_until = '-infinity', login_wall_keys = '{}'`,
+    `UPDATE instagram_circuit_breaker SET paused_until = '-infinity', refused_post_keys = '{}', refused_queue_names = '{}'`,
   );
   await server.queryRows('SELECT graphile_worker.remove_job(key) FROM graphile_worker.jobs');
   server.instagram.requests.length = 0;
@@ -65,6 +65,7 @@ describe('a public post', () => {
       kind: 'post',
       caption: 'Behind the scenes & bloopers',
       authorHandle: 'lantern.sample',
+      failure: null,
     });
   });
 
@@ -160,12 +161,26 @@ describe('the pause', () => {
   });
 
   test.each([
-    [4, 'ready'],
-    [5, 'unavailable'],
-  ])('after %i login walls the next preview is %s', async (wallCount, status) => {
-    for (const shortcode of createShortcodes(`loginWall_${wallCount}`, wallCount))
-      await fetchSample(shortcode);
-    expect((await fetchSample(`AfterWalls${wallCount}`)).preview.status).toBe(status);
+    [4, 4, 'ready'],
+    [5, 1, 'ready'],
+    [5, 3, 'unavailable'],
+  ])(
+    'after %i login walls from %i members the next preview is %s',
+    async (wallCount, memberCount, status) => {
+      const members = await server.createUsers(memberCount);
+      for (const [index, shortcode] of createShortcodes(`loginWall_${memberCount}`, wallCount).entries())
+        await pastePosts(members[index % memberCount], [shortcode]);
+      await waitForSamples();
+      expect((await fetchSample(`AfterWalls${memberCount}`)).preview.status).toBe(status);
+    },
+  );
+
+  test('is what a retry reports', async () => {
+    const { id } = await fetchSample('throttled_3');
+    expect((await user.call(sampleRoutes.retryPreview, { id })).preview).toMatchObject({
+      status: 'unavailable',
+      failure: 'paused',
+    });
   });
 
   test('delays previews without losing them', async () => {

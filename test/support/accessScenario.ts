@@ -3,6 +3,7 @@ import { eventRoutes } from '@crewfolk/contract/events';
 import { ideaRoutes } from '@crewfolk/contract/ideas';
 import { creditRoutes, listingRoutes } from '@crewfolk/contract/marketplace';
 import { parseMediaId } from '@crewfolk/contract/media';
+import { shortlistRoutes } from '@crewfolk/contract/shortlists';
 import { taskRoutes } from '@crewfolk/contract/tasks';
 import { connectUsers } from './apiClient';
 import { sendChatMessage } from './chat';
@@ -45,7 +46,9 @@ export async function createAccessScenario(server) {
 
   const ids = {
     owner: owner.id,
+    handle: owner.handle,
     member: member.id,
+    shortlist: (await owner.call(shortlistRoutes.savePerson, { id: member.id })).id,
     group: group.id,
     thread: group.threadId,
     attachment: parseMediaId(attachment.url),

@@ -17,13 +17,14 @@ const NOT_FOUND = expectForAll(404);
 const MEMBERS_ONLY = { ...NOT_FOUND, removed: 403 };
 const ALLOWED_UNLESS_BLOCKED = expectUnlessBlocked('ok');
 
-const [OWNER, GROUP, THREAD, SAMPLE, LISTING, EVENT] = [
+const [OWNER, GROUP, THREAD, SAMPLE, LISTING, EVENT, SHORTLIST] = [
   '$owner',
   '$group',
   '$thread',
   '$sample',
   '$listing',
   '$event',
+  '$shortlist',
 ].map((id) => ({ id }));
 const NEW_USER = { displayName: 'New', handle: 'new.user', dob: '2000-01-01', disciplines: ['artist'] };
 
@@ -45,6 +46,30 @@ export const ACCESS_TABLE = [
   ['DELETE /me', {}, ALLOWED],
   ['POST /me/deletion/cancel', {}, ALLOWED],
   ['GET /users/:id', OWNER, ALLOWED_UNLESS_BLOCKED],
+  ['GET /handles/suggestion', { name: 'Someone' }, ALLOWED],
+  ['GET /handles/:handle/user', { handle: '$handle' }, ALLOWED_UNLESS_BLOCKED],
+
+  ['GET /@:handle', { handle: '$handle' }, NOT_FOUND],
+  ['GET /fonts/space-grotesk.woff2', {}, ALLOWED],
+  ['GET /.well-known/apple-app-site-association', {}, ALLOWED],
+  ['GET /.well-known/assetlinks.json', {}, ALLOWED],
+
+  ['GET /instagram/post', { url: 'instagram.com/p/Owned' }, ALLOWED],
+  ['GET /me/instagram/confirmation', {}, ALLOWED],
+  ['POST /me/instagram/confirmation/post', { text: 'instagram.com/p/Owned' }, expectForAll(409)],
+  ['POST /me/instagram/confirmation', { instagramHandle: 'someone' }, ALLOWED],
+
+  ['GET /shortlists', { userId: '$member' }, ALLOWED],
+  ['POST /shortlists', { name: 'Crew' }, ALLOWED],
+  ['GET /shortlists/:id', SHORTLIST, NOT_FOUND],
+  ['PATCH /shortlists/:id', { ...SHORTLIST, name: 'Crew' }, NOT_FOUND],
+  ['GET /shortlists/:id/people', SHORTLIST, NOT_FOUND],
+  ['PUT /shortlists/:id/people/:userId', { ...SHORTLIST, userId: '$member' }, NOT_FOUND],
+  ['POST /shortlists/:id/requests', { ...SHORTLIST, userIds: ['$member'] }, NOT_FOUND],
+  ['POST /shortlists/:id/group', SHORTLIST, NOT_FOUND],
+  ['DELETE /shortlists/:id/people/:userId', { ...SHORTLIST, userId: '$member' }, NOT_FOUND],
+  ['DELETE /shortlists/:id', SHORTLIST, NOT_FOUND],
+  ['PUT /users/:id/shortlist', OWNER, ALLOWED_UNLESS_BLOCKED],
 
   ['POST /media', { threadId: '$thread' }, NOT_FOUND],
   ['GET /media/:id', { id: '$attachment' }, NOT_FOUND],
@@ -59,6 +84,7 @@ export const ACCESS_TABLE = [
   ['GET /search/people', { q: 'instagram.com/p/Owned' }, ALLOWED],
   ['GET /search/listings', { q: LISTING_INPUT.title }, ALLOWED],
   ['GET /search/events', { q: EVENT_INPUT.title }, ALLOWED],
+  ['GET /search/start', {}, ALLOWED],
   ['GET /search/hashtags', {}, ALLOWED],
   ['GET /search/cities', {}, ALLOWED],
   ['GET /search/time-zones', {}, ALLOWED],

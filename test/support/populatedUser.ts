@@ -3,11 +3,13 @@ import { blockRoutes, connectionRoutes, followRoutes } from '@crewfolk/contract/
 import { bookingRoutes } from '@crewfolk/contract/events';
 import { groupRoutes } from '@crewfolk/contract/groups';
 import { ideaRoutes } from '@crewfolk/contract/ideas';
+import { instagramRoutes } from '@crewfolk/contract/instagram';
 import { listingRoutes } from '@crewfolk/contract/marketplace';
 import { notificationRoutes } from '@crewfolk/contract/notifications';
 import { profileRoutes } from '@crewfolk/contract/profiles';
 import { pushRoutes } from '@crewfolk/contract/push';
 import { sampleRoutes } from '@crewfolk/contract/samples';
+import { shortlistRoutes } from '@crewfolk/contract/shortlists';
 import { taskRoutes } from '@crewfolk/contract/tasks';
 import { vi } from 'vitest';
 import { connectUsers } from './apiClient';
@@ -43,6 +45,21 @@ async function populateProfile({ user, friend }) {
   });
   await user.call(pushRoutes.registerToken, { token: MARKER, platform: 'ios' });
   await user.call(notificationRoutes.setToggle, { category: 'follows', enabled: false });
+}
+
+async function populateDiscovery(server, { user, friend }) {
+  await server.queryRows(`SELECT remove_profile_field($1, 'instagram_handle')`, [user.handle]);
+  await user.call(profileRoutes.updateMe, {
+    handle: `${MARKER}.${user.handle}`,
+    instagramHandle: `${MARKER}.new`,
+  });
+  await user.call(profileRoutes.updateMe, { handle: user.handle, isPublic: true });
+  await user.call(instagramRoutes.startConfirmation);
+
+  const { id } = await user.call(shortlistRoutes.create, { name: MARKER });
+  await user.call(shortlistRoutes.addPerson, { id, userId: friend.id, note: MARKER });
+  const friendShortlist = await friend.call(shortlistRoutes.create, { name: 'Crew' });
+  await friend.call(shortlistRoutes.addPerson, { id: friendShortlist.id, userId: user.id, note: MARKER });
 }
 
 async function populateRelationships({ user, friend, stranger, blocker }) {
@@ -120,6 +137,7 @@ export async function createPopulatedUser(server) {
   const [friend, stranger, blocker] = await server.createUsers(3);
   const users = { user, friend, stranger, blocker };
   await populateProfile(users);
+  await populateDiscovery(server, users);
   const records = {
     ...(await populateRelationships(users)),
     ...(await populateGroups(users)),

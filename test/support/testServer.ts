@@ -30,6 +30,7 @@ export class TestServer {
       HOST: '127.0.0.1',
       PORT: '0',
       SECRET_KEY: 's'.repeat(32),
+      INSTAGRAM_FETCHES_PER_MINUTE: '60000',
       ...this.storage.env,
       ...env,
     });

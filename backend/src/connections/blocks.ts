@@ -6,7 +6,7 @@ import { publishEvent } from '../core/events';
 import { buildPage, decodeCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
 import { PERSON_SUMMARY_COLUMNS } from '../people/columns';
 import { findRelationship } from '../people/relationship';
-import { lockPair, USER_IS_NAMEABLE } from '../people/visibility';
+import { lockPair } from '../people/visibility';
 import { publishRelationship, relationshipTopic } from './changes';
 import { deleteFollow } from './follows';
 import { closeConnection, closeRequest } from './transitions';
@@ -56,20 +56,18 @@ export function unblockUser({ db, runHook, viewerId }: UserContext, { id }: IdIn
   });
 }
 
-/** Someone who also blocks the viewer is listed like a deleted account, so the list reveals nothing about them. */
+/** Someone who also blocks the viewer is listed like anyone else, so the list does not reveal that block. */
 export async function listBlockedUsers(
   { db, viewerId }: UserContext,
   { cursor }: PageInput,
 ): Promise<Page<PersonSummary>> {
-  const rows = await queryRows<CursorRow<PersonSummary> & { isNameable: boolean }>(
+  const rows = await queryRows<CursorRow<PersonSummary> & { isActive: boolean }>(
     db,
-    `SELECT ${PERSON_SUMMARY_COLUMNS}, ${USER_IS_NAMEABLE} AS "isNameable", concat(b.created_at, '|', u.id) AS cursor
+    `SELECT ${PERSON_SUMMARY_COLUMNS}, u.is_active AS "isActive", concat(b.created_at, '|', u.id) AS cursor
      FROM blocks b JOIN users u ON u.id = b.blocked_id
      WHERE b.blocker_id = $1 AND (b.created_at, b.blocked_id) < ($2, $3)
      ORDER BY b.created_at DESC, b.blocked_id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
     [viewerId, ...decodeCursor(cursor)],
   );
-  return buildPage(
-    rows.map(({ isNameable, ...row }) => (isNameable ? row : { ...row, ...UNAVAILABLE_PERSON })),
-  );
+  return buildPage(rows.map(({ isActive, ...row }) => (isActive ? row : { ...row, ...UNAVAILABLE_PERSON })));
 }

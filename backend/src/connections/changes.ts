@@ -24,7 +24,7 @@ export async function publishRelationship(tx: Transaction, { userId, otherId }: 
   await publishEvent(tx, relationshipTopic, { userId: otherId, otherId: userId });
 }
 
-/** Runs `change` with the pair locked, tells both users if it changed anything, and returns the result. */
+/** Runs `change` with the pair locked, tells each user if it changed what they see, and returns the result. */
 export function changeRelationship(
   { db, viewerId }: UserContext,
   otherId: string,
@@ -33,9 +33,13 @@ export function changeRelationship(
   return runTransaction(db, async (tx) => {
     await lockVisiblePair(tx, viewerId, otherId);
     const before = await loadRelationship(tx, viewerId, otherId);
+    const theirsBefore = await loadRelationship(tx, otherId, viewerId);
     await change(tx, before);
     const after = await loadRelationship(tx, viewerId, otherId);
-    if (!isDeepStrictEqual(before, after)) await publishRelationship(tx, { userId: viewerId, otherId });
+    if (!isDeepStrictEqual(before, after))
+      await publishEvent(tx, relationshipTopic, { userId: viewerId, otherId });
+    if (!isDeepStrictEqual(theirsBefore, await loadRelationship(tx, otherId, viewerId)))
+      await publishEvent(tx, relationshipTopic, { userId: otherId, otherId: viewerId });
     return after;
   });
 }

@@ -6,6 +6,7 @@ import { executeSql, type Transaction } from '../core/database';
 import { enforceRateLimitInTransaction, type RateLimit } from '../core/rateLimits';
 import { createNotification, hideNotification, type NotificationKey } from '../notifications/notifications';
 import { changeRelationship } from './changes';
+import { releaseRequest } from './heldRequests';
 
 export const FOLLOW_LIMIT = {
   name: 'follows',
@@ -36,6 +37,7 @@ export function followUser(context: UserContext, { id }: IdInput): Promise<Relat
       id,
     ]);
     await createNotification(tx, getFollowNotificationKey(context.viewerId, id));
+    await releaseRequest(tx, { requesterId: id, addresseeId: context.viewerId });
   });
 }
 

@@ -4,11 +4,14 @@ import { MAX_BADGE_COUNT, type BadgeCount, type Page, type PageInput } from '@cr
 import type { UserContext } from '../core/context';
 import { queryRow, queryRows } from '../core/database';
 import { buildPage, decodeCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
-import { RELATED_PERSON_COLUMNS, THUMBNAILS_QUERY } from '../people/columns';
+import { RELATED_PERSON_COLUMNS } from '../people/columns';
+import { RELATIONSHIP_JSON } from '../people/relationship';
+import { buildCards, CARD_COLUMNS, listThumbnails, type CardRow } from '../search/cards/personCards';
 import { buildNameMatchSql, buildNamePatterns } from '../search/nameFilter';
 import { buildStrangerNoteSql } from './strangerNotes';
 
 export type PendingRequest = Omit<ConnectionRequest, 'enquiries'>;
+type RequestRow = CardRow & Omit<PendingRequest, 'craft' | 'samples' | 'thumbnail' | 'thumbnails'>;
 
 /** A table that links the viewer to other users; it is aliased as `link`. */
 interface LinkTable {
@@ -35,19 +38,20 @@ function buildListQuery({
 
 const PENDING_REQUESTS = {
   table: 'connections',
-  condition: `link.status = 'pending'`,
-  columns: `${RELATED_PERSON_COLUMNS}, link.found_under AS "foundUnder", link.created_at AS "requestedAt",
-    ARRAY(${THUMBNAILS_QUERY} LIMIT 4) AS thumbnails,
+  columns: `${CARD_COLUMNS}, ${RELATIONSHIP_JSON} AS relationship, link.found_under AS "foundUnder",
+    link.created_at AS "requestedAt", u.created_at > now() - interval '7 days' AS "hasJoinedThisWeek",
     ${buildStrangerNoteSql('link.note', 'link.requester_id')} AS note`,
 };
 
 const RECEIVED_QUERY = buildListQuery({
   ...PENDING_REQUESTS,
+  condition: `link.status = 'pending' AND NOT link.is_held`,
   viewerColumn: 'addressee_id',
   otherColumn: 'requester_id',
 });
 const SENT_QUERY = buildListQuery({
   ...PENDING_REQUESTS,
+  condition: `link.status = 'pending'`,
   viewerColumn: 'requester_id',
   otherColumn: 'addressee_id',
 });
@@ -77,15 +81,25 @@ async function queryList<Item>(
   return buildPage(await queryRows<CursorRow<Item>>(db, sql, [viewerId, ...decodeCursor(cursor), ...values]));
 }
 
+async function queryRequests(
+  context: UserContext,
+  sql: string,
+  cursor: string | undefined,
+): Promise<Page<PendingRequest>> {
+  const { items, next } = await queryList<RequestRow>(context, sql, cursor);
+  const cards = await buildCards(context, items);
+  return { items: cards.map((card) => ({ ...card, thumbnails: listThumbnails(card.samples) })), next };
+}
+
 export function listReceivedRequests(
   context: UserContext,
   { cursor }: PageInput,
 ): Promise<Page<PendingRequest>> {
-  return queryList(context, RECEIVED_QUERY, cursor);
+  return queryRequests(context, RECEIVED_QUERY, cursor);
 }
 
 export function listSentRequests(context: UserContext, { cursor }: PageInput): Promise<Page<PendingRequest>> {
-  return queryList(context, SENT_QUERY, cursor);
+  return queryRequests(context, SENT_QUERY, cursor);
 }
 
 export function listConnections(
@@ -108,7 +122,7 @@ export function countReceivedRequests({ db, viewerId }: UserContext): Promise<Ba
     db,
     `SELECT count(*) FROM (
        SELECT FROM connections c JOIN users u ON u.id = c.requester_id AND u.is_active
-       WHERE c.addressee_id = $1 AND c.status = 'pending' LIMIT ${MAX_BADGE_COUNT}) pending`,
+       WHERE c.addressee_id = $1 AND c.status = 'pending' AND NOT c.is_held LIMIT ${MAX_BADGE_COUNT}) pending`,
     [viewerId],
   );
 }

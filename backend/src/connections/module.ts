@@ -5,6 +5,7 @@ import { loadRelationship } from '../people/relationship';
 import { blockUser, listBlockedUsers, unblockUser } from './blocks';
 import { relationshipTopic } from './changes';
 import { followUser, removeFollower, unfollowUser } from './follows';
+import { releaseHeldRequestsJob } from './heldRequests';
 import { countReceivedRequests, listConnections, listFollowers, listFollowing } from './lists';
 import { acceptRequest, declineRequest, endConnection, setRequestNote, withdrawRequest } from './requests';
 import { visibilityChangedTopic, withdrawDeletedUser } from './visibilityChanges';
@@ -31,6 +32,7 @@ export const connectionsModule: Module = {
     implementRoute(blockRoutes.unblock, unblockUser),
     implementRoute(blockRoutes.listBlocked, listBlockedUsers),
   ],
+  jobs: [releaseHeldRequestsJob],
   topics: [relationshipTopic, visibilityChangedTopic],
   hooks: { deletionRequested: withdrawDeletedUser },
 };

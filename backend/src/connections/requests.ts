@@ -7,6 +7,7 @@ import type { Transaction } from '../core/database';
 import { formatDelay } from '../core/errors';
 import { describeSearchContext } from '../search/searchLabel';
 import { changeRelationship } from './changes';
+import { isRequestHeld } from './heldRequests';
 import { assertRequestQuota, loadRequestQuota } from './requestLimit';
 import {
   closeConnection,
@@ -31,9 +32,9 @@ async function sendRequest(
 ): Promise<void> {
   const { viewerId } = context;
   if (connection === 'sent' || connection === 'connected') return;
-  if (connection === 'received') {
-    return establishConnection(context, tx, { requesterId: otherId, addresseeId: viewerId }, note);
-  }
+  const crossedRequest = { requesterId: otherId, addresseeId: viewerId };
+  if (connection === 'received' || (await isRequestHeld(tx, crossedRequest)))
+    return establishConnection(context, tx, crossedRequest, note);
   if (canRequestAt) {
     const delay = formatDelay(Date.parse(canRequestAt) - Date.now());
     throw new ApiError(409, 'request_cooldown', `You can ask this person again in ${delay}.`);

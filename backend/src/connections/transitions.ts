@@ -4,12 +4,8 @@ import { ensureDirectThread } from '../chat/threads';
 import type { AppContext } from '../core/context';
 import { executeSql, queryOptionalRow, queryRow, type Transaction } from '../core/database';
 import type { RequestParties, UserPair } from '../core/hooks';
-import {
-  createNotification,
-  hideNotification,
-  markNotificationRead,
-  type NotificationKey,
-} from '../notifications/notifications';
+import { createNotification, hideNotification, markNotificationRead } from '../notifications/notifications';
+import { getRequestNotificationKey, isInAudience, scheduleHeldRequestRelease } from './heldRequests';
 
 interface NewRequest extends RequestParties {
   note: string | null;
@@ -23,17 +19,15 @@ const IS_ACTIVE_ROW = `status IN ('pending', 'accepted')
   AND least(requester_id, addressee_id) = least($1::uuid, $2::uuid)
   AND greatest(requester_id, addressee_id) = greatest($1::uuid, $2::uuid)`;
 
-export function getRequestNotificationKey({ requesterId, addresseeId }: RequestParties): NotificationKey {
-  return { userId: addresseeId, type: 'connection_request', refId: requesterId, actorId: requesterId };
-}
-
 export async function openRequest(tx: Transaction, request: NewRequest): Promise<void> {
+  const isHeld = !(await isInAudience(tx, request));
   await executeSql(
     tx,
-    'INSERT INTO connections (requester_id, addressee_id, note, found_under) VALUES ($1, $2, $3, $4)',
-    [request.requesterId, request.addresseeId, request.note, request.foundUnder],
+    'INSERT INTO connections (requester_id, addressee_id, note, found_under, is_held) VALUES ($1, $2, $3, $4, $5)',
+    [request.requesterId, request.addresseeId, request.note, request.foundUnder, isHeld],
   );
-  await createNotification(tx, { ...getRequestNotificationKey(request), subject: request.foundUnder });
+  if (!isHeld)
+    await createNotification(tx, { ...getRequestNotificationKey(request), subject: request.foundUnder });
 }
 
 export async function updateRequestNote(
@@ -62,7 +56,7 @@ export async function establishConnection(
   // The note moves to the chat, where its sender can delete it.
   await executeSql(
     tx,
-    `UPDATE connections SET status = 'accepted', responded_at = now(), note = NULL WHERE id = $1`,
+    `UPDATE connections SET status = 'accepted', responded_at = now(), note = NULL, is_held = false WHERE id = $1`,
     [id],
   );
   await executeSql(tx, 'INSERT INTO connection_edges (user_id, peer_id) VALUES ($1, $2), ($2, $1)', userIds);
@@ -77,6 +71,7 @@ export async function establishConnection(
   const clientId = `note:${id}`;
   if (note) await insertMessage(tx, requesterId, { threadId, clientId, body: note });
   if (replyNote) await insertMessage(tx, addresseeId, { threadId, clientId, body: replyNote });
+  for (const userId of userIds) await scheduleHeldRequestRelease(tx, userId);
   await runHook('connectionAccepted', tx, { ...parties, threadId });
 
   await markNotificationRead(tx, getRequestNotificationKey(parties));

@@ -1,5 +1,5 @@
 import { resolve } from 'node:path';
-import { bool, cleanEnv, makeValidator, num, str, type ReporterOptions } from 'envalid';
+import { bool, cleanEnv, makeValidator, num, str, url, type ReporterOptions } from 'envalid';
 import { isSupportedCountry, type CountryCode } from 'libphonenumber-js/mobile';
 
 export interface Config {
@@ -17,6 +17,12 @@ export interface Config {
   smsCountries: CountryCode[];
   smsDailyLimit: number;
   isInstagramFetchEnabled: boolean;
+  instagramFetchesPerMinute: number;
+  appStoreUrl: string | undefined;
+  playStoreUrl: string | undefined;
+  appleAppIds: string[];
+  androidPackage: string | undefined;
+  androidCertificates: string[];
   searchCacheMegabytes: number;
   storageQuotaMegabytes: number;
   minFreeDiskMegabytes: number;
@@ -74,6 +80,12 @@ export const ENVIRONMENT_VALIDATORS = {
   SMS_COUNTRIES: validateCountryList({ default: ['IN'] }),
   SMS_DAILY_LIMIT: num({ default: 1000 }),
   INSTAGRAM_PREVIEWS: bool({ default: true }),
+  INSTAGRAM_FETCHES_PER_MINUTE: validatePositiveInteger({ default: 120 }),
+  APP_STORE_URL: url({ default: undefined }),
+  PLAY_STORE_URL: url({ default: undefined }),
+  APPLE_APP_IDS: validateList({ default: [] }),
+  ANDROID_PACKAGE: str({ default: undefined }),
+  ANDROID_CERTIFICATES: validateList({ default: [] }),
   SEARCH_CACHE_MB: validatePositiveInteger({ default: 112 }),
   STORAGE_QUOTA_MB: validatePositiveInteger({ default: 2048 }),
   MIN_FREE_DISK_MB: validatePositiveInteger({ default: 1024 }),
@@ -98,6 +110,12 @@ export function loadConfig(environment: NodeJS.ProcessEnv): Config {
     smsCountries: env.SMS_COUNTRIES,
     smsDailyLimit: env.SMS_DAILY_LIMIT,
     isInstagramFetchEnabled: env.INSTAGRAM_PREVIEWS,
+    instagramFetchesPerMinute: env.INSTAGRAM_FETCHES_PER_MINUTE,
+    appStoreUrl: env.APP_STORE_URL,
+    playStoreUrl: env.PLAY_STORE_URL,
+    appleAppIds: env.APPLE_APP_IDS,
+    androidPackage: env.ANDROID_PACKAGE,
+    androidCertificates: env.ANDROID_CERTIFICATES,
     searchCacheMegabytes: env.SEARCH_CACHE_MB,
     storageQuotaMegabytes: env.STORAGE_QUOTA_MB,
     minFreeDiskMegabytes: env.MIN_FREE_DISK_MB,

@@ -81,5 +81,11 @@ export async function startJobRunner(context: AppContext, jobs: Job<never>[]): P
   for (const { name, runsAtStart } of jobs) {
     if (runsAtStart) await enqueueJob(context.db, name, {}, { key: name });
   }
-  return superviseTask('job runner', context.logger, (attempt) => runJobs(context, jobs, attempt));
+  const stoppers = await Promise.all(
+    [false, true].map((isOutbound) => {
+      const ownJobs = jobs.filter((job) => Boolean(job.isOutbound) === isOutbound);
+      return superviseTask('job runner', context.logger, (attempt) => runJobs(context, ownJobs, attempt));
+    }),
+  );
+  return async () => void (await Promise.all(stoppers.map((stopRunner) => stopRunner())));
 }

@@ -9,6 +9,8 @@ export interface Job<Payload> {
   schedule?: string;
   /** Also enqueued, under its name as the key, whenever a server starts. */
   runsAtStart?: boolean;
+  /** It waits for an outside service, so it runs on separate workers and cannot delay other jobs. */
+  isOutbound?: boolean;
   /** `signal` aborts when the runner stops. A job that throws or is interrupted runs again, so it must be idempotent. */
   run: (context: AppContext, payload: Payload, signal: AbortSignal) => Promise<unknown>;
 }
@@ -17,6 +19,10 @@ interface EnqueueOptions {
   /** Enqueuing again with the same key replaces the waiting job. */
   key?: string;
   delayMs?: number;
+  /** The jobs of one queue run one at a time. */
+  queueName?: string;
+  /** Lower numbers run first. */
+  priority?: number;
 }
 
 /** Adds the job in the caller's transaction, so it exists exactly when the change that needs it commits. */
@@ -24,12 +30,13 @@ export async function enqueueJob(
   db: Queryable,
   jobName: string,
   payload: object,
-  { key, delayMs = 0 }: EnqueueOptions = {},
+  { key, delayMs = 0, queueName, priority }: EnqueueOptions = {},
 ): Promise<void> {
   await executeSql(
     db,
-    `SELECT id FROM graphile_worker.add_job($1, $2, job_key => $3, run_at => now() + $4 * interval '1 ms')`,
-    [jobName, JSON.stringify(payload), key, delayMs],
+    `SELECT id FROM graphile_worker.add_job($1, $2, job_key => $3, run_at => now() + $4 * interval '1 ms',
+       queue_name => $5, priority => $6)`,
+    [jobName, JSON.stringify(payload), key, delayMs, queueName, priority],
   );
 }
 

@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import type { Config } from '../core/config';
+import type { Config } from './config';
 
 /** Lets the database match an address or a code that it must not be able to reveal. */
 export function computeKeyedHash(config: Config, ...parts: string[]): string {

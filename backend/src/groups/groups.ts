@@ -2,7 +2,7 @@ import type { GroupChanges, GroupDetails, NewGroup } from '@crewfolk/contract/gr
 import { secondsInDay } from 'date-fns/constants';
 import { createGroupThread } from '../chat/participants';
 import type { UserContext } from '../core/context';
-import { executeSql, runTransaction } from '../core/database';
+import { executeSql, runTransaction, type Transaction } from '../core/database';
 import { publishEvent } from '../core/events';
 import { insertRecordOnce } from '../core/idempotency';
 import { enforceRateLimitInTransaction, type RateLimit } from '../core/rateLimits';
@@ -20,23 +20,24 @@ export const GROUP_LIMIT = {
   reason: 'You have created a lot of groups today.',
 } satisfies RateLimit;
 
-export function createGroup(
-  { db, config, viewerId }: UserContext,
+/** Returns the group's id. */
+export function insertGroup(
+  { config, viewerId }: UserContext,
+  tx: Transaction,
   { name, clientId }: NewGroup,
-): Promise<GroupDetails> {
-  return runTransaction(db, async (tx) => {
-    const groupId = await insertRecordOnce(tx, { userId: viewerId, scope: 'group', clientId }, async (id) => {
-      await enforceRateLimitInTransaction({ tx, config }, GROUP_LIMIT, viewerId);
-      await executeSql(tx, 'INSERT INTO groups (id, owner_id, name) VALUES ($1, $2, $3)', [
-        id,
-        viewerId,
-        name,
-      ]);
-      await createGroupThread(tx, id);
-      await addMember(tx, id, viewerId, null);
-    });
-    return loadGroupDetails(tx, viewerId, groupId);
+): Promise<string> {
+  return insertRecordOnce(tx, { userId: viewerId, scope: 'group', clientId }, async (id) => {
+    await enforceRateLimitInTransaction({ tx, config }, GROUP_LIMIT, viewerId);
+    await executeSql(tx, 'INSERT INTO groups (id, owner_id, name) VALUES ($1, $2, $3)', [id, viewerId, name]);
+    await createGroupThread(tx, id);
+    await addMember(tx, id, viewerId, null);
   });
+}
+
+export function createGroup(context: UserContext, input: NewGroup): Promise<GroupDetails> {
+  return runTransaction(context.db, async (tx) =>
+    loadGroupDetails(tx, context.viewerId, await insertGroup(context, tx, input)),
+  );
 }
 
 export function updateGroup(

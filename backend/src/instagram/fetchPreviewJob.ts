@@ -7,15 +7,19 @@ import { publishEvent } from '../core/events';
 import type { Job } from '../core/jobs';
 import { incrementCounter, type CounterMetric } from '../core/metrics';
 import { storeImage } from '../media/records';
-import { getRemainingPauseMs, recordPageResult } from './circuitBreaker';
-import { fetchImage, fetchPage, type PageResult } from './fetcher';
+import { getRemainingPauseMs } from './circuitBreaker';
+import { fetchImage, type PageResult } from './fetcher';
 import type { RequestOptions } from './httpClient';
-import { clearPendingStatus, clearPreview, previewChangedTopic, savePreview } from './previewCache';
-import { FETCH_PREVIEW_JOB_NAME, scheduleFetch, type FetchPreviewPayload } from './previewQueue';
+import { fetchPacedPage } from './pacedFetch';
+import { markPostGone, previewChangedTopic, recordPreviewFailure, savePreview } from './previewCache';
+import {
+  FETCH_PREVIEW_JOB_NAME,
+  REFRESH_QUEUE,
+  scheduleFetch,
+  type FetchPreviewPayload,
+} from './previewQueue';
 import { replaceShareLink } from './shareLinks';
 
-/** Covers the page and its image together. */
-const FETCH_TIMEOUT_MS = 10_000;
 const RETRY_DELAYS_MS = [millisecondsInHour, millisecondsInDay];
 const PREVIEW_IMAGE_SIZE = 1080;
 
@@ -51,10 +55,19 @@ async function copyImage(
   }
 }
 
-async function scheduleRetry(tx: Transaction, { postKey, failureCount }: FetchPreviewPayload): Promise<void> {
-  await clearPendingStatus(tx, postKey);
+async function handleFailure(
+  tx: Transaction,
+  payload: FetchPreviewPayload,
+  { type }: PageResult,
+): Promise<void> {
+  const { postKey, failureCount } = payload;
+  const emptyShellCount = (payload.emptyShellCount ?? 0) + Number(type === 'empty_shell');
+  // A live post gives an empty shell at times, and a deleted one every time.
+  if (emptyShellCount > RETRY_DELAYS_MS.length) return markPostGone(tx, postKey);
+  await recordPreviewFailure(tx, postKey, 'refused');
   const delayMs = RETRY_DELAYS_MS[failureCount];
-  if (delayMs) await scheduleFetch(tx, { postKey, failureCount: failureCount + 1 }, delayMs);
+  if (delayMs)
+    await scheduleFetch(tx, { ...payload, failureCount: failureCount + 1, emptyShellCount }, delayMs);
 }
 
 async function fetchPreview(
@@ -63,37 +76,30 @@ async function fetchPreview(
   payload: FetchPreviewPayload,
   shutdownSignal: AbortSignal,
 ): Promise<void> {
-  const { db, logger, instagramAgent } = context;
-  const { postKey } = payload;
-
-  // Node can garbage-collect an AbortSignal.timeout that only AbortSignal.any references; a timer holds this one.
-  const timeout = new AbortController();
-  setTimeout(() => timeout.abort(), FETCH_TIMEOUT_MS).unref();
-  const options = { agent: instagramAgent, signal: AbortSignal.any([shutdownSignal, timeout.signal]) };
-
-  const result = await fetchPage(link, options).catch((error: unknown): PageResult => {
-    logger.info({ err: error }, 'instagram page fetch failed');
-    return { type: 'failed' };
-  });
+  const { db } = context;
+  const { postKey, queueName } = payload;
+  const { result, options } = await fetchPacedPage(context, link, queueName, shutdownSignal);
   const imageUrl = result.type === 'post' ? result.imageUrl : null;
   const imageMediaId = imageUrl ? await copyImage(context, imageUrl, options) : null;
   if (shutdownSignal.aborted && !imageMediaId) return scheduleFetch(db, payload);
 
   const outcome = result.type === 'post' && !imageMediaId ? 'post_without_image' : result.type;
   incrementCounter(context, PREVIEW_FETCHES, { outcome });
-  await recordPageResult(db, postKey, result);
   await runTransaction(db, async (tx) => {
     if (result.type === 'post') await savePreview(tx, postKey, result, imageMediaId);
-    else if (result.type === 'resolved') await replaceShareLink(context, tx, postKey, result.link);
-    else if (result.type === 'gone') await clearPreview(tx, postKey);
-    else await scheduleRetry(tx, payload);
+    else if (result.type === 'resolved') await replaceShareLink(context, tx, payload, result.link);
+    else if (result.type === 'gone') await markPostGone(tx, postKey);
+    else await handleFailure(tx, payload, result);
     await publishEvent(tx, previewChangedTopic, { postKey });
   });
 }
 
 export const fetchPreviewJob: Job<FetchPreviewPayload> = {
   name: FETCH_PREVIEW_JOB_NAME,
-  async run(context, payload, shutdownSignal) {
+  isOutbound: true,
+  async run(context, storedPayload, shutdownSignal) {
+    // A job that release 1.1.0 stored has no queue.
+    const payload = { ...REFRESH_QUEUE, ...storedPayload };
     const { db, config } = context;
     const link = await findPreviewLink(db, payload.postKey);
     if (!link) return;
@@ -104,7 +110,7 @@ export const fetchPreviewJob: Job<FetchPreviewPayload> = {
 
     // The plain card shows meanwhile. A pause uses up none of the retries.
     await runTransaction(db, async (tx) => {
-      await clearPendingStatus(tx, payload.postKey);
+      await recordPreviewFailure(tx, payload.postKey, 'paused');
       if (pauseMs > 0) await scheduleFetch(tx, payload, pauseMs);
       await publishEvent(tx, previewChangedTopic, { postKey: payload.postKey });
     });

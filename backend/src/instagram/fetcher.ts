@@ -2,12 +2,15 @@ import { parseLink, type PostKind, type PostLink } from '@crewfolk/contract/inst
 import { getPostKey, type SampleLink } from '@crewfolk/contract/instagram/posts';
 import { fileTypeFromBuffer } from 'file-type';
 import { requestAllowedUrl, type RequestOptions } from './httpClient';
-import { parseAuthorHandle, parseCaption, readPageTags, type PageTags } from './pageTags';
+import { parseAuthorHandle, parseCaption, parseFullCaption, readPageTags, type PageTags } from './pageTags';
 
 export interface FetchedPost {
   type: 'post';
   kind: PostKind;
   caption: string | null;
+  /** It is never stored. */
+  fullCaption: string;
+  /** From the page's own tags, never from an address. */
   authorHandle: string | null;
   imageUrl: string | null;
 }
@@ -18,7 +21,7 @@ export type PageResult =
   | { type: 'resolved'; link: PostLink }
   /** The post is deleted or private. */
   | { type: 'gone' }
-  | { type: 'login_wall' | 'throttled' | 'failed' };
+  | { type: 'login_wall' | 'empty_shell' | 'throttled' | 'failed' };
 
 const MAX_IMAGE_BYTES = 2 * 1024 * 1024;
 const LOGIN_WALL_PATH = /^\/(?:accounts\/login|challenge|$)/;
@@ -34,7 +37,8 @@ function classifyPage(link: SampleLink, tags: PageTags): PageResult {
   if (tags['og:type'] === 'profile') return { type: 'gone' };
   if (tags['og:title']?.trim() === 'Instagram') return { type: 'login_wall' };
 
-  const pageLink = parseLink(tags['og:url'] ?? '');
+  if (!tags['og:url']) return { type: 'empty_shell' };
+  const pageLink = parseLink(tags['og:url']);
   if (pageLink.type !== 'post') return { type: 'failed' };
   if (link.type === 'share') return { type: 'resolved', link: pageLink };
   if (getPostKey(pageLink) !== getPostKey(link)) return { type: 'failed' };
@@ -42,7 +46,8 @@ function classifyPage(link: SampleLink, tags: PageTags): PageResult {
     type: 'post',
     kind: pageLink.kind,
     caption: parseCaption(tags),
-    authorHandle: parseAuthorHandle(tags) ?? pageLink.pathHandle,
+    fullCaption: parseFullCaption(tags),
+    authorHandle: parseAuthorHandle(tags),
     imageUrl: tags['og:image'] ?? null,
   };
 }
@@ -52,6 +57,8 @@ function classifyRedirect(link: SampleLink, location: URL): PageResult | null {
   const target = parseLink(location.href);
   if (link.type === 'share' && target.type === 'post') return { type: 'resolved', link: target };
   if (LOGIN_WALL_PATH.test(location.pathname)) return { type: 'login_wall' };
+  // A private post redirects to its owner.
+  if (target.type === 'profile') return { type: 'gone' };
   // Only the pasted post is fetched, never a profile or any other page.
   return target.type === 'post' || target.type === 'share' ? null : { type: 'failed' };
 }

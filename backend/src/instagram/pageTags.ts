@@ -34,13 +34,18 @@ export async function readPageTags(body: Readable): Promise<PageTags> {
   return tags;
 }
 
+export function parseFullCaption(tags: PageTags): string {
+  return (
+    / on Instagram: ["“](.*?)["”]?\s*$/s.exec(tags['og:title'] ?? '')?.[1] ??
+    /: ["“](.*?)(?:["”]\.?)?\s*$/s.exec(tags['og:description'] ?? '')?.[1] ??
+    ''
+  );
+}
+
 /** Returns the first line of the post's caption, which is how creators title their work. */
 export function parseCaption(tags: PageTags): string | null {
-  const caption =
-    / on Instagram: ["“](.*?)["”]?\s*$/s.exec(tags['og:title'] ?? '')?.[1] ??
-    /: ["“](.*?)(?:["”]\.?)?\s*$/s.exec(tags['og:description'] ?? '')?.[1];
-  const firstLine = caption
-    ?.split('\n')
+  const firstLine = parseFullCaption(tags)
+    .split('\n')
     .map((line) => collapseWhitespace(line.replace(/\p{Cc}/gu, ' ')))
     .find(Boolean);
   return firstLine ? truncateText(firstLine, MAX_CAPTION_LENGTH) : null;

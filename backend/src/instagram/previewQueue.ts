@@ -1,65 +1,108 @@
+import { createHmac } from 'node:crypto';
 import { getPostKey, type SampleLink } from '@crewfolk/contract/instagram/posts';
+import { secondsInHour } from 'date-fns/constants';
 import type { Config } from '../core/config';
-import type { AppContext } from '../core/context';
+import type { UserContext } from '../core/context';
 import { executeSql, queryRows, runTransaction, type Queryable, type Transaction } from '../core/database';
 import { enqueueJob } from '../core/jobs';
+import type { RateLimit } from '../core/rateLimits';
+import { getRemainingPauseMs } from './circuitBreaker';
 
-export interface FetchPreviewPayload {
+/** Lets members take turns: each has one fetch running at a time, and those who have asked for fewer go first. */
+export interface FetchQueue {
+  /** A short keyed hash that many members share, so it does not say who asked. */
+  queueName: string;
+  priority: number;
+}
+
+export interface FetchPreviewPayload extends FetchQueue {
   postKey: string;
   /** How many fetches have failed since the preview was requested. */
   failureCount: number;
+  /** How many of those gave an empty shell. */
+  emptyShellCount?: number;
 }
 
 export const FETCH_PREVIEW_JOB_NAME = 'fetch_instagram_preview';
 
-const REFRESH_AGE = '14 days';
+export const PREVIEW_LIMIT = {
+  name: 'previews',
+  points: 1000,
+  durationSeconds: secondsInHour,
+  store: 'memory',
+  reason: 'You have asked for a lot of Instagram previews.',
+} satisfies RateLimit;
 
-const getJobKey = (postKey: string): string => `${FETCH_PREVIEW_JOB_NAME}:${postKey}`;
+/** Nobody waits for a refresh, so it follows every member's fetches. */
+export const REFRESH_QUEUE: FetchQueue = { queueName: 'instagram:refresh', priority: PREVIEW_LIMIT.points };
+
+/** SQL condition on the `instagram_previews` row `p`. */
+export const PREVIEW_IS_STALE = `p.requested_at < now() - interval '14 days'`;
+
+const QUEUE_HASH_LENGTH = 3;
+
+export async function getViewerQueue(context: UserContext): Promise<FetchQueue> {
+  const hash = createHmac('sha256', context.config.secretKey).update(context.viewerId).digest('hex');
+  const usage = await context.getRateLimiter(PREVIEW_LIMIT).get(context.viewerId);
+  const priority = Math.min(usage?.consumedPoints ?? 0, PREVIEW_LIMIT.points);
+  return { queueName: `instagram:${hash.slice(0, QUEUE_HASH_LENGTH)}`, priority };
+}
 
 /** A post has at most one waiting job; scheduling again replaces it. */
 export function scheduleFetch(db: Queryable, payload: FetchPreviewPayload, delayMs = 0): Promise<void> {
-  return enqueueJob(db, FETCH_PREVIEW_JOB_NAME, payload, { key: getJobKey(payload.postKey), delayMs });
+  const { postKey, queueName, priority } = payload;
+  const key = `${FETCH_PREVIEW_JOB_NAME}:${postKey}`;
+  return enqueueJob(db, FETCH_PREVIEW_JOB_NAME, payload, { key, delayMs, queueName, priority });
 }
 
-/** Creates the preview row that a sample references, or locks it against deletion if it exists. */
-export async function ensurePreview(tx: Transaction, link: SampleLink): Promise<void> {
+/** Creates the post's preview row, or locks it against deletion. One that no sample uses lasts under a day. */
+export async function ensurePreview(
+  tx: Transaction,
+  link: SampleLink,
+  usage: 'sample' | 'lookup',
+): Promise<void> {
   await executeSql(
     tx,
-    `INSERT INTO instagram_previews AS p (post_key, url, kind) VALUES ($1, $2, $3)
-     ON CONFLICT (post_key) DO UPDATE SET url = p.url`,
-    [getPostKey(link), link.url, link.kind],
+    `INSERT INTO instagram_previews AS p (post_key, url, kind, expires_at)
+     VALUES ($1, $2, $3, CASE WHEN $4 = 'lookup' THEN now() + interval '23 hours' END)
+     ON CONFLICT (post_key) DO UPDATE SET expires_at = CASE WHEN $4 = 'lookup' THEN p.expires_at END`,
+    [getPostKey(link), link.url, link.kind, usage],
   );
 }
 
 /** Schedules a fetch, unless one is pending or the preview is complete. */
-export async function requestPreview(tx: Transaction, config: Config, postKey: string): Promise<void> {
-  if (!config.isInstagramFetchEnabled) return;
+export async function requestPreview(
+  tx: Transaction,
+  config: Config,
+  postKey: string,
+  queue: FetchQueue,
+): Promise<void> {
+  const isPaused = !config.isInstagramFetchEnabled || (await getRemainingPauseMs(tx)) > 0;
   const updatedCount = await executeSql(
     tx,
-    `UPDATE instagram_previews SET status = 'pending', requested_at = now()
+    `UPDATE instagram_previews
+     SET status = CASE WHEN $2 THEN status ELSE 'pending' END, failure = CASE WHEN $2 THEN 'paused' END,
+       requested_at = CASE WHEN $3 THEN now() ELSE requested_at END
      WHERE post_key = $1 AND status <> 'pending' AND image_media_id IS NULL`,
-    [postKey],
+    [postKey, isPaused, config.isInstagramFetchEnabled],
   );
-  if (updatedCount > 0) await scheduleFetch(tx, { postKey, failureCount: 0 });
+  const { queueName, priority } = queue;
+  if (updatedCount > 0 && config.isInstagramFetchEnabled)
+    await scheduleFetch(tx, { queueName, priority, postKey, failureCount: 0 });
 }
 
-/** Schedules a background refresh of the user's stale previews. They keep showing their current content. */
-export async function refreshStalePreviews({ db, config }: AppContext, userId: string): Promise<void> {
-  if (!config.isInstagramFetchEnabled) return;
-  const stalePreviews = await queryRows<{ postKey: string }>(
-    db,
-    `SELECT post_key AS "postKey" FROM work_samples s JOIN instagram_previews p USING (post_key)
-     WHERE s.user_id = $1 AND p.requested_at < now() - $2::interval`,
-    [userId, REFRESH_AGE],
-  );
-  for (const { postKey } of stalePreviews) {
-    await runTransaction(db, async (tx) => {
-      const updatedCount = await executeSql(
-        tx,
-        'UPDATE instagram_previews SET requested_at = now() WHERE post_key = $1 AND requested_at < now() - $2::interval',
-        [postKey, REFRESH_AGE],
-      );
-      if (updatedCount > 0) await scheduleFetch(tx, { postKey, failureCount: 0 });
-    });
-  }
+/** Schedules a background refresh of those previews that are stale. They keep showing their current content. */
+export async function refreshStalePreviews({ db, config }: UserContext, postKeys: string[]): Promise<void> {
+  if (!config.isInstagramFetchEnabled || postKeys.length === 0) return;
+  await runTransaction(db, async (tx) => {
+    const previews = await queryRows<{ postKey: string }>(
+      tx,
+      `UPDATE instagram_previews SET requested_at = now() WHERE post_key = ANY(ARRAY(
+         SELECT post_key FROM instagram_previews p WHERE post_key = ANY($1) AND ${PREVIEW_IS_STALE} FOR NO KEY UPDATE SKIP LOCKED))
+       RETURNING post_key AS "postKey"`,
+      [postKeys],
+    );
+    for (const { postKey } of previews)
+      await scheduleFetch(tx, { ...REFRESH_QUEUE, postKey, failureCount: 0 });
+  });
 }

@@ -5,7 +5,7 @@ import { executeSql, queryOptionalRow, queryRows, type Queryable, type Transacti
 import { publishEvent } from '../core/events';
 import { lockUsers } from '../people/visibility';
 import { previewChangedTopic } from './previewCache';
-import { ensurePreview, requestPreview, scheduleFetch } from './previewQueue';
+import { ensurePreview, requestPreview, scheduleFetch, type FetchPreviewPayload } from './previewQueue';
 
 /** Returns the post that a share link was resolved to earlier, or `link` itself. */
 export async function resolveKnownShareLink(db: Queryable, link: SampleLink): Promise<SampleLink> {
@@ -49,16 +49,16 @@ async function replaceUserShareLink(
 export async function replaceShareLink(
   { config, runHook }: AppContext,
   tx: Transaction,
-  shareKey: string,
+  payload: FetchPreviewPayload,
   post: PostLink,
 ): Promise<void> {
+  const shareKey = payload.postKey;
   const listOwners = (): Promise<{ id: string }[]> =>
     queryRows(tx, 'SELECT user_id AS id FROM work_samples WHERE post_key = $1', [shareKey]);
   const ownerIds = (await listOwners()).map(({ id }) => id);
-  if (ownerIds.length === 0) return;
 
   await lockUsers(tx, ownerIds);
-  await ensurePreview(tx, post);
+  await ensurePreview(tx, post, ownerIds.length > 0 ? 'sample' : 'lookup');
   await executeSql(
     tx,
     'INSERT INTO instagram_share_links (share_key, post_key) VALUES ($1, $2) ON CONFLICT DO NOTHING',
@@ -68,9 +68,9 @@ export async function replaceShareLink(
     await replaceUserShareLink(tx, userId, shareKey, post);
     await runHook('profileChanged', tx, { userId });
   }
-  await requestPreview(tx, config, getPostKey(post));
+  await requestPreview(tx, config, getPostKey(post), payload);
   await publishEvent(tx, previewChangedTopic, { postKey: getPostKey(post) });
 
   // Another user pasted the share link after the owners were read.
-  if ((await listOwners()).length > 0) await scheduleFetch(tx, { postKey: shareKey, failureCount: 0 });
+  if ((await listOwners()).length > 0) await scheduleFetch(tx, { ...payload, failureCount: 0 });
 }

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { secondsInDay, secondsInWeek } from 'date-fns/constants';
 import { insertMessage } from '../chat/messages';
-import { getRequestNotificationKey } from '../connections/transitions';
+import { getRequestNotificationKey, isRequestHeld } from '../connections/heldRequests';
 import type { UserContext } from '../core/context';
 import { executeSql, queryRows, type Transaction } from '../core/database';
 import { createNotFoundError } from '../core/errors';
@@ -106,6 +106,7 @@ export async function createEnquiry(
     [viewerId, posterId, listingId, note],
   );
   const parties = { requesterId: viewerId, addresseeId: posterId };
+  if (await isRequestHeld(tx, parties)) return;
   if (threadId) {
     await deliverWithoutMessageAlert(tx, { ...parties, threadId });
   } else {

@@ -2,6 +2,7 @@ import type { Enquiry, EnquiryListInput } from '@crewfolk/contract/marketplace';
 import type { Page, PageInput } from '@crewfolk/contract/route';
 import { LISTING_SUMMARY_COLUMNS } from '../catalog/listingSummary';
 import { buildPersonJoinSql } from '../catalog/users';
+import { buildIsHeldSql } from '../connections/heldRequests';
 import { buildStrangerNoteSql } from '../connections/strangerNotes';
 import type { UserContext } from '../core/context';
 import { queryRows } from '../core/database';
@@ -22,9 +23,10 @@ function buildListQuery(otherUserId: string, condition: string): string {
     ORDER BY q.created_at DESC, q.id DESC LIMIT ${PAGE_QUERY_LIMIT}`;
 }
 
+const IS_RECEIVED = `q.poster_id = $1 AND NOT (q.is_waiting AND ${buildIsHeldSql('q.enquirer_id', '$1')})`;
 const SENT_QUERY = buildListQuery('q.poster_id', 'q.enquirer_id = $1');
-const RECEIVED_QUERY = buildListQuery('q.enquirer_id', 'q.poster_id = $1');
-const RECEIVED_FOR_LISTING_QUERY = buildListQuery('q.enquirer_id', 'q.poster_id = $1 AND q.listing_id = $4');
+const RECEIVED_QUERY = buildListQuery('q.enquirer_id', IS_RECEIVED);
+const RECEIVED_FOR_LISTING_QUERY = buildListQuery('q.enquirer_id', `${IS_RECEIVED} AND q.listing_id = $4`);
 
 export async function listSentEnquiries(
   { db, viewerId }: UserContext,

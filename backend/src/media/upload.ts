@@ -9,6 +9,7 @@ import {
   type UploadInput,
 } from '@crewfolk/contract/media';
 import { secondsInHour } from 'date-fns/constants';
+import type { Express } from 'express';
 import multer, { MulterError } from 'multer';
 import { assertCanAttach } from '../chat/permissions';
 import { queryOptionalRow } from '../core/database';

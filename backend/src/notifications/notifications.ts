@@ -3,7 +3,7 @@ import type { UserContext } from '../core/context';
 import { executeSql, runTransaction, type Transaction } from '../core/database';
 import { publishEvent } from '../core/events';
 import type { UserPair } from '../core/hooks';
-import { notificationCreatedTopic, notificationsChangedTopic } from './topics';
+import { notificationsChangedTopic } from './topics';
 
 /** A user has at most one notification per key. */
 export interface NotificationKey {

@@ -9,6 +9,7 @@ function buildSummaryColumns(avatarSize: ImageSize): string {
 }
 
 const PROFILE_DETAIL_COLUMNS = `u.bio, u.hashtags, u.instagram_handle AS "instagramHandle",
+  u.instagram_confirmed_at IS NOT NULL AS "isInstagramConfirmed",
   u.follower_count AS "followerCount"`;
 
 export const PERSON_SUMMARY_COLUMNS = buildSummaryColumns('avatar');
@@ -24,13 +25,6 @@ export const CARD_PROFILE_COLUMNS = `${PERSON_SUMMARY_COLUMNS}, ${PROFILE_DETAIL
 /** The media id of the image that represents the `work_samples` row `s`. */
 export const SAMPLE_IMAGE_ID = `coalesce(s.cover_media_id, CASE WHEN s.kind = 'image' THEN s.media_id END,
   (SELECT image_media_id FROM instagram_previews WHERE post_key = s.post_key))`;
-
-/** A subquery for the `SampleThumbnail`s of `u`, as JSON, in portfolio order. Callers add a LIMIT. */
-export const THUMBNAILS_QUERY = `
-  SELECT json_build_object('kind', s.kind, 'url', build_image_url(image.id, 'card'),
-    'thumbHash', (SELECT thumb_hash FROM media WHERE id = image.id AND thumb_hash IS NOT NULL))
-  FROM work_samples s CROSS JOIN LATERAL (SELECT ${SAMPLE_IMAGE_ID} AS id OFFSET 0) image
-  WHERE s.user_id = u.id AND image.id IS NOT NULL ORDER BY s.position`;
 
 /** SQL expression: `columns` of the user with id `userId` as a JSON object, or NULL if `$1` cannot see them. */
 export function buildPersonJsonSql(columns: string, userId: string): string {

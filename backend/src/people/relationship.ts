@@ -34,13 +34,14 @@ export const RELATIONSHIP_JSON = `(
     'connection', CASE
       WHEN active.status = 'accepted' THEN 'connected'
       WHEN active.requester_id = $1 THEN 'sent'
-      WHEN active.requester_id = u.id THEN 'received'
+      WHEN active.requester_id = u.id AND NOT active.is_held THEN 'received'
       WHEN declined.can_request_at IS NOT NULL THEN 'waiting'
       ELSE 'none' END,
-    'canRequestAt', CASE WHEN active.id IS NULL THEN declined.can_request_at::timestamptz(3) END,
+    'canRequestAt', CASE WHEN active.id IS NULL OR active.is_held THEN declined.can_request_at::timestamptz(3) END,
     'sentNote', CASE WHEN active.status = 'pending' AND active.requester_id = $1 THEN active.note END,
     'threadId', CASE WHEN active.status = 'accepted' THEN (
       SELECT id FROM threads WHERE first_user_id = least($1, u.id) AND second_user_id = greatest($1, u.id)) END,
+    'isSaved', EXISTS (SELECT FROM shortlist_people WHERE owner_id = $1 AND user_id = u.id OFFSET 0),
     'mutualCount', ${MUTUAL_COUNT})
   FROM (VALUES (1)) single_row
   LEFT JOIN connections active ON active.status IN ('pending', 'accepted')

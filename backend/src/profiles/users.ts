@@ -1,16 +1,14 @@
-import { ApiError } from '@crewfolk/contract/errors';
-import {
-  HANDLE_TAKEN_MESSAGE,
-  type NewUser,
-  type ProfileChanges,
-  type User,
-} from '@crewfolk/contract/profiles';
+import { ApiError, createValidationError } from '@crewfolk/contract/errors';
+import type { NewUser, ProfileChanges, User } from '@crewfolk/contract/profiles';
+import { scheduleHeldRequestRelease } from '../connections/heldRequests';
 import type { AppContext, UserContext } from '../core/context';
-import { executeSql, isUniqueViolation, queryRow, runTransaction, type Queryable } from '../core/database';
+import { executeSql, queryRow, runTransaction, type Queryable } from '../core/database';
+import { claimInstagramHandle, INSTAGRAM_IS_DISPUTED } from '../instagram/handleClaims';
 import { resolveOwnImageId } from '../media/records';
 import { PUBLIC_PROFILE_COLUMNS } from '../people/columns';
 import { changeOwnProfile } from '../people/ownProfile';
 import { deleteAgeRefusal, enforceMinimumAge } from './ageRefusals';
+import { assertHandleIsUnreserved, reserveHandle, rethrowHandleConflict } from './handles';
 import { findAddressOwnerId, lockMailbox } from './mailboxes';
 import { generalizeMinorCity } from './minorCity';
 
@@ -18,21 +16,12 @@ export function loadUser(db: Queryable, userId: string): Promise<User> {
   return queryRow<User>(
     db,
     `SELECT ${PUBLIC_PROFILE_COLUMNS}, u.auth_id AS "authId", coalesce(u.dob, u.claimed_dob) AS dob,
-       u.created_at AS "createdAt", u.deletion_requested_at AS "deletionRequestedAt"
+       u.created_at AS "createdAt", u.deletion_requested_at AS "deletionRequestedAt", NOT is_minor(u.dob) AS "canBePublic",
+       u.is_public AND NOT is_minor(u.dob) AS "isPublic", ${INSTAGRAM_IS_DISPUTED} AS "isInstagramDisputed",
+       u.request_audience AS "requestAudience"
      FROM users u WHERE u.id = $1`,
     [userId],
   );
-}
-
-export async function isHandleAvailable(db: Queryable, handle: string, accountId: string): Promise<boolean> {
-  return (
-    (await executeSql(db, 'SELECT FROM users WHERE handle = $1 AND auth_id <> $2', [handle, accountId])) === 0
-  );
-}
-
-function rethrowHandleConflict(error: unknown): never {
-  if (!isUniqueViolation(error, 'users_handle_key')) throw error;
-  throw new ApiError(409, 'handle_taken', HANDLE_TAKEN_MESSAGE, { handle: HANDLE_TAKEN_MESSAGE });
 }
 
 export async function loadAddress(db: Queryable, accountId: string): Promise<string> {
@@ -55,7 +44,7 @@ export async function createUser(context: AppContext, accountId: string, input: 
     const wasRefused = await deleteAgeRefusal(tx, config, mailbox);
     const user = await queryRow<{ id: string }>(
       tx,
-      `INSERT INTO users (auth_id, handle, display_name, dob, claimed_dob, disciplines, city, instagram_handle)
+      `INSERT INTO users (auth_id, handle, display_name, dob, claimed_dob, disciplines, city, hashtags)
        VALUES ($1, $2, $3, $4, $5, $6, $7, $8) RETURNING id`,
       [
         accountId,
@@ -65,10 +54,12 @@ export async function createUser(context: AppContext, accountId: string, input: 
         wasRefused ? input.dob : null,
         input.disciplines,
         input.city,
-        input.instagramHandle,
+        input.hashtags ?? [],
       ],
     );
     await generalizeMinorCity(tx, user.id);
+    await assertHandleIsUnreserved(tx, input.handle, accountId);
+    await claimInstagramHandle(tx, user.id, input.instagramHandle ?? null);
     await runHook('profileChanged', tx, { userId: user.id });
     return loadUser(tx, user.id);
   }).catch(rethrowHandleConflict);
@@ -77,12 +68,15 @@ export async function createUser(context: AppContext, accountId: string, input: 
 export function updateUser(context: UserContext, changes: ProfileChanges): Promise<User> {
   const { viewerId } = context;
   return changeOwnProfile(context, async (tx) => {
-    const user = { ...(await loadUser(tx, viewerId)), ...changes };
+    const storedUser = await loadUser(tx, viewerId);
+    const user = { ...storedUser, ...changes };
+    if (user.isPublic && !user.canBePublic)
+      throw createValidationError({ isPublic: 'Your profile can be on the web once you are 18.' });
     const avatarMediaId = await resolveOwnImageId(tx, viewerId, user.avatarUrl, 'avatarUrl');
     await executeSql(
       tx,
       `UPDATE users SET handle = $2, display_name = $3, bio = $4, city = $5, disciplines = $6, hashtags = $7,
-         instagram_handle = $8, avatar_media_id = $9
+         is_public = $8, avatar_media_id = $9, request_audience = $10
        WHERE id = $1`,
       [
         viewerId,
@@ -92,11 +86,19 @@ export function updateUser(context: UserContext, changes: ProfileChanges): Promi
         user.city,
         user.disciplines,
         user.hashtags,
-        user.instagramHandle,
+        user.isPublic,
         avatarMediaId,
+        user.requestAudience,
       ],
     );
     await generalizeMinorCity(tx, viewerId);
+    if (user.handle !== storedUser.handle) {
+      await assertHandleIsUnreserved(tx, user.handle, user.authId);
+      await reserveHandle(context, tx, storedUser.handle);
+    }
+    if (user.instagramHandle !== storedUser.instagramHandle)
+      await claimInstagramHandle(tx, viewerId, user.instagramHandle);
+    if (user.requestAudience !== storedUser.requestAudience) await scheduleHeldRequestRelease(tx, viewerId);
     return loadUser(tx, viewerId);
   }).catch(rethrowHandleConflict);
 }

@@ -6,29 +6,18 @@ import {
   type SampleLink,
 } from '@crewfolk/contract/instagram/posts';
 import type { PasteResult, WorkSample } from '@crewfolk/contract/samples';
-import { secondsInHour } from 'date-fns/constants';
 import type { UserContext } from '../core/context';
 import { queryOptionalRow, runTransaction, type Transaction } from '../core/database';
-import { enforceRateLimit, type RateLimit } from '../core/rateLimits';
-import { ensurePreview, requestPreview } from '../instagram/previewQueue';
+import { enforceRateLimit } from '../core/rateLimits';
+import { ensurePreview, getViewerQueue, PREVIEW_LIMIT, requestPreview } from '../instagram/previewQueue';
 import { resolveKnownShareLink } from '../instagram/shareLinks';
 import { changeOwnProfile } from '../people/ownProfile';
 import { findPostSample, insertSample, isPortfolioFull, loadOwnSample } from './queries';
 
 const MAX_LINKS_PER_PASTE = 200;
-const PREVIEW_LIMIT: RateLimit = {
-  name: 'previews',
-  points: 1000,
-  durationSeconds: secondsInHour,
-  store: 'memory',
-  reason: 'You have asked for a lot of Instagram previews.',
-};
 
-async function addPost(
-  tx: Transaction,
-  { config, viewerId }: UserContext,
-  pastedLink: SampleLink,
-): Promise<PasteResult> {
+async function addPost(tx: Transaction, context: UserContext, pastedLink: SampleLink): Promise<PasteResult> {
+  const { config, viewerId } = context;
   const link = await resolveKnownShareLink(tx, pastedLink);
   const postKey = getPostKey(link);
 
@@ -36,9 +25,9 @@ async function addPost(
   if (existingSample) return { sample: existingSample, isDuplicate: true };
   if (await isPortfolioFull(tx, viewerId)) return rejectLink('sample_limit', link.url);
 
-  await ensurePreview(tx, link);
+  await ensurePreview(tx, link, 'sample');
   const sampleId = await insertSample(tx, viewerId, { kind: 'instagram_link', postKey, postUrl: link.url });
-  await requestPreview(tx, config, postKey);
+  await requestPreview(tx, config, postKey, await getViewerQueue(context));
   return { sample: await loadOwnSample(tx, viewerId, sampleId), isDuplicate: false };
 }
 
@@ -66,7 +55,7 @@ export async function retryPreview(context: UserContext, sampleId: string): Prom
       'SELECT post_key AS "postKey" FROM work_samples WHERE id = $1 AND user_id = $2 AND post_key IS NOT NULL',
       [sampleId, viewerId],
     );
-    if (link) await requestPreview(tx, config, link.postKey);
+    if (link) await requestPreview(tx, config, link.postKey, await getViewerQueue(context));
     return loadOwnSample(tx, viewerId, sampleId);
   });
 }

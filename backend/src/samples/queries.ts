@@ -28,7 +28,8 @@ const SAMPLES_QUERY = `
     ${buildImageDetailsSql(SAMPLE_IMAGE_ID)} AS image,
     build_media_url(s.cover_media_id) AS "coverUrl",
     (SELECT json_build_object('name', name, 'mime', mime) FROM media WHERE id = s.media_id) AS file,
-    (SELECT json_build_object('status', p.status, 'kind', p.kind, 'caption', p.caption, 'authorHandle', p.author_handle)
+    (SELECT json_build_object('status', p.status, 'kind', p.kind, 'caption', p.caption, 'authorHandle', p.author_handle,
+       'failure', p.failure)
      FROM instagram_previews p WHERE p.post_key = s.post_key) AS preview
   FROM work_samples s WHERE s.user_id = $1`;
 

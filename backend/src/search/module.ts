@@ -5,11 +5,13 @@ import { indexProfile, PROFILE_INDEX } from './indexing/profiles';
 import { createReindexJob } from './indexing/reindex';
 import { searchPeople } from './people';
 import { startPostingCache } from './postings/lifecycle';
+import { loadSearchStart } from './start';
 import { suggestCities, suggestHashtags } from './suggestions';
 
 export const searchModule: Module = {
   routes: [
     implementRoute(searchRoutes.searchPeople, searchPeople),
+    implementRoute(searchRoutes.getStart, loadSearchStart),
     implementRoute(searchRoutes.suggestHashtags, async ({ db }, { prefix }) => ({
       items: await suggestHashtags(db, prefix),
     })),

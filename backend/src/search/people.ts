@@ -1,7 +1,8 @@
 // People search, stage by stage: text/ → understanding/ → plan/ → postings/ (ranking) → cards/.
-import type { PersonResult, SearchInput, SearchPage } from '@crewfolk/contract/search';
+import type { PeoplePage, SearchInput } from '@crewfolk/contract/search';
 import { enforceRateLimit } from '../core/rateLimits';
 import type { RequestContext } from '../core/routes';
+import { lookUpPost } from '../instagram/linkedPosts';
 import { resolveKnownShareLink } from '../instagram/shareLinks';
 import { listChips } from './cards/chips';
 import { createHighlighter } from './cards/highlights';
@@ -13,13 +14,15 @@ import { SEARCH_LIMIT } from './searchLimit';
 import { suggestHashtagQuery } from './suggestions';
 import { parseQuery, type ParsedQuery } from './understanding/query';
 
-async function parsePeopleQuery({ db, session }: RequestContext, text: string): Promise<ParsedQuery> {
+async function parsePeopleQuery(context: RequestContext, text: string): Promise<ParsedQuery> {
+  const { db, session } = context;
   const query = await parseQuery(db, text, session.city);
   const links = await Promise.all(
     query.links.map(async (link) => (link.type === 'share' ? resolveKnownShareLink(db, link) : link)),
   );
+  const postLink = links.find((link) => link.type === 'post' || link.type === 'share');
   // Profiles have no rates.
-  return { ...query, links, budget: null };
+  return { ...query, links, post: postLink && (await lookUpPost(context, postLink)), budget: null };
 }
 
 async function loadResults(search: PeopleSearch, cursor: string | undefined): Promise<PeopleResults> {
@@ -31,15 +34,15 @@ async function loadResults(search: PeopleSearch, cursor: string | undefined): Pr
     : { ...(await loadResultPage(search, cursor)), messages: crew.messages };
 }
 
-export async function searchPeople(
-  context: RequestContext,
-  input: SearchInput,
-): Promise<SearchPage<PersonResult>> {
+export async function searchPeople(context: RequestContext, input: SearchInput): Promise<PeoplePage> {
   const { db, viewerId } = context;
   await enforceRateLimit(context, SEARCH_LIMIT, viewerId);
 
   const query = await parsePeopleQuery(context, input.q ?? '');
-  const loader = new PeopleLoader(context, createHighlighter(query));
+  const loader = new PeopleLoader(context, {
+    highlightPerson: createHighlighter(query),
+    soughtCrafts: query.crafts.map(({ value }) => value),
+  });
   const lookup = await lookUpReferences(db, loader, query, input);
   const { items, next, messages } = await loadResults(
     { ...lookup, query, filters: input, viewerId, loader },
@@ -47,9 +50,10 @@ export async function searchPeople(
   );
 
   const notice = mergeNotices([
-    describePeopleSearch(query, lookup, items.length > 0),
+    describePeopleSearch(query, lookup, items),
     ...messages.map((message) => ({ message })),
     items.length === 0 ? await suggestHashtagQuery(db, query) : {},
   ]);
-  return { items, next, chips: listChips(query), ...notice };
+  const unlistedHandles = lookup.unlistedHandles.length > 0 ? lookup.unlistedHandles : undefined;
+  return { items, next, chips: listChips(query), ...notice, post: query.post, unlistedHandles };
 }

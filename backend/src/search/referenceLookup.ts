@@ -4,10 +4,16 @@ import type { SearchFilters } from '@crewfolk/contract/search';
 import type { Queryable } from '../core/database';
 import type { PeopleLoader } from './cards/rankedPeople';
 import { matchPeopleFilters } from './plan/people';
-import { listInexactHandleTerms, listNamedHandles, matchHandle, planExactMatches } from './plan/references';
+import {
+  listInexactHandleTerms,
+  listLinkedHandles,
+  listNamedHandles,
+  planExactMatches,
+  planHandle,
+} from './plan/references';
 import { buildSteps } from './plan/steps';
 import { filterIndexedTerms } from './postings/queries';
-import { buildTerms, MATCH_EVERYTHING, matchExcept } from './terms';
+import { buildTerm, buildTerms, MATCH_EVERYTHING, matchExcept } from './terms';
 import { listSingleEdits } from './text/spelling';
 import type { ParsedQuery } from './understanding/query';
 
@@ -52,20 +58,22 @@ export async function lookUpReferences(
 ): Promise<ReferenceLookup> {
   const { typedHandle } = query;
   const exampleHandles = query.exampleHandles.map(({ value }) => value);
-  const handles = [...exampleHandles, ...listNamedHandles(query)];
-  const requests = handles.map((handle) => ({
-    steps: [
-      ...buildSteps([matchHandle(handle)], { isExact: true }),
+  const typedHandles = [...exampleHandles, ...listNamedHandles(query)];
+  const linkedHandles = listLinkedHandles(query).filter((handle) => !typedHandles.includes(handle));
+  const handles = [...typedHandles, ...linkedHandles];
+  const stepsByHandle = [
+    ...typedHandles.map((handle) => [
+      ...planHandle(handle),
       ...buildSteps(handle === typedHandle ? listInexactHandleTerms(handle) : []),
-    ],
-    limit: 1,
-  }));
-  const peopleByHandle = await loader.loadPeople(requests);
+    ]),
+    ...linkedHandles.map((handle) => buildSteps([buildTerm('instagramHandle', handle)], { isExact: true })),
+  ];
+  const peopleByHandle = await loader.loadPeople(stepsByHandle.map((steps) => ({ steps, limit: 1 })));
   const unmatchedHandles = handles.filter((_handle, index) => peopleByHandle[index]?.length === 0);
 
   const isTypedHandleUnmatched = typedHandle !== null && unmatchedHandles.includes(typedHandle);
   // Without its "@", a word such as "35mm" or "d.o.p" only might be a handle.
-  const hasMentions = query.handles.length + exampleHandles.length > 0;
+  const hasMentions = query.handles.length + exampleHandles.length + linkedHandles.length > 0;
   const isMisspelt = isTypedHandleUnmatched && (hasMentions || query.crafts.length === 0);
   return {
     examples: peopleByHandle

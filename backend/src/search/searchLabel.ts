@@ -1,3 +1,4 @@
+import { INSTAGRAM_SEARCH_LABEL } from '@crewfolk/contract/search';
 import { queryOptionalRow, type Queryable } from '../core/database';
 import { listCraftLineage } from './lexicon/crafts';
 import { buildTerm } from './terms';
@@ -31,6 +32,7 @@ export async function describeSearchContext(
   );
   const isFromInstagram =
     links.length > 0 || handles.some(({ value }) => terms.has(buildTerm('instagramHandle', value)));
+  if (isFromInstagram) return INSTAGRAM_SEARCH_LABEL;
 
   const labels = new Set([
     ...(ownCrafts.length > 0 ? ownCrafts : relatedCrafts).slice(0, 1).map(({ value }) => value.label),
@@ -39,7 +41,6 @@ export async function describeSearchContext(
       .slice(0, 1)
       .map(({ value }) => value.name),
     ...hashtags.filter(({ value }) => terms.has(buildTerm('hashtag', value))).map(({ value }) => `#${value}`),
-    ...(isFromInstagram ? ['Instagram'] : []),
   ]);
   return [...labels].slice(0, MAX_LABEL_COUNT).join(' · ') || null;
 }

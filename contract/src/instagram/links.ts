@@ -42,6 +42,10 @@ const INSTAGRAM_ORIGIN = 'https://www.instagram.com';
 
 const CONTENT_HOST = /^(?:www\.|m\.)?(?:instagram\.com|instagr\.am)\.?$/;
 const OTHER_INSTAGRAM_HOST = /(?:^|\.)(?:instagram\.com|ig\.me)$/;
+/** The outbound redirects of Instagram, Facebook, Messenger, Threads, Google and YouTube, as host and path. */
+const REDIRECT_ADDRESS =
+  /^(?:lm?\.(?:instagram|facebook|messenger|threads)\.(?:com|net)\/.*|(?:\w+\.)?(?:facebook\.com\/l\.php|google(?:\.\w{2,3}){1,2}\/url|youtube\.com\/redirect))$/;
+const STORY_SECTIONS = ['story', 'stories', 'highlight', 'highlights', 's'];
 const FULL_SHORTCODE_LENGTH = 11;
 const MAX_WRAPPER_DEPTH = 3;
 const NOT_A_POST: UnsupportedLink = { type: 'not_a_post' };
@@ -60,9 +64,9 @@ const LINK_START = [
 ].join('|');
 // Whitespace, quotes, brackets, list separators and non-Latin text end a link.
 const LINK_PATTERN = new RegExp(String.raw`(?:${LINK_START})[\wÀ-ɏ\-.~:/?#@!$&+=%\\]*`, 'gi');
-// Pasting twice leaves no separator. An unencoded `u=` or `next=` value belongs to its wrapper.
+// Pasting twice leaves no separator. An unencoded destination belongs to its wrapper.
 const ADJACENT_LINK_START =
-  /(?<![?&](?:u|next)=)(?=https?:\/\/|(?<!\/\/)www\.instagram\.com\/|(?<!\/\/)(?<=[/=])instagram\.com\/)/i;
+  /(?<![?&](?:u|q|url|next)=)(?=https?:\/\/|(?<!\/\/)www\.instagram\.com\/|(?<!\/\/)(?<=[/=])instagram\.com\/)/i;
 // Embed code holds an SVG namespace and a script address, which are not links that the user chose.
 const EMBED_BOILERPLATE = /www\.w3\.org\/|instagram\.com\/(?:\w+\/)?embeds?\.js/;
 
@@ -100,7 +104,10 @@ function parsePostPath(kind: PostKind, segments: string[], pathHandle: string | 
 
 /** `segments` are those after `/share/`. */
 function parseSharePath(segments: string[]): Link {
-  const kind = POST_KINDS.get(segments[0]?.toLowerCase());
+  const section = segments[0]?.toLowerCase() ?? '';
+  if (STORY_SECTIONS.includes(section)) return { type: 'story' };
+  const kind = POST_KINDS.get(section);
+  if (!kind && segments.length > 1) return NOT_A_POST;
   const token = parseIdentifier(kind ? segments[1] : segments[0]);
   if (!token) return NOT_A_POST;
   const prefix = kind ? { post: 'p/', reel: 'reel/' }[kind] : '';
@@ -130,9 +137,11 @@ function parseContentUrl(url: URL): Link {
   return parseProfilePath(firstSegment);
 }
 
-/** Returns the destination inside Instagram's outbound redirect or login page address. */
+/** Returns the destination inside an outbound redirect or the address of Instagram's login page. */
 function getWrappedAddress(url: URL): string | null {
-  if (url.hostname === 'l.instagram.com') return url.searchParams.get('u');
+  const { hostname, pathname, searchParams } = url;
+  if (REDIRECT_ADDRESS.test(hostname + pathname))
+    return searchParams.get('u') || searchParams.get('url') || searchParams.get('q');
   const isLoginPage = CONTENT_HOST.test(url.hostname) && /^\/accounts\/login\b/i.test(url.pathname);
   const destination = isLoginPage ? url.searchParams.get('next') : null;
   return destination?.startsWith('/') ? INSTAGRAM_ORIGIN + destination : destination;

@@ -64,3 +64,8 @@ export function parsePastedPosts(text: string): (SampleLink | RejectedLink)[] {
   }
   return entries.size > 0 ? [...entries.values()] : [rejectLink('no_link', text)];
 }
+
+/** Returns the distinct post and share links in `text`, in order. */
+export function findPostLinks(text: string): SampleLink[] {
+  return parsePastedPosts(text).flatMap((entry) => ('refused' in entry ? [] : entry));
+}

@@ -5,6 +5,7 @@ import * as camera from './motifs/camera';
 import * as fashion from './motifs/fashion';
 import * as graphic from './motifs/graphic';
 import * as music from './motifs/music';
+import { drawPortrait } from './motifs/portrait';
 import * as stage from './motifs/stage';
 import { CANVAS_SIZE, drawRect, type Motif, type Palette, type RandomInteger } from './motifs/svg';
 
@@ -96,10 +97,10 @@ function selectCyclic<Item>(items: NonEmptyArray<Item>, index: number): Item {
  * Seeds with consecutive numeric suffixes (`meera-0`, `meera-1`) cycle through motifs and palettes,
  * so adjacent images in a portfolio differ in both.
  */
-export async function renderArtwork(discipline: Discipline, seed: string): Promise<Buffer> {
+function renderMotif(motifs: NonEmptyArray<Motif>, seed: string): Promise<Buffer> {
   const variantIndex = getVariantIndex(seed);
   const palette = selectCyclic(PALETTES, variantIndex);
-  const drawMotif = selectCyclic(MOTIFS[discipline], variantIndex);
+  const drawMotif = selectCyclic(motifs, variantIndex);
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${CANVAS_SIZE}" height="${CANVAS_SIZE}">
     <linearGradient id="background" x2="0.6" y2="1">
       <stop stop-color="${palette.base}"/><stop offset="1" stop-color="${palette.shade}"/>
@@ -108,4 +109,12 @@ export async function renderArtwork(discipline: Discipline, seed: string): Promi
     ${drawMotif(palette, createRandomInteger(seed)).join('')}
   </svg>`;
   return sharp(Buffer.from(svg)).jpeg({ quality: 86, chromaSubsampling: '4:4:4' }).toBuffer();
+}
+
+export function renderArtwork(discipline: Discipline, seed: string): Promise<Buffer> {
+  return renderMotif(MOTIFS[discipline], seed);
+}
+
+export function renderPortrait(seed: string): Promise<Buffer> {
+  return renderMotif([drawPortrait], seed);
 }

@@ -2,6 +2,7 @@ import type { AppContext } from '@crewfolk/backend/core/context';
 import { executeSql } from '@crewfolk/backend/core/database';
 import { getDemoEmail, type GetActor } from './accounts';
 import creatorTable from './creators.json';
+import { seedDiscovery } from './discovery';
 import { seedEvents } from './events';
 import { seedGroups } from './groups';
 import { seedMarketplace } from './marketplace';
@@ -27,6 +28,7 @@ export async function seedDemoData(context: AppContext): Promise<void> {
     return actor;
   };
   await seedRelationships(getActor, handles);
+  await seedDiscovery(getActor);
   await seedGroups(getActor);
   await seedMarketplace(getActor);
   await seedEvents(getActor);

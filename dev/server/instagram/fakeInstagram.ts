@@ -4,7 +4,7 @@ import { Agent } from 'node:https';
 import { connect, type AddressInfo, type Socket } from 'node:net';
 import { DISCIPLINES } from '@crewfolk/contract/disciplines';
 import { renderArtwork } from '../demo/artwork';
-import { pickByShortcode, SCENARIOS, type ScenarioName } from './scenarios';
+import { pickByShortcode, SCENARIOS, type PostContent, type ScenarioName } from './scenarios';
 
 export interface FakeInstagram {
   /** Sends every request to this fake, so that the real fetcher runs with its real URLs. */
@@ -13,6 +13,8 @@ export interface FakeInstagram {
   requests: string[];
   /** Overrides the scenario for a shortcode. By default `loginWall_1` plays `loginWall`, and so on. */
   scenarios: Map<string, ScenarioName>;
+  /** The author and caption to answer with, by shortcode. */
+  posts: Map<string, PostContent>;
   stop(): void;
 }
 
@@ -38,6 +40,7 @@ async function sendImage(response: ServerResponse, shortcode: string, paddingByt
 export async function startFakeInstagram(): Promise<FakeInstagram> {
   const requests: string[] = [];
   const scenarios = new Map<string, ScenarioName>();
+  const posts = new Map<string, PostContent>();
 
   function getScenarioName(shortcode: string): ScenarioName {
     const prefix = shortcode.split('_')[0] ?? '';
@@ -51,7 +54,7 @@ export async function startFakeInstagram(): Promise<FakeInstagram> {
     const shortcode = segments.at(-1) ?? '';
 
     if (section === 'p' || section === 'reel')
-      SCENARIOS[getScenarioName(shortcode)]({ section, shortcode, response });
+      SCENARIOS[getScenarioName(shortcode)]({ section, shortcode, response, content: posts.get(shortcode) });
     else if (section === 'share')
       response.writeHead(302, { location: `/reel/Shared${shortcode}/?igsh=tracker` }).end();
     else if (section === 'image') void sendImage(response, shortcode);
@@ -65,6 +68,7 @@ export async function startFakeInstagram(): Promise<FakeInstagram> {
     agent: new LoopbackAgent((server.address() as AddressInfo).port),
     requests,
     scenarios,
+    posts,
     stop: () => server.close().closeAllConnections(),
   };
 }

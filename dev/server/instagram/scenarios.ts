@@ -1,6 +1,13 @@
 import type { ServerResponse } from 'node:http';
 
+export interface PostContent {
+  author: string;
+  caption: string;
+}
+
 export interface PostRequest {
+  /** By default it is invented from the shortcode. */
+  content?: PostContent;
   shortcode: string;
   section: 'p' | 'reel';
   response: ServerResponse;
@@ -33,9 +40,10 @@ function buildHead(tags: Tags): string {
   return `<!DOCTYPE html><html><head><title>Instagram</title>${elements.join('')}</head><body>`;
 }
 
-function buildPostTags({ shortcode, section }: PostRequest): Tags {
-  const author = pickByShortcode(AUTHORS, shortcode);
-  const caption = `${pickByShortcode(CAPTIONS, shortcode)}\n\nWith the best crew. #madewithfriends`;
+function buildPostTags({ shortcode, section, content }: PostRequest): Tags {
+  const author = content?.author ?? pickByShortcode(AUTHORS, shortcode);
+  const caption =
+    content?.caption ?? `${pickByShortcode(CAPTIONS, shortcode)}\n\nWith the best crew. #madewithfriends`;
   return {
     'og:type': 'article',
     'og:title': `Sample Studio on Instagram: "${caption}"`,
@@ -92,6 +100,7 @@ export const SCENARIOS = {
     'og:url': `${ORIGIN}/private.sample/`,
     'og:image': `${IMAGE_ORIGIN}/image/avatar`,
   }),
+  privateRedirect: sendRedirect('/private.sample/'),
   notFound: sendStatus(404),
   gone: sendStatus(410),
   forbidden: sendStatus(403),

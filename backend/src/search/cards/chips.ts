@@ -1,5 +1,5 @@
 import { formatRateRange } from '@crewfolk/contract/rates';
-import type { QueryChip, TextRange } from '@crewfolk/contract/search';
+import type { QueryChip } from '@crewfolk/contract/search';
 import { formatPlaces } from '../plan/rings';
 import type { Located } from '../text/tokens';
 import type { ParsedQuery } from '../understanding/query';

@@ -6,7 +6,7 @@ import { parseHashtag } from '../lexicon/compoundHashtags';
 import { craftIndex, listImpliedCraftIds, listQualifierWords, type Craft } from '../lexicon/crafts';
 import { findGenreId } from '../lexicon/genres';
 import { listAllSpellings } from '../plan/keywordLevels';
-import { listNamedHandles } from '../plan/references';
+import { listLinkedHandles, listNamedHandles } from '../plan/references';
 import { removeHandleSeparators } from '../terms';
 import {
   coversIndex,
@@ -26,10 +26,8 @@ function listRanges(tokens: Token[]): TextRange[] {
 
 /** Returns a function that lists which of a card's handles and city `query` matched. */
 function createFieldMatcher(query: ParsedQuery): (person: PublicProfile) => MatchedField[] {
-  const { text, links, typedHandle, places } = query;
-  const linkedHandles = links.map((link) =>
-    'handle' in link ? link.handle : 'pathHandle' in link && link.pathHandle,
-  );
+  const { text, typedHandle, places } = query;
+  const linkedHandles = listLinkedHandles(query);
   const namedHandles = listNamedHandles(query);
   const prefixes = typedHandle ? [typedHandle] : [];
   const joinedHandles = [...prefixes, text.toLowerCase()].map(removeHandleSeparators);

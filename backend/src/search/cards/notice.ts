@@ -1,6 +1,6 @@
 // What a search says besides its results.
-import type { Link } from '@crewfolk/contract/instagram/links';
-import type { SearchNotice } from '@crewfolk/contract/search';
+import type { PersonResult, SearchNotice } from '@crewfolk/contract/search';
+import { listLinkedHandles, listNamedHandles } from '../plan/references';
 import type { ReferenceLookup } from '../referenceLookup';
 import { isStopWord } from '../text/tokens';
 import type { ParsedQuery } from '../understanding/query';
@@ -28,17 +28,21 @@ export function describeMissingCity({ nearMe, places }: ParsedQuery): Partial<Se
   };
 }
 
-function getUnmatchedLinkMessage(link: Link): string {
-  switch (link.type) {
-    case 'share':
-      return "That share link doesn't say which post it is. Open it in a browser and paste the post's full link.";
-    case 'post':
-      return "Nobody on Crewfolk shows that post yet. Try its author's @handle.";
-    case 'profile':
-      return `Nobody on Crewfolk lists @${link.handle} yet. Try their name.`;
-    default:
-      return "That link doesn't lead to anyone here. Paste a profile, post or reel link.";
-  }
+function describeUnavailablePost({ post }: ParsedQuery): Partial<SearchNotice> {
+  if (post?.status !== 'unavailable') return {};
+  const cause =
+    post.failure === 'gone'
+      ? 'That post is private or deleted.'
+      : "We can't see who made that post right now.";
+  return { message: `${cause} Paste its caption or an @handle to find the people in it.` };
+}
+
+function describeDisputedHandles(query: ParsedQuery, people: PersonResult[]): Partial<SearchNotice>[] {
+  const countClaimants = (handle: string): number =>
+    new Set(people.filter(({ instagramHandle }) => instagramHandle === handle).map(({ id }) => id)).size;
+  return [...new Set([...listLinkedHandles(query), ...listNamedHandles(query), query.text.toLowerCase()])]
+    .filter((handle) => countClaimants(handle) > 1)
+    .map((handle) => ({ message: `Several members list @${handle}, and none has confirmed it.` }));
 }
 
 function describeFilteredPeople({ filteredPeople }: ReferenceLookup): Partial<SearchNotice> {
@@ -63,8 +67,10 @@ function describeUnlistedHandles(
 }
 
 /** Advice for a query without results, where "try fewer words" would be wrong. */
-function describeEmptyResult({ links: [link], hashtags, words }: ParsedQuery): Partial<SearchNotice> {
-  if (link) return { message: getUnmatchedLinkMessage(link) };
+function describeEmptyResult({ links, post, hashtags, words }: ParsedQuery): Partial<SearchNotice> {
+  if (post) return {};
+  if (links.length > 0)
+    return { message: "That link doesn't lead to anyone here. Paste a profile, post or reel link." };
   const hasOnlyStopWords = hashtags.length === 0 && words.length > 0 && words.every(isStopWord);
   return hasOnlyStopWords ? { message: 'Who do you need? Add a craft, a city, a name or a #hashtag.' } : {};
 }
@@ -72,11 +78,15 @@ function describeEmptyResult({ links: [link], hashtags, words }: ParsedQuery): P
 export function describePeopleSearch(
   query: ParsedQuery,
   lookup: ReferenceLookup,
-  hasResults: boolean,
+  people: PersonResult[],
 ): SearchNotice {
+  const hasResults = people.length > 0;
   const notice = mergeNotices([
+    describeUnavailablePost(query),
     describeFilteredPeople(lookup),
-    describeUnlistedHandles(lookup, hasResults),
+    ...describeDisputedHandles(query, people),
+    // A post's unlisted handles follow its results as a list.
+    query.post && hasResults ? {} : describeUnlistedHandles(lookup, hasResults),
     describeMissingCity(query),
   ]);
   return hasResults || notice.message ? notice : mergeNotices([describeEmptyResult(query)]);

@@ -1,8 +1,7 @@
 import type { UserContext } from '../../core/context';
 import type { Step } from '../plan/steps';
 import { rankProfiles, START_RANK, type Rank } from '../postings/ranking';
-import type { Highlighter } from './highlights';
-import { loadResultCards, type ResultCard } from './resultCards';
+import { loadResultCards, type CardEmphasis, type ResultCard } from './resultCards';
 
 export interface RankedPerson {
   rank: Rank;
@@ -28,7 +27,7 @@ export class PeopleLoader {
 
   constructor(
     private readonly context: UserContext,
-    private readonly highlightPerson: Highlighter,
+    private readonly emphasis: CardEmphasis,
   ) {}
 
   /** Returns, for each request, its first `limit` people whom the viewer may find. */
@@ -60,7 +59,7 @@ export class PeopleLoader {
     const profileNumbers = [...new Set(ranks.map(({ profileNumber }) => profileNumber))].filter(
       (profileNumber) => !this.cards.has(profileNumber),
     );
-    const cards = await loadResultCards(this.context, profileNumbers, this.highlightPerson);
+    const cards = await loadResultCards(this.context, profileNumbers, this.emphasis);
     for (const profileNumber of profileNumbers)
       this.cards.set(profileNumber, cards.get(profileNumber) ?? null);
   }

@@ -13,6 +13,7 @@ import { ANALYSER_VERSION, type SearchIndex } from './reindex';
 type ProfileText = Pick<PublicProfile, 'displayName' | 'bio' | 'disciplines' | 'hashtags' | 'city'>;
 
 export interface IndexedProfile extends ProfileText, Pick<PublicProfile, 'handle' | 'instagramHandle'> {
+  isInstagramConfirmed?: boolean;
   postKeys: string[];
 }
 
@@ -72,6 +73,7 @@ export function listProfileTerms(profile: IndexedProfile): string[] {
     ...buildTerms('instagramPost', postKeys),
   ];
   if (instagramHandle || postKeys.length > 0) terms.push(buildTerm('flag', 'instagram'));
+  if (profile.isInstagramConfirmed) terms.push(buildTerm('flag', 'confirmed'));
   return [...new Set(terms)];
 }
 
@@ -80,18 +82,25 @@ export async function indexProfile(tx: Transaction, userId: string): Promise<voi
   const profile = await queryRow<IndexedProfile>(
     tx,
     `SELECT handle, display_name AS "displayName", bio, disciplines, hashtags, city,
-       instagram_handle AS "instagramHandle",
+       instagram_handle AS "instagramHandle", instagram_confirmed_at IS NOT NULL AS "isInstagramConfirmed",
        ARRAY(SELECT post_key FROM work_samples WHERE user_id = $1 AND post_key IS NOT NULL) AS "postKeys"
      FROM users WHERE id = $1`,
     [userId],
   );
   await executeSql(
     tx,
-    `WITH renamed AS (UPDATE users SET search_name = $3 WHERE id = $1 AND search_name <> $3)
+    `WITH updated AS (
+       UPDATE users SET search_name = $3, craft_ids = $5 WHERE id = $1 AND (search_name, craft_ids) <> ($3, $5))
      INSERT INTO profile_terms (profile_number, terms, analyser_version)
      SELECT profile_number, array_to_tsvector($2), $4 FROM users WHERE id = $1
      ON CONFLICT (profile_number) DO UPDATE SET terms = excluded.terms, analyser_version = $4`,
-    [userId, listProfileTerms(profile), buildSearchName(profile), ANALYSER_VERSION],
+    [
+      userId,
+      listProfileTerms(profile),
+      buildSearchName(profile),
+      ANALYSER_VERSION,
+      listOwnCrafts(profile).map(({ id }) => id),
+    ],
   );
 }
 

@@ -32,6 +32,8 @@ const NEIGHBOURING_DISCIPLINES: Discipline[][] = [
   ['filmmaker', 'photographer'],
 ];
 
+export const CRAFT_IDS = craftTable.map(({ id }) => id);
+
 const CRAFTS_BY_ID = new Map<string | undefined, Craft>(craftTable.map((craft) => [craft.id, craft]));
 
 // Broad crafts come first, so "photo" completes to Photographer rather than to a speciality.

@@ -5,7 +5,7 @@ import { getConsonantKey, getPhoneticKey } from '../text/phonetics';
 import { isStopWord } from '../text/tokens';
 import type { ParsedQuery } from '../understanding/query';
 import { refineByHome } from './description';
-import { matchHandle } from './references';
+import { planHandle } from './references';
 import { buildSteps, type Step } from './steps';
 
 const MAX_NAME_WORD_COUNT = 4;
@@ -69,7 +69,7 @@ export function addNameSteps(query: ParsedQuery, descriptionSteps: Step[]): Step
 
   const bareHandles = /^[a-z]+$/i.test(text) ? [text.toLowerCase()] : [];
   const exactSteps = [
-    ...buildSteps(bareHandles.map(matchHandle), { isExact: true }),
+    ...bareHandles.flatMap((handle) => planHandle(handle)),
     ...refineByHome(query, [...buildSteps([matchName(words)]), ...planNameWithCraft(query)]),
   ];
   if (isFullyRecognized) return [...exactSteps, ...descriptionSteps];

@@ -17,6 +17,8 @@ export interface References {
 const HASHTAG_PATTERN = new RegExp(`#(?!\\d{1,2}(?!${HASHTAG_CHARACTER}))${HASHTAG_CHARACTER}+`, 'gu');
 // A handle typed without "@" is recognizable by its dots, underscores or digits.
 const BARE_HANDLE_PATTERN = /^(?=.*(?:[\d_]|\.\w))[\w.]{1,30}$/;
+// A member's link, which ends in /@handle, counts as that handle.
+const PROFILE_LINK_HANDLE = /(?<=\/)@[\w.]+/;
 const MAX_HANDLE_COUNT = 60;
 // Anything longer cannot exist, and must stay under PostgreSQL's limit for a term.
 const MAX_REFERENCE_LENGTH = 100;
@@ -53,8 +55,9 @@ export function extractReferences(text: string): References {
   const links = foundLinks.filter((link) => link.type !== 'not_instagram');
   // Without a scheme, a foreign "link" may be prose such as "dop.editor/colourist".
   const unlinkedText = foundLinks
-    .filter((link) => link.type !== 'not_instagram' || link.source.includes('://'))
-    .reduce((rest, { source }) => rest.replace(source, ' '.repeat(source.length)), text);
+    .filter((link) => link.type !== 'not_instagram' || /:\/\/|\/@/.test(link.source))
+    .flatMap(({ type, source }) => (type === 'not_instagram' ? source.split(PROFILE_LINK_HANDLE) : [source]))
+    .reduce((rest, part) => rest.replace(part, ' '.repeat(part.length)), text);
 
   const handles = findHandles(unlinkedText);
   // Text around a pasted Instagram link is a caption or a greeting, so only its @handles count.

@@ -1,3 +1,4 @@
+import type { LinkedPost } from '@crewfolk/contract/instagram';
 import type { Link } from '@crewfolk/contract/instagram/links';
 import type { RateRange } from '@crewfolk/contract/rates';
 import type { TextRange } from '@crewfolk/contract/search';
@@ -17,6 +18,8 @@ export interface ParsedQuery extends Description {
   /** The normalized query; every offset refers to it. */
   text: string;
   links: Link[];
+  /** What is known of the first post among `links`. */
+  post?: LinkedPost;
   hashtags: Located<string>[];
   handles: Located<string>[];
   /** The handle, with or without "@", that was typed rather than pasted, and so may be unfinished or misspelt. */

@@ -1,0 +1,55 @@
+import { blockRoutes, followRoutes } from '@crewfolk/contract/connections';
+import { searchRoutes } from '@crewfolk/contract/search';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { pastePosts } from '../support/samples';
+import { setUpServer } from '../support/testServer';
+
+const server = setUpServer();
+const getStart = (user) => user.call(searchRoutes.getStart);
+
+test('the first member is offered nobody and no example', async () => {
+  expect(await getStart(await server.createUser())).toMatchObject({ items: [], examples: [] });
+});
+
+describe('with members', () => {
+  let viewer;
+  let neighbour;
+
+  beforeAll(async () => {
+    viewer = await server.createUser({ city: 'Thane' });
+    neighbour = await server.createUser({
+      city: 'Mulund',
+      disciplines: ['filmmaker'],
+      bio: 'DOP for music videos',
+    });
+    await server.createUser({ city: 'Kolkata' });
+    await pastePosts(neighbour, ['notFound_1', 'notFound_2', 'notFound_3', 'notFound_4']);
+    await viewer.call(followRoutes.follow, { id: neighbour.id });
+  });
+
+  test('only those nearby are suggested', async () => {
+    expect(await getStart(viewer)).toMatchObject({ nearbyCity: 'Thane', items: [{ id: neighbour.id }] });
+  });
+
+  test('a card names the craft and counts plain tiles as work', async () => {
+    expect((await getStart(viewer)).items[0]).toMatchObject({
+      craft: { label: 'Cinematographer' },
+      samples: Array(3).fill({ type: 'post', imageUrl: null }),
+      sampleCount: 4,
+    });
+  });
+
+  test('an example finds the member that it came from', async () => {
+    const [q] = (await getStart(viewer)).examples;
+    expect((await viewer.call(searchRoutes.searchPeople, { q })).items[0].id).toBe(neighbour.id);
+  });
+
+  test('new work comes from followed people', async () => {
+    expect((await getStart(viewer)).newWork).toMatchObject([{ person: { id: neighbour.id } }]);
+  });
+
+  test('a block removes the member from every part', async () => {
+    await neighbour.call(blockRoutes.block, { id: viewer.id });
+    expect(JSON.stringify(await getStart(viewer))).not.toContain(neighbour.id);
+  });
+});
