@@ -15,6 +15,9 @@ const crashlyticsPlugins: ExpoConfig['plugins'] = [
   '@react-native-firebase/crashlytics',
 ];
 
+// The server renders `/@handle`, and its association files let the app open those links.
+const linkHosts = API_URL?.startsWith('https://') ? [new URL(API_URL).hostname] : [];
+
 const config: ExpoConfig = {
   name: 'Crewfolk',
   slug: 'crewfolk',
@@ -25,7 +28,11 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   updates: { enabled: false },
-  ios: { bundleIdentifier: APP_ID, googleServicesFile: GOOGLE_SERVICES_PLIST },
+  ios: {
+    bundleIdentifier: APP_ID,
+    googleServicesFile: GOOGLE_SERVICES_PLIST,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+  },
   android: {
     package: APP_ID,
     googleServicesFile: GOOGLE_SERVICES_JSON,
@@ -33,11 +40,24 @@ const config: ExpoConfig = {
     allowBackup: false,
     // expo-image-picker and Expo's template declare these; the app uses neither.
     blockedPermissions: ['android.permission.CAMERA', 'android.permission.SYSTEM_ALERT_WINDOW'],
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, pathPrefix: '/@' },
+    })),
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#6D28D9' },
   },
   plugins: [
     'expo-font',
     'expo-video',
+    [
+      'expo-sharing',
+      {
+        ios: { enabled: true, activationRule: { supportsText: true, supportsWebUrlWithMaxCount: 1 } },
+        android: { enabled: true, singleShareMimeTypes: ['text/plain'] },
+      },
+    ],
     [
       'expo-build-properties',
       {

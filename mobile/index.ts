@@ -1,6 +1,7 @@
 import { createApp } from '@/App';
 import { deviceServices } from '@/services/deviceServices';
 import { redactError } from '@/services/redactError';
+import { subscribeToShares } from '@/services/shareInbox';
 import { compressVideo } from '@/services/videoCompressor';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
@@ -19,4 +20,6 @@ function reportError(error: unknown): void {
   else console.error(redactError(error));
 }
 
-registerRootComponent(createApp({ ...deviceServices, apiUrl, reportError, compressVideo }));
+registerRootComponent(
+  createApp({ ...deviceServices, apiUrl, reportError, compressVideo, subscribeToShares }),
+);

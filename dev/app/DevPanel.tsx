@@ -1,6 +1,7 @@
 import { callApi } from '@/api/client';
 import { signOut, startSession } from '@/queries/session/session';
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
 import { ListRow } from '@/components/ListRow';
 import { runAction } from '@/store/toastStore';
@@ -10,7 +11,8 @@ import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/layout';
 import { QueryClient, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { devRoutes, type DevStatus } from '../devRoutes';
+import { DEMO_REEL_URL, devRoutes, type DevStatus } from '../devRoutes';
+import { playShare } from './shareStandIn';
 
 const PANEL_WIDTH = 280;
 const POLL_INTERVAL_MS = 1000;
@@ -52,6 +54,12 @@ function SidePanel({ accounts, latestCode, instagram }: DevStatus): ReactNode {
       <AppText variant="detail" color="secondary">
         {INSTAGRAM_LABELS[instagram]}
       </AppText>
+      <Button
+        variant="tonal"
+        icon="share-outline"
+        label="Play a share from Instagram"
+        onPress={() => playShare(`${DEMO_REEL_URL}?igsh=demo`)}
+      />
     </View>
   );
 }

@@ -16,6 +16,7 @@ export const browserServices: PlatformServices = {
   fileStore: browserFileStore,
   requestPhotoAccess: () => Promise.resolve(localStorage.getItem('dev:photoAccess') !== 'denied'),
   openSettings: () => Promise.resolve(showToast('On a phone, this opens the system settings.')),
+  shareText: (text) => Promise.resolve(showToast(`On a phone, this shares: ${text}`)),
   createFormPart: async ({ uri, name, mime }) =>
     new File([await (await fetch(uri)).blob()], name, { type: mime }),
   extractFirstFrame: extractFrameWithCanvas,

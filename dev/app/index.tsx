@@ -8,6 +8,7 @@ import { browserServices } from './browserServices';
 import { DevPanel } from './DevPanel';
 import { observeDocument } from './documentObserver';
 import { localPushService } from './localPushService';
+import { subscribeToPlayedShares } from './shareStandIn';
 import { rejectCompression } from './videoStandIns';
 
 const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '4000';
@@ -24,6 +25,7 @@ const App = createApp({
   apiUrl: getApiUrl(),
   compressVideo: rejectCompression,
   push: localPushService,
+  subscribeToShares: subscribeToPlayedShares,
   reportError: (error) => console.error('Reported error:', error),
 });
 

@@ -19,6 +19,7 @@ import './queries';
 import { CurrentUserContext } from './queries/session/currentUser';
 import { setServices, type Services } from './services/services';
 import { SessionGate } from './SessionGate';
+import { trackIncomingContent } from './store/incomingStore';
 import { useSessionStore } from './store/sessionStore';
 import { useColors } from './theme/colors';
 import { MAX_CONTENT_WIDTH } from './theme/layout';
@@ -59,6 +60,7 @@ function App(): ReactNode {
 export function createApp(services: Services): ComponentType {
   setServices(services);
   trackDeviceState();
+  trackIncomingContent().catch(services.reportError);
   SplashScreen.preventAutoHideAsync().catch(services.reportError);
   return App;
 }

@@ -10,6 +10,7 @@ import { usePushNotifications } from './queries/push';
 import { ChatsScreen } from './screens/Chat/ChatsScreen';
 import { EventsScreen } from './screens/Events/EventsScreen';
 import { GroupsScreen } from './screens/Groups/GroupsScreen';
+import { useIncomingContent } from './screens/Instagram/useIncomingContent';
 import { MarketplaceScreen } from './screens/Marketplace/MarketplaceScreen';
 import { showNotification } from './screens/Notifications/showNotification';
 import { SearchScreen } from './screens/Search/SearchScreen';
@@ -33,6 +34,7 @@ export function TabNavigator(): ReactNode {
   const unreadCount = useUnreadMessageCount({}).data?.count;
   const unreadBadge = unreadCount ? formatBadgeCount(unreadCount) : undefined;
   usePushNotifications(showNotification);
+  useIncomingContent();
 
   return (
     <Tab.Navigator

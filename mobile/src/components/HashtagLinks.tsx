@@ -1,5 +1,5 @@
-import { searchHashtag } from '@/navigation/actions';
-import { SPACING } from '@/theme/layout';
+import { searchPeople } from '@/navigation/actions';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
@@ -10,24 +10,18 @@ interface Props {
   /** Shown in bold. */
   matchedHashtags?: string[];
   isCentered?: boolean;
-  /** Truncates the later hashtags rather than wrapping. */
+  /** Fills the rest of a row, and hides the hashtags that do not fit it. */
   isSingleLine?: boolean;
 }
-
-// Two hashtags of this length fit on one line of the narrowest card.
-const MAX_UNTRUNCATED_LENGTH = 12;
 
 export function HashtagLinks({ hashtags, matchedHashtags = [], isCentered, isSingleLine }: Props): ReactNode {
   if (hashtags.length === 0) return null;
   return (
-    <View style={[styles.row, isCentered && styles.centered, !isSingleLine && styles.wrapping]}>
-      {hashtags.map((hashtag, index) => (
-        <Touchable
-          key={hashtag}
-          role="link"
-          onPress={() => searchHashtag(hashtag)}
-          style={[styles.link, (index > 1 || hashtag.length > MAX_UNTRUNCATED_LENGTH) && styles.shrinking]}
-        >
+    <View
+      style={[styles.row, isCentered && styles.centered, isSingleLine ? styles.singleLine : styles.wrapping]}
+    >
+      {hashtags.map((hashtag) => (
+        <Touchable key={hashtag} role="link" onPress={() => searchPeople(`#${hashtag}`)} style={styles.link}>
           <AppText
             variant={matchedHashtags.includes(hashtag) ? 'detailBold' : 'detail'}
             color="accent"
@@ -42,10 +36,10 @@ export function HashtagLinks({ hashtags, matchedHashtags = [], isCentered, isSin
 }
 
 const styles = StyleSheet.create({
-  // The touch targets are taller than the text, and extend into the gaps above and below.
-  row: { flexDirection: 'row', columnGap: SPACING.sm, marginVertical: -12, overflow: 'hidden' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   centered: { justifyContent: 'center' },
-  wrapping: { flexWrap: 'wrap' },
+  // The touch targets are taller than the text, and extend into the gaps above and below.
+  wrapping: { marginVertical: -12 },
+  singleLine: { flex: 1, minWidth: 100, height: MIN_TOUCH_SIZE, overflow: 'hidden' },
   link: { maxWidth: '100%' },
-  shrinking: { flexShrink: 1 },
 });

@@ -24,6 +24,8 @@ type ListProps<Item> = Pick<
 interface Props<Item> extends ListProps<Item> {
   query: PagedQuery<Item>;
   emptyState: EmptyStateProps;
+  /** Shown after the last page. */
+  trailingContent?: ReactNode;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -35,6 +37,7 @@ function Separator(): ReactNode {
 export function PagedList<Item extends { id: string }>({
   query,
   emptyState,
+  trailingContent,
   renderItem,
   ...listProps
 }: Props<Item>): ReactNode {
@@ -56,6 +59,7 @@ export function PagedList<Item extends { id: string }>({
 
   const footer = (
     <View style={styles.footer}>
+      {!hasNextPage && trailingContent}
       {isFetchingNextPage && <ActivityIndicator aria-label="Loading more" color={colors.accent} />}
       {isFetchNextPageError && (
         <Button variant="text" label="Couldn't load more. Retry" onPress={loadNextPage} />
@@ -93,5 +97,5 @@ export function PagedList<Item extends { id: string }>({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.md, paddingTop: 12 },
   separator: { height: 10 },
-  footer: { minHeight: 72, justifyContent: 'center' },
+  footer: { minHeight: 72, justifyContent: 'center', paddingBottom: SPACING.md },
 });

@@ -1,6 +1,8 @@
 import type { Timestamp } from '@crewfolk/contract/dates';
 import { DISCIPLINE_LABELS } from '@crewfolk/contract/disciplines';
 import type { PersonSummary } from '@crewfolk/contract/people';
+import { INSTAGRAM_SEARCH_LABEL } from '@crewfolk/contract/search';
+import { collapseWhitespace } from '@crewfolk/contract/text';
 import {
   differenceInDays,
   differenceInHours,
@@ -47,4 +49,28 @@ export function formatElapsedTime(timestamp: Timestamp): string {
   if (hours < 1) return `${minutes}m`;
   if (days < 1) return `${hours}h`;
   return days < 7 ? `${days}d` : formatShortDate(timestamp);
+}
+
+/** For example "Just now", "5m ago", then a date. */
+export function formatTimeAgo(timestamp: Timestamp): string {
+  const elapsedTime = formatElapsedTime(timestamp);
+  if (elapsedTime === 'now') return 'Just now';
+  return elapsedTime === formatShortDate(timestamp) ? elapsedTime : `${elapsedTime} ago`;
+}
+
+/** An address without its scheme, "www." and final slash. */
+export function formatLink(url: string): string {
+  return url.replace(/^https?:\/\/(www\.)?|\/$/g, '');
+}
+
+/** Follows "Found you": for example "under Drummer · Pune" or "through Instagram". */
+export function formatSearchLabel(label: string): string {
+  return label === INSTAGRAM_SEARCH_LABEL ? `through ${label}` : `under ${label}`;
+}
+
+const MAX_LINE_COUNT = 6;
+
+/** Joins the lines of a short text that has too many, which would otherwise stretch its card. */
+export function limitLineCount(text: string): string {
+  return text.split(/[\n\v\f\u0085\u2028\u2029]/).length > MAX_LINE_COUNT ? collapseWhitespace(text) : text;
 }

@@ -1,33 +1,46 @@
-import type { SampleKind, WorkSample } from '@crewfolk/contract/samples';
+import type { InstagramPreview, PreviewFailure } from '@crewfolk/contract/instagram';
+import { getSampleKindLabel, getSampleTitle, getSampleType } from '@crewfolk/contract/sampleLabels';
+import type { CardSample, SampleType, WorkSample } from '@crewfolk/contract/samples';
 import type { IconName } from './iconName';
 import { getPlayback, type MediaItem } from './media';
 
-/** What the sample is, for example "Instagram reel". */
-export function getSampleType({ kind, preview, file }: WorkSample): { label: string; icon: IconName } {
-  if (preview) return { label: `Instagram ${preview.kind}`, icon: 'logo-instagram' };
-  if (kind === 'image') return { label: 'Picture', icon: 'image-outline' };
-  if (kind === 'video') return { label: 'Video', icon: 'play-circle-outline' };
-  return file?.mime.startsWith('audio/')
-    ? { label: 'Audio', icon: 'musical-notes-outline' }
-    : { label: 'PDF', icon: 'document-text-outline' };
+export const SAMPLE_TYPE_ICONS: Record<SampleType, IconName> = {
+  image: 'image-outline',
+  video: 'play',
+  audio: 'musical-notes',
+  file: 'document-text-outline',
+  post: 'logo-instagram',
+  reel: 'logo-instagram',
+};
+
+export const PREVIEW_FAILURE_TEXTS: Record<PreviewFailure, string> = {
+  gone: 'This post is private or deleted.',
+  refused: "Instagram didn't share a preview.",
+  paused: 'Previews are paused at the moment.',
+};
+
+export function getSampleName(sample: WorkSample): string {
+  return getSampleTitle(sample) ?? getSampleKindLabel(sample);
 }
 
-/** Returns `Thumbnail`'s props. A reel gets the play badge. */
-export function getThumbnailProps({ kind, preview, thumbnailUrl, image }: WorkSample): {
-  kind: SampleKind;
-  url: string | null;
-  thumbHash?: string;
-} {
-  return { kind: preview?.kind === 'reel' ? 'video' : kind, url: thumbnailUrl, thumbHash: image?.thumbHash };
+export function convertToTile(sample: WorkSample): CardSample {
+  const { id, thumbnailUrl, image } = sample;
+  return {
+    id,
+    type: getSampleType(sample),
+    title: getSampleTitle(sample),
+    imageUrl: thumbnailUrl,
+    thumbHash: image?.thumbHash ?? null,
+  };
 }
 
-export function getSampleTitle(sample: WorkSample): string {
-  const fileName = sample.kind === 'file' ? sample.file?.name : null;
-  return sample.caption ?? sample.preview?.caption ?? fileName ?? getSampleType(sample).label;
+/** An Instagram link that has neither a preview picture nor a cover, and is not about to get one. */
+export function isPlainLink({ preview, imageUrl }: WorkSample): boolean {
+  return preview !== null && preview.status !== 'pending' && !imageUrl;
 }
 
 /** Names who posted it, which may be a client and not the sample's owner. */
-export function getSampleCredit({ preview }: WorkSample): string | null {
+export function getPostCredit(preview: InstagramPreview | null): string | null {
   if (!preview?.authorHandle) return null;
   return `${preview.kind === 'reel' ? 'Reel' : 'Post'} by @${preview.authorHandle}`;
 }
@@ -35,5 +48,11 @@ export function getSampleCredit({ preview }: WorkSample): string | null {
 export function getSampleMedia(sample: WorkSample): MediaItem {
   const { url, file, imageUrl, image } = sample;
   const playback = file && getPlayback(url, file.mime);
-  return { title: getSampleTitle(sample), icon: getSampleType(sample).icon, imageUrl, image, playback };
+  return {
+    title: getSampleName(sample),
+    icon: SAMPLE_TYPE_ICONS[getSampleType(sample)],
+    imageUrl,
+    image,
+    playback,
+  };
 }

@@ -1,6 +1,6 @@
 // Navigation for code that runs outside a screen, such as dialogs, toasts and recycled list rows.
 import { submitSearch } from '@/queries/search';
-import { setSearchFilters } from '@/store/searchStore';
+import { setSearchFilters, setSearchTab } from '@/store/searchStore';
 import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
 import type { StackParams } from './types';
 
@@ -12,6 +12,15 @@ export function goBack(): void {
 
 export function openProfile(userId: string, searchQuery?: string): void {
   navigationRef.navigate('Profile', { userId, searchQuery });
+}
+
+export function openViewer(params: StackParams['SampleViewer']): void {
+  navigationRef.navigate('SampleViewer', params);
+}
+
+/** Shows who is behind a post's link or an @handle. */
+export function openLookup(q: string): void {
+  navigationRef.navigate('Lookup', { q });
 }
 
 export function openThread(threadId: string): void {
@@ -26,8 +35,10 @@ export function openSearch(): void {
   navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Search' }));
 }
 
-export function searchHashtag(hashtag: string): void {
+/** Opens Search with `text` alone. */
+export function searchPeople(text: string): void {
   setSearchFilters({});
-  submitSearch(`#${hashtag}`);
+  setSearchTab('people');
+  submitSearch(text);
   openSearch();
 }

@@ -13,6 +13,8 @@ export const useProfile = profiles.defineQuery(profileRoutes.getProfile, {
   onResponse: (profile, requestedAt) => storeRelationships([profile], requestedAt),
 });
 
+export const useHandleOwner = profiles.defineQuery(profileRoutes.resolveHandle, { discardsUnusedData: true });
+
 export function useOwnProfile(): UseQueryResult<Profile> {
   return useProfile({ id: useCurrentUser().id });
 }

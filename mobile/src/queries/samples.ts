@@ -1,5 +1,6 @@
 import { getQueryKey, updateCachedData, type Rollback } from '@/api/queryClient';
 import { uploadFile, uploadPoster } from '@/api/upload';
+import type { LocalFile } from '@/services/services';
 import { useSessionStore } from '@/store/sessionStore';
 import type { UploadTarget } from '@/store/uploadStore';
 import { profileRoutes, type Profile } from '@crewfolk/contract/profiles';
@@ -47,3 +48,20 @@ export const SAMPLE_UPLOAD_TARGET: UploadTarget = {
     return () => addUploadedSample({ url, coverUrl });
   },
 };
+
+export const COVERS_UPLOAD_SCOPE = 'covers';
+
+/** The target whose files become the covers of `sampleIds`, in order. */
+export function createCoversTarget(sampleIds: string[]): UploadTarget {
+  const files: LocalFile[] = [];
+  return {
+    scope: COVERS_UPLOAD_SCOPE,
+    async transfer(file, task) {
+      // A retry passes the same file, which keeps its sample.
+      if (!files.includes(file)) files.push(file);
+      const id = sampleIds[files.indexOf(file)];
+      const { url } = await uploadFile(file, task);
+      return async () => id && updateSample({ id, coverUrl: url });
+    },
+  };
+}

@@ -3,17 +3,32 @@ import { Resource } from '@/api/resource';
 import { saveRecentQuery, setSearchText, useSearchStore } from '@/store/searchStore';
 import { eventRoutes } from '@crewfolk/contract/events';
 import { listingRoutes } from '@crewfolk/contract/marketplace';
-import { searchRoutes, shortenSearchText } from '@crewfolk/contract/search';
-import { storePageRelationships } from './connections/relationships';
+import { searchRoutes, shortenSearchText, type PeoplePage } from '@crewfolk/contract/search';
+import { storePageRelationships, storeRelationships } from './connections/relationships';
 
 const search = new Resource();
+
+const isPostPending = ({ post }: PeoplePage): boolean => post?.status === 'pending';
 
 // Results keep their order while the user opens them one by one. Their relationships are live.
 export const usePeopleSearch = search.definePagedQuery(searchRoutes.searchPeople, {
   refetchesOnFocus: false,
   keepsPreviousData: true,
   discardsUnusedData: true,
+  isIncomplete: isPostPending,
   onResponse: storePageRelationships,
+});
+
+/** `q` is a post's link. */
+export const usePostMembers = search.definePagedQuery(searchRoutes.searchPeople, {
+  refetchesOnFocus: false,
+  isIncomplete: isPostPending,
+  onResponse: storePageRelationships,
+});
+
+export const useSearchStart = search.defineQuery(searchRoutes.getStart, {
+  onResponse: ({ items, newWork }, requestedAt) =>
+    storeRelationships([...items, ...newWork.map(({ person }) => person)], requestedAt),
 });
 
 const SUGGESTIONS = { refetchesOnFocus: false, keepsPreviousData: true };

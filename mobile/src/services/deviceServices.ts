@@ -3,6 +3,7 @@ import { requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 import { deviceFileStore } from './fileStore';
+import { Share } from 'react-native';
 import type { PlatformServices, TokenStore } from './services';
 import { IosTimePicker } from './timePickers';
 import { extractFirstFrame } from './videoFrame';
@@ -29,6 +30,7 @@ export const deviceServices: PlatformServices = {
   fileStore: deviceFileStore,
   requestPhotoAccess: async () => (await requestMediaLibraryPermissionsAsync()).granted,
   openSettings,
+  shareText: (message) => Share.share({ message }),
   // React Native streams the file from `uri`; the DOM typings know only Blob.
   createFormPart: ({ uri, name, mime }) => Promise.resolve({ uri, name, type: mime } as unknown as Blob),
   extractFirstFrame,

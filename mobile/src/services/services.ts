@@ -35,6 +35,8 @@ export interface PlatformServices {
   fileStore: FileStore;
   requestPhotoAccess: () => Promise<boolean>;
   openSettings: () => Promise<void>;
+  /** Opens the system's share sheet. */
+  shareText: (text: string) => Promise<unknown>;
   /** Returns the value that this platform's `FormData` takes for a file. */
   createFormPart: (file: LocalFile) => Promise<Blob>;
   /** Resolves with `null` if the device cannot decode the video. */
@@ -57,6 +59,8 @@ export interface Services extends PlatformServices {
   apiUrl: string;
   reportError: (error: unknown) => void;
   compressVideo: VideoCompressor;
+  /** Reports text that another app shares with this one, including the share that launched it. */
+  subscribeToShares: (onShare: (text: string) => void) => void;
   /** Without it, notifications reach only an open app. */
   push?: PushService;
 }

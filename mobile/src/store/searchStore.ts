@@ -70,10 +70,14 @@ export function openCraftSearch(craftQuery: string): void {
   useSearchStore.setState({ crewText });
 }
 
-export function removeRecentQuery(query: string): void {
-  useSearchStore.setState(({ recentQueries }) => ({
-    recentQueries: recentQueries.filter((item) => item !== query),
-  }));
+export function clearRecentQueries(): void {
+  useSearchStore.setState({ recentQueries: [] });
+}
+
+export function endSearch(): void {
+  saveRecentQuery();
+  setSearchText('');
+  setSearchFilters({});
 }
 
 export function setSearchTab(tab: SearchTab): void {

@@ -17,9 +17,15 @@ interface ToastState {
   toast: Toast | null;
   /** These stay, oldest first, until one of their actions is pressed. */
   persistentToasts: Toast[];
+  /** How many focused screens need toasts at the top. */
+  topRequestCount: number;
 }
 
-export const useToastStore = create<ToastState>(() => ({ toast: null, persistentToasts: [] }));
+export const useToastStore = create<ToastState>(() => ({
+  toast: null,
+  persistentToasts: [],
+  topRequestCount: 0,
+}));
 
 registerSessionCleanup(() => useToastStore.setState(useToastStore.getInitialState()));
 

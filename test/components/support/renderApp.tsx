@@ -27,6 +27,7 @@ export function renderApp({ user = currentUser, services } = {}) {
     apiUrl: 'https://api.crewfolk.test',
     tokenStore: { loadToken: async () => user && 'token', saveToken: jest.fn(), deleteToken: jest.fn() },
     reportError: (error) => console.error(error),
+    subscribeToShares: jest.fn(),
     ...services,
   });
   render(<App />);
@@ -34,6 +35,6 @@ export function renderApp({ user = currentUser, services } = {}) {
 
 export async function renderScreen(name, params, options) {
   renderApp(options);
-  await screen.findByText('Say who you need.');
+  await screen.findByRole('searchbox');
   await act(async () => navigationRef.navigate(name, params));
 }

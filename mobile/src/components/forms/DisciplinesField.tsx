@@ -1,3 +1,4 @@
+import { toggleItem } from '@/lib/lists';
 import { DISCIPLINE_LABELS, DISCIPLINES, type Discipline } from '@crewfolk/contract/disciplines';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -26,14 +27,14 @@ export function DisciplineChips({ selected, onToggle }: Props): ReactNode {
 }
 
 /** Bound to the form field `disciplines`. */
-export function DisciplinesField(): ReactNode {
+export function DisciplinesField({ onToggle }: Partial<Pick<Props, 'onToggle'>>): ReactNode {
   const { field, fieldState } = useController<{ disciplines: Discipline[] }, 'disciplines'>({
     name: 'disciplines',
   });
 
   function toggleDiscipline(discipline: Discipline): void {
-    const others = field.value.filter((item) => item !== discipline);
-    field.onChange(field.value.includes(discipline) ? others : [...others, discipline]);
+    field.onChange(toggleItem(field.value, discipline));
+    onToggle?.(discipline);
   }
   return (
     <Field label="Disciplines" error={fieldState.error?.message}>

@@ -11,8 +11,8 @@ import { Touchable } from '../Touchable';
 
 const DURATION_MS = 4500;
 const DURATION_WITH_ACTIONS_MS = 8000;
-// Clears the tab bar, a form's main button and the message composer.
-const BOTTOM_OFFSET = 76;
+// Clears the header, the tab bar and a form's main button.
+const EDGE_OFFSET = 76;
 
 function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): ReactNode {
   const colors = useColors();
@@ -42,7 +42,7 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): Rea
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  const { toast, persistentToasts } = useToastStore();
+  const { toast, persistentToasts, topRequestCount } = useToastStore();
   const [persistentToast] = persistentToasts;
 
   useEffect(() => {
@@ -52,10 +52,15 @@ export function ToastHost(): ReactNode {
   }, [toast]);
 
   if (!toast && !persistentToast) return null;
+  const isAtTop = topRequestCount > 0;
   return (
     <KeyboardStickyView
+      enabled={!isAtTop}
       offset={{ opened: insets.bottom }}
-      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[
+        styles.container,
+        isAtTop ? { top: insets.top + EDGE_OFFSET } : { bottom: insets.bottom + EDGE_OFFSET },
+      ]}
     >
       {toast && <ToastView toast={toast} onHide={hideToast} />}
       {persistentToast && <ToastView toast={persistentToast} onHide={hidePersistentToast} />}

@@ -8,8 +8,8 @@ interface Props {
 }
 
 // A match further in than this would be cut off by the card's line limit.
-const MAX_LEADING_LENGTH = 56;
-const EXCERPT_LEADING_LENGTH = 24;
+const MAX_LEADING_LENGTH = 28;
+const EXCERPT_LEADING_LENGTH = 8;
 
 /** The content of a `Text`, with `ranges` marked. It starts near the first match when that is far in. */
 export function HighlightedText({ text, ranges, renderMatch }: Props): ReactNode {

@@ -4,12 +4,13 @@ import { openThread } from '@/navigation/actions';
 import { saveRequestNote } from '@/queries/connections/actions';
 import { getRelationship, useRelationship } from '@/queries/connections/relationships';
 import { closeDialog } from '@/store/dialogStore';
+import { setPreferences } from '@/store/preferenceStore';
 import { showToast } from '@/store/toastStore';
-import { connectionRoutes, MAX_NOTE_LENGTH } from '@crewfolk/contract/connections';
+import { connectionRoutes } from '@crewfolk/contract/connections';
 import type { RelatedPerson } from '@crewfolk/contract/people';
 import { useState, type ReactNode } from 'react';
-import { FormTextField } from '../forms/TextField';
 import { FormDialog } from '../overlays/FormDialog';
+import { NoteField } from './NoteField';
 
 export function NoteDialog({ person }: { person: RelatedPerson }): ReactNode {
   const { connection, sentNote, threadId } = useRelationship(person) ?? {};
@@ -23,6 +24,7 @@ export function NoteDialog({ person }: { person: RelatedPerson }): ReactNode {
     onSubmit: async ({ note }) => (threadId && note === initialNote) || saveRequestNote(person, note),
     onSuccess(_output, { note }) {
       closeDialog();
+      if (note) setPreferences({ lastNote: note });
       const chatId = getRelationship(person).threadId;
       if (chatId) openThread(chatId);
       else showToast(note ? 'Note added to your request' : 'Your request has no note');
@@ -36,14 +38,7 @@ export function NoteDialog({ person }: { person: RelatedPerson }): ReactNode {
       submitLabel={threadId ? 'Send as a message' : noteLabel}
       onSubmit={submitForm}
     >
-      <FormTextField
-        name="note"
-        label="Note"
-        placeholder="What are you working on, and when?"
-        multiline
-        autoFocus
-        characterLimit={MAX_NOTE_LENGTH}
-      />
+      <NoteField label="Note" autoFocus />
     </FormDialog>
   );
 }

@@ -18,6 +18,8 @@ interface Props {
   /** The search that found them, from which the server explains the request. */
   searchQuery?: string;
   extraButtons?: ButtonProps[];
+  /** `row` fills its width and `inline` does not. `connection` leaves out Follow, and `suggestion` is its quieter form. */
+  layout?: 'row' | 'inline' | 'connection' | 'suggestion';
 }
 
 function runWithHaptic(action: () => Promise<void>): void {
@@ -47,7 +49,6 @@ function listConnectionButtons({ person, searchQuery }: Props, relationship: Rel
       return [
         {
           label: 'Requested',
-          icon: 'time-outline',
           variant: 'tonal',
           onPress: () => showSentRequestMenu(person, relationship),
         },
@@ -83,7 +84,7 @@ function listConnectionButtons({ person, searchQuery }: Props, relationship: Rel
 
 /** Follow and the connection's current action. It alone re-renders when the relationship changes. */
 export function RelationshipButtons(props: Props): ReactNode {
-  const { person, extraButtons = [] } = props;
+  const { person, extraButtons = [], layout = 'row' } = props;
   const relationship = useRelationship(person);
   if (!relationship) {
     return (
@@ -93,10 +94,17 @@ export function RelationshipButtons(props: Props): ReactNode {
     );
   }
 
-  const buttons = [
-    getFollowButton(person, relationship),
-    ...listConnectionButtons(props, relationship),
-    ...extraButtons,
-  ];
-  return <ButtonRow buttons={buttons} />;
+  const connectionButtons = listConnectionButtons(props, relationship);
+  if (layout === 'row' || layout === 'inline') {
+    return (
+      <ButtonRow
+        buttons={[getFollowButton(person, relationship), ...connectionButtons, ...extraButtons]}
+        isCompact={layout === 'inline'}
+      />
+    );
+  }
+  const variant = layout === 'suggestion' ? 'tonal' : undefined;
+  return (
+    <ButtonRow buttons={connectionButtons.map(({ icon, ...button }) => ({ variant, ...button }))} isCompact />
+  );
 }

@@ -1,4 +1,5 @@
 import { getFirstName } from '@/lib/format';
+import { navigationRef, searchPeople } from '@/navigation/actions';
 import { removeFollower, updateConnection } from '@/queries/connections/actions';
 import { openDialog } from '@/store/dialogStore';
 import { runAction } from '@/store/toastStore';
@@ -29,7 +30,11 @@ export function showSentRequestMenu(person: RelatedPerson, { sentNote }: Relatio
   ]);
 }
 
-function confirmBlock(person: PersonSummary): void {
+export function reportPerson(person: PersonSummary): void {
+  showReportDialog({ targetType: 'user', targetId: person.id, author: person });
+}
+
+export function confirmBlock(person: PersonSummary): void {
   showConfirmation({
     title: `Block ${person.displayName}?`,
     message:
@@ -62,6 +67,16 @@ function confirmRemoveFollower(person: RelatedPerson): void {
 
 export function showPersonMenu(person: RelatedPerson, { connection, followsYou }: Relationship): void {
   showMenu(person.displayName, [
+    {
+      label: 'Share profile',
+      icon: 'share-outline',
+      onPress: () => navigationRef.navigate('ShareProfile', { userId: person.id }),
+    },
+    {
+      label: 'More like this',
+      icon: 'search-outline',
+      onPress: () => searchPeople(`like @${person.handle}`),
+    },
     connection === 'connected' && {
       label: 'End connection',
       icon: 'unlink-outline',
@@ -76,7 +91,7 @@ export function showPersonMenu(person: RelatedPerson, { connection, followsYou }
       label: 'Report',
       icon: 'flag-outline',
       isDestructive: true,
-      onPress: () => showReportDialog({ targetType: 'user', targetId: person.id, author: person }),
+      onPress: () => reportPerson(person),
     },
     { label: 'Block', icon: 'ban-outline', isDestructive: true, onPress: () => confirmBlock(person) },
   ]);

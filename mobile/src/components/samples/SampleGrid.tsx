@@ -1,4 +1,4 @@
-import { getSampleTitle, getSampleType, getThumbnailProps } from '@/lib/samples';
+import { convertToTile, getSampleName, isPlainLink } from '@/lib/samples';
 import { navigationRef } from '@/navigation/actions';
 import { openExternalUrl, openMediaExternally } from '@/navigation/externalLinks';
 import { showToast } from '@/store/toastStore';
@@ -6,35 +6,10 @@ import { SPACING } from '@/theme/layout';
 import type { WorkSample } from '@crewfolk/contract/samples';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../AppText';
 import { RowErrorBoundary } from '../ErrorBoundary';
-import { Icon } from '../Icon';
-import { IconText } from '../IconText';
 import { VideoPlayer } from '../media/VideoPlayer';
 import { Touchable } from '../Touchable';
-import { Thumbnail } from './Thumbnail';
-
-const isPlainLink = (sample: WorkSample): boolean => sample.kind === 'instagram_link' && !sample.imageUrl;
-
-function SampleTile({ sample, player }: { sample: WorkSample; player: ReactNode }): ReactNode {
-  return (
-    <Thumbnail {...getThumbnailProps(sample)} overlay={player}>
-      {!sample.thumbnailUrl && (
-        <View style={styles.plainCard}>
-          <Icon name={getSampleType(sample).icon} size={26} color="accent" />
-          <AppText variant="caption" isCentered numberOfLines={2} maxFontSizeMultiplier={1.3}>
-            {getSampleTitle(sample)}
-          </AppText>
-          {isPlainLink(sample) && (
-            <IconText icon="open-outline" color="secondary">
-              Open
-            </IconText>
-          )}
-        </View>
-      )}
-    </Thumbnail>
-  );
-}
+import { SampleTile } from './SampleTile';
 
 /** A video's first tap plays it in its tile. Other taps open the viewer, or Instagram for a plain card. */
 export function SampleGrid({ samples }: { samples: WorkSample[] }): ReactNode {
@@ -62,8 +37,8 @@ export function SampleGrid({ samples }: { samples: WorkSample[] }): ReactNode {
       <VideoPlayer isInline url={sample.url} onError={() => handlePlaybackError(sample)} />
     );
     return (
-      <Touchable aria-label={getSampleTitle(sample)} onPress={() => handlePress(sample)}>
-        <SampleTile sample={sample} player={player} />
+      <Touchable aria-label={getSampleName(sample)} onPress={() => handlePress(sample)}>
+        <SampleTile sample={convertToTile(sample)}>{player}</SampleTile>
       </Touchable>
     );
   }
@@ -82,5 +57,4 @@ export function SampleGrid({ samples }: { samples: WorkSample[] }): ReactNode {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { width: '33.33%', padding: SPACING.xs },
-  plainCard: { alignItems: 'center', maxWidth: '100%', gap: 2, padding: SPACING.xs },
 });

@@ -7,6 +7,7 @@ import { HANDLE_TAKEN_MESSAGE, profileRoutes, type NewUser, type User } from '@c
 const onboarding = new Resource();
 
 export const useHandleAvailability = onboarding.defineQuery(profileRoutes.checkHandle);
+export const useHandleSuggestion = onboarding.defineQuery(profileRoutes.suggestHandle);
 
 const createMe = onboarding.defineMutation(profileRoutes.createMe);
 

@@ -2,8 +2,9 @@ import { formatBadgeCount } from '@/components/Badge';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { TabBar } from '@/components/TabBar';
+import type { ScreenProps } from '@/navigation/types';
 import { useReceivedRequestCount } from '@/queries/connections/lists';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ConnectedList, FollowList } from './PeopleLists';
 import { ReceivedRequestList, SentRequestList } from './RequestLists';
 
@@ -14,8 +15,10 @@ const LISTS = {
   follows: FollowList,
 };
 
-export function ConnectionsScreen(): ReactNode {
-  const [tab, setTab] = useState<keyof typeof LISTS>('received');
+const TABS = Object.keys(LISTS) as (keyof typeof LISTS)[];
+
+export function ConnectionsScreen({ route, navigation }: ScreenProps<'Connections'>): ReactNode {
+  const tab = TABS.find((name) => name === route.params?.tab) ?? 'received';
   const requestCount = useReceivedRequestCount({}).data?.count;
   const labels = {
     received: requestCount ? `Requests ${formatBadgeCount(requestCount)}` : 'Requests',
@@ -27,7 +30,7 @@ export function ConnectionsScreen(): ReactNode {
 
   return (
     <Screen header={<ScreenHeader title="Connections" />}>
-      <TabBar labels={labels} selectedKey={tab} onSelect={setTab} />
+      <TabBar labels={labels} selectedKey={tab} onSelect={(name) => navigation.setParams({ tab: name })} />
       <List />
     </Screen>
   );

@@ -6,10 +6,9 @@ import { PersonMenuButton } from '@/components/people/PersonMenuButton';
 import { PersonRow } from '@/components/people/PersonRow';
 import { RelationshipButtons } from '@/components/people/RelationshipButtons';
 import { RelationshipDetails } from '@/components/people/RelationshipDetails';
-import { Thumbnail } from '@/components/samples/Thumbnail';
-import { Touchable } from '@/components/Touchable';
-import { formatElapsedTime } from '@/lib/format';
-import { openProfile } from '@/navigation/actions';
+import { SampleStrip } from '@/components/samples/SampleStrip';
+import { formatElapsedTime, formatSearchLabel, joinDetails, limitLineCount } from '@/lib/format';
+import { openViewer } from '@/navigation/actions';
 import { useColors } from '@/theme/colors';
 import { RADIUS } from '@/theme/layout';
 import type { ConnectionRequest } from '@crewfolk/contract/connections';
@@ -40,20 +39,36 @@ export function RequestNote({ note }: { note: string | null }): ReactNode {
   if (!note) return null;
   return (
     <View style={[styles.note, { backgroundColor: colors.background }]}>
-      <AppText>{note}</AppText>
+      <AppText>{limitLineCount(note)}</AppText>
     </View>
   );
 }
 
+/** What the sender lacks, which the card would otherwise show only by omission. */
+function SenderWarnings({ request }: Pick<Props, 'request'>): ReactNode {
+  const { hasJoinedThisWeek, sampleCount, relationship } = request;
+  const text = joinDetails([
+    hasJoinedThisWeek && 'Joined this week',
+    sampleCount === 0 && 'No work yet',
+    relationship.mutualCount === 0 && 'No mutual connections',
+  ]);
+  return text ? (
+    <IconText icon="information-circle-outline" color="warning">
+      {text}
+    </IconText>
+  ) : null;
+}
+
 export function RequestCard({ request, isReceived }: Props): ReactNode {
-  const { id, displayName, note, foundUnder, enquiries = [], thumbnails, requestedAt } = request;
+  const { id, displayName, note, foundUnder, enquiries = [], requestedAt } = request;
   return (
     <Card role="article" aria-label={displayName}>
       <RequestHeader person={request} sentAt={requestedAt} />
       {foundUnder && (
-        <IconText icon="search-outline">{`${isReceived ? 'Found you under' : 'Found under'} ${foundUnder}`}</IconText>
+        <IconText icon="search-outline">{`${isReceived ? 'Found you' : 'Found'} ${formatSearchLabel(foundUnder)}`}</IconText>
       )}
       <RelationshipDetails person={request} />
+      {isReceived && <SenderWarnings request={request} />}
       <RequestNote note={note} />
       {enquiries.map((enquiry) => (
         <Fragment key={enquiry.listing.id}>
@@ -61,18 +76,8 @@ export function RequestCard({ request, isReceived }: Props): ReactNode {
           <RequestNote note={enquiry.note} />
         </Fragment>
       ))}
-      {isReceived && thumbnails.length > 0 && (
-        <Touchable
-          aria-label={`See work by ${displayName}`}
-          onPress={() => openProfile(id)}
-          style={styles.thumbnails}
-        >
-          {thumbnails.map((thumbnail, index) => (
-            <View key={index} style={styles.thumbnail}>
-              <Thumbnail {...thumbnail} />
-            </View>
-          ))}
-        </Touchable>
+      {isReceived && (
+        <SampleStrip person={request} onOpenSample={(sampleId) => openViewer({ userId: id, sampleId })} />
       )}
       <RelationshipButtons person={request} />
     </Card>
@@ -81,6 +86,4 @@ export function RequestCard({ request, isReceived }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   note: { padding: 12, borderRadius: RADIUS.control },
-  thumbnails: { flexDirection: 'row', justifyContent: 'flex-start', marginHorizontal: -3 },
-  thumbnail: { width: '25%', paddingHorizontal: 3 },
 });

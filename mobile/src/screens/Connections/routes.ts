@@ -3,7 +3,7 @@ import { ConnectionsScreen } from './ConnectionsScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
-    Connections: undefined;
+    Connections: { tab?: string } | undefined;
   }
 }
 

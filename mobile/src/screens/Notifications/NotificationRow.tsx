@@ -2,7 +2,7 @@ import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { formatElapsedTime, joinDetails } from '@/lib/format';
+import { formatTimeAgo } from '@/lib/format';
 import { useColors } from '@/theme/colors';
 import type { Notification } from '@crewfolk/contract/notifications';
 import type { ReactNode } from 'react';
@@ -30,9 +30,16 @@ export function NotificationRow({ notification, isNew }: Props): ReactNode {
     <Card role="article" style={isNew && { borderColor: colors.accent }}>
       <ListRow
         title={title}
-        subtitle={joinDetails([isNew && 'New', formatElapsedTime(createdAt)])}
+        subtitle={formatTimeAgo(createdAt)}
         subtitleColor={isNew ? 'accent' : 'secondary'}
         leading={<Avatar person={actor} icon={icon} />}
+        trailing={
+          isNew && (
+            <AppText variant="label" color="accent">
+              New
+            </AppText>
+          )
+        }
         onPress={() => openTarget(notification)}
       />
       {renderActions?.(notification)}

@@ -1,10 +1,12 @@
 import { RelationshipButtons } from '@/components/people/RelationshipButtons';
+import { formatSearchLabel } from '@/lib/format';
 import type { NotificationPresenter } from '@/lib/notificationPresenter';
 import { navigationRef, openProfile, openThread } from '@/navigation/actions';
 import type { Notification, NotificationType } from '@crewfolk/contract/notifications';
 import type { ReactNode } from 'react';
 import { EVENT_PRESENTERS } from '../Events/notificationPresenters';
 import { GROUP_PRESENTERS } from '../Groups/notificationPresenters';
+import { INSTAGRAM_PRESENTERS } from '../Instagram/notificationPresenters';
 import { MARKETPLACE_PRESENTERS } from '../Marketplace/notificationPresenters';
 
 const renderRelationshipButtons = ({ actor }: Notification): ReactNode =>
@@ -17,10 +19,10 @@ export const NOTIFICATION_PRESENTERS: Record<NotificationType, NotificationPrese
   },
   connection_request: {
     getText: ({ subject }) =>
-      subject ? `asked to connect. Found you under ${subject}.` : 'asked to connect.',
+      subject ? `asked to connect. Found you ${formatSearchLabel(subject)}.` : 'asked to connect.',
     openTarget: ({ refId, actor }) =>
       actor?.relationship.connection === 'received'
-        ? navigationRef.navigate('Connections')
+        ? navigationRef.navigate('Connections', { tab: 'received' })
         : openProfile(refId),
     renderActions: renderRelationshipButtons,
   },
@@ -39,6 +41,7 @@ export const NOTIFICATION_PRESENTERS: Record<NotificationType, NotificationPrese
     openTarget: ({ refId }) => openThread(refId),
   },
   ...GROUP_PRESENTERS,
+  ...INSTAGRAM_PRESENTERS,
   ...MARKETPLACE_PRESENTERS,
   ...EVENT_PRESENTERS,
 };

@@ -1,4 +1,3 @@
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { showConfirmation } from '@/components/overlays/ConfirmDialog';
@@ -12,10 +11,12 @@ import { isClientError } from '@/lib/errors';
 import { describeSavedCity } from '@/lib/savedCity';
 import { createProfile } from '@/queries/session/onboarding';
 import { setCurrentUser, signOut } from '@/queries/session/session';
+import { setPreferences } from '@/store/preferenceStore';
 import { runAction, showToast } from '@/store/toastStore';
 import { profileRoutes, type NewUser } from '@crewfolk/contract/profiles';
 import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { StepHeading } from './StepHeading';
 import { STEPS } from './steps';
 
 function confirmSignOut(): void {
@@ -36,6 +37,7 @@ export function OnboardingScreen(): ReactNode {
   async function saveProfile(input: NewUser): Promise<void> {
     try {
       const user = await createProfile(input);
+      setPreferences({ isOnboardingPending: true });
       await setCurrentUser(user);
       const cityNote = describeSavedCity(input.city, user);
       if (cityNote) showToast(cityNote);
@@ -50,7 +52,15 @@ export function OnboardingScreen(): ReactNode {
 
   const { form, submitForm } = useSchemaForm({
     schema: profileRoutes.createMe.schema,
-    defaultValues: { displayName: '', handle: '', dob: '', disciplines: [], city: '', instagramHandle: '' },
+    defaultValues: {
+      displayName: '',
+      handle: '',
+      dob: '',
+      disciplines: [],
+      hashtags: [],
+      city: '',
+      instagramHandle: '',
+    },
     subject: 'Your profile',
     onSubmit: saveProfile,
   });
@@ -85,17 +95,13 @@ export function OnboardingScreen(): ReactNode {
           key={stepIndex}
           footer={
             isLastStep ? (
-              <SubmitButton label="Finish" onPress={handleContinue} />
+              <SubmitButton label="Create profile" onPress={handleContinue} />
             ) : (
               <Button label="Continue" isLoading={stepCompletion.isPending} onPress={handleContinue} />
             )
           }
         >
-          <AppText variant="label" color="accent">
-            Step {stepIndex + 1} of {STEPS.length}
-          </AppText>
-          <AppText variant="display">{step.title}</AppText>
-          <AppText color="secondary">{step.message}</AppText>
+          <StepHeading number={stepIndex + 1} title={step.title} message={step.message} />
           {step.renderFields(handleContinue)}
         </ScrollContent>
       </FormProvider>

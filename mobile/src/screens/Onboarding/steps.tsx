@@ -1,5 +1,4 @@
 import { CityField } from '@/components/forms/CityField';
-import { DisciplinesField } from '@/components/forms/DisciplinesField';
 import { HandleField } from '@/components/forms/HandleField';
 import { InstagramHandleField } from '@/components/forms/InstagramHandleField';
 import { FormTextField } from '@/components/forms/TextField';
@@ -9,6 +8,8 @@ import type { NewUser } from '@crewfolk/contract/profiles';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { BirthDateField } from './BirthDateField';
+import { CraftsField } from './CraftsField';
+import { HandleSuggestion } from './HandleSuggestion';
 
 interface OnboardingStep {
   title: string;
@@ -28,6 +29,7 @@ export const STEPS: [OnboardingStep, ...OnboardingStep[]] = [
       <>
         <FormTextField name="displayName" label="Name" autoComplete="name" autoCapitalize="words" autoFocus />
         <HandleField />
+        <HandleSuggestion />
       </>
     ),
   },
@@ -40,9 +42,9 @@ export const STEPS: [OnboardingStep, ...OnboardingStep[]] = [
   },
   {
     title: 'What do you make?',
-    message: 'Pick one or more.',
-    fieldNames: ['disciplines'],
-    renderFields: () => <DisciplinesField />,
+    message: 'Pick one or more, then your crafts.',
+    fieldNames: ['disciplines', 'hashtags'],
+    renderFields: () => <CraftsField />,
   },
   {
     title: 'Help people find you',

@@ -1,14 +1,11 @@
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FormTextField } from '@/components/forms/TextField';
-import { Icon } from '@/components/Icon';
 import { ImageEditor } from '@/components/ImageEditor';
 import { MediaView } from '@/components/media/MediaView';
 import { QueryView } from '@/components/QueryView';
-import { Thumbnail } from '@/components/samples/Thumbnail';
+import { SampleTile } from '@/components/samples/SampleTile';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
@@ -16,11 +13,10 @@ import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useOwnScreen } from '@/hooks/useOwnScreen';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useWrite } from '@/hooks/useWrite';
-import { getSampleMedia, getSampleType, getThumbnailProps } from '@/lib/samples';
+import { convertToTile, getSampleMedia } from '@/lib/samples';
 import type { ScreenProps } from '@/navigation/types';
 import { useOwnProfile } from '@/queries/profiles';
-import { removeSample, retryPreview, updateSample } from '@/queries/samples';
-import { runAction, showToast } from '@/store/toastStore';
+import { removeSample, updateSample } from '@/queries/samples';
 import { RADIUS } from '@/theme/layout';
 import type { IdInput } from '@crewfolk/contract/route';
 import { MAX_CAPTION_LENGTH, sampleRoutes, type WorkSample } from '@crewfolk/contract/samples';
@@ -28,34 +24,10 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { confirmSampleRemoval } from './confirmSampleRemoval';
-
-function MissingPreviewCard({ sample }: { sample: WorkSample }): ReactNode {
-  async function requestPreview(): Promise<void> {
-    const { preview } = await retryPreview({ id: sample.id });
-    showToast(
-      preview?.status === 'pending' ? 'Asked Instagram again' : 'Previews are turned off at the moment',
-    );
-  }
-  return (
-    <Card>
-      <AppText color="secondary">
-        {
-          "Instagram didn't share a picture for this one. The link still works, and you can add your own cover."
-        }
-      </AppText>
-      <Button
-        variant="tonal"
-        icon="refresh"
-        label="Try the preview again"
-        isLoading={sample.preview?.status === 'pending'}
-        onPress={() => runAction(requestPreview)}
-      />
-    </Card>
-  );
-}
+import { PostLinkCard } from './PostLinkCard';
 
 function SampleForm({ sample }: { sample: WorkSample }): ReactNode {
-  const { id, kind, imageUrl, preview } = sample;
+  const { id, kind, preview } = sample;
   const { closeScreen } = useOwnScreen();
   const { form, submitForm } = useSchemaForm({
     schema: sampleRoutes.update.schema,
@@ -85,9 +57,7 @@ function SampleForm({ sample }: { sample: WorkSample }): ReactNode {
             hasImage={sample.coverUrl !== null}
             onSave={(coverUrl) => updateSample({ id, coverUrl })}
           >
-            <Thumbnail {...getThumbnailProps(sample)} size={180}>
-              {!imageUrl && <Icon name={getSampleType(sample).icon} size={48} color="accent" />}
-            </Thumbnail>
+            <SampleTile sample={convertToTile(sample)} size={160} />
           </ImageEditor>
         )}
         <FormTextField
@@ -97,7 +67,7 @@ function SampleForm({ sample }: { sample: WorkSample }): ReactNode {
           characterLimit={MAX_CAPTION_LENGTH}
           onSubmitEditing={submitForm}
         />
-        {preview && (preview.status !== 'ready' || !imageUrl) && <MissingPreviewCard sample={sample} />}
+        <PostLinkCard sample={sample} />
         <Button
           variant="danger"
           icon="trash-outline"

@@ -10,7 +10,8 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
 import { UploadList } from '@/components/UploadList';
-import { getSampleTitle } from '@/lib/samples';
+import { getSampleName, isPlainLink } from '@/lib/samples';
+import { navigationRef } from '@/navigation/actions';
 import { useOwnProfile } from '@/queries/profiles';
 import { reorderSamples, SAMPLE_UPLOAD_TARGET } from '@/queries/samples';
 import { runAction } from '@/store/toastStore';
@@ -69,7 +70,7 @@ function SampleList({ samples }: { samples: WorkSample[] }): ReactNode {
           ids: [...others.slice(0, newIndex), sample, ...others.slice(newIndex)].map(({ id }) => id),
         }),
       );
-    showMenu(getSampleTitle(sample), [
+    showMenu(getSampleName(sample), [
       index > 1 && { label: 'Move to the top', icon: 'star-outline', onPress: () => moveSample(0) },
       index > 0 && { label: 'Move up', icon: 'arrow-up', onPress: () => moveSample(index - 1) },
       index < others.length && {
@@ -91,15 +92,23 @@ function SampleList({ samples }: { samples: WorkSample[] }): ReactNode {
       <EmptyState
         icon="images-outline"
         title="No work yet"
-        message="Add your best pieces. The first picture becomes your cover and shows in search."
+        message="Add your best pieces. The first three show in search."
       />
     );
   }
   return (
     <View style={styles.stack}>
       <AppText variant="detail" color="secondary">
-        {samples.length} of {MAX_SAMPLE_COUNT} samples. The first picture is your cover and shows in search.
+        {samples.length} of {MAX_SAMPLE_COUNT} samples. The first three show in search.
       </AppText>
+      {samples.some(isPlainLink) && (
+        <Button
+          variant="tonal"
+          icon="create-outline"
+          label="Add titles and covers"
+          onPress={() => navigationRef.navigate('TitlesAndCovers')}
+        />
+      )}
       {samples.map((sample, index) => (
         <SampleRow
           key={sample.id}
@@ -108,7 +117,7 @@ function SampleList({ samples }: { samples: WorkSample[] }): ReactNode {
             <IconButton
               variant="plain"
               icon="swap-vertical"
-              label={`Move or remove ${getSampleTitle(sample)}`}
+              label={`Move or remove ${getSampleName(sample)}`}
               onPress={() => showSampleMenu(sample, index)}
             />
           }

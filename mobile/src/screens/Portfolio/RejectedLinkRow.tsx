@@ -4,13 +4,11 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
-import { Thumbnail } from '@/components/samples/Thumbnail';
 import { updateProfile } from '@/queries/profiles';
 import { useCurrentUser } from '@/queries/session/currentUser';
 import { runAction, showToast } from '@/store/toastStore';
 import type { RejectedLink } from '@crewfolk/contract/instagram/posts';
 import type { ReactNode } from 'react';
-import { ROW_THUMBNAIL_SIZE } from './SampleRow';
 
 interface Props {
   rejection: RejectedLink;
@@ -33,11 +31,7 @@ export function RejectedLinkRow({ rejection, onDismiss }: Props): ReactNode {
         title={title}
         subtitle={hint}
         subtitleColor="error"
-        leading={
-          <Thumbnail kind="instagram_link" url={null} size={ROW_THUMBNAIL_SIZE}>
-            <Icon name="alert-circle-outline" size={26} color="error" />
-          </Thumbnail>
-        }
+        leading={<Icon name="alert-circle-outline" size={26} color="error" />}
         trailing={<IconButton variant="plain" icon="close" label="Dismiss" onPress={onDismiss} />}
       />
       {source !== '' && (

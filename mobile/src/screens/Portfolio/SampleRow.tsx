@@ -1,62 +1,63 @@
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
+import { OpenPostLink } from '@/components/instagram/OpenPostLink';
 import { ListRow } from '@/components/ListRow';
-import { Thumbnail } from '@/components/samples/Thumbnail';
-import { getSampleCredit, getSampleTitle, getSampleType, getThumbnailProps } from '@/lib/samples';
-import { useColors } from '@/theme/colors';
+import { SampleTile } from '@/components/samples/SampleTile';
+import { formatLink } from '@/lib/format';
+import {
+  convertToTile,
+  getPostCredit,
+  getSampleName,
+  isPlainLink,
+  PREVIEW_FAILURE_TEXTS,
+} from '@/lib/samples';
+import { navigationRef } from '@/navigation/actions';
+import { getSampleKindLabel } from '@crewfolk/contract/sampleLabels';
 import type { WorkSample } from '@crewfolk/contract/samples';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 interface Props {
   sample: WorkSample;
   trailing: ReactNode;
 }
 
-export const ROW_THUMBNAIL_SIZE = 58;
+const ROW_THUMBNAIL_SIZE = 58;
 
 function renderSubtitle(sample: WorkSample): ReactNode {
-  if (sample.preview?.status === 'pending') return 'Getting the preview…';
-  if (sample.preview && !sample.imageUrl) {
-    return (
-      <>
-        {getSampleCredit(sample) ?? 'No preview'}.{' '}
-        <AppText variant="detailBold" color="accent">
-          Add your own cover
-        </AppText>
-      </>
-    );
-  }
-  return getSampleCredit(sample) ?? (sample.caption ? getSampleType(sample).label : 'Add a caption');
+  const { preview, caption } = sample;
+  if (preview?.status === 'pending') return 'Getting the preview…';
+  if (!isPlainLink(sample))
+    return getPostCredit(preview) ?? (caption ? getSampleKindLabel(sample) : 'Add a caption');
+  return (
+    <>
+      {preview?.failure === 'gone'
+        ? PREVIEW_FAILURE_TEXTS.gone
+        : `${getPostCredit(preview) ?? 'No preview'}.`}{' '}
+      <AppText variant="detailBold" color="accent">
+        Add your own cover
+      </AppText>
+    </>
+  );
 }
 
 /** One of the user's own samples. Pressing it opens its editor. */
 export function SampleRow({ sample, trailing }: Props): ReactNode {
-  const navigation = useNavigation();
-  const colors = useColors();
-  const placeholder =
-    sample.preview?.status === 'pending' ? (
-      <ActivityIndicator aria-hidden color={colors.accent} />
-    ) : (
-      <Icon name={getSampleType(sample).icon} size={24} color="accent" />
-    );
-
   return (
-    <Card role="article">
+    <Card role="article" style={sample.preview && styles.withLink}>
       <ListRow
-        title={getSampleTitle(sample)}
+        title={getSampleName(sample)}
         subtitle={renderSubtitle(sample)}
-        numberOfLines={2}
-        leading={
-          <Thumbnail {...getThumbnailProps(sample)} size={ROW_THUMBNAIL_SIZE}>
-            {!sample.thumbnailUrl && placeholder}
-          </Thumbnail>
-        }
+        numberOfLines={3}
+        leading={<SampleTile sample={convertToTile(sample)} size={ROW_THUMBNAIL_SIZE} />}
         trailing={trailing}
-        onPress={() => navigation.navigate('EditSample', { sampleId: sample.id })}
+        onPress={() => navigationRef.navigate('EditSample', { sampleId: sample.id })}
       />
+      {sample.preview && <OpenPostLink url={sample.url} label={formatLink(sample.url)} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  withLink: { gap: 0, paddingBottom: 0 },
+});

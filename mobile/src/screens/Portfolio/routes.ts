@@ -2,14 +2,14 @@ import type { ScreenDefinitions } from '@/navigation/types';
 import { AddInstagramPostsScreen } from './AddInstagramPostsScreen';
 import { EditSampleScreen } from './EditSampleScreen';
 import { PortfolioScreen } from './PortfolioScreen';
-import { SampleViewerScreen } from './SampleViewerScreen';
+import { TitlesAndCoversScreen } from './TitlesAndCoversScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
     Portfolio: undefined;
     AddInstagramPosts: undefined;
     EditSample: { sampleId: string };
-    SampleViewer: { userId: string; sampleId: string };
+    TitlesAndCovers: undefined;
   }
 }
 
@@ -17,9 +17,5 @@ export const PORTFOLIO_SCREENS = {
   Portfolio: { path: 'me/work', component: PortfolioScreen },
   AddInstagramPosts: { path: 'me/instagram', component: AddInstagramPostsScreen },
   EditSample: { path: 'me/work/:sampleId', component: EditSampleScreen },
-  SampleViewer: {
-    path: 'people/:userId/work/:sampleId',
-    component: SampleViewerScreen,
-    options: { animation: 'fade' },
-  },
+  TitlesAndCovers: { path: 'me/covers', component: TitlesAndCoversScreen },
 } satisfies ScreenDefinitions;

@@ -8,7 +8,7 @@ import type { RejectedLink } from '@crewfolk/contract/instagram/posts';
 import { formatCount } from '@crewfolk/contract/text';
 import { useState } from 'react';
 
-interface PastedPosts {
+export interface PastedPosts {
   text: string;
   errorMessage: string | undefined;
   isSaving: boolean;

@@ -1,28 +1,18 @@
 import { IconText } from '@/components/IconText';
 import { PersonCardView } from '@/components/people/PersonCardView';
 import { SectionHeader } from '@/components/SectionHeader';
+import { listCardParts } from '@/lib/cardParts';
+import { convertToTile } from '@/lib/samples';
 import { openProfile } from '@/navigation/actions';
 import { useOwnProfile } from '@/queries/profiles';
 import { useCurrentUser } from '@/queries/session/currentUser';
 import { SPACING } from '@/theme/layout';
-import type { PersonCard } from '@crewfolk/contract/people';
 import { profileRoutes, type ProfileChanges } from '@crewfolk/contract/profiles';
 import { validateInput } from '@crewfolk/contract/validation';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-
-function listMissingParts(card: Omit<PersonCard, 'relationship'>): string[] {
-  return [
-    !card.thumbnail && 'Add a work sample with a picture, so your card shows your work.',
-    !card.instagramHandle && 'Add your Instagram, so people who saw you there can find you.',
-    !card.bio && 'Name your craft in your bio, such as "bridal MUA" or "session drummer".',
-    !card.city && 'Add your city. Most searches name one.',
-    card.hashtags.length === 0 && 'Add hashtags, so you appear in hashtag searches.',
-    !card.avatarUrl && 'Add a photo, so people recognise you.',
-  ].filter((hint) => hint !== false);
-}
 
 /** Normalizes each field by itself, so one invalid field does not hide the others from the preview. */
 function getValidChanges(values: Record<string, unknown>): ProfileChanges {
@@ -40,11 +30,13 @@ export function DiscoveryPreview(): ReactNode {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const samples = useOwnProfile().data?.samples ?? [];
-  const [thumbnail = null] = samples.flatMap(({ kind, thumbnailUrl }) =>
-    thumbnailUrl ? { kind, url: thumbnailUrl } : [],
-  );
-  const card = { ...user, ...getValidChanges(useWatch()), thumbnail };
-  const hints = listMissingParts(card);
+  const card = {
+    ...user,
+    ...getValidChanges(useWatch()),
+    samples: samples.map(convertToTile),
+    sampleCount: samples.length,
+  };
+  const hints = listCardParts(card, samples.length).flatMap(({ isPresent, hint }) => (isPresent ? [] : hint));
 
   return (
     <View style={styles.section}>
@@ -52,7 +44,7 @@ export function DiscoveryPreview(): ReactNode {
       <PersonCardView
         person={card}
         onOpenProfile={() => openProfile(user.id)}
-        onOpenWork={() => navigation.navigate('Portfolio')}
+        onOpenSample={() => navigation.navigate('Portfolio')}
       />
       {hints.map((hint) => (
         <IconText key={hint} icon="bulb-outline" color="secondary">

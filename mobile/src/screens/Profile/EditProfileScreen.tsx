@@ -1,5 +1,5 @@
-import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { CityField } from '@/components/forms/CityField';
 import { DisciplinesField } from '@/components/forms/DisciplinesField';
 import { HandleField } from '@/components/forms/HandleField';
@@ -7,16 +7,16 @@ import { HashtagsField } from '@/components/forms/HashtagsField';
 import { InstagramHandleField } from '@/components/forms/InstagramHandleField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FormTextField } from '@/components/forms/TextField';
-import { ImageEditor } from '@/components/ImageEditor';
+import { InstagramStatusRow } from '@/components/instagram/InstagramStatusRow';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
 import type { ScreenProps } from '@/navigation/types';
-import { updateProfile } from '@/queries/profiles';
 import { useCurrentUser } from '@/queries/session/currentUser';
 import { MAX_BIO_LENGTH } from '@crewfolk/contract/profiles';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { AvatarEditor } from './AvatarEditor';
 import { DiscoveryPreview } from './DiscoveryPreview';
 import { useProfileForm } from './useProfileForm';
 
@@ -28,14 +28,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
     <Screen header={<ScreenHeader title="Edit profile" />}>
       <FormProvider {...form}>
         <ScrollContent footer={<SubmitButton label="Save" onPress={submitForm} />}>
-          <ImageEditor
-            noun="photo"
-            uploadScope="avatar"
-            hasImage={user.avatarUrl !== null}
-            onSave={(avatarUrl) => updateProfile({ avatarUrl })}
-          >
-            <Avatar person={user} size={88} />
-          </ImageEditor>
+          <AvatarEditor />
           <FormTextField name="displayName" label="Name" autoCapitalize="words" />
           <HandleField currentHandle={user.handle} />
           <FormTextField
@@ -46,6 +39,9 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
             characterLimit={MAX_BIO_LENGTH}
           />
           <InstagramHandleField />
+          <Card>
+            <InstagramStatusRow />
+          </Card>
           <Button
             variant="tonal"
             icon="images-outline"

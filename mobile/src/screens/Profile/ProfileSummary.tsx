@@ -2,22 +2,25 @@ import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Chip } from '@/components/Chip';
 import { HashtagLinks } from '@/components/HashtagLinks';
+import { IconText } from '@/components/IconText';
 import { RelationshipDetails } from '@/components/people/RelationshipDetails';
-import { describePerson, joinDetails } from '@/lib/format';
+import { describePerson, joinDetails, limitLineCount } from '@/lib/format';
 import { openExternalUrl } from '@/navigation/externalLinks';
 import { useColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
+import { CONFIRMED_HANDLE_LABEL } from '@crewfolk/contract/instagram';
 import { buildProfileUrl } from '@crewfolk/contract/instagram/links';
-import type { Profile } from '@crewfolk/contract/profiles';
+import type { PublicProfile, RelatedPerson } from '@crewfolk/contract/people';
 import { formatCount } from '@crewfolk/contract/text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 const AVATAR_SIZE = 96;
 
-export function ProfileSummary({ profile }: { profile: Profile }): ReactNode {
+export function ProfileSummary({ profile }: { profile: PublicProfile & RelatedPerson }): ReactNode {
   const colors = useColors();
-  const { displayName, handle, bio, hashtags, instagramHandle, followerCount } = profile;
+  const { displayName, handle, bio, hashtags, instagramHandle, isInstagramConfirmed, followerCount } =
+    profile;
 
   return (
     <View style={styles.summary}>
@@ -32,7 +35,7 @@ export function ProfileSummary({ profile }: { profile: Profile }): ReactNode {
           {joinDetails([`@${handle}`, describePerson(profile)])}
         </AppText>
       </View>
-      {bio !== '' && <AppText isCentered>{bio}</AppText>}
+      {bio !== '' && <AppText isCentered>{limitLineCount(bio)}</AppText>}
       <HashtagLinks hashtags={hashtags} isCentered />
       <View style={styles.facts}>
         {instagramHandle && (
@@ -44,6 +47,11 @@ export function ProfileSummary({ profile }: { profile: Profile }): ReactNode {
             accessibilityLabel={`Open @${instagramHandle} on Instagram`}
             onPress={() => openExternalUrl(buildProfileUrl(instagramHandle))}
           />
+        )}
+        {isInstagramConfirmed && (
+          <IconText icon="checkmark-circle" color="success">
+            {CONFIRMED_HANDLE_LABEL}
+          </IconText>
         )}
         <AppText variant="detailBold">{formatCount(followerCount, 'follower')}</AppText>
         <RelationshipDetails person={profile} />

@@ -1,33 +1,47 @@
-import { NO_CREATORS_MESSAGE, type PersonResult } from '@crewfolk/contract/search';
-import { useState, type ReactNode } from 'react';
-import { ResultList, type SearchResults } from './ResultList';
+import { PostPreview } from '@/components/instagram/PostPreview';
+import { useCardList } from '@/hooks/useCardList';
+import type { PagedData } from '@/lib/pagedData';
+import type { LinkedPost } from '@crewfolk/contract/instagram';
+import { NO_CREATORS_MESSAGE, type PeoplePage, type SearchInput } from '@crewfolk/contract/search';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ResultList } from './ResultList';
 import { ResultRow } from './ResultRow';
-import { WorkSheet } from './WorkSheet';
+import { ResultSectionHeader } from './ResultSectionHeader';
+import { UnlistedHandles } from './UnlistedHandles';
 
 interface Props {
-  results: SearchResults<PersonResult>;
-  searchQuery: string;
+  results: UseInfiniteQueryResult<PagedData<PeoplePage>>;
+  input: SearchInput;
 }
 
-export function PeopleResults({ results, searchQuery }: Props): ReactNode {
-  const [sheetPerson, setSheetPerson] = useState<PersonResult | null>(null);
+function describeEmptyResults(post: LinkedPost | undefined): string {
+  if (!post) return NO_CREATORS_MESSAGE;
+  return post.status === 'pending'
+    ? 'Looking for the people who made it…'
+    : 'Nobody on Crewfolk shows this post yet.';
+}
+
+export function PeopleResults({ results, input }: Props): ReactNode {
+  const listId = useCardList(results);
+  const { items = [], firstPage } = results.data ?? {};
+  const { post, unlistedHandles = [] } = firstPage ?? {};
+
   return (
-    <>
-      <ResultList
-        results={results}
-        noResultsMessage={NO_CREATORS_MESSAGE}
-        renderResult={(person, previousPerson) => (
-          <ResultRow
-            person={person}
-            startsSection={person.section?.title !== previousPerson?.section?.title}
-            searchQuery={searchQuery}
-            onOpenWork={setSheetPerson}
-          />
-        )}
-      />
-      {sheetPerson && (
-        <WorkSheet person={sheetPerson} searchQuery={searchQuery} onClose={() => setSheetPerson(null)} />
+    <ResultList
+      results={results}
+      input={input}
+      noResultsMessage={describeEmptyResults(post)}
+      header={post && <PostPreview post={post} />}
+      footer={<UnlistedHandles handles={unlistedHandles} />}
+      renderResult={(person, previousPerson) => (
+        <>
+          {person.section?.title !== previousPerson?.section?.title && (
+            <ResultSectionHeader section={person.section} results={items} />
+          )}
+          <ResultRow person={person} searchQuery={input.q} listId={listId} />
+        </>
       )}
-    </>
+    />
   );
 }

@@ -1,7 +1,6 @@
 import { PagedList } from '@/components/PagedList';
 import type { PagedData } from '@/lib/pagedData';
-import { useSearchStore } from '@/store/searchStore';
-import type { SearchPage } from '@crewfolk/contract/search';
+import type { SearchInput, SearchPage } from '@crewfolk/contract/search';
 import type { FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
@@ -11,20 +10,26 @@ export type SearchResults<Item> = UseInfiniteQueryResult<PagedData<SearchPage<It
 
 interface Props<Item> {
   results: SearchResults<Item>;
+  input: SearchInput;
   noResultsMessage: string;
+  header?: ReactNode;
+  footer?: ReactNode;
   renderResult: (item: Item, previousItem: Item | undefined) => ReactElement;
 }
 
 /** One tab of a search: its results, with the server's note above them or in their place. */
 export function ResultList<Item extends { id: string }>({
   results,
+  input,
   noResultsMessage,
+  header,
+  footer,
   renderResult,
 }: Props<Item>): ReactNode {
   const listRef = useRef<FlashListRef<Item>>(null);
-  const query = useSearchStore((state) => state.query);
-  const filters = useSearchStore((state) => state.filters);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query, filters]);
+  const { q, ...filters } = input;
+  const inputKey = JSON.stringify(input);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [inputKey]);
 
   const { items = [], firstPage } = results.data ?? {};
   const hasFilters = Object.values(filters).some(Boolean);
@@ -38,7 +43,13 @@ export function ResultList<Item extends { id: string }>({
         message: firstPage?.message ?? noResultsMessage,
         action: action && getActionButton(action),
       }}
-      ListHeaderComponent={firstPage && items.length > 0 ? <SearchNote {...firstPage} /> : null}
+      ListHeaderComponent={
+        <>
+          {header}
+          {firstPage && items.length > 0 && <SearchNote {...firstPage} />}
+        </>
+      }
+      trailingContent={footer}
       renderItem={({ item, index }) => renderResult(item, items[index - 1])}
     />
   );

@@ -1,53 +1,59 @@
+import { Card } from '@/components/Card';
 import { PersonCardView } from '@/components/people/PersonCardView';
+import { PersonControls } from '@/components/people/PersonControls';
+import { PersonIdentity } from '@/components/people/PersonIdentity';
 import { RelationshipButtons } from '@/components/people/RelationshipButtons';
 import { RelationshipDetails } from '@/components/people/RelationshipDetails';
-import { SectionHeader } from '@/components/SectionHeader';
-import { openProfile } from '@/navigation/actions';
+import { openProfile, openViewer } from '@/navigation/actions';
 import { useCurrentUser } from '@/queries/session/currentUser';
-import { openCraftSearch, saveRecentQuery } from '@/store/searchStore';
-import type { PersonResult, ResultSection } from '@crewfolk/contract/search';
+import { saveRecentQuery } from '@/store/searchStore';
+import { CREDITS_HEADING, type PersonResult } from '@crewfolk/contract/search';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 interface Props {
   person: PersonResult;
-  startsSection: boolean;
-  searchQuery: string;
-  onOpenWork: (person: PersonResult) => void;
+  searchQuery: string | undefined;
+  listId: string;
 }
 
-// Results without a section need a heading too when they follow one.
-const OTHER_MATCHES: ResultSection = { title: 'Other matches', moreQuery: null };
+export const ResultRow = memo(function ResultRow({ person, searchQuery, listId }: Props): ReactNode {
+  const { id, displayName, matches, section } = person;
+  const isOther = useCurrentUser().id !== id;
 
-function ResultSectionHeader({ title, moreQuery }: ResultSection): ReactNode {
-  const action = moreQuery
-    ? { label: 'More', accessibilityLabel: `More ${title}`, onPress: () => openCraftSearch(moreQuery) }
-    : null;
-  return <SectionHeader title={title} action={action} />;
-}
-
-export const ResultRow = memo(function ResultRow({
-  person,
-  startsSection,
-  searchQuery,
-  onOpenWork,
-}: Props): ReactNode {
-  const isViewer = useCurrentUser().id === person.id;
   function handleOpenProfile(): void {
     saveRecentQuery();
-    openProfile(person.id, searchQuery);
+    openProfile(id, searchQuery);
+  }
+
+  function handleOpenSample(sampleId: string): void {
+    saveRecentQuery();
+    openViewer({ userId: id, sampleId, searchQuery, listId });
+  }
+
+  if (section?.title === CREDITS_HEADING) {
+    return (
+      <Card role="article" aria-label={displayName} style={styles.compactCard}>
+        <PersonIdentity person={person} matches={matches} onPress={handleOpenProfile}>
+          {isOther && <RelationshipButtons person={person} searchQuery={searchQuery} layout="connection" />}
+        </PersonIdentity>
+      </Card>
+    );
   }
   return (
-    <>
-      {startsSection && <ResultSectionHeader {...(person.section ?? OTHER_MATCHES)} />}
-      <PersonCardView
-        person={person}
-        matches={person.matches}
-        onOpenProfile={handleOpenProfile}
-        onOpenWork={() => onOpenWork(person)}
-      >
-        <RelationshipDetails person={person} />
-        {!isViewer && <RelationshipButtons person={person} searchQuery={searchQuery} />}
-      </PersonCardView>
-    </>
+    <PersonCardView
+      person={person}
+      matches={matches}
+      onOpenProfile={handleOpenProfile}
+      onOpenSample={handleOpenSample}
+      controls={isOther && <PersonControls person={person} />}
+      buttons={isOther && <RelationshipButtons person={person} searchQuery={searchQuery} layout="inline" />}
+    >
+      <RelationshipDetails person={person} />
+    </PersonCardView>
   );
+});
+
+const styles = StyleSheet.create({
+  compactCard: { padding: 12 },
 });

@@ -1,7 +1,8 @@
 import { Chip, ChipRow } from '@/components/Chip';
+import { IconButton } from '@/components/IconButton';
 import { SearchField } from '@/components/SearchField';
 import { submitSearch, useHashtagSuggestions } from '@/queries/search';
-import { typeSearchText, useSearchStore } from '@/store/searchStore';
+import { endSearch, typeSearchText, useSearchStore } from '@/store/searchStore';
 import { HASHTAG_CHARACTER, normalizeHashtag } from '@crewfolk/contract/hashtags';
 import type { ReactNode } from 'react';
 
@@ -33,14 +34,16 @@ function HashtagSuggestions({
 }
 
 /** Only this component reads the text as it is typed, so a keystroke does not re-render the results. */
-export function SearchBox(): ReactNode {
+export function SearchBox({ isSearching }: { isSearching: boolean }): ReactNode {
   const text = useSearchStore((state) => state.text);
   const typedHashtag = TRAILING_HASHTAG.exec(text);
   return (
     <>
       <SearchField
         label="Search"
-        placeholder="Craft, city, #tag, @instagram"
+        placeholder="Say who you need, or paste a reel"
+        multiline
+        leading={isSearching && <IconButton icon="chevron-back" label="Close search" onPress={endSearch} />}
         value={text}
         onChangeText={typeSearchText}
         onSubmitEditing={() => submitSearch(text)}

@@ -1,11 +1,18 @@
 import { Chip, ChipRow } from '@/components/Chip';
+import { pasteText } from '@/components/clipboard';
 import { CityFilterChip, DisciplineFilterChip } from '@/components/FilterChips';
 import { useBackButton } from '@/hooks/useBackButton';
+import { submitSearch } from '@/queries/search';
 import { setSearchFilters, setSearchText, useSearchStore } from '@/store/searchStore';
 import type { QueryChip, SearchFilters } from '@crewfolk/contract/search';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
+
+interface Props {
+  isSearching: boolean;
+  queryChips: QueryChip[];
+}
 
 const FILTER_NAMES = ['discipline', 'city', 'instagram'] as const;
 
@@ -16,7 +23,7 @@ function BackToCrewChip({ crewText }: { crewText: string }): ReactNode {
 }
 
 /** The filters that are set come first, so none limits the results unseen; then the query's chips. */
-export function SearchChips({ queryChips }: { queryChips: QueryChip[] }): ReactNode {
+export function SearchChips({ isSearching, queryChips }: Props): ReactNode {
   const filters = useSearchStore((state) => state.filters);
   const crewText = useSearchStore((state) => state.crewText);
   const isPeopleTab = useSearchStore((state) => state.tab === 'people');
@@ -51,6 +58,9 @@ export function SearchChips({ queryChips }: { queryChips: QueryChip[] }): ReactN
   };
 
   const chips = [
+    !isSearching && (
+      <Chip key="paste" icon="clipboard-outline" label="Paste link" onPress={() => pasteText(submitSearch)} />
+    ),
     crewText !== null && <BackToCrewChip key="crew" crewText={crewText} />,
     ...FILTER_NAMES.filter((name) => filters[name]).map((name) => filterChips[name]),
     ...queryChips.map(({ label, remainingQuery }) => (

@@ -1,11 +1,16 @@
 import { Screen } from '@/components/Screen';
 import { TabBar } from '@/components/TabBar';
 import { TabHeader } from '@/components/TabHeader';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useEventSearch } from '@/queries/events';
 import { useListingSearch } from '@/queries/marketplace';
 import { usePeopleSearch } from '@/queries/search';
-import { setSearchTab, useSearchStore, type SearchTab } from '@/store/searchStore';
+import { endSearch, setSearchTab, useSearchStore, type SearchTab } from '@/store/searchStore';
+import { SPACING } from '@/theme/layout';
+import { findPostLinks } from '@crewfolk/contract/instagram/posts';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { EventCard } from '../Events/EventCard';
 import { ListingCard } from '../Marketplace/ListingCard';
 import { CatalogResults } from './CatalogResults';
@@ -19,13 +24,17 @@ const TAB_LABELS: Record<SearchTab, string> = { people: 'People', listings: 'Lis
 export function SearchScreen(): ReactNode {
   const query = useSearchStore((state) => state.query);
   const filters = useSearchStore((state) => state.filters);
-  const tab = useSearchStore((state) => state.tab);
+  // A post leads to people only.
+  const isPostLookup = findPostLinks(query).length > 0;
+  const tab = useSearchStore((state) => (isPostLookup ? 'people' : state.tab));
   // A lone "#" or "@" is the start of a search, not yet one.
   const isSearching = /[^#@\s]/.test(query) || Object.values(filters).some(Boolean);
   // The tabs are hidden between searches, so the next one starts on People.
   useEffect(() => {
     if (!isSearching) setSearchTab('people');
   }, [isSearching]);
+
+  useBackButton(endSearch, useIsFocused() && isSearching);
 
   const isShown = (name: SearchTab): boolean => isSearching && tab === name;
   const input = { q: query, ...filters };
@@ -36,20 +45,21 @@ export function SearchScreen(): ReactNode {
   };
 
   return (
-    <Screen header={<TabHeader title="Crewfolk" />}>
-      <SearchBox />
+    <Screen header={isSearching ? <View style={styles.headerGap} /> : <TabHeader title="Crewfolk" />}>
+      <SearchBox isSearching={isSearching} />
       <SearchChips
+        isSearching={isSearching}
         queryChips={results[tab].isPlaceholderData ? [] : (results[tab].data?.firstPage?.chips ?? [])}
       />
-      {isSearching ? (
+      {!isSearching && <SearchStart />}
+      {isSearching && !isPostLookup && (
         <TabBar labels={TAB_LABELS} selectedKey={tab} onSelect={setSearchTab} />
-      ) : (
-        <SearchStart />
       )}
-      {isShown('people') && <PeopleResults results={results.people} searchQuery={query} />}
+      {isShown('people') && <PeopleResults results={results.people} input={input} />}
       {isShown('listings') && (
         <CatalogResults
           results={results.listings}
+          input={input}
           pluralNoun="listings"
           renderCard={(listing) => <ListingCard listing={listing} />}
         />
@@ -57,6 +67,7 @@ export function SearchScreen(): ReactNode {
       {isShown('events') && (
         <CatalogResults
           results={results.events}
+          input={input}
           pluralNoun="events"
           renderCard={(event) => <EventCard event={event} />}
         />
@@ -64,3 +75,7 @@ export function SearchScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  headerGap: { height: SPACING.sm },
+});

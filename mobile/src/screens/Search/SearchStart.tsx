@@ -1,72 +1,128 @@
-import { AppText } from '@/components/AppText';
-import { Chip, ChipGroup } from '@/components/Chip';
-import { HeroCard } from '@/components/HeroCard';
-import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
-import { ListRow } from '@/components/ListRow';
-import { ScrollContent } from '@/components/ScrollContent';
+import { Chip, ChipGroup, ChipRow } from '@/components/Chip';
+import { EmptyState } from '@/components/EmptyState';
+import { shareInvitation } from '@/components/people/profileLinks';
+import { QueryView } from '@/components/QueryView';
 import { SectionHeader } from '@/components/SectionHeader';
-import { submitSearch, useHashtagSuggestions } from '@/queries/search';
-import { removeRecentQuery, useSearchStore } from '@/store/searchStore';
+import { ShortlistRow } from '@/components/shortlists/ShortlistRow';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { navigationRef } from '@/navigation/actions';
+import { submitSearch, useSearchStart } from '@/queries/search';
+import { useCurrentUser } from '@/queries/session/currentUser';
+import { useShortlists } from '@/queries/shortlists';
+import { clearRecentQueries, useSearchStore } from '@/store/searchStore';
+import { SPACING } from '@/theme/layout';
+import type { SearchStartData } from '@crewfolk/contract/search';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { CardPrompt } from './CardPrompt';
+import { PeopleCarousel } from './PeopleCarousel';
 
-const EXAMPLE_QUERIES = [
-  'drummer in Pune',
-  'bridal MUA',
-  'DOP for a short film',
-  'dancer, stylist and editor in Mumbai',
-];
+const SHOWN_SHORTLIST_COUNT = 2;
 
-function QuerySection({ title, queries }: { title: string; queries: string[] }): ReactNode {
-  if (queries.length === 0) return null;
+function RecentSearches(): ReactNode {
+  const recentQueries = useSearchStore((state) => state.recentQueries);
+  if (recentQueries.length === 0) return null;
   return (
-    <View>
-      <SectionHeader title={title} />
-      <ChipGroup>
-        {queries.map((query) => (
-          <Chip key={query} label={query} onPress={() => submitSearch(query)} />
+    <ChipRow>
+      {recentQueries.map((query) => (
+        <Chip
+          key={query}
+          variant="soft"
+          icon="time-outline"
+          label={query}
+          onPress={() => submitSearch(query)}
+        />
+      ))}
+      <Chip label="Clear" accessibilityLabel="Clear recent searches" onPress={clearRecentQueries} />
+    </ChipRow>
+  );
+}
+
+function RecentShortlists(): ReactNode {
+  const shortlists = useShortlists({}).data?.items.slice(0, SHOWN_SHORTLIST_COUNT) ?? [];
+  if (shortlists.length === 0) return null;
+  return (
+    <View style={styles.section}>
+      <SectionHeader
+        title="Your shortlists"
+        action={{
+          label: 'All',
+          accessibilityLabel: 'All shortlists',
+          onPress: () => navigationRef.navigate('Shortlists'),
+        }}
+      />
+      <View style={styles.rows}>
+        {shortlists.map((shortlist) => (
+          <ShortlistRow key={shortlist.id} shortlist={shortlist} />
         ))}
-      </ChipGroup>
+      </View>
     </View>
   );
 }
 
-export function SearchStart(): ReactNode {
-  const recentQueries = useSearchStore((state) => state.recentQueries);
-  const popularHashtags = useHashtagSuggestions({ prefix: '' }).data?.items ?? [];
-
-  return (
-    <ScrollContent>
-      <HeroCard
-        label="Find your crew"
-        title="Say who you need."
-        message="Describe the job, search a hashtag, or paste an Instagram link."
+function Suggestions({ items, nearbyCity, examples, newWork }: SearchStartData): ReactNode {
+  const user = useCurrentUser();
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        icon="people-outline"
+        title="You're the first one here"
+        message="Invite the people you make things with, and they will show up in Search."
+        action={{ label: 'Invite someone', icon: 'share-outline', onPress: () => shareInvitation(user) }}
       />
-      <QuerySection title="Try" queries={EXAMPLE_QUERIES} />
-      <QuerySection title="Popular hashtags" queries={popularHashtags.map((hashtag) => `#${hashtag}`)} />
-      {recentQueries.length > 0 && (
-        <View>
-          <SectionHeader title="Recent" />
-          {recentQueries.map((query) => (
-            <ListRow
-              key={query}
-              title={<AppText>{query}</AppText>}
-              numberOfLines={1}
-              leading={<Icon name="time-outline" color="secondary" />}
-              trailing={
-                <IconButton
-                  variant="plain"
-                  icon="close"
-                  label={`Forget ${query}`}
-                  onPress={() => removeRecentQuery(query)}
-                />
+    );
+  }
+  return (
+    <>
+      <PeopleCarousel
+        title={nearbyCity ? `Near ${nearbyCity}` : 'On Crewfolk'}
+        action={
+          nearbyCity
+            ? {
+                label: 'More',
+                accessibilityLabel: `More near ${nearbyCity}`,
+                onPress: () => submitSearch('near me'),
               }
-              onPress={() => submitSearch(query)}
-            />
-          ))}
+            : null
+        }
+        entries={items.map((person) => ({ person, sample: person.samples[0] }))}
+      />
+      <PeopleCarousel title="New work from people you follow" entries={newWork} />
+      {examples.length > 0 && (
+        <View style={styles.section}>
+          <SectionHeader title="Try a search" />
+          <ChipGroup>
+            {examples.map((query) => (
+              <Chip key={query} label={query} onPress={() => submitSearch(query)} />
+            ))}
+          </ChipGroup>
         </View>
       )}
-    </ScrollContent>
+    </>
   );
 }
+
+/** What Search shows until there is a query. */
+export function SearchStart(): ReactNode {
+  const query = useSearchStart({});
+  const refreshProps = usePullToRefresh(query.refetch);
+  return (
+    <ScrollView
+      refreshControl={<RefreshControl {...refreshProps} />}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      <RecentSearches />
+      <CardPrompt />
+      <RecentShortlists />
+      <QueryView query={query}>{(start) => <Suggestions {...start} />}</QueryView>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.xs, paddingBottom: SPACING.lg },
+  section: { paddingHorizontal: SPACING.md },
+  rows: { gap: SPACING.sm },
+});

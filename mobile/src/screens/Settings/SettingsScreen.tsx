@@ -2,6 +2,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { InstagramStatusRow } from '@/components/instagram/InstagramStatusRow';
 import { ListRow } from '@/components/ListRow';
 import { showConfirmation } from '@/components/overlays/ConfirmDialog';
 import { Screen } from '@/components/Screen';
@@ -17,6 +18,7 @@ import type { ReactNode } from 'react';
 import { version } from '../../../package.json';
 import { COMMUNITY_RULES, PRIVACY_TERMS } from '../Policies/policies';
 import { NotificationToggles } from './NotificationToggles';
+import { RequestAudienceCard } from './RequestAudienceCard';
 import { SignInCard } from './SignInCard';
 
 function confirmSignOut(): void {
@@ -35,6 +37,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
     <Screen header={<ScreenHeader title="Settings" />}>
       <ScrollContent>
         <Card>
+          <InstagramStatusRow />
           <ListRow
             title="Support"
             subtitle="Chat with the Crewfolk team"
@@ -48,6 +51,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             onPress={() => navigation.navigate('BlockedUsers')}
           />
         </Card>
+        <RequestAudienceCard />
         <NotificationToggles />
         <SignInCard />
         <Card>

@@ -1,0 +1,4 @@
+/** Returns `items` without `item` if it is among them, and with it otherwise. */
+export function toggleItem<Item>(items: Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
