@@ -1,7 +1,15 @@
 import { createUniqueName } from '../support/apiClient';
 import { createImage } from '../support/fixtures';
 import { getPostUrl, pastePosts } from '../support/samples';
-import { chooseFile, getButton, getCard, getTextbox, getVisibleText, searchFor } from './support/actions';
+import {
+  chooseFile,
+  getButton,
+  getCard,
+  getOpenedUrl,
+  getTextbox,
+  getVisibleText,
+  searchFor,
+} from './support/actions';
 import { checkScreen } from './support/checkScreen';
 import { createUser, expect, signInAsDemoUser, test } from './support/fixtures';
 
@@ -10,14 +18,6 @@ let artist;
 test.beforeEach(async () => {
   artist = await createUser({ displayName: 'Isha Kamat', disciplines: ['makeup_artist'] });
 });
-
-/** Returns the URL that pressing `button` opens, without requesting it. */
-async function getOpenedUrl(page, button) {
-  await page.context().route('https://www.instagram.com/**', (route) => route.fulfill({ body: '' }));
-  const request = page.context().waitForEvent('request', (candidate) => candidate.url().startsWith('https:'));
-  await button.click();
-  return (await request).url();
-}
 
 test('pasted links get previews, and another user finds the profile by one of them', async ({ openApp }) => {
   const [first, second] = [createUniqueName('A'), createUniqueName('B')];
@@ -93,9 +93,9 @@ test('the viewer pages through the work and opens it on Instagram', async ({ ope
     .filter({ has: page.locator('img') })
     .nth(1)
     .click();
-  await getVisibleText(page, '2 of 9').waitFor();
-  await getButton(page, 'Next').click();
-  await expect(getVisibleText(page, '3 of 9')).toBeVisible();
+  await getVisibleText(page, '2 of 10').waitFor();
+  await page.getByRole('button', { name: 'Sample 3:' }).click();
+  await expect(getVisibleText(page, '3 of 10')).toBeVisible();
   await expect(page.locator('img[alt="Tatkaar over a breakbeat"][src*="/media/"]')).toBeInViewport({
     ratio: 0.9,
   });

@@ -38,7 +38,7 @@ async function addSample(content, caption) {
 async function openViewer(openApp, caption) {
   const page = await openApp(user, `/people/${user.id}`, { hasTouch: true });
   await getButton(page, caption).click();
-  await getButton(page, 'Next').waitFor();
+  await page.getByRole('button', { name: 'Sample 1:' }).waitFor();
   return page;
 }
 
@@ -113,7 +113,7 @@ test.describe('with two pictures', () => {
 
   test('leaving a zoomed picture resets its zoom', async () => {
     await dragTouches(page, PINCH_OUT);
-    await getButton(page, 'Next').click();
+    await page.getByRole('button', { name: 'Sample 2:' }).click();
     await expect.poll(async () => (await getImageBox(page, 'First')).width).toBe(390);
   });
 });

@@ -92,7 +92,7 @@ test('filters alone browse', async () => {
 test('a suggestion completes a hashtag', async () => {
   await page.getByRole('searchbox').fill('pune #streetd');
   await getButton(page, '#streetdance').first().waitFor();
-  await expect(page.getByText('Popular hashtags')).toBeHidden();
+  await expect(page.getByText('Try a search')).toBeHidden();
   await getButton(page, '#streetdance').click();
   await expect(page.getByRole('searchbox')).toHaveValue('pune #streetdance ');
 });

@@ -1,6 +1,6 @@
 import { devRoutes } from '../../dev/devRoutes';
 import { ApiClient, createUniqueName, signInOnDevServer } from '../support/apiClient';
-import { getButton, getTextbox, searchFor } from './support/actions';
+import { getButton, getTextbox, searchFor, pressButtons, searchFor } from './support/actions';
 import { checkScreen } from './support/checkScreen';
 import { createUser, expect, test } from './support/fixtures';
 
@@ -55,11 +55,32 @@ test.describe('Acceptance 1: Onboarding', () => {
     await getButton(page, 'Mumbai').click();
     await getTextbox(page, 'Instagram (optional)').fill('instagram.com/Noor.Moves?igsh=abc');
     await checkScreen(page, 'onboarding-discovery');
-    await getButton(page, 'Finish').click();
+    await getButton(page, 'Create profile').click();
+    await getButton(page, 'Skip for now').waitFor();
+    await checkScreen(page, 'onboarding-work');
+    await getButton(page, 'Skip for now').click();
 
     await expect(page.getByRole('searchbox')).toBeEmpty();
     await expect(page.getByRole('article')).toHaveCount(0);
   });
+});
+
+test('onboarding makes a card with the suggested handle, crafts and posts', async ({ openApp }) => {
+  const page = await openApp();
+  const email = createEmail();
+  await requestCode(page, email);
+  await enterSentCode(page, email);
+  await getTextbox(page, 'Name').fill('Zubin Quadros');
+  await pressButtons(page, ['Use @zubin.quadros', 'Continue']);
+  await enterAge(page, 20);
+  for (const name of ['Artist', 'Actor']) await page.getByRole('checkbox', { name, exact: true }).click();
+  await pressButtons(page, ['Continue', 'Create profile']);
+  await getTextbox(page, 'Instagram links').fill('instagram.com/reel/FirstWork1');
+  await getButton(page, 'Finish').click();
+
+  await searchFor(page, '@zubin.quadros');
+  await expect(page.getByRole('link', { name: '#actor' })).toBeVisible();
+  await expect(getButton(page, 'See work by Zubin Quadros')).toBeVisible();
 });
 
 test('a phone number is shown as it was understood, and signs in after a restart', async ({ openApp }) => {
@@ -71,7 +92,7 @@ test('a phone number is shown as it was understood, and signs in after a restart
   await page.reload();
   await expect(page.getByText('We sent 6 digits to +91 98765 43210.')).toBeVisible();
   await enterSentCode(page, '+919876543210');
-  await expect(page.getByText('Step 1 of 4')).toBeVisible();
+  await expect(page.getByText('Step 1 of 5')).toBeVisible();
 });
 
 test('a wrong code shows an inline error and stays in the field', async ({ openApp }) => {

@@ -16,7 +16,6 @@ const sample = buildSample();
 const person = buildPerson({
   relationship: buildRelationship({ connection: 'connected' }),
   samples: [sample],
-  thumbnail: { kind: sample.kind, url: null },
 });
 const groupId = randomUUID();
 const group = buildGroup(currentUser, [], { id: groupId, threadId });
@@ -51,7 +50,7 @@ test.each([
   ['the calendar', 'NewEvent', ['Date: Choose a date']],
   ['the time zone dialog', 'NewEvent', [/^Venue's time zone/]],
   ['a filter dialog', 'Market', [/^Discipline/]],
-  ['the work sheet', 'Search', ['drummer in Pune', /work/i]],
+  ['the shortlist name dialog', 'Shortlists', ['New shortlist']],
 ])('Back closes %s and keeps the screen', async (_overlay, screenName, buttonNames) => {
   await openOverlay(screenName, buttonNames);
   expect(getOverlayLabels()).toHaveLength(1);

@@ -56,5 +56,5 @@ test('a screen whose content throws keeps its Back button', async () => {
 
   fireEvent.press(screen.getByLabelText('Back'));
 
-  expect(await screen.findByText('Say who you need.')).toBeOnTheScreen();
+  expect(await screen.findByRole('searchbox')).toBeOnTheScreen();
 });

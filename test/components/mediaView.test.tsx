@@ -28,7 +28,7 @@ const setPlayerStatus = (status) => act(async () => players.at(-1).setStatus(sta
 async function renderViewer(...samples) {
   server.setResponse(profileRoutes.getProfile, { ...person, samples });
   await renderScreen('SampleViewer', { userId: person.id, sampleId: samples[0].id });
-  await screen.findByLabelText('Next');
+  await screen.findByLabelText(/^Sample 1:/);
 }
 
 async function renderVideoTile() {

@@ -22,14 +22,16 @@ test.each([
   ['Portfolio', undefined, /Reel by @studio.ochre/],
   ['AddInstagramPosts', undefined, 'Paste from clipboard'],
   ['EditSample', { sampleId: sample.id }, 'Try the preview again'],
-  ['SampleViewer', { userId: person.id, sampleId: sample.id }, 'Open on Instagram'],
+  ['SampleViewer', { userId: person.id, sampleId: sample.id }, 'Rooftop cypher'],
+  ['ShareProfile', { userId: person.id }, 'api.crewfolk.test/@kabir'],
+  ['TitlesAndCovers', undefined, 'Choose a cover'],
   ['Connections', undefined, 'Found you under Director'],
   ['Notifications', undefined, /started following you/],
   ['BlockedUsers', undefined, 'Unblock'],
 ])('%s renders its data', async (name, params, expectedText) => {
   server.setResponse(profileRoutes.getProfile, person);
   server.setItems(connectionRoutes.listReceived, [
-    { ...person, foundUnder: 'Director', thumbnails: [], requestedAt: TIMESTAMP },
+    { ...person, foundUnder: 'Director', samples: [], requestedAt: TIMESTAMP },
   ]);
   server.setItems(notificationRoutes.list, [
     { id: person.id, type: 'follow', actor: person, read: true, createdAt: TIMESTAMP },
@@ -66,7 +68,7 @@ test('sign-in saves the token in the token store', async () => {
   fireEvent.press(screen.getByText('Send code'));
   fireEvent.changeText(await screen.findByLabelText('Code'), '123456');
 
-  await screen.findByText('Step 1 of 4');
+  await screen.findByText('Step 1 of 5');
   expect(tokenStore.saveToken).toHaveBeenCalledWith('new-token');
 });
 

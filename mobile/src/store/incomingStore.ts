@@ -31,11 +31,11 @@ function receiveUrl(url: string | null): void {
 
 export async function trackIncomingContent(): Promise<void> {
   await useIncomingStore.persist.rehydrate();
+  Linking.addEventListener('url', ({ url }) => receiveUrl(url));
+  receiveUrl(await Linking.getInitialURL());
   getServices().subscribeToShares(
     (text) => void useIncomingStore.setState({ sharedText: truncateText(text, MAX_SHARED_TEXT_LENGTH) }),
   );
-  Linking.addEventListener('url', ({ url }) => receiveUrl(url));
-  receiveUrl(await Linking.getInitialURL());
 }
 
 export function clearIncomingContent(): void {

@@ -40,3 +40,11 @@ export function selectTab(page, name) {
 export async function pressButtons(scope, names) {
   for (const name of names) await getButton(scope, name).click();
 }
+
+/** Returns the URL that pressing `button` opens, without requesting it. */
+export async function getOpenedUrl(page, button) {
+  await page.context().route('https://www.instagram.com/**', (route) => route.fulfill({ body: '' }));
+  const request = page.context().waitForEvent('request', (candidate) => candidate.url().startsWith('https:'));
+  await button.click();
+  return (await request).url();
+}

@@ -11,6 +11,7 @@ export function buildRelationship(overrides) {
     sentNote: null,
     threadId: null,
     mutualCount: 0,
+    isSaved: false,
     ...overrides,
   };
 }
@@ -31,7 +32,8 @@ export function buildPerson(overrides) {
     deletionRequestedAt: null,
     relationship: buildRelationship(),
     samples: [],
-    thumbnail: null,
+    sampleCount: 0,
+    craft: null,
     section: null,
     matches: { displayName: [], bio: [], hashtags: [], fields: [] },
     ...overrides,
