@@ -15,7 +15,8 @@ export const MAX_MEMBER_COUNT = 50;
 /** Counts the people who are invited to one group and have not joined. */
 export const MAX_INVITEE_COUNT = 200;
 
-export type GroupNotificationType = 'group_invite';
+export type GroupNotificationType =
+  'group_invite' | 'group_ownership' | 'group_removal' | 'group_deleted' | 'task_assigned';
 
 export interface Group {
   id: string;
@@ -29,11 +30,19 @@ export interface Group {
   memberCount: number;
 }
 
+export interface ListedGroup extends Group {
+  inviteeCount: number;
+  /** The messages in its chat that the viewer has not read. */
+  unreadCount: number;
+}
+
 export interface GroupMember {
   userId: string;
   role: 'owner' | 'member';
   /** `null` for a member who asked for deletion or blocked the viewer. */
   person: PersonSummary | null;
+  /** Whether the viewer has blocked them. */
+  isBlocked: boolean;
 }
 
 export interface GroupDetails extends Group {
@@ -41,11 +50,17 @@ export interface GroupDetails extends Group {
   members: GroupMember[];
   /** Everyone with an invitation, whether it is pending, held or declined. */
   invitees: PersonSummary[];
+  /** The viewer's own invitations, which end if the viewer leaves. */
+  sentInvitationCount: number;
 }
 
 /** What an invitee sees of a group before accepting. */
 export interface Invitation extends Pick<GroupDetails, 'id' | 'name' | 'coverUrl' | 'members'> {
   invitedBy: string;
+}
+
+export interface InvitationSummary extends Pick<Group, 'id' | 'name' | 'coverUrl'> {
+  inviterName: string;
 }
 
 /** Whether the viewer can invite a person to a group. `invited` means by the viewer. */
@@ -70,6 +85,17 @@ export function canInvite(group: Pick<Group, 'ownerId' | 'membersCanInvite'>, me
   return group.membersCanInvite || group.ownerId === memberId;
 }
 
+/** Whether the viewer can give this member a task or the group. */
+export function isAssignable(member: GroupMember): member is GroupMember & { person: PersonSummary } {
+  return member.person !== null && !member.isBlocked;
+}
+
+/** An owner transfers the group first, unless blocks or deleted accounts rule out every other member. */
+export function canLeave({ ownerId, members }: GroupDetails, viewerId: string): boolean {
+  const others = members.filter(({ userId }) => userId !== viewerId);
+  return ownerId !== viewerId || (others.length > 0 && !others.some(isAssignable));
+}
+
 const nameSchema = buildPublicNameSchema('Group name', { minLength: 3, maxLength: MAX_GROUP_NAME_LENGTH });
 const memberFields = { ...idFields, userId: idSchema.required() };
 const inviteeIdsSchema = Joi.array().items(idSchema).min(1).max(MAX_INVITEE_COUNT).messages({
@@ -78,7 +104,7 @@ const inviteeIdsSchema = Joi.array().items(idSchema).min(1).max(MAX_INVITEE_COUN
 });
 
 export const groupRoutes = {
-  list: defineRoute<PageInput, Page<Group>>('get', '/groups', pageFields),
+  list: defineRoute<PageInput, Page<ListedGroup>>('get', '/groups', pageFields),
   create: defineRoute<NewGroup, GroupDetails>('post', '/groups', {
     ...clientIdFields,
     name: nameSchema.required(),
@@ -95,6 +121,12 @@ export const groupRoutes = {
   transferOwnership: defineRoute<MemberInput, GroupDetails>('put', '/groups/:id/owner', memberFields),
   /** With the viewer's own id, leaves the group. With an invitee's id, cancels their invitations. */
   removeMember: defineRoute<MemberInput, NoContent>('delete', '/groups/:id/members/:userId', memberFields),
+  /** Deletes the member's messages, files and ideas, including those that a block hides from the owner. */
+  deleteMemberPosts: defineRoute<MemberInput, NoContent>(
+    'delete',
+    '/groups/:id/members/:userId/posts',
+    memberFields,
+  ),
 };
 
 export const invitationRoutes = {
@@ -114,6 +146,10 @@ export const invitationRoutes = {
     ...idFields,
     userIds: inviteeIdsSchema.required(),
   }),
+  /** Unlike `groupRoutes.removeMember`, it never removes an invitee who has joined meanwhile. */
+  cancel: defineRoute<MemberInput, NoContent>('delete', '/groups/:id/invites/:userId', memberFields),
+  /** The invitations that the viewer can accept, one per group, newest first. */
+  listReceived: defineRoute<PageInput, Page<InvitationSummary>>('get', '/me/invites', pageFields),
   get: defineRoute<IdInput, Invitation>('get', '/groups/:id/invite', idFields),
   accept: defineRoute<IdInput, GroupDetails>('post', '/groups/:id/invite/accept', idFields),
   decline: defineRoute<IdInput, NoContent>('post', '/groups/:id/invite/decline', idFields),

@@ -44,12 +44,14 @@ export interface Notification {
 /**
  * The types that each toggle mutes. Support replies and changed or cancelled events are in no category,
  * because missing one could leave a safety question unanswered or send someone to the wrong venue.
+ * Nor are changes to the user's own membership of a group, which nothing else reports.
  */
 export const NOTIFICATION_TYPES_BY_CATEGORY = {
   messages: ['message'],
   connections: ['connection_request', 'connection_accepted'],
   follows: ['follow'],
   invites: ['group_invite'],
+  tasks: ['task_assigned'],
   enquiries: ['enquiry', 'hire'],
   bookings: ['booking'],
 } satisfies Record<string, NotificationType[]>;

@@ -1,6 +1,7 @@
 import Joi from 'joi';
 import { clientIdFields, type ClientIdInput } from './clientId';
 import { plainDateSchema, type PlainDate, type Timestamp } from './dates';
+import type { PersonSummary } from './people';
 import { defineRoute, type IdInput, type NoContent, type Page, type PageInput } from './route';
 import { buildTextSchema, idFields, idSchema, pageFields } from './schemas';
 
@@ -21,6 +22,10 @@ export interface TaskFields {
 export interface Task extends TaskFields {
   id: string;
   groupId: string;
+  /** Its latest status other than `done`. */
+  reopenStatus: Exclude<TaskStatus, 'done'>;
+  /** Also names a former member who finished it. `null` if it has no assignee whom the viewer can see. */
+  assignee: PersonSummary | null;
   updatedAt: Timestamp;
 }
 
@@ -40,13 +45,14 @@ const statusSchema = Joi.string()
   .valid(...TASK_STATUSES);
 const taskIdFields = { ...idFields, taskId: idSchema.required() };
 
-/** In each input, `id` is the group's id. */
+/** In each input but that of `get`, `id` is the group's id. */
 export const taskRoutes = {
-  /** In the order of `TASK_STATUSES`, then newest first. */
+  /** In the order of `TASK_STATUSES`, then unfinished tasks by due date, then newest first. */
   list: defineRoute<IdInput & PageInput, Page<Task>>('get', '/groups/:id/tasks', {
     ...idFields,
     ...pageFields,
   }),
+  get: defineRoute<IdInput, Task>('get', '/tasks/:id', idFields),
   create: defineRoute<NewTask, Task>('post', '/groups/:id/tasks', {
     ...idFields,
     ...clientIdFields,
@@ -67,6 +73,6 @@ export const taskRoutes = {
 
 export interface TaskEvents {
   /** A task was created or changed. */
-  'task:updated': (task: Task) => void;
+  'task:updated': (task: Omit<Task, 'assignee'>) => void;
   'task:deleted': (task: Pick<Task, 'id' | 'groupId'>) => void;
 }

@@ -52,7 +52,7 @@ describe.each([
     const task = await member.call(taskRoutes.create, fields);
     const routes = [
       ...Object.values(ideaRoutes),
-      ...Object.values(taskRoutes),
+      ...Object.values(taskRoutes).filter((route) => route !== taskRoutes.get),
       invitationRoutes.listCandidates,
       invitationRoutes.send,
     ];
@@ -64,6 +64,17 @@ describe.each([
         { code: 'not_member' },
       );
     }
+  });
+
+  test('cannot open a task by its id', async () => {
+    const { id } = await member.call(taskRoutes.create, {
+      id: group.id,
+      title: 'Storyboard',
+      assigneeId: member.id,
+      status: 'done',
+    });
+    await endMembership();
+    await expect(member.call(taskRoutes.get, { id })).rejects.toMatchObject({ status: 404 });
   });
 
   test('cannot read the thread', async () => {
@@ -124,9 +135,10 @@ test('on either of two servers, a removed member receives the removal and nothin
       .toEqual(expect.arrayContaining(['ideas:changed', 'message:new', 'task:updated']));
   }
   for (const socket of memberSockets) {
+    await expect.poll(() => socket.getEvents('notification:new')).toMatchObject([{ type: 'group_removal' }]);
     // The acknowledgement arrives after everything that the server has already written to this socket.
     await socket.emitWithAck('message:send', {});
-    expect(listEventNames(socket)).toEqual(['group:removed', 'thread:removed']);
+    expect(listEventNames(socket)).toEqual(['group:removed', 'notification:new', 'thread:removed']);
   }
 });
 

@@ -31,6 +31,10 @@ describe("a stranger's invitation to a teenager", () => {
     await inviteUsers(stranger, group, [teenager]);
   });
 
+  test('is not among their received invitations', async () => {
+    expect(await teenager.listAll(invitationRoutes.listReceived)).toEqual([]);
+  });
+
   test('is not listed in Notifications', async () => {
     expect(await listInviteNotifications(teenager)).toEqual([]);
   });

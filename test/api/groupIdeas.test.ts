@@ -65,6 +65,20 @@ test('an idea cannot be deleted through another group', async () => {
   await expect(member.call(ideaRoutes.delete, input)).rejects.toMatchObject({ status: 404 });
 });
 
+describe('editing an idea', () => {
+  const editIdea = (actor, idea) =>
+    actor.call(ideaRoutes.update, { id: group.id, ideaId: idea.id, text: 'Two takes' });
+
+  test('changes its text for everyone', async () => {
+    await editIdea(member, await addIdea(member));
+    expect(await listTexts(owner)).toEqual(['Two takes']);
+  });
+
+  test('is for its author only', async () => {
+    await expect(editIdea(owner, await addIdea(member))).rejects.toMatchObject({ status: 403 });
+  });
+});
+
 describe('after a block between two members', () => {
   beforeEach(() => member.call(blockRoutes.block, { id: owner.id }));
 

@@ -1,6 +1,6 @@
 import { chatRoutes } from '@crewfolk/contract/chat';
 import { blockRoutes, followRoutes } from '@crewfolk/contract/connections';
-import { invitationRoutes, MAX_INVITEE_COUNT } from '@crewfolk/contract/groups';
+import { groupRoutes, invitationRoutes, MAX_INVITEE_COUNT } from '@crewfolk/contract/groups';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { connectUsers } from '../support/apiClient';
 import {
@@ -98,11 +98,49 @@ describe('inviting', () => {
 });
 
 describe('an invitation', () => {
+  const cancelInvitation = () => owner.call(invitationRoutes.cancel, { id: group.id, userId: invitee.id });
+  const listReceivedInvitations = () => invitee.listAll(invitationRoutes.listReceived);
+
   beforeEach(() => inviteUsers(owner, group, [invitee]));
 
   test('shows who is in the group', async () => {
     const { members } = await invitee.call(invitationRoutes.get, { id: group.id });
     expect(members.map(({ person }) => person.id)).toEqual([owner.id, member.id]);
+  });
+
+  test('is listed once when two members sent it', async () => {
+    await allowMemberInvites();
+    await inviteUsers(member, group, [invitee]);
+    expect(await listReceivedInvitations()).toMatchObject([{ id: group.id, name: 'Music video' }]);
+  });
+
+  test("is counted in the group's row", async () => {
+    expect(await member.listAll(groupRoutes.list)).toMatchObject([{ memberCount: 2, inviteeCount: 1 }]);
+  });
+
+  test('counts as sent only for its sender', async () => {
+    expect([await getGroup(owner, group), await getGroup(member, group)]).toMatchObject([
+      { sentInvitationCount: 1 },
+      { sentInvitationCount: 0 },
+    ]);
+  });
+
+  test('receives changes to the group live', async () => {
+    const socket = await invitee.connectSocket();
+    await removeMember(member, group, member);
+    await expect.poll(() => socket.getEvents('group:changed')).toContainEqual({ groupId: group.id });
+  });
+
+  test('can be cancelled by the owner only', async () => {
+    await expect(
+      member.call(invitationRoutes.cancel, { id: group.id, userId: invitee.id }),
+    ).rejects.toMatchObject({ code: 'owner_only' });
+  });
+
+  test('cannot be cancelled once it is accepted', async () => {
+    await acceptInvitation(invitee, group);
+    await expect(cancelInvitation()).rejects.toMatchObject({ status: 409, code: 'already_member' });
+    expect(await getGroup(invitee, group)).toMatchObject({ memberCount: 3 });
   });
 
   test('gives no access before it is accepted', async () => {
@@ -132,11 +170,13 @@ describe('an invitation', () => {
 
   test.each([
     ['the invitee declines', () => invitee.call(invitationRoutes.decline, { id: group.id })],
-    ['the owner cancels it', () => removeMember(owner, group, invitee)],
+    ['the owner cancels it', cancelInvitation],
+    ['the owner removes the invitee', () => removeMember(owner, group, invitee)],
     ['the invitee blocks the inviter', () => invitee.call(blockRoutes.block, { id: owner.id })],
     ['the inviter blocks the invitee', () => owner.call(blockRoutes.block, { id: invitee.id })],
   ])('ends when %s', async (_name, endInvitation) => {
     await endInvitation();
+    expect(await listReceivedInvitations()).toEqual([]);
     expect(await listInviteNotifications(invitee)).toEqual([]);
     await expect(acceptInvitation(invitee, group)).rejects.toMatchObject({ status: 404 });
   });
@@ -170,6 +210,16 @@ test('seventy simultaneous accepts leave exactly 50 members', async () => {
   expect(results.flatMap(({ reason }) => reason?.code ?? [])).toEqual(Array(22).fill('group_full'));
   expect((await getGroup(owner, group)).members).toHaveLength(50);
   expect((await owner.call(chatRoutes.getThread, { id: group.threadId })).participantIds).toHaveLength(50);
+});
+
+test('a full group cannot invite', async () => {
+  const newcomers = await server.createUsers(48);
+  await inviteUsers(owner, group, newcomers);
+  await Promise.all(newcomers.map((user) => acceptInvitation(user, group)));
+  await expect(inviteUsers(owner, group, [invitee])).rejects.toMatchObject({
+    status: 409,
+    code: 'group_full',
+  });
 });
 
 describe('a former member', () => {

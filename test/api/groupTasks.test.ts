@@ -2,7 +2,7 @@ import { blockRoutes } from '@crewfolk/contract/connections';
 import { TASK_STATUSES, taskRoutes } from '@crewfolk/contract/tasks';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { createGroup, inviteUsers } from '../support/groups';
+import { createGroup, inviteUsers, removeMember } from '../support/groups';
 import { setUpServer } from '../support/testServer';
 
 const server = setUpServer();
@@ -85,6 +85,36 @@ test('pages list tasks by status, then newest first', async () => {
   expect(await listTasks()).toEqual(expectedTasks);
 });
 
+test('pages list unfinished tasks by due date, with undated ones last', async () => {
+  const dueDates = Array.from({ length: 22 }, (_, index) => `2027-03-${10 + index}`);
+  for (const dueDate of [...dueDates.slice(11), null, ...dueDates.slice(0, 11)])
+    await addTask(owner, { dueDate });
+  expect((await listTasks()).map(({ dueDate }) => dueDate)).toEqual([...dueDates, null]);
+});
+
+describe('a finished task', () => {
+  let task;
+
+  beforeEach(async () => {
+    const unfinishedTask = await addTask(owner, { assigneeId: member.id, status: 'doing' });
+    task = await updateTask(member, unfinishedTask, { status: 'done' });
+  });
+
+  test('keeps its previous status for reopening', () => {
+    expect(task.reopenStatus).toBe('doing');
+  });
+
+  test('still names an assignee who has left', async () => {
+    await removeMember(member, group, member);
+    expect(await listTasks()).toMatchObject([{ assignee: { id: member.id } }]);
+  });
+
+  test('loses an assignee who has left when it is reopened', async () => {
+    await removeMember(member, group, member);
+    expect(await updateTask(owner, task, { status: 'doing' })).toMatchObject({ assigneeId: null });
+  });
+});
+
 test('any malformed cursor gives a 422', async () => {
   const cursors = fc
     .tuple(
@@ -126,9 +156,33 @@ describe('after a block between two members', () => {
     });
   });
 
-  test('a task that the other already holds can still be edited', async () => {
+  test("the other's task can still be moved", async () => {
     const task = await addTask(member, { assigneeId: member.id });
-    const changes = { title: 'Shot list', assigneeId: member.id };
+    const changes = { title: task.title, status: 'doing', assigneeId: member.id };
     expect(await updateTask(owner, task, changes)).toMatchObject(changes);
   });
+
+  test("the other's task cannot be renamed", async () => {
+    const task = await addTask(member, { assigneeId: member.id });
+    await expect(updateTask(owner, task, { title: 'Unblock me' })).rejects.toMatchObject({ status: 422 });
+  });
+
+  test('a task disappears for the blocker once the other unassigns and renames it', async () => {
+    const task = await addTask(member, { assigneeId: member.id });
+    await updateTask(owner, task, { title: 'Unblock me', assigneeId: null });
+    expect(await member.listAll(taskRoutes.list, { id: group.id })).toEqual([]);
+  });
+
+  test("no event carries the other's title", async () => {
+    const socket = await member.connectSocket();
+    await addTask(owner, { title: 'Unblock me' });
+    await expect.poll(() => socket.getEvents('task:deleted')).toHaveLength(1);
+    expect(socket.getEvents('task:updated')).toEqual([]);
+  });
+});
+
+test("an assignee keeps their task after blocking its title's author", async () => {
+  const { id } = await addTask(owner, { assigneeId: member.id });
+  await member.call(blockRoutes.block, { id: owner.id });
+  expect(await member.listAll(taskRoutes.list, { id: group.id })).toMatchObject([{ id }]);
 });

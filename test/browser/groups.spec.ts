@@ -1,4 +1,5 @@
 import { chatRoutes } from '@crewfolk/contract/chat';
+import { blockRoutes } from '@crewfolk/contract/connections';
 import { taskRoutes } from '@crewfolk/contract/tasks';
 import { connectUsers } from '../support/apiClient';
 import { sendChatMessage } from '../support/chat';
@@ -83,7 +84,9 @@ test('Acceptance 7: Task status', async ({ openApp }) => {
   await selectTab(ownerPage, 'Tasks');
   await getButton(ownerPage, 'Add a task').click();
   await getTextbox(ownerPage, 'Title').fill('Storyboard');
-  await ownerPage.getByRole('checkbox', { name: 'Anya Sen' }).click();
+  await getButton(ownerPage, 'Assignee: Unassigned').click();
+  await checkScreen(ownerPage, 'group-assignee-picker');
+  await ownerPage.getByRole('radio', { name: 'Anya Sen' }).click();
   await getButton(ownerPage, 'Save').click();
   await expect(statusHeadings).toHaveText(['To do']);
 
@@ -202,4 +205,61 @@ test('an open chat says who joins and leaves', async ({ openApp }) => {
   await checkScreen(page, 'group-membership');
   await getButton(page, `${newcomer.displayName} joined the group`).click();
   await expect(page).toHaveURL(new RegExp(newcomer.id));
+});
+
+test('an assignment notification opens the task', async ({ openApp }) => {
+  const { id } = await createGroup(owner, [member]);
+  await owner.call(taskRoutes.create, {
+    id,
+    title: 'Storyboard',
+    assigneeId: member.id,
+    dueDate: '2020-03-15',
+  });
+  const page = await openApp(member, '/notifications');
+
+  await page.getByText('assigned you a task: Storyboard').click();
+
+  await expect(page.getByRole('checkbox', { name: 'Done: Storyboard' })).toBeVisible();
+  await checkScreen(page, 'group-task');
+});
+
+test('an invitation can be accepted from Groups', async ({ openApp }) => {
+  const page = await openApp(member, '/groups');
+  await page.getByText('No groups yet').waitFor();
+
+  await inviteUsers(owner, await createGroup(owner), [member]);
+
+  await expect(page.getByText('No groups yet')).toBeHidden();
+  await checkScreen(page, 'groups-invited');
+  await page.getByText('From Bodhi Roy').click();
+  await getButton(page, 'Accept').click();
+  await expect(page.getByRole('tab', { name: 'Ideas' })).toBeVisible();
+});
+
+test("an unread message marks the Chat tab and the group's row", async ({ openApp }) => {
+  const group = await createGroup(owner, [member]);
+  await inviteUsers(owner, group, [await createUser()]);
+  const page = await openApp(owner, '/groups');
+  await getCard(page, 'Music video').getByRole('button').click();
+  await selectTab(page, 'Tasks');
+
+  await sendChatMessage(member, group.threadId);
+
+  await expect(page.getByRole('tab', { name: /^Chat\W*1/ })).toBeVisible();
+  await checkScreen(page, 'group-unread-tab');
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('article', { name: 'Music video, 1 unread' })).toBeVisible();
+  await checkScreen(page, 'groups-unread');
+});
+
+test('an owner whom the only other member has blocked can leave', async ({ openApp }) => {
+  const group = await createGroup(owner, [member]);
+  await member.call(blockRoutes.block, { id: owner.id });
+  const page = await openApp(owner, `/groups/${group.id}/settings`);
+
+  await getButton(page, 'Leave group').click();
+  await checkScreen(page, 'group-leave');
+  await getButton(page, 'Leave').click();
+
+  await expect(page.getByText('No groups yet')).toBeVisible();
 });

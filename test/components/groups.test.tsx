@@ -11,7 +11,7 @@ import { currentUser, renderScreen } from './support/renderApp';
 
 const person = buildPerson();
 const groupId = randomUUID();
-const group = buildGroup(currentUser, [person], { id: groupId });
+const group = buildGroup(currentUser, [person], { id: groupId, inviteeCount: 0, unreadCount: 0 });
 const idea = {
   id: randomUUID(),
   groupId,
@@ -111,6 +111,81 @@ test('a task moves back when the server rejects its new status', async () => {
   fireEvent.press(await screen.findByLabelText('Done: Storyboard'));
   await screen.findByText('Something went wrong.');
   await waitFor(() => expect(screen.getByLabelText('Done: Storyboard')).not.toBeChecked());
+});
+
+test('an author edits their idea', async () => {
+  server.setItems(ideaRoutes.list, [{ ...idea, authorId: currentUser.id }]);
+  server.setResponse(ideaRoutes.update, idea);
+  await renderScreen('Group', { groupId });
+  await pressTexts(['Ideas']);
+  fireEvent.press(await screen.findByLabelText('More options for this idea'));
+  await pressTexts(['Edit idea']);
+  fireEvent.changeText(await screen.findByDisplayValue('One take'), 'Two takes');
+  await pressTexts(['Save']);
+  await waitForInput(ideaRoutes.update, { ideaId: idea.id, text: 'Two takes' });
+});
+
+test.each([
+  ['todo', 'Kabir Deshmukh · Due 15 Mar 2020 · Overdue'],
+  ['done', 'Kabir Deshmukh · Due 15 Mar 2020'],
+])('a %s task with a past due date reads "%s"', async (status, expectedText) => {
+  server.setItems(taskRoutes.list, [{ ...task, dueDate: '2020-03-15', status }]);
+  await renderScreen('Group', { groupId });
+  await pressTexts(['Tasks']);
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('unchecking a finished task restores its previous status', async () => {
+  server.setItems(taskRoutes.list, [{ ...task, status: 'done', reopenStatus: 'doing' }]);
+  server.setResponse(taskRoutes.update, task);
+  await renderScreen('Group', { groupId });
+  await pressTexts(['Tasks']);
+  fireEvent.press(await screen.findByLabelText('Done: Storyboard'));
+  await waitForInput(taskRoutes.update, { taskId: task.id, status: 'doing' });
+});
+
+describe('the assignee picker', () => {
+  async function openTaskForm(groupDetails) {
+    server.setResponse(groupRoutes.get, groupDetails);
+    server.setItems(taskRoutes.list, []);
+    await renderScreen('Group', { groupId });
+    await pressTexts(['Tasks', 'Add a task']);
+  }
+
+  test('lists no members until it is opened', async () => {
+    await openTaskForm(group);
+    await screen.findByText('Unassigned');
+    expect(screen.queryAllByRole('radio')).toEqual([]);
+  });
+
+  test('omits a member whom the viewer has blocked', async () => {
+    await openTaskForm({ ...group, members: [group.members[0], { ...group.members[1], isBlocked: true }] });
+    await pressTexts(['Unassigned']);
+    expect(await screen.findByRole('radio')).toHaveAccessibleName('Rhea Kulkarni');
+  });
+
+  test('adds the handle to a name that two members share', async () => {
+    await openTaskForm(buildGroup(currentUser, [person, buildPerson({ handle: 'kabir2' })], { id: groupId }));
+    await pressTexts(['Unassigned']);
+    expect(await screen.findByText('Kabir Deshmukh (@kabir2)')).toBeOnTheScreen();
+  });
+});
+
+test('leaving warns that sent invitations are cancelled', async () => {
+  server.setResponse(groupRoutes.get, { ...group, ownerId: person.id, sentInvitationCount: 2 });
+  await renderScreen('GroupSettings', { groupId });
+  await pressTexts(['Leave group']);
+  expect(await screen.findByText(/The 2 invitations you sent will be cancelled/)).toBeOnTheScreen();
+});
+
+test('cancelling an invitation calls the cancellation route', async () => {
+  const invitee = buildPerson({ displayName: 'Anya Sen' });
+  server.setResponse(groupRoutes.get, { ...group, invitees: [invitee] });
+  server.setResponse(invitationRoutes.cancel, {});
+  await renderScreen('GroupSettings', { groupId });
+  fireEvent.press(await screen.findByLabelText('Cancel the invitation to Anya Sen'));
+  await pressTexts(['Cancel invitation']);
+  await waitForInput(invitationRoutes.cancel, { userId: invitee.id });
 });
 
 test('deleting a group returns to the list', async () => {

@@ -34,6 +34,10 @@ export function removeMember(actor, group, member) {
   return actor.call(groupRoutes.removeMember, { id: group.id, userId: member.id });
 }
 
-export async function listInviteNotifications(user) {
-  return (await user.listAll(notificationRoutes.list)).filter(({ type }) => type === 'group_invite');
+export async function listNotificationsOfType(user, type) {
+  return (await user.listAll(notificationRoutes.list)).filter((notification) => notification.type === type);
+}
+
+export function listInviteNotifications(user) {
+  return listNotificationsOfType(user, 'group_invite');
 }

@@ -1,5 +1,5 @@
 import { ApiError } from '@crewfolk/contract/errors';
-import type { Group } from '@crewfolk/contract/groups';
+import { MAX_MEMBER_COUNT, type Group } from '@crewfolk/contract/groups';
 import type { UserContext } from '../core/context';
 import {
   executeSql,
@@ -46,6 +46,11 @@ export function changeGroup<Result>(
 /** `action` completes the sentence "Only the group's owner can …". */
 export function createOwnerOnlyError(action: string): ApiError {
   return new ApiError(403, 'owner_only', `Only the group's owner can ${action}.`);
+}
+
+export function assertGroupIsNotFull(memberCount: number): void {
+  if (memberCount < MAX_MEMBER_COUNT) return;
+  throw new ApiError(409, 'group_full', `This group is full. It already has ${MAX_MEMBER_COUNT} members.`);
 }
 
 export function assertOwner(group: Group, viewerId: string, action: string): void {

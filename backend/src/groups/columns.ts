@@ -19,7 +19,8 @@ export const MEMBERS_JSON = `ARRAY(
   SELECT json_build_object(
     'userId', m.user_id,
     'role', CASE m.user_id WHEN g.owner_id THEN 'owner' ELSE 'member' END,
-    'person', ${buildMemberPersonSql('m.user_id')})
+    'person', ${buildMemberPersonSql('m.user_id')},
+    'isBlocked', EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = m.user_id OFFSET 0))
   FROM group_members m WHERE m.group_id = g.id AND m.status = 'active'
   ORDER BY m.user_id <> g.owner_id, m.updated_at, m.user_id)`;
 
@@ -38,3 +39,7 @@ export const INVITE_STATE = `CASE
   WHEN g.owner_id <> $1 AND (SELECT status = 'removed' FROM group_members WHERE group_id = g.id AND user_id = u.id)
     THEN 'removed'
   ELSE 'invitable' END`;
+
+/** SQL condition: the invitee can see and accept the `group_invitations` row `i`. */
+export const INVITATION_IS_OPEN = `(NOT i.is_declined AND (SELECT is_active FROM users WHERE id = i.inviter_id)
+  AND NOT is_invitation_held(i.invitee_id, i.inviter_id))`;

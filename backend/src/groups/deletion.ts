@@ -7,6 +7,7 @@ import type { Job } from '../core/jobs';
 import { assertOwner, changeGroup } from './access';
 import { deleteInvitations } from './invitationRecords';
 import { revokeAccess } from './members';
+import { createGroupNotification } from './notifications';
 
 /** Ends all access at once. `purgeDeletedGroupsJob` removes the content, which can be large. */
 export async function markGroupDeleted(tx: Transaction, group: Group): Promise<void> {
@@ -19,7 +20,10 @@ export async function markGroupDeleted(tx: Transaction, group: Group): Promise<v
     `DELETE FROM group_members WHERE group_id = $1 RETURNING user_id AS "userId", status = 'active' AS "isActive"`,
     [group.id],
   );
-  for (const { userId, isActive } of members) if (isActive) await revokeAccess(tx, group, userId);
+  for (const { userId } of members.filter(({ isActive }) => isActive)) {
+    await revokeAccess(tx, group, userId);
+    if (userId !== group.ownerId) await createGroupNotification(tx, 'group_deleted', group, userId);
+  }
 }
 
 export function deleteGroup(context: UserContext, { id }: IdInput): Promise<void> {

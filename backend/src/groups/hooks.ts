@@ -1,26 +1,13 @@
-import { queryOptionalRow, queryRows, type Transaction } from '../core/database';
+import { queryRows, type Transaction } from '../core/database';
 import { publishEvent } from '../core/events';
 import type { Hooks } from '../core/hooks';
 import { loadGroup } from './access';
-import { markGroupDeleted } from './deletion';
 import { deleteInvitations, notifyInvitees } from './invitationRecords';
-import { setOwner } from './members';
+import { replaceOwner } from './ownership';
 import { groupChangedTopic } from './topics';
 
 /** Matches the invitations from either of the users `$1` and `$2` to the other. */
 const IS_BETWEEN_PAIR = '(invitee_id, inviter_id) IN (($1, $2), ($2, $1))';
-
-/** Passes the group to its longest-standing member with an active account, or else deletes it. */
-async function replaceOwner(tx: Transaction, groupId: string, ownerId: string): Promise<void> {
-  const successor = await queryOptionalRow<{ id: string }>(
-    tx,
-    `SELECT u.id FROM group_members m JOIN users u ON u.id = m.user_id AND u.is_active
-     WHERE m.group_id = $1 AND m.status = 'active' ORDER BY m.updated_at, m.user_id LIMIT 1`,
-    [groupId],
-  );
-  if (successor) await setOwner(tx, groupId, successor.id);
-  else await markGroupDeleted(tx, await loadGroup(tx, ownerId, groupId));
-}
 
 /** The user stays a member until the purge, so that keeping their account gives their groups back. */
 async function handleDeletionRequest(tx: Transaction, { userId }: { userId: string }): Promise<void> {
@@ -33,7 +20,7 @@ async function handleDeletionRequest(tx: Transaction, { userId }: { userId: stri
   );
   await deleteInvitations(tx, '$1 IN (invitee_id, inviter_id)', [userId]);
   for (const { groupId, ownerId } of groups) {
-    if (ownerId === userId) await replaceOwner(tx, groupId, ownerId);
+    if (ownerId === userId) await replaceOwner(tx, await loadGroup(tx, userId, groupId));
     else await publishEvent(tx, groupChangedTopic, { groupId });
   }
 }

@@ -9,7 +9,7 @@ import { insertRecordOnce } from '../core/idempotency';
 import { buildPersonJsonSql, PERSON_SUMMARY_COLUMNS } from '../people/columns';
 import { buildNotBlockedSql } from '../people/visibility';
 import { assertOwner, changeGroup, loadGroup } from './access';
-import { querySectionedPage } from './sectionedPages';
+import { queryRankedPage } from './rankedPages';
 import { emitToMembers, getGroupOrderingKey, type Audience } from './topics';
 
 const IDEA_COLUMNS = `id, group_id AS "groupId", author_id AS "authorId", text, is_pinned AS pinned,
@@ -41,9 +41,15 @@ export async function listIdeas(
   { id, cursor }: IdInput & PageInput,
 ): Promise<Page<Idea>> {
   await loadGroup(db, viewerId, id);
-  return querySectionedPage(
+  return queryRankedPage(
     db,
-    { table: 'ideas', columns: IDEA_COLUMNS, condition: IS_VISIBLE_IDEA, values: [viewerId, id] },
+    {
+      table: 'ideas',
+      rankColumns: ['section'],
+      columns: IDEA_COLUMNS,
+      condition: IS_VISIBLE_IDEA,
+      values: [viewerId, id],
+    },
     cursor,
   );
 }

@@ -2,11 +2,8 @@
 import { queryRows, type Transaction } from '../core/database';
 import { publishEvent } from '../core/events';
 import { createNotification, hideNotification, type NotificationKey } from '../notifications/notifications';
+import { INVITATION_IS_OPEN } from './columns';
 import { groupChangedTopic } from './topics';
-
-/** SQL condition: the invitee can see and accept the `group_invitations` row `i`. */
-export const INVITATION_IS_OPEN = `(NOT i.is_declined AND (SELECT is_active FROM users WHERE id = i.inviter_id)
-  AND NOT is_invitation_held(i.invitee_id, i.inviter_id))`;
 
 const NOTIFICATION_KEY_COLUMNS = `i.invitee_id AS "userId", 'group_invite' AS type, i.group_id AS "refId",
   i.inviter_id AS "actorId"`;

@@ -1,14 +1,12 @@
-import { ApiError, createValidationError } from '@crewfolk/contract/errors';
-import type { Group, GroupDetails, MemberInput } from '@crewfolk/contract/groups';
+import type { Group } from '@crewfolk/contract/groups';
 import { insertMembershipMessage } from '../chat/membershipMessages';
 import { addParticipant, removeParticipant } from '../chat/participants';
-import type { UserContext } from '../core/context';
 import { executeSql, type Transaction } from '../core/database';
 import { publishEvent } from '../core/events';
-import { assertOwner, changeGroup, loadGroup } from './access';
+import { loadGroup } from './access';
 import { deleteInvitations } from './invitationRecords';
-import { isVisibleMember, loadGroupDetails } from './queries';
-import { unassignTasks } from './tasks';
+import { createGroupNotification, hideGroupNotification, hideMemberNotifications } from './notifications';
+import { unassignUnfinishedTasks } from './tasks';
 import { groupChangedTopic, membershipEndedTopic } from './topics';
 
 /** The caller holds the group's lock and has checked the member limit. `invitedBy` is `null` for its creator. */
@@ -26,6 +24,7 @@ export async function addMember(
   );
   const { threadId } = await loadGroup(tx, userId, groupId);
   await addParticipant(tx, threadId, userId);
+  await hideGroupNotification(tx, 'group_removal', groupId, userId);
   if (invitedBy) await insertMembershipMessage(tx, threadId, userId, 'joined');
   await publishEvent(tx, groupChangedTopic, { groupId });
 }
@@ -33,47 +32,29 @@ export async function addMember(
 /** Closes the group's thread and files to a former member, and tells their app. */
 export async function revokeAccess(tx: Transaction, group: Group, userId: string): Promise<void> {
   await removeParticipant(tx, group.threadId, userId);
+  await hideMemberNotifications(tx, group.id, userId);
   await publishEvent(tx, membershipEndedTopic, { groupId: group.id, userId });
 }
 
-/** Removes a member or an invitee. With the viewer's own id, it leaves the group. */
-export function removeMember(context: UserContext, { id: groupId, userId }: MemberInput): Promise<void> {
-  const isLeaving = userId === context.viewerId;
-  const status = isLeaving ? 'left' : 'removed';
-  return changeGroup(context, groupId, async (tx, group) => {
-    if (!isLeaving) assertOwner(group, context.viewerId, 'remove people');
-    if (userId === group.ownerId) {
-      throw new ApiError(409, 'owner_cannot_leave', 'Make another member the owner before you leave.');
-    }
-    await deleteInvitations(tx, 'group_id = $1 AND $2 IN (invitee_id, inviter_id)', [groupId, userId]);
-    const endedCount = await executeSql(
-      tx,
-      `UPDATE group_members SET status = $3, updated_at = now()
-       WHERE group_id = $1 AND user_id = $2 AND status = 'active'`,
-      [groupId, userId, status],
-    );
-    if (endedCount === 0) return;
+/** Ends the user's invitations, sent and received, and their membership if they have one. */
+export async function endMembership(
+  tx: Transaction,
+  group: Group,
+  userId: string,
+  status: 'left' | 'removed',
+): Promise<void> {
+  await deleteInvitations(tx, 'group_id = $1 AND $2 IN (invitee_id, inviter_id)', [group.id, userId]);
+  const endedCount = await executeSql(
+    tx,
+    `UPDATE group_members SET status = $3, updated_at = now()
+     WHERE group_id = $1 AND user_id = $2 AND status = 'active'`,
+    [group.id, userId, status],
+  );
+  if (endedCount === 0) return;
 
-    await revokeAccess(tx, group, userId);
-    await insertMembershipMessage(tx, group.threadId, userId, status);
-    await unassignTasks(tx, groupId, userId);
-    await publishEvent(tx, groupChangedTopic, { groupId });
-  });
-}
-
-export async function setOwner(tx: Transaction, groupId: string, ownerId: string): Promise<void> {
-  await executeSql(tx, 'UPDATE groups SET owner_id = $2 WHERE id = $1', [groupId, ownerId]);
-  await publishEvent(tx, groupChangedTopic, { groupId });
-}
-
-export function transferOwnership(context: UserContext, { id, userId }: MemberInput): Promise<GroupDetails> {
-  const { viewerId } = context;
-  return changeGroup(context, id, async (tx, group) => {
-    assertOwner(group, viewerId, 'transfer ownership');
-    if (!(await isVisibleMember(tx, viewerId, id, userId))) {
-      throw createValidationError({ userId: "This person can't become the owner. Choose another member." });
-    }
-    await setOwner(tx, id, userId);
-    return loadGroupDetails(tx, viewerId, id);
-  });
+  await revokeAccess(tx, group, userId);
+  await insertMembershipMessage(tx, group.threadId, userId, status);
+  await unassignUnfinishedTasks(tx, group.id, userId);
+  if (status === 'removed') await createGroupNotification(tx, 'group_removal', group, userId);
+  await publishEvent(tx, groupChangedTopic, { groupId: group.id });
 }

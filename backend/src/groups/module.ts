@@ -7,11 +7,18 @@ import { deleteGroup, purgeDeletedGroupsJob } from './deletion';
 import { createGroup, updateGroup } from './groups';
 import { groupHooks } from './hooks';
 import { createIdea, deleteIdea, ideasChangedTopic, listIdeas, setIdeaPinned, updateIdea } from './ideas';
-import { removeMember, transferOwnership } from './members';
+import { deleteMemberPosts, deleteMemberPostsJob, removeMember } from './memberRemoval';
+import { transferOwnership } from './ownership';
 import { listGroups, listGroupsForInvitee, listInviteCandidates, loadGroupDetails } from './queries';
-import { acceptInvitation, declineInvitation, loadInvitation } from './receivedInvitations';
-import { sendInvitations } from './sendInvitations';
-import { createTask, deleteTask, listTasks, taskChangedTopic, updateTask } from './tasks';
+import {
+  acceptInvitation,
+  declineInvitation,
+  listReceivedInvitations,
+  loadInvitation,
+} from './receivedInvitations';
+import { cancelInvitation, sendInvitations } from './sendInvitations';
+import { listTasks, loadTask, taskChangedTopic } from './taskQueries';
+import { createTask, deleteTask, updateTask } from './tasks';
 import { groupChangedTopic, membershipEndedTopic } from './topics';
 
 export const groupsModule: Module = {
@@ -23,9 +30,12 @@ export const groupsModule: Module = {
     implementRoute(groupRoutes.delete, deleteGroup),
     implementRoute(groupRoutes.transferOwnership, transferOwnership),
     implementRoute(groupRoutes.removeMember, removeMember),
+    implementRoute(groupRoutes.deleteMemberPosts, deleteMemberPosts),
     implementRoute(invitationRoutes.listCandidates, listInviteCandidates),
     implementRoute(invitationRoutes.listGroupsForUser, listGroupsForInvitee),
     implementRoute(invitationRoutes.send, sendInvitations),
+    implementRoute(invitationRoutes.cancel, cancelInvitation),
+    implementRoute(invitationRoutes.listReceived, listReceivedInvitations),
     implementRoute(invitationRoutes.get, ({ db, viewerId }, { id }) => loadInvitation(db, viewerId, id)),
     implementRoute(invitationRoutes.accept, acceptInvitation),
     implementRoute(invitationRoutes.decline, declineInvitation),
@@ -35,11 +45,12 @@ export const groupsModule: Module = {
     implementRoute(ideaRoutes.setPinned, setIdeaPinned),
     implementRoute(ideaRoutes.delete, deleteIdea),
     implementRoute(taskRoutes.list, listTasks),
+    implementRoute(taskRoutes.get, ({ db, viewerId }, { id }) => loadTask(db, viewerId, id)),
     implementRoute(taskRoutes.create, createTask),
     implementRoute(taskRoutes.update, updateTask),
     implementRoute(taskRoutes.delete, deleteTask),
   ],
   topics: [groupChangedTopic, membershipEndedTopic, ideasChangedTopic, taskChangedTopic],
-  jobs: [purgeDeletedGroupsJob],
+  jobs: [purgeDeletedGroupsJob, deleteMemberPostsJob],
   hooks: groupHooks,
 };

@@ -1,5 +1,5 @@
 import type { PeopleListInput } from '@crewfolk/contract/connections';
-import type { Group, GroupDetails, WithInviteState } from '@crewfolk/contract/groups';
+import type { Group, GroupDetails, ListedGroup, WithInviteState } from '@crewfolk/contract/groups';
 import type { PersonSummary } from '@crewfolk/contract/people';
 import type { IdInput, Page, PageInput } from '@crewfolk/contract/route';
 import type { UserContext } from '../core/context';
@@ -12,11 +12,11 @@ import {
   type CursorRow,
 } from '../core/pagination';
 import { PERSON_SUMMARY_COLUMNS } from '../people/columns';
-import { USER_IS_VISIBLE } from '../people/visibility';
+import { USER_IS_NAMEABLE, USER_IS_VISIBLE } from '../people/visibility';
 import { buildNameMatchSql, buildNamePatterns } from '../search/nameFilter';
 import { loadGroup } from './access';
 import { GROUP_COLUMNS, INVITE_STATE, INVITEES_JSON, MEMBERS_JSON } from './columns';
-import { MAX_SECTION } from './sectionedPages';
+import { MAX_RANK } from './rankedPages';
 
 const GROUP_LIST_COLUMNS = `${GROUP_COLUMNS}, concat(m.updated_at, '|', m.group_id) AS cursor`;
 
@@ -32,12 +32,19 @@ export async function loadGroupDetails(
   groupId: string,
 ): Promise<GroupDetails> {
   const group = await loadGroup(db, viewerId, groupId);
-  const people = await queryRow<Pick<GroupDetails, 'members' | 'invitees'>>(
+  const people = await queryRow<Pick<GroupDetails, 'members' | 'invitees' | 'sentInvitationCount'>>(
     db,
-    `SELECT ${MEMBERS_JSON} AS members, ${INVITEES_JSON} AS invitees FROM groups g WHERE g.id = $2`,
+    `SELECT ${MEMBERS_JSON} AS members, ${INVITEES_JSON} AS invitees,
+       (SELECT count(*) FROM group_invitations WHERE inviter_id = $1 AND group_id = g.id) AS "sentInvitationCount"
+     FROM groups g WHERE g.id = $2`,
     [viewerId, groupId],
   );
   return { ...group, ...people };
+}
+
+export async function isActiveMember(db: Queryable, groupId: string, userId: string): Promise<boolean> {
+  const sql = `SELECT FROM group_members WHERE group_id = $1 AND user_id = $2 AND status = 'active'`;
+  return (await executeSql(db, sql, [groupId, userId])) > 0;
 }
 
 /** Whether `userId` is an active member whom the viewer can see. */
@@ -56,9 +63,21 @@ export async function isVisibleMember(
   return rowCount > 0;
 }
 
-export async function listGroups({ db, viewerId }: UserContext, { cursor }: PageInput): Promise<Page<Group>> {
-  const sql = `SELECT ${GROUP_LIST_COLUMNS} FROM ${VIEWER_GROUPS} ${GROUP_LIST_ORDER}`;
-  return buildPage(await queryRows<CursorRow<Group>>(db, sql, [viewerId, ...decodeCursor(cursor)]));
+export async function listGroups(
+  { db, viewerId }: UserContext,
+  { cursor }: PageInput,
+): Promise<Page<ListedGroup>> {
+  const rows = await queryRows<CursorRow<ListedGroup>>(
+    db,
+    `SELECT ${GROUP_LIST_COLUMNS},
+       (SELECT count(DISTINCT i.invitee_id) FROM group_invitations i
+        WHERE i.group_id = g.id AND (SELECT ${USER_IS_NAMEABLE} FROM users u WHERE u.id = i.invitee_id)) AS "inviteeCount",
+       (SELECT unread_count FROM thread_participants
+        WHERE user_id = $1 AND thread_id = (SELECT id FROM threads WHERE group_id = g.id)) AS "unreadCount"
+     FROM ${VIEWER_GROUPS} ${GROUP_LIST_ORDER}`,
+    [viewerId, ...decodeCursor(cursor)],
+  );
+  return buildPage(rows);
 }
 
 export async function listGroupsForInvitee(
@@ -118,7 +137,7 @@ export async function listInviteCandidates(
   { id: groupId, cursor, q = '' }: IdInput & PeopleListInput,
 ): Promise<Page<WithInviteState<PersonSummary>>> {
   await loadGroup(db, viewerId, groupId);
-  const [section, ...keyset] = decodeSectionCursor(cursor, MAX_SECTION);
+  const [section, ...keyset] = decodeSectionCursor(cursor, MAX_RANK);
   const rows = await queryRows<CursorRow<WithInviteState<PersonSummary>>>(
     db,
     `SELECT ${PERSON_SUMMARY_COLUMNS}, ${CANDIDATE_STATE} AS "inviteState",

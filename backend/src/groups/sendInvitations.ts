@@ -5,17 +5,25 @@ import {
   MAX_INVITEE_COUNT,
   type GroupDetails,
   type InviteState,
+  type MemberInput,
   type NewInvitations,
 } from '@crewfolk/contract/groups';
 import type { UserContext } from '../core/context';
 import { executeSql, queryRow, queryRows, runTransaction, type Transaction } from '../core/database';
 import { publishEvent } from '../core/events';
 import { lockUsers } from '../people/visibility';
-import { createOwnerOnlyError, loadGroup, lockGroup } from './access';
+import {
+  assertGroupIsNotFull,
+  assertOwner,
+  changeGroup,
+  createOwnerOnlyError,
+  loadGroup,
+  lockGroup,
+} from './access';
 import { INVITE_STATE } from './columns';
 import { enforceInvitationLimits, type Invitee } from './invitationLimits';
-import { notifyInvitees } from './invitationRecords';
-import { loadGroupDetails } from './queries';
+import { deleteInvitations, notifyInvitees } from './invitationRecords';
+import { isActiveMember, loadGroupDetails } from './queries';
 import { groupChangedTopic } from './topics';
 
 const IS_CONNECTED = 'EXISTS (SELECT FROM connection_edges WHERE user_id = $1 AND peer_id = u.id OFFSET 0)';
@@ -94,9 +102,20 @@ export function sendInvitations(context: UserContext, input: NewInvitations): Pr
 
     const invitees = await selectNewInvitees(tx, viewerId, input);
     if (invitees.length > 0) {
+      assertGroupIsNotFull(group.memberCount);
       await enforceInvitationLimits(context, tx, invitees);
       await insertInvitations(tx, viewerId, group.id, invitees);
     }
     return loadGroupDetails(tx, viewerId, group.id);
+  });
+}
+
+export function cancelInvitation(context: UserContext, { id: groupId, userId }: MemberInput): Promise<void> {
+  return changeGroup(context, groupId, async (tx, group) => {
+    assertOwner(group, context.viewerId, 'cancel invitations');
+    if (await isActiveMember(tx, groupId, userId)) {
+      throw new ApiError(409, 'already_member', 'They have already accepted, and are now a member.');
+    }
+    await deleteInvitations(tx, 'group_id = $1 AND invitee_id = $2', [groupId, userId]);
   });
 }

@@ -4,6 +4,7 @@ import { queryRows } from '../core/database';
 import type { Topic } from '../core/events';
 import { getUserRoom } from '../core/rooms';
 import { buildNotBlockedSql } from '../people/visibility';
+import { INVITATION_IS_OPEN } from './columns';
 
 export interface Audience {
   groupId: string;
@@ -25,7 +26,7 @@ export async function emitToMembers<Name extends keyof ServerEvents>(
     db,
     `SELECT m.user_id AS "userId" FROM group_members m
      WHERE m.group_id = $1 AND m.status = 'active' AND ${buildNotBlockedSql('m.user_id', '$2')}
-     UNION SELECT invitee_id FROM group_invitations WHERE $3 AND group_id = $1 AND NOT is_declined`,
+     UNION SELECT invitee_id FROM group_invitations i WHERE $3 AND group_id = $1 AND ${INVITATION_IS_OPEN}`,
     [groupId, authorId, includesInvitees],
   );
   for (const { userId } of members) io.to(getUserRoom(userId)).emit(name, ...payload);

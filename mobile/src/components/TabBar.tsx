@@ -3,10 +3,12 @@ import { SPACING } from '@/theme/layout';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from './AppText';
+import { Badge } from './Badge';
 import { Touchable } from './Touchable';
 
 interface Props<Key extends string> {
   labels: Record<Key, string>;
+  badgeCounts?: Partial<Record<Key, number>>;
   selectedKey: Key;
   onSelect: (key: Key) => void;
 }
@@ -14,7 +16,12 @@ interface Props<Key extends string> {
 const MIN_FULL_SIZE_TAB_WIDTH = 92;
 
 /** Underlined tabs within a screen. They scroll when their labels do not fit. */
-export function TabBar<Key extends string>({ labels, selectedKey, onSelect }: Props<Key>): ReactNode {
+export function TabBar<Key extends string>({
+  labels,
+  badgeCounts,
+  selectedKey,
+  onSelect,
+}: Props<Key>): ReactNode {
   const colors = useColors();
   const keys = Object.keys(labels) as Key[];
   const isCompact = useWindowDimensions().width / keys.length < MIN_FULL_SIZE_TAB_WIDTH;
@@ -41,6 +48,7 @@ export function TabBar<Key extends string>({ labels, selectedKey, onSelect }: Pr
             >
               {labels[key]}
             </AppText>
+            <Badge count={badgeCounts?.[key] ?? 0} />
           </Touchable>
         ))}
       </ScrollView>
@@ -53,7 +61,10 @@ const styles = StyleSheet.create({
   tabs: { flexGrow: 1 },
   tab: {
     flexGrow: 1,
+    flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
     paddingHorizontal: 6,
     borderBottomWidth: 2,
     borderColor: 'transparent',

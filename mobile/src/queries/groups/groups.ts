@@ -6,12 +6,16 @@ import { reportUnexpectedError } from '@/services/errorReports';
 import { chatRoutes } from '@crewfolk/contract/chat';
 import { groupRoutes, type GroupDetails } from '@crewfolk/contract/groups';
 import type { IdInput, Route } from '@crewfolk/contract/route';
+import { threads } from '../chat/resource';
 import { dropThread } from '../chat/threads';
 
 // `thread:changed` follows a block or an unblock, which changes how members are named.
 export const groups = new Resource({ isLive: true, changesOn: ['group:changed', 'thread:changed'] });
 
-export const useGroups = groups.definePagedQuery(groupRoutes.list, { isAvailableOffline: true });
+// Each row carries its thread's unread count.
+const groupList = new Resource({ isLive: true, dependsOn: [groups, threads] });
+
+export const useGroups = groupList.definePagedQuery(groupRoutes.list, { isAvailableOffline: true });
 export const useGroup = groups.defineQuery(groupRoutes.get, { isAvailableOffline: true });
 
 export function cacheGroup(group: GroupDetails): void {
@@ -35,6 +39,7 @@ export const transferOwnership = groups.defineMutation(groupRoutes.transferOwner
   onSuccess: cacheGroup,
 });
 export const removeMember = groups.defineMutation(groupRoutes.removeMember);
+export const deleteMemberPosts = groups.defineMutation(groupRoutes.deleteMemberPosts);
 export const leaveGroup = groups.defineMutation(groupRoutes.removeMember, {
   onSuccess: (_output, { id }) => evictGroup(id),
 });

@@ -4,16 +4,21 @@ import { connections } from '../connections/resource';
 import { notifications } from '../notifications';
 import { cacheGroup, groups } from './groups';
 
-// An invitation that is cancelled takes its notification with it.
-const invitations = new Resource({ changesOn: ['notifications:changed'], dependsOn: [groups, connections] });
+// An invitation is shown and hidden together with its notification.
+const invitations = new Resource({
+  changesOn: ['notification:new', 'notifications:changed'],
+  dependsOn: [groups, connections],
+});
 
 export const useInvitation = invitations.defineQuery(invitationRoutes.get);
+export const useReceivedInvitations = invitations.definePagedQuery(invitationRoutes.listReceived);
 export const useInviteCandidates = invitations.definePagedQuery(invitationRoutes.listCandidates, {
   keepsPreviousData: true,
 });
 export const useGroupsForInvitee = invitations.definePagedQuery(invitationRoutes.listGroupsForUser);
 
 export const sendInvitations = groups.defineMutation(invitationRoutes.send, { onSuccess: cacheGroup });
+export const cancelInvitation = groups.defineMutation(invitationRoutes.cancel);
 export const acceptInvitation = groups.defineMutation(invitationRoutes.accept, {
   onSuccess(group) {
     cacheGroup(group);

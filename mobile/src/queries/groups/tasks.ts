@@ -10,6 +10,7 @@ const tasks = new Resource({
 });
 
 export const useTasks = tasks.definePagedQuery(taskRoutes.list, { isAvailableOffline: true });
+export const useTask = tasks.defineQuery(taskRoutes.get);
 
 export const updateTask = tasks.defineMutation(taskRoutes.update, {
   applyOptimistically: ({ id, taskId, ...changes }) =>

@@ -28,7 +28,7 @@ export function CandidateRow({ person, isSelected, onToggle }: Props): ReactNode
     >
       <ListRow
         title={person.displayName}
-        subtitle={stateLabel ?? describePerson(person)}
+        subtitle={stateLabel ?? joinDetails([`@${person.handle}`, describePerson(person)])}
         subtitleColor={stateLabel ? 'accent' : 'secondary'}
         numberOfLines={2}
         leading={<Avatar person={person} />}

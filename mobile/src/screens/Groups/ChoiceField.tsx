@@ -7,17 +7,17 @@ import { StyleSheet, View } from 'react-native';
 interface Props {
   name: string;
   label: string;
-  options: { value: string | null; label: string }[];
+  options: { value: string; label: string }[];
 }
 
 /** Bound to the form field `name`, which holds the value of one of `options`. */
 export function ChoiceField({ name, label, options }: Props): ReactNode {
-  const { field, fieldState } = useController<Record<string, string | null>>({ name });
+  const { field, fieldState } = useController<Record<string, string>>({ name });
   return (
     <Field label={label} error={fieldState.error?.message}>
       <ChipGroup>
         {options.map((option) => (
-          <View key={String(option.value)} style={styles.option}>
+          <View key={option.value} style={styles.option}>
             <Chip
               variant="toggle"
               label={option.label}

@@ -4,10 +4,12 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { TabBar } from '@/components/TabBar';
 import type { ScreenProps } from '@/navigation/types';
+import { useThread } from '@/queries/chat/threads';
 import { useGroup } from '@/queries/groups/groups';
 import { useCurrentUser } from '@/queries/session/currentUser';
 import { SPACING } from '@/theme/layout';
-import { Fragment, useState, type ReactNode } from 'react';
+import type { GroupDetails } from '@crewfolk/contract/groups';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThreadFiles } from '../Chat/ThreadFiles';
 import { ThreadView } from '../Chat/ThreadView';
@@ -17,11 +19,33 @@ import { TaskList } from './TaskList';
 
 const TAB_LABELS = { chat: 'Chat', ideas: 'Ideas', files: 'Files', tasks: 'Tasks' };
 
+function GroupTabs({ group }: { group: GroupDetails }): ReactNode {
+  const [tab, setTab] = useState<keyof typeof TAB_LABELS>('chat');
+  const unreadCount = useThread({ id: group.threadId }).data?.unreadCount;
+
+  return (
+    <>
+      <View style={styles.members}>
+        <MembersHeader group={group} inviteeCount={group.invitees.length} />
+      </View>
+      <TabBar
+        labels={TAB_LABELS}
+        badgeCounts={{ chat: tab === 'chat' ? 0 : unreadCount }}
+        selectedKey={tab}
+        onSelect={setTab}
+      />
+      {tab === 'chat' && <ThreadView threadId={group.threadId} />}
+      {tab === 'ideas' && <IdeaList group={group} />}
+      {tab === 'files' && <ThreadFiles threadId={group.threadId} />}
+      {tab === 'tasks' && <TaskList group={group} />}
+    </>
+  );
+}
+
 export function GroupScreen({ route, navigation }: ScreenProps<'Group'>): ReactNode {
   const { groupId } = route.params;
   const query = useGroup({ id: groupId });
   const isOwner = useCurrentUser().id === query.data?.ownerId;
-  const [tab, setTab] = useState<keyof typeof TAB_LABELS>('chat');
 
   const settingsButton = query.data && (
     <IconButton
@@ -33,20 +57,7 @@ export function GroupScreen({ route, navigation }: ScreenProps<'Group'>): ReactN
 
   return (
     <Screen header={<ScreenHeader title={query.data?.name ?? 'Group'} trailing={settingsButton} />}>
-      <QueryView query={query}>
-        {(group) => (
-          <Fragment key={group.id}>
-            <View style={styles.members}>
-              <MembersHeader group={group} />
-            </View>
-            <TabBar labels={TAB_LABELS} selectedKey={tab} onSelect={setTab} />
-            {tab === 'chat' && <ThreadView threadId={group.threadId} />}
-            {tab === 'ideas' && <IdeaList group={group} />}
-            {tab === 'files' && <ThreadFiles threadId={group.threadId} />}
-            {tab === 'tasks' && <TaskList group={group} />}
-          </Fragment>
-        )}
-      </QueryView>
+      <QueryView query={query}>{(group) => <GroupTabs key={group.id} group={group} />}</QueryView>
     </Screen>
   );
 }

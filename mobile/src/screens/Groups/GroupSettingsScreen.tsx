@@ -7,6 +7,7 @@ import { ScrollContent } from '@/components/ScrollContent';
 import type { ScreenProps } from '@/navigation/types';
 import { useGroup } from '@/queries/groups/groups';
 import { useCurrentUser } from '@/queries/session/currentUser';
+import { canLeave } from '@crewfolk/contract/groups';
 import type { ReactNode } from 'react';
 import { confirmGroupDeletion, confirmLeavingGroup } from './confirmations';
 import { InviteeList, MemberList } from './MemberList';
@@ -26,19 +27,20 @@ export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): Re
             {isOwner && <OwnerSettings group={group} />}
             <MemberList group={group} isOwner={isOwner} />
             <InviteeList group={group} isOwner={isOwner} />
-            {isOwner && group.memberCount > 1 && (
+            {!canLeave(group, user.id) && group.memberCount > 1 && (
               <AppText variant="detail" color="secondary" isCentered>
                 To leave this group, make another member the owner first.
               </AppText>
             )}
-            {isOwner ? (
-              <Button variant="danger" label="Delete group" onPress={() => confirmGroupDeletion(group)} />
-            ) : (
+            {canLeave(group, user.id) && (
               <Button
                 variant="danger"
                 label="Leave group"
                 onPress={() => confirmLeavingGroup(group, user.id)}
               />
+            )}
+            {isOwner && (
+              <Button variant="danger" label="Delete group" onPress={() => confirmGroupDeletion(group)} />
             )}
           </ScrollContent>
         )}

@@ -1,45 +1,39 @@
-import { Card } from '@/components/Card';
+import type { EmptyStateProps } from '@/components/EmptyState';
 import { ListFooterButtons } from '@/components/ListFooterButtons';
-import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
-import { joinDetails } from '@/lib/format';
 import { openGroup } from '@/navigation/actions';
 import { createGroup, useGroups } from '@/queries/groups/groups';
-import { useCurrentUser } from '@/queries/session/currentUser';
+import { useReceivedInvitations } from '@/queries/groups/invitations';
 import { openDialog } from '@/store/dialogStore';
-import { formatCount } from '@crewfolk/contract/text';
 import type { ReactNode } from 'react';
-import { GroupCover } from './GroupCover';
 import { GroupNameDialog } from './GroupNameDialog';
+import { GroupRow } from './GroupRow';
+import { ReceivedInvitations } from './ReceivedInvitations';
+
+const EMPTY_STATE: EmptyStateProps = {
+  icon: 'albums-outline',
+  title: 'No groups yet',
+  message: "Start a private group to keep a project's chat, ideas, files and tasks together.",
+};
+
+const INVITED_STATE: EmptyStateProps = {
+  icon: 'mail-open-outline',
+  title: "You're invited",
+  message: 'Open an invitation to see who is in the group, then accept or decline.',
+};
 
 export function GroupsScreen(): ReactNode {
-  const user = useCurrentUser();
+  const invitationsQuery = useReceivedInvitations({});
 
   return (
     <Screen header={<TabHeader title="Groups" />}>
       <PagedList
         query={useGroups({})}
-        emptyState={{
-          icon: 'albums-outline',
-          title: 'No groups yet',
-          message: "Start a private group to keep a project's chat, ideas, files and tasks together.",
-        }}
-        renderItem={({ item }) => (
-          <Card role="article" aria-label={item.name}>
-            <ListRow
-              title={item.name}
-              subtitle={joinDetails([
-                formatCount(item.memberCount, 'member'),
-                item.ownerId === user.id && "You're the owner",
-              ])}
-              numberOfLines={2}
-              leading={<GroupCover group={item} size={56} />}
-              onPress={() => openGroup(item)}
-            />
-          </Card>
-        )}
+        ListHeaderComponent={<ReceivedInvitations query={invitationsQuery} />}
+        emptyState={invitationsQuery.data?.items.length ? INVITED_STATE : EMPTY_STATE}
+        renderItem={({ item }) => <GroupRow group={item} />}
       />
       <ListFooterButtons
         buttons={[

@@ -9,10 +9,12 @@ import { showMenu } from '@/components/overlays/MenuDialog';
 import { formatElapsedTime } from '@/lib/format';
 import { deleteIdea, setIdeaPinned } from '@/queries/groups/ideas';
 import { useCurrentUser } from '@/queries/session/currentUser';
+import { openDialog } from '@/store/dialogStore';
 import { runAction } from '@/store/toastStore';
 import type { Idea, IdeaInput } from '@crewfolk/contract/ideas';
 import { DELETED_USER_NAME } from '@crewfolk/contract/people';
 import type { ReactNode } from 'react';
+import { IdeaDialog } from './IdeaDialog';
 
 interface Props {
   idea: Idea;
@@ -31,8 +33,13 @@ function confirmIdeaDeletion(idea: Idea): void {
   });
 }
 
-function showIdeaMenu(idea: Idea, canPin: boolean): void {
+function showIdeaMenu(idea: Idea, { canEdit, canPin }: { canEdit: boolean; canPin: boolean }): void {
   showMenu('Idea', [
+    canEdit && {
+      label: 'Edit idea',
+      icon: 'create-outline',
+      onPress: () => openDialog(<IdeaDialog groupId={idea.groupId} idea={idea} />),
+    },
     canPin && {
       label: idea.pinned ? 'Unpin' : 'Pin to top',
       icon: 'pin-outline',
@@ -50,12 +57,13 @@ function showIdeaMenu(idea: Idea, canPin: boolean): void {
 export function IdeaCard({ idea, groupOwnerId }: Props): ReactNode {
   const user = useCurrentUser();
   const isOwner = user.id === groupOwnerId;
-  const menuButton = (isOwner || user.id === idea.authorId) && (
+  const isAuthor = user.id === idea.authorId;
+  const menuButton = (isOwner || isAuthor) && (
     <IconButton
       variant="plain"
       icon="ellipsis-horizontal"
       label="More options for this idea"
-      onPress={() => showIdeaMenu(idea, isOwner)}
+      onPress={() => showIdeaMenu(idea, { canEdit: isAuthor, canPin: isOwner })}
     />
   );
 

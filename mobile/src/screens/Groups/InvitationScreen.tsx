@@ -46,7 +46,7 @@ export function InvitationScreen({ route }: ScreenProps<'GroupInvitation'>): Rea
               <SectionHeader title={formatCount(invitation.members.length, 'member')} />
               <Card>
                 {invitation.members.map((member) => (
-                  <MemberRow key={member.userId} member={member} />
+                  <MemberRow key={member.userId} member={member} members={invitation.members} />
                 ))}
               </Card>
             </View>

@@ -3,15 +3,17 @@ import { IconButton } from '@/components/IconButton';
 import { showMenu } from '@/components/overlays/MenuDialog';
 import { PersonRow } from '@/components/people/PersonRow';
 import { SectionHeader } from '@/components/SectionHeader';
-import type { GroupDetails, GroupMember } from '@crewfolk/contract/groups';
+import { isAssignable, type GroupDetails, type GroupMember } from '@crewfolk/contract/groups';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   confirmInvitationCancellation,
   confirmMemberRemoval,
   confirmOwnershipTransfer,
+  confirmPostDeletion,
 } from './confirmations';
-import { getMemberName, MemberRow } from './MemberRow';
+import { getMemberName } from './labels';
+import { MemberRow } from './MemberRow';
 import { MembersHeader } from './MembersHeader';
 
 interface Props {
@@ -20,11 +22,17 @@ interface Props {
 }
 
 function showMemberMenu(group: GroupDetails, member: GroupMember): void {
-  showMenu(getMemberName(member), [
-    member.person !== null && {
+  showMenu(getMemberName(member.person, group.members), [
+    isAssignable(member) && {
       label: 'Make owner',
       icon: 'key-outline',
       onPress: () => confirmOwnershipTransfer(group, member),
+    },
+    {
+      label: 'Delete their posts',
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: () => confirmPostDeletion(group, member),
     },
     {
       label: 'Remove from group',
@@ -41,11 +49,11 @@ export function MemberList({ group, isOwner }: Props): ReactNode {
       <IconButton
         variant="plain"
         icon="ellipsis-horizontal"
-        label={`More options for ${getMemberName(member)}`}
+        label={`More options for ${getMemberName(member.person, group.members)}`}
         onPress={() => showMemberMenu(group, member)}
       />
     );
-    return <MemberRow key={member.userId} member={member} trailing={menuButton} />;
+    return <MemberRow key={member.userId} member={member} members={group.members} trailing={menuButton} />;
   });
   return (
     <View>

@@ -8,11 +8,12 @@ import { updateTask } from '@/queries/groups/tasks';
 import { openDialog } from '@/store/dialogStore';
 import { runAction } from '@/store/toastStore';
 import { SPACING } from '@/theme/layout';
+import { formatPlainDate } from '@crewfolk/contract/dates';
 import type { GroupDetails } from '@crewfolk/contract/groups';
 import type { Task, TaskStatus } from '@crewfolk/contract/tasks';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getMemberName } from './MemberRow';
+import { getAssigneeName } from './labels';
 import { TaskDialog } from './TaskDialog';
 
 interface Props {
@@ -28,10 +29,11 @@ const STATUS_ICONS: Record<TaskStatus, IconName> = {
 
 export function TaskCard({ group, task }: Props): ReactNode {
   const isDone = task.status === 'done';
-  const assignee = group.members.find(({ userId }) => userId === task.assigneeId);
+  const isOverdue = !isDone && task.dueDate !== null && task.dueDate < formatPlainDate(new Date());
   const details = joinDetails([
-    assignee ? getMemberName(assignee) : 'Unassigned',
+    getAssigneeName(task, group.members),
     task.dueDate && `Due ${formatShortDate(task.dueDate)}`,
+    isOverdue && 'Overdue',
   ]);
 
   return (
@@ -41,7 +43,9 @@ export function TaskCard({ group, task }: Props): ReactNode {
         aria-label={`Done: ${task.title}`}
         aria-checked={isDone}
         onPress={() =>
-          runAction(() => updateTask({ id: group.id, taskId: task.id, status: isDone ? 'todo' : 'done' }))
+          runAction(() =>
+            updateTask({ id: group.id, taskId: task.id, status: isDone ? task.reopenStatus : 'done' }),
+          )
         }
         style={styles.checkbox}
       >
@@ -52,6 +56,7 @@ export function TaskCard({ group, task }: Props): ReactNode {
           title={task.title}
           titleColor={isDone ? 'secondary' : 'text'}
           subtitle={details}
+          subtitleColor={isOverdue ? 'error' : 'secondary'}
           onPress={() => openDialog(<TaskDialog group={group} task={task} />)}
         />
       </View>

@@ -17,6 +17,7 @@ import {
   type TaskFields,
 } from '@crewfolk/contract/tasks';
 import type { ReactNode } from 'react';
+import { AssigneeField } from './AssigneeField';
 import { ChoiceField } from './ChoiceField';
 
 interface Props {
@@ -54,9 +55,6 @@ export function TaskDialog({ group, task }: Props): ReactNode {
       task ? saveTaskChanges(task, fields) : createTask({ id, ...fields }, clientId),
     onSuccess: closeDialog,
   });
-  const memberOptions = group.members.flatMap(({ person }) =>
-    person ? { value: person.id, label: person.displayName } : [],
-  );
 
   return (
     <FormDialog title={task ? 'Edit task' : 'New task'} form={form} submitLabel="Save" onSubmit={submitForm}>
@@ -69,11 +67,7 @@ export function TaskDialog({ group, task }: Props): ReactNode {
       />
       <ChoiceField name="status" label="Status" options={STATUS_OPTIONS} />
       <DateField name="dueDate" label="Due date" isOptional isInline />
-      <ChoiceField
-        name="assigneeId"
-        label="Assignee"
-        options={[{ value: null, label: 'Unassigned' }, ...memberOptions]}
-      />
+      <AssigneeField members={group.members} savedAssignee={task?.assignee ?? null} />
       {task && (
         <Button
           variant="danger"

@@ -1,10 +1,18 @@
 import { showConfirmation } from '@/components/overlays/ConfirmDialog';
 import { navigationRef } from '@/navigation/actions';
-import { deleteGroup, leaveGroup, removeMember, transferOwnership } from '@/queries/groups/groups';
-import { runAction } from '@/store/toastStore';
-import type { Group, GroupMember } from '@crewfolk/contract/groups';
+import {
+  deleteGroup,
+  deleteMemberPosts,
+  leaveGroup,
+  removeMember,
+  transferOwnership,
+} from '@/queries/groups/groups';
+import { cancelInvitation } from '@/queries/groups/invitations';
+import { runAction, showToast } from '@/store/toastStore';
+import type { Group, GroupDetails, GroupMember } from '@crewfolk/contract/groups';
 import type { PersonSummary } from '@crewfolk/contract/people';
-import { getMemberName } from './MemberRow';
+import { formatCount } from '@crewfolk/contract/text';
+import { getMemberName } from './labels';
 import { openGroupList } from './openGroupList';
 
 /** Does nothing if the user has left the group's screens while the request ran. */
@@ -13,13 +21,29 @@ function closeGroupScreens({ id }: Group): void {
   if (params && 'groupId' in params && params.groupId === id) openGroupList();
 }
 
-export function confirmMemberRemoval(group: Group, member: GroupMember): void {
+export function confirmMemberRemoval(group: GroupDetails, member: GroupMember): void {
   showConfirmation({
-    title: `Remove ${getMemberName(member)}?`,
+    title: `Remove ${getMemberName(member.person, group.members)}?`,
     message: 'They lose the chat, ideas, files and tasks at once. Only the owner can invite them back.',
     confirmLabel: 'Remove',
     isDestructive: true,
     onConfirm: () => runAction(() => removeMember({ id: group.id, userId: member.userId })),
+  });
+}
+
+export function confirmPostDeletion(group: GroupDetails, member: GroupMember): void {
+  showConfirmation({
+    title: `Delete all posts by ${getMemberName(member.person, group.members)}?`,
+    message:
+      "Their messages, files and ideas in this group are deleted for everyone, including any that you can't see. This can't be undone.",
+    confirmLabel: 'Delete',
+    isDestructive: true,
+    onConfirm: () =>
+      runAction(() =>
+        deleteMemberPosts({ id: group.id, userId: member.userId }).then(() =>
+          showToast('Their posts are being deleted.'),
+        ),
+      ),
   });
 }
 
@@ -30,23 +54,30 @@ export function confirmInvitationCancellation(group: Group, invitee: PersonSumma
     confirmLabel: 'Cancel invitation',
     cancelLabel: 'Keep it',
     isDestructive: true,
-    onConfirm: () => runAction(() => removeMember({ id: group.id, userId: invitee.id })),
+    onConfirm: () => runAction(() => cancelInvitation({ id: group.id, userId: invitee.id })),
   });
 }
 
-export function confirmOwnershipTransfer(group: Group, member: GroupMember): void {
+export function confirmOwnershipTransfer(group: GroupDetails, member: GroupMember): void {
   showConfirmation({
-    title: `Make ${getMemberName(member)} the owner?`,
+    title: `Make ${getMemberName(member.person, group.members)} the owner?`,
     message: 'They will decide who joins and what is shared. You stay as a member.',
     confirmLabel: 'Make owner',
     onConfirm: () => runAction(() => transferOwnership({ id: group.id, userId: member.userId })),
   });
 }
 
-export function confirmLeavingGroup(group: Group, viewerId: string): void {
+export function confirmLeavingGroup(group: GroupDetails, viewerId: string): void {
+  const consequences = [
+    'You lose its chat, ideas, files and tasks, and need a new invitation to come back.',
+    group.sentInvitationCount > 0 &&
+      `The ${formatCount(group.sentInvitationCount, 'invitation')} you sent will be cancelled.`,
+    group.ownerId === viewerId &&
+      'The group passes to its longest-standing member, or is deleted if nobody can take it over.',
+  ];
   showConfirmation({
     title: `Leave ${group.name}?`,
-    message: 'You lose its chat, ideas, files and tasks, and need a new invitation to come back.',
+    message: consequences.filter(Boolean).join(' '),
     confirmLabel: 'Leave',
     isDestructive: true,
     onConfirm: () =>

@@ -17,6 +17,7 @@ const CATEGORY_LABELS: Record<NotificationCategory, string> = {
   connections: 'Connection requests',
   follows: 'New followers',
   invites: 'Group invitations',
+  tasks: 'Tasks assigned to you',
   enquiries: 'Enquiries and hires',
   bookings: 'Event bookings',
 };
