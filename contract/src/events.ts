@@ -6,10 +6,11 @@ import {
 } from './catalog';
 import { clientIdFields, type ClientIdInput } from './clientId';
 import { timestampSchema, type Timestamp } from './dates';
+import { disciplineListSchema, type Discipline } from './disciplines';
 import { buildWholeNumberSchema } from './numbers';
 import type { PersonSummary } from './people';
 import { defineRoute, type IdInput, type Page, type PageInput } from './route';
-import { buildTextSchema, idFields, pageFields } from './schemas';
+import { buildTextSchema, idFields, idSchema, pageFields } from './schemas';
 import { searchFields, type SearchInput, type Suggestions } from './search';
 import { timeZoneSchema } from './timeZones';
 import { reportInvalid } from './validation';
@@ -23,6 +24,7 @@ const MAX_CAPACITY = 10_000;
 export interface EventInput {
   title: string;
   description: string;
+  disciplines: Discipline[];
   startsAt: Timestamp;
   endsAt: Timestamp;
   /** The venue's IANA time zone. */
@@ -37,6 +39,8 @@ export interface HostedEvent extends EventInput {
   id: string;
   hostId: string;
   host: PersonSummary;
+  /** For example "Pune time". */
+  timeZoneLabel: string;
   bookedCount: number;
   status: 'scheduled' | 'cancelled';
   /** Whether the viewer holds a seat. */
@@ -44,6 +48,17 @@ export interface HostedEvent extends EventInput {
   /** By the server's clock. */
   hasStarted: boolean;
   hasEnded: boolean;
+}
+
+export interface CityTimeZoneInput {
+  city: string;
+  /** The event being edited. It keeps its time zone unless `city` is in a different one than its saved city. */
+  eventId?: string;
+}
+
+export interface CityTimeZone {
+  /** `null` if the city is unknown or spans several time zones. */
+  match: Pick<HostedEvent, 'timeZone' | 'timeZoneLabel'> | null;
 }
 
 const startsAtSchema = timestampSchema
@@ -64,6 +79,7 @@ const endsAtSchema = timestampSchema.label('The end').custom((endsAt: Timestamp,
 export const eventFields = {
   title: buildTextSchema('Title', { maxLength: MAX_EVENT_TITLE_LENGTH }).required(),
   description: descriptionSchema,
+  disciplines: disciplineListSchema.min(0).default([]),
   startsAt: startsAtSchema.required(),
   endsAt: endsAtSchema.required(),
   timeZone: timeZoneSchema.required(),
@@ -89,6 +105,10 @@ export const eventRoutes = {
     ...eventFields,
   }),
   cancel: defineRoute<IdInput, HostedEvent>('post', '/events/:id/cancel', idFields),
+  getCityTimeZone: defineRoute<CityTimeZoneInput, CityTimeZone>('get', '/search/city-time-zone', {
+    city: eventFields.city,
+    eventId: idSchema.empty(''),
+  }),
   suggestTimeZones: defineRoute<{ q: string }, Suggestions>('get', '/search/time-zones', {
     q: buildTextSchema('A search', { minLength: 0, maxLength: 80 }).default(''),
   }),

@@ -18,7 +18,7 @@ import { buildTextSchema, idFields, idSchema, pageFields } from './schemas';
 import { searchFields, type SearchInput } from './search';
 import { buildObjectSchema } from './validation';
 
-export type MarketplaceNotificationType = 'enquiry' | 'hire';
+export type MarketplaceNotificationType = 'enquiry' | 'hire' | 'listing_filled';
 
 export const MAX_LISTING_TITLE_LENGTH = 80;
 export const LISTING_KIND_LABELS = { gig: 'Gig', service: 'Service' } as const;
@@ -59,6 +59,8 @@ export interface ListingDetail extends Listing {
 export interface Enquiry {
   id: string;
   listing: ListingSummary;
+  /** The listing's title when the enquiry was sent, which a hire's credits take. */
+  creditTitle: string;
   /** The other party: the enquirer for the poster, and the poster for the enquirer. */
   person: RelatedPerson;
   /** Its connection request is pending, so it has not reached the chat. */
@@ -80,7 +82,7 @@ export interface Credit {
   kind: ListingKind;
   /** Whether the credit's owner did the work or hired for it. */
   role: 'freelancer' | 'hirer';
-  /** The other party, while they are visible to the viewer. */
+  /** The other party, while they are visible to the viewer and show their own credit. */
   partner: PersonSummary | null;
   /** A hidden credit is listed only for its owner. */
   isHidden: boolean;
@@ -139,6 +141,10 @@ export const listingRoutes = {
   }),
   search: defineRoute<SearchInput, CatalogSearchPage<Listing>>('get', '/search/listings', searchFields),
   listOwn: defineRoute<PageInput, Page<Listing>>('get', '/me/listings', pageFields),
+  listByPoster: defineRoute<IdInput & PageInput, Page<Listing>>('get', '/users/:id/listings', {
+    ...idFields,
+    ...pageFields,
+  }),
   create: defineRoute<ListingInput & ClientIdInput, ListingDetail>('post', '/listings', {
     ...clientIdFields,
     ...listingFields,

@@ -76,6 +76,7 @@ describe('events', () => {
   beforeEach(async () => {
     await createEvent(user, {
       title: 'Kathak workshop',
+      disciplines: ['dancer'],
       description: 'All levels #Classical',
       venue: 'Lalit Hall',
     });

@@ -12,7 +12,7 @@ import { setUpServer } from '../support/testServer';
 
 const SQL_BY_MIGRATION_COUNT = [
   [13, readFixture('release-1.0.0.sql').toString()],
-  [2, readFixture('release-1.1.0-catalog.sql').toString()],
+  [2, `${readFixture('release-1.1.0-catalog.sql')}${readFixture('release-1.1.0-bookings.sql')}`],
   // Otherwise the re-index job would rewrite the rows, and hide a wrong migration.
   [
     Infinity,
@@ -59,6 +59,34 @@ describe('the listings and events of release 1.1.0', () => {
   test('have their hashtags counted by active user', async () => {
     const { items } = await viewer.call(searchRoutes.suggestHashtags, { prefix: '' });
     expect(items).toEqual(['funk', 'advert', 'ढोल']);
+  });
+
+  test('keep the disciplines that they were indexed under', async () => {
+    expect(await viewer.listAll(eventRoutes.list)).toMatchObject([
+      { title: 'Rooftop jam', disciplines: [] },
+      { title: 'Dancers and drummers', disciplines: ['dancer', 'musician'] },
+    ]);
+  });
+
+  test('keep the seats of active attendees only', async () => {
+    const sql = `SELECT handle, status FROM bookings JOIN users u ON u.id = user_id ORDER BY handle`;
+    expect(await server.queryRows(sql)).toEqual([
+      { handle: 'kabir', status: 'booked' },
+      { handle: 'spammer', status: 'cancelled' },
+    ]);
+  });
+
+  test("give an enquiry the title of its notification, or else the listing's", async () => {
+    const sql = 'SELECT listing_title, listing_kind, note FROM enquiries ORDER BY listing_id';
+    expect(await server.queryRows(sql)).toEqual([
+      { listing_title: 'Drummer for a film', listing_kind: 'gig', note: 'Free on Friday' },
+      { listing_title: 'Drum lessons', listing_kind: 'service', note: null },
+    ]);
+  });
+
+  test('have hosts whose suspended followers are not counted', async () => {
+    const sql = `SELECT follower_count FROM users WHERE handle = 'asha.rao'`;
+    await expect.poll(() => server.queryRows(sql)).toEqual([{ follower_count: 0 }]);
   });
 
   test('leave no job that nothing runs', async () => {

@@ -59,7 +59,12 @@ describe('creating', () => {
     ['Germany', 'Europe/Berlin'],
     ['UK', 'Europe/London'],
     ['United States', 'America/New_York'],
-  ])("%j suggests its largest city's time zone first", async (q, expected) => {
+    ['San Francisco', 'America/Los_Angeles'],
+    ['Munich', 'Europe/Berlin'],
+    ['UTC', 'UTC'],
+    ['IST', 'Asia/Kolkata'],
+    ['pst', 'America/Los_Angeles'],
+  ])('%j suggests %s first', async (q, expected) => {
     const { items } = await host.call(eventRoutes.suggestTimeZones, { q });
     expect(items[0]).toBe(expected);
   });

@@ -1,5 +1,5 @@
 import { blockRoutes, connectionRoutes } from '@crewfolk/contract/connections';
-import { creditRoutes, listingRoutes } from '@crewfolk/contract/marketplace';
+import { creditRoutes, enquiryRoutes, listingRoutes } from '@crewfolk/contract/marketplace';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { connectUsers } from '../support/apiClient';
 import { createListing, listNotificationsOfType, sendEnquiry } from '../support/catalog';
@@ -74,7 +74,8 @@ describe('agreeing a hire', () => {
     ['gig', 'hirer', 'freelancer'],
     ['service', 'freelancer', 'hirer'],
   ])('for a %s credits the poster as %s and the enquirer as %s', async (kind, posterRole, enquirerRole) => {
-    await poster.call(listingRoutes.update, { ...listing, kind });
+    listing = await createListing(poster, { kind });
+    await sendEnquiry(enquirer, listing);
     await hireUser(enquirer);
     expect(await listCredits(poster)).toMatchObject([
       { kind, role: posterRole, partner: { id: enquirer.id } },
@@ -82,6 +83,50 @@ describe('agreeing a hire', () => {
     expect(await listCredits(enquirer)).toMatchObject([
       { kind, role: enquirerRole, partner: { id: poster.id } },
     ]);
+  });
+});
+
+describe('after the poster rewrites the listing', () => {
+  beforeEach(() => poster.call(listingRoutes.update, { ...listing, kind: 'service', title: 'Other work' }));
+
+  test('both credits have the title and kind that were enquired about', async () => {
+    await hireUser(enquirer);
+    const enquired = { title: listing.title, kind: 'gig' };
+    expect(await listCredits(enquirer)).toMatchObject([{ ...enquired, role: 'freelancer' }]);
+    expect(await listCredits(poster)).toMatchObject([{ ...enquired, role: 'hirer' }]);
+  });
+
+  test('the enquiry tells the poster which title the credit takes', async () => {
+    expect(await poster.listAll(enquiryRoutes.listReceived)).toMatchObject([{ creditTitle: listing.title }]);
+  });
+
+  test('a later enquirer is credited with the new title', async () => {
+    await connectUsers(thirdUser, poster);
+    await sendEnquiry(thirdUser, listing);
+    await hireUser(thirdUser);
+    expect(await listCredits(thirdUser)).toMatchObject([{ title: 'Other work' }]);
+  });
+});
+
+describe('the listing_filled notification', () => {
+  const listNotices = (user) => listNotificationsOfType(user, 'listing_filled');
+
+  beforeEach(async () => {
+    await sendEnquiry(thirdUser, listing);
+    await hireUser(enquirer);
+  });
+
+  test('reaches another enquirer', async () => {
+    expect(await listNotices(thirdUser)).toMatchObject([{ refId: listing.id, subject: listing.title }]);
+  });
+
+  test('does not reach the hired enquirer', async () => {
+    expect(await listNotices(enquirer)).toEqual([]);
+  });
+
+  test('is hidden when support removes the listing', async () => {
+    await server.queryRows('SELECT remove_listing($1)', [listing.id]);
+    expect(await listNotices(thirdUser)).toEqual([]);
   });
 });
 
@@ -103,6 +148,11 @@ describe('a credit', () => {
   test("once hidden leaves the other party's credit visible", async () => {
     await hideCredit(enquirer);
     expect(await listCredits(poster)).toHaveLength(1);
+  });
+
+  test("once hidden takes its owner's name off the other party's credit", async () => {
+    await hideCredit(enquirer);
+    expect(await listCredits(poster)).toMatchObject([{ partner: null }]);
   });
 
   test('cannot be hidden by the other party', async () => {

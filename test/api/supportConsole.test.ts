@@ -18,6 +18,9 @@ const listTickets = () => server.queryRows('SELECT * FROM waiting_tickets');
 const listReports = () => server.queryRows('SELECT * FROM open_reports');
 const sendReply = (body, userKey = user.handle) =>
   server.queryRows('SELECT reply_to_ticket($1, $2)', [userKey, body]);
+const answerMessage = ({ id }) =>
+  server.queryRows(`SELECT reply_to_ticket($1, 'Answer', $2)`, [user.handle, id]);
+const closeTicket = ({ id }) => server.queryRows('SELECT close_ticket($1, $2)', [user.handle, id]);
 const createMinor = () => server.createUser({ dob: getDobForAge(15) });
 
 describe('the support thread', () => {
@@ -65,8 +68,7 @@ describe('the support thread', () => {
 
 describe('waiting_tickets', () => {
   test('shows the messages since the last reply', async () => {
-    await sendSupportMessage(user, 'First');
-    await sendReply('Answer');
+    await answerMessage(await sendSupportMessage(user, 'First'));
     await sendSupportMessage(user, 'Second');
     await sendSupportMessage(user, 'Third');
     expect(await listTickets()).toMatchObject([{ handle: user.handle, messages: 'Second\nThird' }]);
@@ -78,15 +80,43 @@ describe('waiting_tickets', () => {
   });
 
   test('omits an answered ticket', async () => {
-    await sendSupportMessage(user);
-    await sendReply('Answer');
+    await answerMessage(await sendSupportMessage(user));
     expect(await listTickets()).toEqual([]);
   });
 
   test('omits a ticket that was closed without a reply', async () => {
-    await sendSupportMessage(user, 'Thanks');
-    await server.queryRows('SELECT close_ticket($1)', [user.handle]);
+    await closeTicket(await sendSupportMessage(user, 'Thanks'));
     expect(await listTickets()).toEqual([]);
+  });
+
+  test.each([
+    ['reply_to_ticket', answerMessage],
+    ['close_ticket', closeTicket],
+  ])('keeps a message that arrived between reading the ticket and %s', async (_name, finishTicket) => {
+    await sendSupportMessage(user, 'Hello');
+    await sendSupportMessage(user, 'How do I change my city?');
+    const [ticket] = await listTickets();
+    await sendSupportMessage(user, 'Also someone is threatening me');
+    await finishTicket({ id: ticket.last_message_id });
+    expect(await listTickets()).toMatchObject([{ messages: 'Also someone is threatening me' }]);
+  });
+
+  test('keeps a ticket after a reply that names no message', async () => {
+    await sendSupportMessage(user, 'Question');
+    await sendReply('We are on it');
+    expect(await listTickets()).toMatchObject([{ messages: 'Question' }]);
+  });
+
+  test('omits a closed ticket after a second agent closes an earlier message', async () => {
+    const firstMessage = await sendSupportMessage(user);
+    await closeTicket(await sendSupportMessage(user));
+    await closeTicket(firstMessage);
+    expect(await listTickets()).toEqual([]);
+  });
+
+  test("refuses a reply that names another user's message", async () => {
+    const message = await sendSupportMessage(await server.createUser());
+    await expect(answerMessage(message)).rejects.toThrow('has no message with the id');
   });
 
   test('lists minors and accounts awaiting their purge first', async () => {

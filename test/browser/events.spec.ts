@@ -36,6 +36,7 @@ test('Book turns into Cancel booking, which frees the seat', async ({ openApp })
     ...EVENING_IN_PUNE,
     capacity: 1,
     description: 'Bring an instrument. #jam',
+    disciplines: ['musician', 'dancer'],
   });
   const page = await openApp(guest, `/events/${id}`);
 
@@ -55,7 +56,7 @@ test("an event shows the venue's time, labelled only in another time zone", asyn
 
   const time = 'Sat 14 Mar 2099, 7:30 pm – 9:00 pm';
   await expect(localPage.getByText(time, { exact: true })).toBeVisible();
-  await expect(remotePage.getByText(`${time} (Kolkata time)`, { exact: true })).toBeVisible();
+  await expect(remotePage.getByText(`${time} (Pune time)`, { exact: true })).toBeVisible();
 });
 
 test("a host in another time zone enters the venue's time", async ({ openApp }) => {
@@ -67,16 +68,33 @@ test("a host in another time zone enters the venue's time", async ({ openApp }) 
   await getButton(page, '15').click();
   await pickTime(page, 'Start time', '19:30');
   await pickTime(page, 'End time', '21:00');
-  await getButton(page, "Venue's time zone: Los Angeles time").click();
-  await getTextbox(page, 'City or region').fill('india');
-  await getButton(page, 'Kolkata time').click();
+  await page.getByRole('checkbox', { name: 'Designer' }).click();
+  await checkScreen(page, 'event-form-disciplines');
+  await getButton(page, "Venue's time zone: Pune time").scrollIntoViewIfNeeded();
   await checkScreen(page, 'event-form');
   await getButton(page, 'Create event').click();
 
   await getButton(page, '0 attendees').waitFor();
   expect(await host.listAll(eventRoutes.listHosted)).toMatchObject([
-    { startsAt: expect.stringContaining('-15T14:00:00'), endsAt: expect.stringContaining('-15T15:30:00') },
+    {
+      disciplines: ['designer'],
+      startsAt: expect.stringContaining('-15T14:00:00'),
+      endsAt: expect.stringContaining('-15T15:30:00'),
+    },
   ]);
+});
+
+test('moving an overnight event to an earlier date moves its end too', async ({ openApp }) => {
+  const { id } = await createEvent(host, { ...EVENING_IN_PUNE, endsAt: '2099-03-15T06:30:00+05:30' });
+  const page = await openApp(host, `/events/${id}/edit`);
+
+  await getButton(page, 'Date: Sat 14 Mar 2099').click();
+  await getButton(page, '7').click();
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(() => host.call(eventRoutes.get, { id }))
+    .toMatchObject({ startsAt: '2099-03-07T14:00:00.000Z', endsAt: '2099-03-08T01:00:00.000Z' });
 });
 
 test('cancelling the time picker leaves the field empty', async ({ openApp }) => {

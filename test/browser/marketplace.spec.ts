@@ -1,4 +1,5 @@
 import { listingRoutes } from '@crewfolk/contract/marketplace';
+import { connectUsers } from '../support/apiClient';
 import { createListing, sendEnquiry } from '../support/catalog';
 import { getButton, getCard, getTextbox, getVisibleText, searchFor } from './support/actions';
 import { checkScreen } from './support/checkScreen';
@@ -60,6 +61,52 @@ test("a stranger's enquiry leads to a chat, a hire and a credit on both profiles
   await bodhiPage.goto(`/people/${bodhi.id}`);
   await expect(bodhiPage.getByText('Worked on this gig for Anya Sen')).toBeVisible();
   await checkScreen(bodhiPage, 'profile-credits');
+});
+
+test('agreeing a service offers to post it again', async ({ openApp }) => {
+  const anya = await createUser({ displayName: 'Anya Sen' });
+  const bodhi = await createUser({ displayName: 'Bodhi Roy' });
+  await connectUsers(anya, bodhi);
+  await sendEnquiry(bodhi, await createListing(anya, { kind: 'service', title: 'Tabla for recordings' }));
+  const page = await openApp(anya, '/enquiries');
+
+  await getButton(page, 'Mark as agreed').click();
+  await getButton(page.getByRole('dialog'), 'Agreed').click();
+  await getButton(page, 'Post again').waitFor();
+  await checkScreen(page, 'enquiry-agreed');
+  await getButton(page, 'Post again').click();
+
+  await expect(getTextbox(page, 'Title')).toHaveValue('Tabla for recordings');
+});
+
+test('a waiting enquirer sees at once that someone else was hired', async ({ openApp }) => {
+  const anya = await createUser({ displayName: 'Anya Sen' });
+  const [bodhi, hiredUser] = [await createUser(), await createUser()];
+  const listing = await createListing(anya, { title: 'Wedding film editing', disciplines: ['editor'] });
+  await connectUsers(anya, hiredUser);
+  for (const enquirer of [bodhi, hiredUser]) await sendEnquiry(enquirer, listing);
+  const page = await openApp(bodhi, '/enquiries');
+  await page.getByRole('tab', { name: 'Sent' }).click();
+  await page.getByText('Waiting for Anya to accept').waitFor();
+
+  await anya.call(listingRoutes.hire, { id: listing.id, userId: hiredUser.id });
+
+  await expect(getCard(page, 'Anya Sen')).toContainText('Agreed with someone else');
+  await expect(page.getByText('Waiting for Anya to accept')).toHaveCount(0);
+  await checkScreen(page, 'enquiry-filled');
+});
+
+test("a profile shows its owner's open listings", async ({ openApp }) => {
+  const anya = await createUser({ displayName: 'Anya Sen' });
+  await createListing(anya, { kind: 'service', title: 'Sign painting', disciplines: ['artist'] });
+  const page = await openApp(await createUser(), `/people/${anya.id}`);
+  const card = page.getByRole('button', { name: 'Sign painting' });
+  await card.scrollIntoViewIfNeeded();
+  await checkScreen(page, 'profile-listings');
+
+  await card.click();
+
+  await expect(getButton(page, 'Enquire')).toBeVisible();
 });
 
 test('a request in Connections shows the listing and note that it carries', async ({ openApp }) => {

@@ -1,3 +1,4 @@
+import { ApiError } from '@crewfolk/contract/errors';
 import { eventRoutes } from '@crewfolk/contract/events';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { server } from './support/memoryServer';
@@ -57,4 +58,48 @@ test('a zone that the device lacks is not offered', async () => {
 
   await screen.findByText('Denver time');
   expect(screen.queryByText('Ciudad Juarez time')).toBeNull();
+});
+
+describe('after the city changes', () => {
+  const LONDON = { match: { timeZone: 'Europe/London', timeZoneLabel: 'London time' } };
+
+  async function changeCity(response) {
+    server.setResponse(eventRoutes.getCityTimeZone, response);
+    await renderEditForm('Asia/Kolkata');
+    fireEvent.changeText(await screen.findByLabelText('City'), 'London');
+  }
+
+  test("an immediate save reads the times in the new city's zone", async () => {
+    await changeCity(LONDON);
+    fireEvent.press(screen.getByText('Save'));
+    await waitFor(() =>
+      expect(server.getInputs(eventRoutes.update)).toMatchObject([
+        { timeZone: 'Europe/London', startsAt: '2099-03-14T23:00:00.000Z' },
+      ]),
+    );
+  });
+
+  test('a zone that the host picked is kept', async () => {
+    server.setItems(eventRoutes.suggestTimeZones, ['America/Toronto']);
+    await changeCity(LONDON);
+    fireEvent.press(screen.getByLabelText(/^Venue's time zone/));
+    fireEvent.press(await screen.findByText('Toronto time'));
+
+    fireEvent.changeText(await screen.findByLabelText('City'), 'London East');
+    fireEvent.press(screen.getByText('Save'));
+
+    await waitFor(() =>
+      expect(server.getInputs(eventRoutes.update)).toMatchObject([{ timeZone: 'America/Toronto' }]),
+    );
+  });
+
+  test.each([
+    ['is unknown', { match: null }, /^We can't tell this city's time zone/],
+    ['fails to load', new ApiError(503, 'unavailable', 'Try again soon.'), 'Try again soon.'],
+  ])('nothing is saved if its zone %s', async (_name, response, expectedText) => {
+    await changeCity(response);
+    fireEvent.press(screen.getByText('Save'));
+    await screen.findByText(expectedText);
+    expect(server.getInputs(eventRoutes.update)).toEqual([]);
+  });
 });

@@ -41,6 +41,7 @@ test.each([
   ['Event', { eventId: id }, /Sat 14 Mar 2099, 11:00 pm – Sun 15 Mar 2099, 1:00 am/],
   ['NewEvent', undefined, 'Create event'],
   ['EditEvent', { eventId: id }, 'Sun 15 Mar 2099'],
+  ['DeleteAccount', undefined, 'Group names and tasks'],
   ['Attendees', { eventId: id }, 'Kabir Deshmukh'],
 ])('%s renders its data (case %#)', async (name, params, expectedText) => {
   server.setItems(listingRoutes.list, [listing]);

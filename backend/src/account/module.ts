@@ -5,6 +5,7 @@ import { implementRoute } from '../core/routes';
 import { requireUserId } from '../core/sessions';
 import { deleteExpiredData } from './cleanup';
 import { cancelDeletion, requestDeletion } from './deletion';
+import { recountFollowsJob } from './followCounts';
 import { purgeDueAccounts } from './purge';
 
 const purgeAccountsJob: Job<unknown> = {
@@ -26,5 +27,5 @@ export const accountModule: Module = {
       cancelDeletion(db, requireUserId(session)),
     ),
   ],
-  jobs: [purgeAccountsJob, deleteExpiredDataJob],
+  jobs: [purgeAccountsJob, deleteExpiredDataJob, recountFollowsJob],
 };

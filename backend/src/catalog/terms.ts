@@ -1,4 +1,4 @@
-import { DISCIPLINES, type Discipline } from '@crewfolk/contract/disciplines';
+import type { Discipline } from '@crewfolk/contract/disciplines';
 import { normalizeTypedText } from '@crewfolk/contract/text';
 import { listDocumentTerms } from '../search/indexing/documents';
 import { parseHashtag } from '../search/lexicon/compoundHashtags';
@@ -11,8 +11,7 @@ interface CatalogDocument {
   description: string;
   city: string | null;
   hashtags?: string[];
-  /** Defaults to the disciplines of the crafts that the text names. */
-  disciplines?: Discipline[];
+  disciplines: Discipline[];
 }
 
 function listHashtags(text: string): string[] {
@@ -26,15 +25,10 @@ function findCraftPhrases(text: string): CraftPhrase[] {
   ];
 }
 
-function inferDisciplines(phrases: CraftPhrase[]): Discipline[] {
-  return DISCIPLINES.filter((discipline) => phrases.some(({ craft }) => craft.discipline === discipline));
-}
-
 export function listCatalogTerms(document: CatalogDocument): string[] {
-  const { title, description, city, hashtags = [] } = document;
+  const { title, description, disciplines, city, hashtags = [] } = document;
   const titlePhrases = findCraftPhrases(title);
   const descriptionPhrases = findCraftPhrases(description);
-  const disciplines = document.disciplines ?? inferDisciplines([...titlePhrases, ...descriptionPhrases]);
 
   // In a bio, "looking for a drummer" is about someone else; in a gig it is the subject. On a line of its
   // own, the analyser reads a craft as the subject.

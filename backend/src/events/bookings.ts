@@ -5,7 +5,7 @@ import type { IdInput } from '@crewfolk/contract/route';
 import { lockActiveUser } from '../catalog/users';
 import type { UserContext } from '../core/context';
 import { executeSql, runTransaction, type Transaction } from '../core/database';
-import { createNotification } from '../notifications/notifications';
+import { createNotification, hideNotifications } from '../notifications/notifications';
 import { assertNotEnded, assertUpcoming, loadEvent, lockEvent } from './queries';
 
 export function bookEvent({ db, viewerId }: UserContext, { id }: IdInput): Promise<HostedEvent> {
@@ -24,6 +24,7 @@ export function bookEvent({ db, viewerId }: UserContext, { id }: IdInput): Promi
        ON CONFLICT (event_id, user_id) DO UPDATE SET status = 'booked', created_at = now()`,
       [viewerId, id, event.endsAt],
     );
+    await hideNotifications(tx, `user_id = $1 AND type = 'event_cancelled' AND ref_id = $2`, [viewerId, id]);
     await createNotification(tx, {
       userId: event.hostId,
       type: 'booking',
@@ -48,19 +49,11 @@ export function cancelBooking({ db, viewerId }: UserContext, { id }: IdInput): P
   });
 }
 
-/** Frees the user's seats at events that have not ended: those of `hostId`, or of any host if it is `null`. */
+/** Frees the user's seats, with notice, at the unfinished events of `hostId`, or of any host if it is `null`. */
 export async function cancelUserBookings(
   tx: Transaction,
   userId: string,
   hostId: string | null,
 ): Promise<void> {
-  // The events are locked before their bookings, as everywhere else.
-  await executeSql(
-    tx,
-    `UPDATE bookings SET status = 'cancelled' WHERE user_id = $1 AND event_id = ANY(ARRAY(
-       SELECT e.id FROM bookings b JOIN events e ON e.id = b.event_id
-       WHERE b.user_id = $1 AND b.event_ends_at > now() AND b.status = 'booked' AND e.host_id = coalesce($2, e.host_id)
-       ORDER BY e.id FOR NO KEY UPDATE OF e))`,
-    [userId, hostId],
-  );
+  await executeSql(tx, 'SELECT cancel_user_bookings($1, $2)', [userId, hostId]);
 }

@@ -6,7 +6,7 @@ import type { Job } from '../core/jobs';
 import { ANALYSER_VERSION, type SearchIndex } from '../search/indexing/reindex';
 import { buildTerm } from '../search/terms';
 
-type IndexedEvent = Pick<EventInput, 'title' | 'description' | 'venue' | 'city'>;
+type IndexedEvent = Pick<EventInput, 'title' | 'description' | 'disciplines' | 'venue' | 'city'>;
 
 const UPSERT_ENTRY = `
   INSERT INTO event_search (id, sort_at, profile_number, terms, analyser_version)
@@ -14,9 +14,9 @@ const UPSERT_ENTRY = `
   FROM events e JOIN users u ON u.id = e.host_id WHERE e.id = $1
   ON CONFLICT (id) DO UPDATE SET sort_at = excluded.sort_at, terms = excluded.terms, analyser_version = $3`;
 
-export function listEventTerms({ title, description, venue, city }: IndexedEvent): string[] {
+export function listEventTerms({ title, description, disciplines, venue, city }: IndexedEvent): string[] {
   return [
-    ...listCatalogTerms({ title, description: `${description}\n${venue}`, city }),
+    ...listCatalogTerms({ title, description: `${description}\n${venue}`, disciplines, city }),
     // So that "events in Pune" matches in full.
     buildTerm('word', 'event'),
   ];
@@ -26,7 +26,7 @@ export function listEventTerms({ title, description, venue, city }: IndexedEvent
 export async function indexEvent(tx: Transaction, id: string): Promise<void> {
   const event = await queryOptionalRow<IndexedEvent>(
     tx,
-    `SELECT title, description, venue, city FROM events
+    `SELECT title, description, disciplines, venue, city FROM events
      WHERE id = $1 AND status = 'scheduled' AND starts_at > now() FOR NO KEY UPDATE`,
     [id],
   );

@@ -19,8 +19,8 @@ import { enforceRateLimitInTransaction, type RateLimit } from '../core/rateLimit
 import { indexEvent } from './eventIndex';
 import { assertHost, assertNotEnded, assertUpcoming, loadEvent, lockEvent } from './queries';
 
-const INPUT_COLUMNS = 'title, description, starts_at, ends_at, time_zone, venue, city, capacity';
-const INPUT_PARAMETERS = '$2, $3, $4, $5, $6, $7, $8, $9';
+const INPUT_COLUMNS = 'title, description, disciplines, starts_at, ends_at, time_zone, venue, city, capacity';
+const INPUT_PARAMETERS = '$2, $3, $4, $5, $6, $7, $8, $9, $10';
 
 export const EVENT_LIMITS: PostingLimits = {
   daily: {
@@ -55,8 +55,8 @@ function hasNewTimeOrVenue(event: EventInput, input: EventInput): boolean {
 }
 
 function listInputValues(input: EventInput): unknown[] {
-  const { title, description, startsAt, endsAt, timeZone, venue, city, capacity } = input;
-  return [title, description, startsAt, endsAt, timeZone, venue, city, capacity];
+  const { title, description, disciplines, startsAt, endsAt, timeZone, venue, city, capacity } = input;
+  return [title, description, disciplines, startsAt, endsAt, timeZone, venue, city, capacity];
 }
 
 export function createEvent(
@@ -70,7 +70,7 @@ export function createEvent(
     await lockActiveUser(tx, viewerId);
     const eventId = await insertRecordOnce(tx, key, async (id) => {
       await enforcePostingLimits(context, tx, EVENT_LIMITS, values);
-      const sql = `INSERT INTO events (id, ${INPUT_COLUMNS}, host_id) VALUES ($1, ${INPUT_PARAMETERS}, $10)`;
+      const sql = `INSERT INTO events (id, ${INPUT_COLUMNS}, host_id) VALUES ($1, ${INPUT_PARAMETERS}, $11)`;
       await executeSql(tx, sql, [id, ...values, viewerId]);
       await indexEvent(tx, id);
     });

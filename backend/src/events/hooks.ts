@@ -10,15 +10,12 @@ function hideCancellationNotices(tx: Transaction, userId: string, hostId: string
   return hideNotifications(tx, condition, [userId, hostId]);
 }
 
-async function applyBlock(tx: Transaction, attendeeId: string, hostId: string): Promise<void> {
-  await cancelUserBookings(tx, attendeeId, hostId);
-  await hideCancellationNotices(tx, attendeeId, hostId);
-}
-
 export const eventHooks: Hooks = {
   async userBlocked(tx, { userId, otherId }) {
-    await applyBlock(tx, userId, otherId);
-    await applyBlock(tx, otherId, userId);
+    // The blocked user keeps their earlier notices, which they may not have read yet.
+    await hideCancellationNotices(tx, userId, otherId);
+    await cancelUserBookings(tx, userId, otherId);
+    await cancelUserBookings(tx, otherId, userId);
   },
   async deletionRequested(tx, { userId }) {
     await cancelHostedEvents(tx, userId);

@@ -6,7 +6,8 @@ import type { UserContext } from '../core/context';
 import { queryRows } from '../core/database';
 import { buildPage, decodeCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
 import { PERSON_SUMMARY_COLUMNS } from '../people/columns';
-import { assertHost, EVENT_COLUMNS, loadEvent, VISIBLE_EVENTS } from './queries';
+import { addTimeZoneLabel } from './cityTimeZones';
+import { assertHost, EVENT_COLUMNS, loadEvent, VISIBLE_EVENTS, type EventRow } from './queries';
 
 const SELECT_EVENTS = `SELECT ${EVENT_COLUMNS}, concat(e.starts_at, '|', e.id) AS cursor FROM ${VISIBLE_EVENTS}`;
 
@@ -15,13 +16,13 @@ export async function listHostedEvents(
   { db, viewerId }: UserContext,
   { cursor }: PageInput,
 ): Promise<Page<HostedEvent>> {
-  const rows = await queryRows<CursorRow<HostedEvent>>(
+  const rows = await queryRows<CursorRow<EventRow>>(
     db,
     `${SELECT_EVENTS} WHERE e.host_id = $1 AND (e.starts_at, e.id) < ($2, $3)
      ORDER BY e.starts_at DESC, e.id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
     [viewerId, ...decodeCursor(cursor)],
   );
-  return buildPage(rows);
+  return buildPage(rows.map(addTimeZoneLabel));
 }
 
 /** The events that the viewer has booked and that have not ended, soonest first. */
@@ -29,14 +30,14 @@ export async function listBookedEvents(
   { db, viewerId }: UserContext,
   { cursor }: PageInput,
 ): Promise<Page<HostedEvent>> {
-  const rows = await queryRows<CursorRow<HostedEvent>>(
+  const rows = await queryRows<CursorRow<EventRow>>(
     db,
     `${SELECT_EVENTS} WHERE (e.starts_at, e.id) > ($2, $3) AND e.id = ANY(ARRAY(
        SELECT event_id FROM bookings WHERE user_id = $1 AND event_ends_at > now() AND status = 'booked'))
      ORDER BY e.starts_at, e.id LIMIT ${PAGE_QUERY_LIMIT}`,
     [viewerId, ...decodeCursor(cursor, '-infinity')],
   );
-  return buildPage(rows);
+  return buildPage(rows.map(addTimeZoneLabel));
 }
 
 export async function listAttendees(

@@ -7,7 +7,7 @@ import { EVENT_INDEX, unindexStartedEventsJob } from './eventIndex';
 import { cancelEvent, createEvent, updateEvent } from './events';
 import { eventHooks } from './hooks';
 import { listAttendees, listBookedEvents, listHostedEvents } from './lists';
-import { loadEvent } from './queries';
+import { loadCityTimeZone, loadEvent } from './queries';
 import { listUpcomingEvents, searchEvents } from './search';
 import { suggestTimeZones } from './timeZones';
 
@@ -20,6 +20,7 @@ export const eventsModule: Module = {
     implementRoute(eventRoutes.get, ({ db, viewerId }, { id }) => loadEvent(db, viewerId, id)),
     implementRoute(eventRoutes.update, updateEvent),
     implementRoute(eventRoutes.cancel, cancelEvent),
+    implementRoute(eventRoutes.getCityTimeZone, loadCityTimeZone),
     implementRoute(eventRoutes.suggestTimeZones, (_context, { q }) => ({ items: suggestTimeZones(q) })),
     implementRoute(bookingRoutes.book, bookEvent),
     implementRoute(bookingRoutes.cancel, cancelBooking),

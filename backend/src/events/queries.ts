@@ -1,25 +1,39 @@
 import { ApiError } from '@crewfolk/contract/errors';
-import type { HostedEvent } from '@crewfolk/contract/events';
+import type { CityTimeZone, CityTimeZoneInput, HostedEvent } from '@crewfolk/contract/events';
 import { buildPersonJoinSql } from '../catalog/users';
+import type { UserContext } from '../core/context';
 import { executeSql, queryOptionalRow, type Queryable, type Transaction } from '../core/database';
 import { createNotFoundError } from '../core/errors';
 import { PERSON_SUMMARY_COLUMNS } from '../people/columns';
+import { addTimeZoneLabel, findCityTimeZone, formatVenueTimeZone } from './cityTimeZones';
+
+export type EventRow = Omit<HostedEvent, 'timeZoneLabel'>;
 
 /** The events `e` that the viewer `$1` can see. */
 export const VISIBLE_EVENTS = `(SELECT * FROM events WHERE removed_at IS NULL) e
   ${buildPersonJoinSql(PERSON_SUMMARY_COLUMNS, 'e.host_id')}`;
 
-/** Selects a `HostedEvent` from `VISIBLE_EVENTS`. */
-export const EVENT_COLUMNS = `e.id, e.title, e.description, e.starts_at AS "startsAt", e.ends_at AS "endsAt",
+/** Selects an `EventRow` from `VISIBLE_EVENTS`. */
+export const EVENT_COLUMNS = `e.id, e.title, e.description, e.disciplines, e.starts_at AS "startsAt", e.ends_at AS "endsAt",
   e.time_zone AS "timeZone", e.venue, e.city, e.capacity, e.booked_count AS "bookedCount", e.status,
   e.host_id AS "hostId", to_json(person) AS host, e.starts_at <= now() AS "hasStarted", e.ends_at <= now() AS "hasEnded",
   (SELECT status FROM bookings WHERE event_id = e.id AND user_id = $1) IS NOT DISTINCT FROM 'booked' AS "isBooked"`;
 
 export async function loadEvent(db: Queryable, viewerId: string, eventId: string): Promise<HostedEvent> {
   const sql = `SELECT ${EVENT_COLUMNS} FROM ${VISIBLE_EVENTS} WHERE e.id = $2`;
-  const event = await queryOptionalRow<HostedEvent>(db, sql, [viewerId, eventId]);
+  const event = await queryOptionalRow<EventRow>(db, sql, [viewerId, eventId]);
   if (!event) throw createNotFoundError('event');
-  return event;
+  return addTimeZoneLabel(event);
+}
+
+export async function loadCityTimeZone(
+  { db, viewerId }: UserContext,
+  { city, eventId }: CityTimeZoneInput,
+): Promise<CityTimeZone> {
+  const cityZone = findCityTimeZone(city);
+  const event = eventId ? await loadEvent(db, viewerId, eventId) : null;
+  const timeZone = event && findCityTimeZone(event.city) === cityZone ? event.timeZone : cityZone;
+  return { match: timeZone ? { timeZone, timeZoneLabel: formatVenueTimeZone({ city, timeZone }) } : null };
 }
 
 /** Loads the event under its row lock, which serializes all changes to its bookings. Lock any users first. */

@@ -6,7 +6,8 @@ import type { Catalog } from '../catalog/query';
 import { browseCatalog, parseCatalogQuery, searchCatalog } from '../catalog/search';
 import type { UserContext } from '../core/context';
 import type { RequestContext } from '../core/routes';
-import { EVENT_COLUMNS, VISIBLE_EVENTS } from './queries';
+import { addTimeZoneLabel } from './cityTimeZones';
+import { EVENT_COLUMNS, VISIBLE_EVENTS, type EventRow } from './queries';
 
 const EVENT_CATALOG: Catalog = {
   searchTable: 'event_search',
@@ -16,11 +17,16 @@ const EVENT_CATALOG: Catalog = {
     WHERE e.id = ANY($2) AND e.status = 'scheduled' AND e.starts_at > now()`,
 };
 
-export function listUpcomingEvents(
+export async function listUpcomingEvents(
   context: UserContext,
   input: CatalogFilters & PageInput,
 ): Promise<Page<HostedEvent>> {
-  return browseCatalog(context, { catalog: EVENT_CATALOG, cursor: input.cursor }, input);
+  const page = await browseCatalog<EventRow>(
+    context,
+    { catalog: EVENT_CATALOG, cursor: input.cursor },
+    input,
+  );
+  return { ...page, items: page.items.map(addTimeZoneLabel) };
 }
 
 export async function searchEvents(
@@ -29,5 +35,7 @@ export async function searchEvents(
 ): Promise<CatalogSearchPage<HostedEvent>> {
   // Events have no rates.
   const query = { ...(await parseCatalogQuery(context, input)), budget: null };
-  return searchCatalog(context, { catalog: EVENT_CATALOG, cursor: input.cursor }, query, input);
+  const request = { catalog: EVENT_CATALOG, cursor: input.cursor };
+  const page = await searchCatalog<EventRow>(context, request, query, input);
+  return { ...page, items: page.items.map(addTimeZoneLabel) };
 }

@@ -9,6 +9,22 @@ interface TimeZoneEntry {
 }
 
 const SUGGESTION_COUNT = 6;
+// `Intl` gives each abbreviation only in the locales that use it, and does not list UTC.
+const ABBREVIATIONS_BY_ZONE = {
+  UTC: 'utc gmt universal',
+  'Asia/Kolkata': 'ist',
+  'Europe/London': 'gmt bst',
+  'Europe/Berlin': 'cet cest',
+  'Europe/Athens': 'eet eest',
+  'America/New_York': 'et est edt',
+  'America/Chicago': 'ct cst cdt',
+  'America/Denver': 'mt mst mdt',
+  'America/Los_Angeles': 'pt pst pdt',
+  'Asia/Dubai': 'gst',
+  'Asia/Singapore': 'sgt',
+  'Asia/Tokyo': 'jst',
+  'Australia/Sydney': 'aest aedt',
+};
 const shortCountryNames = new Intl.DisplayNames('en', { type: 'region', style: 'short' });
 
 // Built on first use, because loading every zone's name would slow the server's start.
@@ -33,10 +49,14 @@ function buildEntries(): TimeZoneEntry[] {
     ...CITIES.map(({ timeZone }) => timeZone),
     ...Intl.supportedValuesOf('timeZone'),
   ]);
-  return [...cityEntries, ...Array.from(zonesBySize, buildZoneEntry)];
+  const abbreviationEntries = Object.entries(ABBREVIATIONS_BY_ZONE).map(([timeZone, abbreviations]) => ({
+    timeZone,
+    words: listWords(`${abbreviations} time`),
+  }));
+  return [...cityEntries, ...abbreviationEntries, ...Array.from(zonesBySize, buildZoneEntry)];
 }
 
-/** Finds time zones by the starts of the words of a city, a country or their common name: "pune", "pacific". */
+/** Finds time zones by the starts of the words of a city, a country or their name: "pune", "pacific", "ist". */
 export function suggestTimeZones(query: string): string[] {
   entries ??= buildEntries();
   const prefixes = listWords(query);
@@ -47,5 +67,9 @@ export function suggestTimeZones(query: string): string[] {
     .filter(({ words }) => prefixes.every((prefix) => words.some((word) => word.startsWith(prefix))))
     .sort((first, second) => countWholeWords(second) - countWholeWords(first))
     .map(({ timeZone }) => timeZone);
-  return [...new Set(timeZones)].slice(0, SUGGESTION_COUNT);
+  // Keyed by label, because one zone can have several names.
+  const zonesByLabel = new Map(
+    [...new Set(timeZones)].map((timeZone) => [formatTimeZone(timeZone), timeZone]),
+  );
+  return [...zonesByLabel.values()].slice(0, SUGGESTION_COUNT);
 }

@@ -5,10 +5,18 @@ import { executeSql, queryRows, type Transaction } from '../core/database';
 import { createNotFoundError } from '../core/errors';
 import { buildPage, decodeCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
 import { buildPersonJsonSql, PERSON_SUMMARY_COLUMNS } from '../people/columns';
-import { USER_IS_VISIBLE } from '../people/visibility';
+import { assertUserVisible } from './queries';
 
-export async function insertCredits(tx: Transaction, listing: Listing, enquirerId: string): Promise<void> {
-  const { id, title, kind, posterId } = listing;
+const SHOWN_PARTNER_ID = `CASE WHEN (
+  SELECT is_hidden FROM credits WHERE listing_id = c.listing_id AND user_id = c.partner_id) IS NOT TRUE THEN c.partner_id END`;
+
+/** The listing as it stood when `enquirerId` enquired. */
+export interface EnquiredListing extends Pick<Listing, 'id' | 'title' | 'kind' | 'posterId'> {
+  enquirerId: string;
+}
+
+export async function insertCredits(tx: Transaction, listing: EnquiredListing): Promise<void> {
+  const { id, title, kind, posterId, enquirerId } = listing;
   const [hirerId, freelancerId] = kind === 'gig' ? [posterId, enquirerId] : [enquirerId, posterId];
   await executeSql(
     tx,
@@ -22,22 +30,15 @@ export async function listCredits(
   { db, viewerId }: UserContext,
   { id, cursor }: IdInput & PageInput,
 ): Promise<Page<Credit>> {
-  const userIds = [viewerId, id];
-  const visibleCount = await executeSql(
-    db,
-    `SELECT FROM users u WHERE u.id = $2 AND ${USER_IS_VISIBLE}`,
-    userIds,
-  );
-  if (visibleCount === 0) throw createNotFoundError('profile');
-
+  await assertUserVisible(db, viewerId, id);
   const rows = await queryRows<CursorRow<Credit>>(
     db,
     `SELECT c.id, c.title, c.kind, c.role, c.is_hidden AS "isHidden", c.created_at AS "createdAt",
-       ${buildPersonJsonSql(PERSON_SUMMARY_COLUMNS, 'c.partner_id')} AS partner,
+       ${buildPersonJsonSql(PERSON_SUMMARY_COLUMNS, SHOWN_PARTNER_ID)} AS partner,
        concat(c.created_at, '|', c.id) AS cursor
      FROM credits c WHERE c.user_id = $2 AND (NOT c.is_hidden OR c.user_id = $1) AND (c.created_at, c.id) < ($3, $4)
      ORDER BY c.created_at DESC, c.id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
-    [...userIds, ...decodeCursor(cursor)],
+    [viewerId, id, ...decodeCursor(cursor)],
   );
   return buildPage(rows);
 }

@@ -101,9 +101,10 @@ export async function createEnquiry(
 
   await executeSql(
     tx,
-    `INSERT INTO enquiries (enquirer_id, poster_id, listing_id, note) VALUES ($1, $2, $3, $4)
-     ON CONFLICT (listing_id, enquirer_id) DO UPDATE SET is_waiting = true, note = $4, created_at = now()`,
-    [viewerId, posterId, listingId, note],
+    `INSERT INTO enquiries (enquirer_id, poster_id, listing_id, note, listing_title, listing_kind)
+     VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT (listing_id, enquirer_id)
+     DO UPDATE SET is_waiting = true, note = $4, listing_title = $5, listing_kind = $6, created_at = now()`,
+    [viewerId, posterId, listingId, note, listing.title, listing.kind],
   );
   const parties = { requesterId: viewerId, addresseeId: posterId };
   if (await isRequestHeld(tx, parties)) return;

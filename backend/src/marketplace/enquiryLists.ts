@@ -16,6 +16,7 @@ export const ENQUIRY_CONTENT_COLUMNS = `${buildStrangerNoteSql('q.note', 'q.enqu
 
 function buildListQuery(otherUserId: string, condition: string): string {
   return `SELECT q.id, ${ENQUIRY_CONTENT_COLUMNS}, q.is_waiting AS "isWaiting", q.created_at AS "createdAt",
+      q.listing_title AS "creditTitle",
       (SELECT hired_user_id IS NOT DISTINCT FROM q.enquirer_id FROM listings WHERE id = q.listing_id) AS "isAgreed",
       to_json(person) AS person, concat(q.created_at, '|', q.id) AS cursor
     FROM enquiries q ${buildPersonJoinSql(RELATED_PERSON_COLUMNS, otherUserId)}

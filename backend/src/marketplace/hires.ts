@@ -2,10 +2,9 @@ import { ApiError } from '@crewfolk/contract/errors';
 import type { ListingDetail } from '@crewfolk/contract/marketplace';
 import type { IdInput } from '@crewfolk/contract/route';
 import type { UserContext } from '../core/context';
-import { executeSql, runTransaction, type Transaction } from '../core/database';
-import { createNotification } from '../notifications/notifications';
+import { executeSql, queryRow, runTransaction, type Transaction } from '../core/database';
 import { lockVisiblePair } from '../people/visibility';
-import { insertCredits } from './credits';
+import { insertCredits, type EnquiredListing } from './credits';
 import { lockOwnListing } from './listings';
 import { loadListing } from './queries';
 
@@ -14,6 +13,31 @@ async function assertConnectedEnquirer(tx: Transaction, userId: string, listingI
   if (!ownEnquiry || poster.relationship.connection !== 'connected') {
     throw new ApiError(409, 'not_enquirer', 'Pick someone who enquired and is connected with you.');
   }
+}
+
+function loadEnquiredListing(
+  tx: Transaction,
+  enquirerId: string,
+  listingId: string,
+): Promise<EnquiredListing> {
+  return queryRow(
+    tx,
+    `SELECT listing_id AS id, listing_title AS title, listing_kind AS kind, poster_id AS "posterId",
+       enquirer_id AS "enquirerId"
+     FROM enquiries WHERE enquirer_id = $1 AND listing_id = $2`,
+    [enquirerId, listingId],
+  );
+}
+
+/** Each notification has the title that its recipient enquired about. */
+async function notifyEnquirers(tx: Transaction, hiredUserId: string, listingId: string): Promise<void> {
+  await executeSql(
+    tx,
+    `SELECT create_notification(enquirer_id, CASE enquirer_id WHEN $1 THEN 'hire' ELSE 'listing_filled' END,
+       listing_id, poster_id, listing_title, '7 days')
+     FROM enquiries WHERE listing_id = $2`,
+    [hiredUserId, listingId],
+  );
 }
 
 /** A closed listing can still be agreed, so a poster can stop new enquiries before choosing. */
@@ -34,14 +58,8 @@ export function agreeHire(
       id,
       userId,
     ]);
-    await insertCredits(tx, listing, userId);
-    await createNotification(tx, {
-      userId,
-      type: 'hire',
-      refId: id,
-      actorId: viewerId,
-      subject: listing.title,
-    });
+    await insertCredits(tx, await loadEnquiredListing(tx, userId, id));
+    await notifyEnquirers(tx, userId, id);
     return loadListing(tx, viewerId, id);
   });
 }

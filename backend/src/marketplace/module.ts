@@ -9,7 +9,7 @@ import { listReceivedEnquiries, listSentEnquiries } from './enquiryLists';
 import { agreeHire } from './hires';
 import { LISTING_INDEX } from './listingIndex';
 import { closeListing, closeUserListings, createListing, updateListing } from './listings';
-import { listOwnListings, loadListing } from './queries';
+import { listOwnListings, listPosterListings, loadListing } from './queries';
 import {
   listReceivedRequestsWithEnquiries,
   listSentRequestsWithEnquiries,
@@ -22,6 +22,7 @@ export const marketplaceModule: Module = {
     implementRoute(listingRoutes.list, listListings),
     implementRoute(listingRoutes.search, searchListings),
     implementRoute(listingRoutes.listOwn, listOwnListings),
+    implementRoute(listingRoutes.listByPoster, listPosterListings),
     implementRoute(listingRoutes.create, createListing),
     implementRoute(listingRoutes.get, ({ db, viewerId }, { id }) => loadListing(db, viewerId, id)),
     implementRoute(listingRoutes.update, updateListing),

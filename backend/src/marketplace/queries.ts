@@ -1,5 +1,5 @@
 import type { Listing, ListingDetail } from '@crewfolk/contract/marketplace';
-import type { Page, PageInput } from '@crewfolk/contract/route';
+import type { IdInput, Page, PageInput } from '@crewfolk/contract/route';
 import { LISTING_SUMMARY_COLUMNS } from '../catalog/listingSummary';
 import { buildPersonJoinSql } from '../catalog/users';
 import type { UserContext } from '../core/context';
@@ -7,6 +7,7 @@ import { executeSql, queryOptionalRow, queryRows, type Queryable, type Transacti
 import { createNotFoundError } from '../core/errors';
 import { buildPage, decodeCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
 import { PERSON_SUMMARY_COLUMNS, RELATED_PERSON_COLUMNS } from '../people/columns';
+import { USER_IS_VISIBLE } from '../people/visibility';
 
 /** The listings `l` that the viewer `$1` can see. */
 export const VISIBLE_LISTINGS = `listings l ${buildPersonJoinSql(PERSON_SUMMARY_COLUMNS, 'l.poster_id')}`;
@@ -46,16 +47,36 @@ export async function lockListing(
   return loadListing(tx, viewerId, listingId);
 }
 
+export async function assertUserVisible(db: Queryable, viewerId: string, userId: string): Promise<void> {
+  const sql = `SELECT FROM users u WHERE u.id = $2 AND ${USER_IS_VISIBLE}`;
+  if ((await executeSql(db, sql, [viewerId, userId])) === 0) throw createNotFoundError('profile');
+}
+
+function buildListQuery(condition: string): string {
+  return `SELECT ${LISTING_COLUMNS}, concat(l.created_at, '|', l.id) AS cursor
+    FROM ${VISIBLE_LISTINGS} WHERE ${condition} AND (l.created_at, l.id) < ($2, $3)
+    ORDER BY l.created_at DESC, l.id DESC LIMIT ${PAGE_QUERY_LIMIT}`;
+}
+
+const OWN_QUERY = buildListQuery('l.poster_id = $1');
+// The subquery keeps the planner on the index of open listings, however many the poster has closed.
+const POSTER_QUERY = buildListQuery(
+  `l.id = ANY(ARRAY(SELECT id FROM listings WHERE poster_id = $4 AND status = 'open'))`,
+);
+
 export async function listOwnListings(
   { db, viewerId }: UserContext,
   { cursor }: PageInput,
 ): Promise<Page<Listing>> {
-  const rows = await queryRows<CursorRow<Listing>>(
-    db,
-    `SELECT ${LISTING_COLUMNS}, concat(l.created_at, '|', l.id) AS cursor
-     FROM ${VISIBLE_LISTINGS} WHERE l.poster_id = $1 AND (l.created_at, l.id) < ($2, $3)
-     ORDER BY l.created_at DESC, l.id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
-    [viewerId, ...decodeCursor(cursor)],
-  );
-  return buildPage(rows);
+  return buildPage(await queryRows<CursorRow<Listing>>(db, OWN_QUERY, [viewerId, ...decodeCursor(cursor)]));
+}
+
+/** The open listings of the user `id`, newest first. */
+export async function listPosterListings(
+  { db, viewerId }: UserContext,
+  { id, cursor }: IdInput & PageInput,
+): Promise<Page<Listing>> {
+  await assertUserVisible(db, viewerId, id);
+  const values = [viewerId, ...decodeCursor(cursor), id];
+  return buildPage(await queryRows<CursorRow<Listing>>(db, POSTER_QUERY, values));
 }

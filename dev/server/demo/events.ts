@@ -1,6 +1,8 @@
 import { bookEvent } from '@crewfolk/backend/events/bookings';
 import { createEvent } from '@crewfolk/backend/events/events';
+import { eventRoutes } from '@crewfolk/contract/events';
 import { convertToLocalTime, convertToTimestamp } from '@crewfolk/contract/timeZones';
+import { parseInput } from '@crewfolk/contract/validation';
 import type { GetActor } from './accounts';
 import eventSchedule from './eventSchedule.json';
 
@@ -13,7 +15,8 @@ export async function seedEvents(getActor: GetActor): Promise<void> {
     if (!startsAt) throw new Error(`${date} ${time} does not exist in ${fields.timeZone}`);
     const endsAt = new Date(Date.parse(startsAt) + durationHours * HOUR_MS).toISOString();
 
-    const { id } = await createEvent(getActor(host), { ...fields, startsAt, endsAt });
+    const input = parseInput(eventRoutes.create.schema, { ...fields, startsAt, endsAt });
+    const { id } = await createEvent(getActor(host), input);
     for (const handle of attendees) await bookEvent(getActor(handle), { id });
   }
 }

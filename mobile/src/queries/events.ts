@@ -1,6 +1,13 @@
+import { callApi } from '@/api/client';
 import { cacheResponse } from '@/api/queryClient';
 import { Resource } from '@/api/resource';
-import { bookingRoutes, eventRoutes, type HostedEvent } from '@crewfolk/contract/events';
+import {
+  bookingRoutes,
+  eventRoutes,
+  type CityTimeZone,
+  type CityTimeZoneInput,
+  type HostedEvent,
+} from '@crewfolk/contract/events';
 import { notifications } from './notifications';
 
 const events = new Resource();
@@ -10,6 +17,11 @@ export const useEventSearch = events.definePagedQuery(eventRoutes.search, {
   keepsPreviousData: true,
   discardsUnusedData: true,
 });
+export const useCityTimeZone = events.defineQuery(eventRoutes.getCityTimeZone, { discardsUnusedData: true });
+
+export function fetchCityTimeZone(input: CityTimeZoneInput): Promise<CityTimeZone> {
+  return callApi(eventRoutes.getCityTimeZone, input);
+}
 
 // A booking, and a change to a booked event, come with a notification or its removal.
 const ownEvents = new Resource({ dependsOn: [events, notifications] });

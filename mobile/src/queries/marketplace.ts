@@ -18,6 +18,7 @@ const listings = new Resource();
 
 export const useOpenListings = listings.definePagedQuery(listingRoutes.list);
 export const useOwnListings = listings.definePagedQuery(listingRoutes.listOwn);
+export const usePosterListings = listings.definePagedQuery(listingRoutes.listByPoster);
 export const useListingSearch = listings.definePagedQuery(listingRoutes.search, {
   keepsPreviousData: true,
   discardsUnusedData: true,

@@ -65,6 +65,8 @@ export function buildEvent(overrides) {
     startsAt: '2099-03-14T17:30:00.000Z',
     endsAt: '2099-03-14T19:30:00.000Z',
     timeZone: 'Asia/Kolkata',
+    timeZoneLabel: 'Pune time',
+    disciplines: [],
     venue: 'The Loft',
     city: 'Pune',
     capacity: 3,

@@ -1,43 +1,29 @@
 import { CityField } from '@/components/forms/CityField';
-import { DateField } from '@/components/forms/DateField';
-import { FieldPair } from '@/components/forms/FieldPair';
+import { DisciplinesField } from '@/components/forms/DisciplinesField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FormTextField } from '@/components/forms/TextField';
-import { TimeField } from '@/components/forms/TimeField';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useCurrentUser } from '@/queries/session/currentUser';
 import { MAX_DESCRIPTION_LENGTH } from '@crewfolk/contract/catalog';
 import { MAX_EVENT_TITLE_LENGTH, type EventInput, type HostedEvent } from '@crewfolk/contract/events';
-import type { PlainTime } from '@crewfolk/contract/times';
 import type { ReactNode } from 'react';
-import { FormProvider, useWatch } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import {
   buildBlankValues,
   convertToEventInput,
   convertToFormValues,
   eventFormSchema,
 } from './eventFormValues';
+import { ScheduleFields } from './ScheduleFields';
 import { TimeZoneField } from './TimeZoneField';
 
 interface Props {
   /** Absent for a new event. */
-  event?: EventInput;
+  event?: HostedEvent;
   onSubmit: (input: EventInput, clientId: string) => Promise<HostedEvent>;
   onSuccess: (event: HostedEvent) => void;
-}
-
-const DEFAULT_START_TIME = '18:00';
-
-function TimeFields(): ReactNode {
-  const startTime = useWatch<{ startsAt: PlainTime | null }, 'startsAt'>({ name: 'startsAt' });
-  return (
-    <FieldPair
-      first={<TimeField name="startsAt" label="Start time" defaultTime={DEFAULT_START_TIME} />}
-      second={<TimeField name="endsAt" label="End time" defaultTime={startTime ?? DEFAULT_START_TIME} />}
-    />
-  );
 }
 
 export function EventForm({ event, onSubmit, onSuccess }: Props): ReactNode {
@@ -46,7 +32,7 @@ export function EventForm({ event, onSubmit, onSuccess }: Props): ReactNode {
     schema: eventFormSchema,
     defaultValues: event ? convertToFormValues(event) : buildBlankValues(user.city),
     subject: 'Your event',
-    onSubmit: (values, clientId) => onSubmit(convertToEventInput(values, event), clientId),
+    onSubmit: async (values, clientId) => onSubmit(await convertToEventInput(values, event), clientId),
     onSuccess,
   });
   useDiscardConfirmation(form.formState);
@@ -67,6 +53,7 @@ export function EventForm({ event, onSubmit, onSuccess }: Props): ReactNode {
           multiline
           characterLimit={MAX_DESCRIPTION_LENGTH}
         />
+        <DisciplinesField />
         <FormTextField name="venue" label="Venue" placeholder="Name and address" autoCapitalize="words" />
         <CityField label="City" />
         <FormTextField
@@ -76,10 +63,8 @@ export function EventForm({ event, onSubmit, onSuccess }: Props): ReactNode {
           inputMode="numeric"
           hint="The number of seats, not counting you."
         />
-        <DateField name="startDate" label="Date" />
-        <TimeFields />
-        <DateField name="endDate" label="End date (if a later day)" isOptional />
-        <TimeZoneField />
+        <ScheduleFields />
+        <TimeZoneField savedEvent={event} />
       </ScrollContent>
     </FormProvider>
   );

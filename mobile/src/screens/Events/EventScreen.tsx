@@ -8,9 +8,11 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
+import { joinDetails } from '@/lib/format';
 import type { ScreenProps } from '@/navigation/types';
 import { useEvent } from '@/queries/events';
 import { useCurrentUser } from '@/queries/session/currentUser';
+import { DISCIPLINE_LABELS } from '@crewfolk/contract/disciplines';
 import type { ReactNode } from 'react';
 import { BookingButton, EventMenuButton, HostActions } from './EventActions';
 import { EventStatus } from './EventStatus';
@@ -33,6 +35,12 @@ export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
               subtitle={event.city}
               leading={<Icon name="location-outline" size={24} color="accent" />}
             />
+            {event.disciplines.length > 0 && (
+              <ListRow
+                title={joinDetails(event.disciplines.map((discipline) => DISCIPLINE_LABELS[discipline]))}
+                leading={<Icon name="color-palette-outline" size={24} color="accent" />}
+              />
+            )}
             {event.description !== '' && <AppText selectable>{event.description}</AppText>}
             <Card>
               <AppText variant="label" color="secondary">

@@ -6,11 +6,14 @@ import { TextField } from '@/components/forms/TextField';
 import { Dialog } from '@/components/overlays/Dialog';
 import { QueryView } from '@/components/QueryView';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useCityTimeZone } from '@/queries/events';
 import { useTimeZoneSuggestions } from '@/queries/search';
 import { closeDialog, openDialog } from '@/store/dialogStore';
+import type { HostedEvent } from '@crewfolk/contract/events';
 import { formatTimeZone, isTimeZone } from '@crewfolk/contract/timeZones';
 import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
+import { UNKNOWN_TIME_ZONE_MESSAGE } from './eventFormValues';
 
 interface Props {
   onSelect: (timeZone: string) => void;
@@ -62,16 +65,28 @@ function TimeZoneDialog({ onSelect }: Props): ReactNode {
   );
 }
 
-/** Bound to the form field `timeZone`. */
-export function TimeZoneField(): ReactNode {
-  const { field, fieldState } = useController<{ timeZone: string }>({ name: 'timeZone' });
+/** Bound to the form field `timeZone`. Until the host picks one, it shows the zone of the field `city`. */
+export function TimeZoneField({ savedEvent }: { savedEvent?: HostedEvent }): ReactNode {
+  const { field, fieldState } = useController<{ timeZone: string | null }>({ name: 'timeZone' });
   const { value, onChange } = field;
+  const city = useDebouncedValue(useWatch<{ city: string }, 'city'>({ name: 'city' }).trim());
+  const savedLabel = savedEvent?.city === city ? savedEvent.timeZoneLabel : null;
+  const knownLabel = value ? formatTimeZone(value) : savedLabel;
+  const { data } = useCityTimeZone(
+    { city, eventId: savedEvent?.id },
+    { enabled: !knownLabel && city !== '' },
+  );
+  const isUnknown = !knownLabel && data?.match === null;
   return (
-    <Field label={LABEL} error={fieldState.error?.message}>
+    <Field
+      label={LABEL}
+      error={fieldState.error?.message}
+      hint={isUnknown ? UNKNOWN_TIME_ZONE_MESSAGE : undefined}
+    >
       <ChipGroup>
         <FilterChip
           name={LABEL}
-          valueLabel={formatTimeZone(value)}
+          valueLabel={knownLabel ?? data?.match?.timeZoneLabel}
           onPress={() => openDialog(<TimeZoneDialog onSelect={onChange} />)}
         />
       </ChipGroup>

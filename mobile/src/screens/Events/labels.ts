@@ -1,14 +1,8 @@
 import { formatShortDate } from '@/lib/format';
 import { formatPlainDate, type PlainDate, type Timestamp } from '@crewfolk/contract/dates';
-import type { EventInput } from '@crewfolk/contract/events';
+import type { HostedEvent } from '@crewfolk/contract/events';
 import { formatPlainTime, type PlainTime } from '@crewfolk/contract/times';
-import {
-  convertToLocalTime,
-  formatTimeZone,
-  getOffsetMs,
-  isTimeZone,
-  type LocalTime,
-} from '@crewfolk/contract/timeZones';
+import { convertToLocalTime, getOffsetMs, isTimeZone, type LocalTime } from '@crewfolk/contract/timeZones';
 import { format, minutesToMilliseconds, parseISO } from 'date-fns';
 
 function formatEventDate(date: PlainDate): string {
@@ -33,7 +27,7 @@ export function convertToEventTime(timestamp: Timestamp, timeZone: string): Loca
 }
 
 /** The venue's time, for example "Sat 14 Mar, 7:30 pm – 9:30 pm". It names the zone if the device's differs. */
-export function formatEventTime({ startsAt, endsAt, timeZone }: EventInput): string {
+export function formatEventTime({ startsAt, endsAt, timeZone, timeZoneLabel }: HostedEvent): string {
   const start = convertToEventTime(startsAt, timeZone);
   const end = convertToEventTime(endsAt, timeZone);
   const endDateText = end.date === start.date ? '' : `${formatEventDate(end.date)}, `;
@@ -41,5 +35,5 @@ export function formatEventTime({ startsAt, endsAt, timeZone }: EventInput): str
   if (!isTimeZone(timeZone)) return `${text} (your time)`;
 
   const isDeviceTime = [startsAt, endsAt].every((timestamp) => matchesDeviceTime(timestamp, timeZone));
-  return isDeviceTime ? text : `${text} (${formatTimeZone(timeZone)})`;
+  return isDeviceTime ? text : `${text} (${timeZoneLabel})`;
 }

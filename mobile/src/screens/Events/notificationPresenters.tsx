@@ -16,7 +16,7 @@ export const EVENT_PRESENTERS: Record<EventNotificationType, NotificationPresent
   },
   event_cancelled: {
     icon: 'calendar-outline',
-    getText: ({ subject }) => `“${subject}” was cancelled, and your booking with it.`,
+    getText: ({ subject }) => `Your booking for “${subject}” was cancelled.`,
     openTarget: openEvent,
   },
 };

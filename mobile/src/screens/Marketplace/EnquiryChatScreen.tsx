@@ -21,6 +21,7 @@ import { View } from 'react-native';
 import { bubbleStyles } from '../Chat/bubbleStyles';
 import { ThreadView } from '../Chat/ThreadView';
 import { EnquiryForm } from './EnquiryForm';
+import { FILLED_LISTING_LABEL } from './labels';
 import { useEnquiryState } from './useEnquiryState';
 
 interface Props {
@@ -58,11 +59,19 @@ function WaitingEnquiry({ listing }: Props): ReactNode {
           </AppText>
         )}
       </View>
-      <EmptyState
-        icon="time-outline"
-        title={`Waiting for ${getFirstName(poster)}`}
-        message="This chat opens when they accept your request."
-      />
+      {listing.status === 'hired' && !listing.hiredUserId ? (
+        <EmptyState
+          icon="close-circle-outline"
+          title={FILLED_LISTING_LABEL}
+          message={`Your request to connect with ${getFirstName(poster)} stays open.`}
+        />
+      ) : (
+        <EmptyState
+          icon="time-outline"
+          title={`Waiting for ${getFirstName(poster)}`}
+          message="This chat opens when they accept your request."
+        />
+      )}
     </ScrollContent>
   );
 }

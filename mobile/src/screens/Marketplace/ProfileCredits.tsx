@@ -1,16 +1,15 @@
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { ListingSummaryCard } from '@/components/ListingSummaryCard';
 import { ListRow } from '@/components/ListRow';
-import { SectionHeader } from '@/components/SectionHeader';
 import { useWrite } from '@/hooks/useWrite';
 import { joinDetails } from '@/lib/format';
-import { updateCredit, useCredits } from '@/queries/marketplace';
-import { SPACING } from '@/theme/layout';
+import { updateCredit, useCredits, usePosterListings } from '@/queries/marketplace';
 import type { Credit } from '@crewfolk/contract/marketplace';
 import { format } from 'date-fns';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { describeCredit } from './labels';
+import { ProfileSection } from './ProfileSection';
 
 interface Props {
   userId: string;
@@ -31,45 +30,37 @@ function VisibilityButton({ credit: { id, title, isHidden } }: { credit: Credit 
   );
 }
 
-/** Most profiles have no credits, so this renders nothing until it has some or fails. */
-export function ProfileCredits({ userId, isOwn }: Props): ReactNode {
-  const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useCredits({ id: userId });
-  const credits = data?.items ?? [];
-  if (credits.length === 0 && !isError) return null;
-
+function CreditRow({ credit, isOwn }: { credit: Credit; isOwn: boolean }): ReactNode {
   return (
-    <View style={styles.section}>
-      <SectionHeader title="Credits" />
-      {credits.map((credit) => (
-        <ListRow
-          key={credit.id}
-          title={credit.title}
-          subtitle={joinDetails([
-            credit.isHidden && 'Hidden from others',
-            describeCredit(credit),
-            format(credit.createdAt, 'MMM yyyy'),
-          ])}
-          leading={
-            <Icon name={credit.isHidden ? 'eye-off-outline' : 'ribbon-outline'} size={24} color="accent" />
-          }
-          trailing={isOwn && <VisibilityButton credit={credit} />}
-        />
-      ))}
-      {isError && (
-        <Button variant="text" label="Couldn't load credits. Retry" onPress={() => void refetch()} />
-      )}
-      {hasNextPage && (
-        <Button
-          variant="text"
-          label="More credits"
-          isLoading={isFetching}
-          onPress={() => void fetchNextPage()}
-        />
-      )}
-    </View>
+    <ListRow
+      title={credit.title}
+      subtitle={joinDetails([
+        credit.isHidden && 'Hidden from others',
+        describeCredit(credit),
+        format(credit.createdAt, 'MMM yyyy'),
+      ])}
+      leading={
+        <Icon name={credit.isHidden ? 'eye-off-outline' : 'ribbon-outline'} size={24} color="accent" />
+      }
+      trailing={isOwn && <VisibilityButton credit={credit} />}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  section: { gap: SPACING.sm, marginTop: SPACING.sm },
-});
+/** A user's open listings and their credits. */
+export function ProfileCredits({ userId, isOwn }: Props): ReactNode {
+  return (
+    <>
+      <ProfileSection
+        title="Open listings"
+        query={usePosterListings({ id: userId })}
+        renderItem={(listing) => <ListingSummaryCard key={listing.id} listing={listing} />}
+      />
+      <ProfileSection
+        title="Credits"
+        query={useCredits({ id: userId })}
+        renderItem={(credit) => <CreditRow key={credit.id} credit={credit} isOwn={isOwn} />}
+      />
+    </>
+  );
+}

@@ -1,6 +1,8 @@
 import { describePerson, joinDetails } from '@/lib/format';
 import type { Credit, Listing } from '@crewfolk/contract/marketplace';
 
+export const FILLED_LISTING_LABEL = 'Agreed with someone else';
+
 const CREDIT_WORDING = {
   gig: {
     hirer: { action: 'Commissioned this gig', preposition: 'from' },

@@ -13,4 +13,8 @@ export const MARKETPLACE_PRESENTERS: Record<MarketplaceNotificationType, Notific
     getText: ({ subject }) => `marked “${subject}” as agreed with you.`,
     openTarget: ({ refId }) => navigationRef.navigate('Listing', { listingId: refId }),
   },
+  listing_filled: {
+    getText: ({ subject }) => `agreed “${subject}” with someone else.`,
+    openTarget: ({ refId }) => navigationRef.navigate('Listing', { listingId: refId }),
+  },
 };

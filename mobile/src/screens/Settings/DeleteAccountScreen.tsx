@@ -16,7 +16,13 @@ import { PURGE_DELAY_DAYS } from '@crewfolk/contract/account';
 import { DELETED_USER_NAME } from '@crewfolk/contract/people';
 import type { ReactNode } from 'react';
 
-const IMMEDIATE_EFFECTS: { icon: IconName; title: string; subtitle: string }[] = [
+interface Effect {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+}
+
+const IMMEDIATE_EFFECTS: Effect[] = [
   {
     icon: 'eye-off-outline',
     title: 'Your profile is hidden',
@@ -38,6 +44,35 @@ const IMMEDIATE_EFFECTS: { icon: IconName; title: string; subtitle: string }[] =
     subtitle: 'Each passes to its longest-standing member. A group with nobody else is deleted.',
   },
 ];
+
+const REMAINING_CONTENT: Effect[] = [
+  {
+    icon: 'chatbubbles-outline',
+    title: 'What other people wrote',
+    subtitle: 'They keep their side of your chats, and any files that they saved.',
+  },
+  {
+    icon: 'checkbox-outline',
+    title: 'Group names and tasks',
+    subtitle: `Groups keep the ones you wrote. Each of your messages there becomes an empty one from “${DELETED_USER_NAME}”.`,
+  },
+  {
+    icon: 'ribbon-outline',
+    title: "Other people's credits",
+    subtitle: "Anyone you agreed work with keeps the listing's title, without your name.",
+  },
+];
+
+function EffectsCard({ title, effects }: { title: string; effects: Effect[] }): ReactNode {
+  return (
+    <Card>
+      <SectionHeader title={title} />
+      {effects.map(({ icon, ...texts }) => (
+        <ListRow key={texts.title} {...texts} leading={<Icon name={icon} color="accent" />} />
+      ))}
+    </Card>
+  );
+}
 
 async function deleteAccount(): Promise<void> {
   await requestAccountDeletion({});
@@ -69,24 +104,15 @@ export function DeleteAccountScreen(): ReactNode {
           />
         }
       >
-        <Card>
-          <SectionHeader title="Right away" />
-          {IMMEDIATE_EFFECTS.map(({ icon, title, subtitle }) => (
-            <ListRow
-              key={title}
-              title={title}
-              subtitle={subtitle}
-              leading={<Icon name={icon} color="accent" />}
-            />
-          ))}
-        </Card>
+        <EffectsCard title="Right away" effects={IMMEDIATE_EFFECTS} />
         <Card>
           <SectionHeader title={`After ${PURGE_DELAY_DAYS} days`} />
           <AppText>
-            Your profile, work, messages, files and everything else of yours are erased for good.
+            Your profile, work, messages, files, ideas, listings and events are erased for good.
           </AppText>
           <AppText color="secondary">Changed your mind? Sign in before then to keep your account.</AppText>
         </Card>
+        <EffectsCard title="What stays" effects={REMAINING_CONTENT} />
       </ScrollContent>
     </Screen>
   );
