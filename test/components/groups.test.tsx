@@ -72,11 +72,12 @@ test("a member sees none of the owner's controls", async () => {
   expect(screen.queryByText(/^(Invite|Rename|Members can invite|Delete group)$/)).toBeNull();
 });
 
-test('the Invite sheet disables someone who is already invited', async () => {
+test('the Invite sheet has no checkbox for someone who is already invited', async () => {
   server.setItems(invitationRoutes.listCandidates, [{ ...person, inviteState: 'invited' }]);
   await renderScreen('Group', { groupId });
   await pressTexts(['Invite']);
-  expect(await screen.findByLabelText('Kabir Deshmukh · Invited')).toBeDisabled();
+  await screen.findByText('Invited');
+  expect(screen.queryByLabelText('Kabir Deshmukh')).toBeNull();
 });
 
 test('a new idea is sent trimmed', async () => {

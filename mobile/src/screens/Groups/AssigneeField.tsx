@@ -1,8 +1,7 @@
 import { Avatar } from '@/components/Avatar';
+import { CheckRow } from '@/components/CheckRow';
 import { PickerField } from '@/components/forms/PickerField';
 import { IconButton } from '@/components/IconButton';
-import { ListRow } from '@/components/ListRow';
-import { Touchable } from '@/components/Touchable';
 import { SPACING } from '@/theme/layout';
 import { isAssignable, type GroupMember } from '@crewfolk/contract/groups';
 import type { PersonSummary } from '@crewfolk/contract/people';
@@ -61,25 +60,16 @@ export function AssigneeField({ members, savedAssignee }: Props): ReactNode {
       isExpanded={isExpanded}
     >
       <View role="radiogroup" aria-label="Members" style={styles.options}>
-        {people.map((person) => {
-          const name = getMemberName(person, members);
-          const isSelected = person.id === value;
-          return (
-            <Touchable
-              key={person.id}
-              role="radio"
-              aria-label={name}
-              aria-checked={isSelected}
-              onPress={() => selectAssignee(person.id)}
-            >
-              <ListRow
-                title={name}
-                titleColor={isSelected ? 'accent' : 'text'}
-                leading={<Avatar person={person} size={32} />}
-              />
-            </Touchable>
-          );
-        })}
+        {people.map((person) => (
+          <CheckRow
+            key={person.id}
+            role="radio"
+            title={getMemberName(person, members)}
+            leading={<Avatar person={person} size={32} />}
+            isChecked={person.id === value}
+            onPress={() => selectAssignee(person.id)}
+          />
+        ))}
       </View>
     </PickerField>
   );

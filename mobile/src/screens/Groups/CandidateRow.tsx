@@ -1,7 +1,6 @@
 import { Avatar } from '@/components/Avatar';
-import { Icon } from '@/components/Icon';
+import { CheckRow } from '@/components/CheckRow';
 import { ListRow } from '@/components/ListRow';
-import { Touchable } from '@/components/Touchable';
 import { describePerson, joinDetails } from '@/lib/format';
 import type { WithInviteState } from '@crewfolk/contract/groups';
 import type { PersonSummary } from '@crewfolk/contract/people';
@@ -16,28 +15,12 @@ interface Props {
 
 export function CandidateRow({ person, isSelected, onToggle }: Props): ReactNode {
   const stateLabel = INVITE_STATE_LABELS[person.inviteState];
+  const rowProps = {
+    title: person.displayName,
+    subtitle: stateLabel ?? joinDetails([`@${person.handle}`, describePerson(person)]),
+    leading: <Avatar person={person} />,
+  };
   // A selected person whose state has since changed can still be deselected.
-  const isEnabled = stateLabel === null || isSelected;
-  return (
-    <Touchable
-      role="checkbox"
-      aria-label={joinDetails([person.displayName, stateLabel])}
-      aria-checked={isSelected}
-      disabled={!isEnabled}
-      onPress={() => onToggle(person.id)}
-    >
-      <ListRow
-        title={person.displayName}
-        subtitle={stateLabel ?? joinDetails([`@${person.handle}`, describePerson(person)])}
-        subtitleColor={stateLabel ? 'accent' : 'secondary'}
-        numberOfLines={2}
-        leading={<Avatar person={person} />}
-        trailing={
-          isEnabled && (
-            <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={26} color="accent" />
-          )
-        }
-      />
-    </Touchable>
-  );
+  if (stateLabel && !isSelected) return <ListRow {...rowProps} subtitleColor="accent" />;
+  return <CheckRow {...rowProps} isChecked={isSelected} onPress={() => onToggle(person.id)} />;
 }

@@ -1,8 +1,9 @@
-import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { IconText } from '@/components/IconText';
+import { LinkedPosts } from '@/components/instagram/PostPreview';
+import { LinkedText } from '@/components/LinkedText';
 import { ListRow } from '@/components/ListRow';
 import { showConfirmation } from '@/components/overlays/ConfirmDialog';
 import { showMenu } from '@/components/overlays/MenuDialog';
@@ -77,7 +78,8 @@ export function IdeaCard({ idea, groupOwnerId }: Props): ReactNode {
         leading={<Avatar person={idea.author} size={36} />}
         trailing={menuButton}
       />
-      <AppText selectable>{idea.text}</AppText>
+      <LinkedText text={idea.text} isSelectable />
+      <LinkedPosts text={idea.text} />
     </Card>
   );
 }

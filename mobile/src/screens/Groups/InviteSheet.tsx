@@ -4,6 +4,7 @@ import { PagedList } from '@/components/PagedList';
 import { SearchField } from '@/components/SearchField';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useWrite } from '@/hooks/useWrite';
+import { toggleItem } from '@/lib/lists';
 import { sendInvitations, useInviteCandidates } from '@/queries/groups/invitations';
 import { showToast } from '@/store/toastStore';
 import { formatCount } from '@crewfolk/contract/text';
@@ -33,7 +34,7 @@ function InviteePicker({ groupId, onClose }: Props): ReactNode {
   });
 
   function toggleSelection(userId: string): void {
-    setSelectedIds((ids) => (ids.includes(userId) ? ids.filter((id) => id !== userId) : [...ids, userId]));
+    setSelectedIds((ids) => toggleItem(ids, userId));
   }
 
   return (
