@@ -52,7 +52,7 @@ export const NOTIFICATION_TYPES_BY_CATEGORY = {
   follows: ['follow'],
   invites: ['group_invite'],
   tasks: ['task_assigned'],
-  enquiries: ['enquiry', 'hire'],
+  enquiries: ['enquiry', 'hire', 'listing_filled'],
   bookings: ['booking'],
 } satisfies Record<string, NotificationType[]>;
 

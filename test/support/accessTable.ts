@@ -81,6 +81,7 @@ export const ACCESS_TABLE = [
   ['POST /me/samples/:id/preview', SAMPLE, NOT_FOUND],
   ['DELETE /me/samples/:id', SAMPLE, NOT_FOUND],
 
+  ['GET /search/city-time-zone', { city: 'Pune' }, ALLOWED],
   ['GET /search/people', { q: 'instagram.com/p/Owned' }, ALLOWED],
   ['GET /search/listings', { q: LISTING_INPUT.title }, ALLOWED],
   ['GET /search/events', { q: EVENT_INPUT.title }, ALLOWED],
@@ -154,6 +155,7 @@ export const ACCESS_TABLE = [
   ['PATCH /groups/:id/tasks/:taskId', { ...GROUP, taskId: '$task' }, MEMBERS_ONLY],
   ['DELETE /groups/:id/tasks/:taskId', { ...GROUP, taskId: '$task' }, MEMBERS_ONLY],
 
+  ['GET /users/:id/listings', OWNER, ALLOWED_UNLESS_BLOCKED],
   ['GET /listings', {}, ALLOWED],
   ['GET /me/listings', {}, ALLOWED],
   ['POST /listings', LISTING_INPUT, ALLOWED],
