@@ -5,6 +5,8 @@ import './events';
 import './groups/ideas';
 import './groups/invitations';
 import './groups/tasks';
+import './instagram';
 import './marketplace';
 import './notifications';
 import './profiles';
+import './shortlists';
