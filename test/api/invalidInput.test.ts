@@ -80,7 +80,7 @@ describe('an invalid field never gives a 500', () => {
     '$name',
     ({ route, input }) =>
       checkEachField(route.schema, async (name, value) => {
-        const isPathParameter = route.path.split('/').includes(`:${name}`);
+        const isPathParameter = route.path.split(/[/@]/).includes(`:${name}`);
         const sentValue = isPathParameter && typeof value !== 'string' ? JSON.stringify(value) : value;
         const caller = await prepareCaller({ route, input });
         // A 429 would also keep the field from reaching SQL.

@@ -137,7 +137,7 @@ describe('pasted post links', () => {
 });
 
 test('an overlong search is reduced to its Instagram link', () => {
-  expect(shortenSearchText(`${'caption '.repeat(200)} instagram.com/p/Abc`)).toBe('instagram.com/p/Abc');
+  expect(shortenSearchText(`${'caption '.repeat(500)} instagram.com/p/Abc`)).toBe('instagram.com/p/Abc');
 });
 
 describe('handles', () => {

@@ -3,11 +3,18 @@ import { convertCraftToHashtag, DISCIPLINE_CRAFTS } from '@crewfolk/contract/cra
 import { expect, test } from 'vitest';
 
 test.each(Object.entries(DISCIPLINE_CRAFTS))(
-  "search reads a craft in each of a %s's specific hashtags",
-  (_discipline, crafts) => {
-    const isUnread = (hashtag) =>
-      listOwnCrafts({ displayName: '', bio: '', disciplines: [], hashtags: [hashtag], city: null }).length ===
-      0;
-    expect(crafts.slice(1).map(convertCraftToHashtag).filter(isUnread)).toEqual([]);
+  "search reads a specific craft in each of a %s's hashtags",
+  (discipline, [general, ...crafts]) => {
+    const readCraftId = (craft) =>
+      listOwnCrafts({
+        displayName: '',
+        bio: '',
+        disciplines: [discipline],
+        hashtags: [convertCraftToHashtag(craft)],
+        city: null,
+      })[0].id;
+    // "Wedding photography" is a genre of its discipline, and no craft of its own.
+    const ownCrafts = crafts.filter((craft) => !craft.endsWith(general.toLowerCase()));
+    expect(ownCrafts.filter((craft) => readCraftId(craft) === discipline)).toEqual([]);
   },
 );

@@ -11,13 +11,9 @@ import { publishRelationship, relationshipTopic } from './changes';
 import { deleteFollow } from './follows';
 import { closeConnection, closeRequest } from './transitions';
 
-const UNAVAILABLE_PERSON = {
-  handle: 'deleted',
-  displayName: DELETED_USER_NAME,
-  avatarUrl: null,
-  disciplines: [],
-  city: null,
-};
+type Names = Pick<PersonSummary, 'handle' | 'displayName'>;
+
+const DELETED_NAMES: Names = { handle: 'deleted', displayName: DELETED_USER_NAME };
 
 /** Does not require visibility: someone who blocks first must not be able to prevent being blocked. */
 export function blockUser(context: UserContext, { id }: IdInput): Promise<void> {
@@ -28,7 +24,8 @@ export function blockUser(context: UserContext, { id }: IdInput): Promise<void> 
     const theirRelationship = await findRelationship(tx, id, viewerId);
     const insertedCount = await executeSql(
       tx,
-      'INSERT INTO blocks (blocker_id, blocked_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
+      `INSERT INTO blocks (blocker_id, blocked_id, blocker_name, blocker_handle)
+       SELECT id, $2, display_name, handle FROM users WHERE id = $1 ON CONFLICT DO NOTHING`,
       [viewerId, id],
     );
     if (insertedCount === 0) return;
@@ -56,18 +53,25 @@ export function unblockUser({ db, runHook, viewerId }: UserContext, { id }: IdIn
   });
 }
 
-/** Someone who also blocks the viewer is listed like anyone else, so the list does not reveal that block. */
+/** Someone who also blocks the viewer has only the names under which the viewer last saw them. */
 export async function listBlockedUsers(
   { db, viewerId }: UserContext,
   { cursor }: PageInput,
 ): Promise<Page<PersonSummary>> {
-  const rows = await queryRows<CursorRow<PersonSummary> & { isActive: boolean }>(
+  const rows = await queryRows<CursorRow<PersonSummary> & { isActive: boolean; lastSeenNames: Names | null }>(
     db,
-    `SELECT ${PERSON_SUMMARY_COLUMNS}, u.is_active AS "isActive", concat(b.created_at, '|', u.id) AS cursor
+    `SELECT ${PERSON_SUMMARY_COLUMNS}, u.is_active AS "isActive", concat(b.created_at, '|', u.id) AS cursor,
+       (SELECT json_build_object('handle', blocker_handle, 'displayName', blocker_name)
+        FROM blocks WHERE blocker_id = u.id AND blocked_id = $1) AS "lastSeenNames"
      FROM blocks b JOIN users u ON u.id = b.blocked_id
      WHERE b.blocker_id = $1 AND (b.created_at, b.blocked_id) < ($2, $3)
      ORDER BY b.created_at DESC, b.blocked_id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
     [viewerId, ...decodeCursor(cursor)],
   );
-  return buildPage(rows.map(({ isActive, ...row }) => (isActive ? row : { ...row, ...UNAVAILABLE_PERSON })));
+  return buildPage(
+    rows.map(({ isActive, lastSeenNames, ...row }) => {
+      const names = lastSeenNames ?? (isActive ? null : DELETED_NAMES);
+      return names ? { ...row, ...names, avatarUrl: null, disciplines: [], city: null } : row;
+    }),
+  );
 }

@@ -43,7 +43,7 @@ export async function addDemoPost(actor: UserContext, url: string, preview?: Dem
     actor.db,
     `UPDATE instagram_previews p SET status = $3, failure = $4, caption = $5, author_handle = $6, image_media_id = $7,
        mentioned_handles = $8, requested_at = 'infinity', fetched_at = 'infinity'
-     FROM work_samples s WHERE (s.user_id, s.post_key, p.url) = ($1, p.post_key, $2) RETURNING s.id`,
+     FROM work_samples s WHERE (s.user_id, s.post_key, s.post_url) = ($1, p.post_key, $2) RETURNING s.id`,
     [
       actor.viewerId,
       url,
@@ -58,7 +58,7 @@ export async function addDemoPost(actor: UserContext, url: string, preview?: Dem
 }
 
 async function addInstagramSample(actor: UserContext, creator: DemoCreator, index: number): Promise<void> {
-  const shortcode = `Demo-${creator.handle.replaceAll('.', '_')}-${index}`;
+  const shortcode = `Demo-${creator.handle.replaceAll('.', '_').slice(0, 20)}-${index}`;
   await addDemoPost(actor, `https://www.instagram.com/${index % 2 === 0 ? 'reel' : 'p'}/${shortcode}/`, {
     caption: creator.captions[index],
     authorHandle: creator.instagramHandle,
