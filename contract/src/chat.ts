@@ -106,7 +106,7 @@ export const newMessageSchema = buildObjectSchema<NewMessage>({
 );
 
 export const chatRoutes = {
-  /** Lists direct and group threads, most recently active first. */
+  /** Lists the user's threads, except an empty support thread, most recently active first. */
   listThreads: defineRoute<PageInput, Page<Thread>>('get', '/threads', pageFields),
   countUnread: defineRoute<NoInput, BadgeCount>('get', '/threads/unread/count', {}),
   openDirectThread: defineRoute<{ userId: string }, Thread>('post', '/threads/direct', {

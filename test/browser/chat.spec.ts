@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { chatRoutes } from '@crewfolk/contract/chat';
+import { blockRoutes } from '@crewfolk/contract/connections';
+import { groupRoutes } from '@crewfolk/contract/groups';
 import { connectUsers } from '../support/apiClient';
-import { sendChatMessage } from '../support/chat';
+import { getThread, sendChatMessage } from '../support/chat';
 import { createImage } from '../support/fixtures';
+import { createGroup } from '../support/groups';
 import { chooseFile, getButton, getTextbox, getVisibleText, scrollList } from './support/actions';
 import { checkScreen } from './support/checkScreen';
 import { createUser, expect, test } from './support/fixtures';
@@ -38,6 +41,13 @@ const listReceivedBodies = () => bodhiSocket.getEvents('message:new').map(({ bod
 
 /** A stored message's bubble is a button named by its text and time. */
 const getBubble = (page, body) => page.getByRole('button', { name: new RegExp(`^${body} \\d+:`) });
+
+async function scrollBackTo(page, body) {
+  await expect(async () => {
+    await scrollList(page, -1500);
+    await expect(getBubble(page, body)).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [100], timeout: 30_000 });
+}
 
 /** A phone has the app's own files without a network, so only those are served. */
 async function restartOffline(page) {
@@ -83,6 +93,76 @@ test('Acceptance 10: Offline send, with a restart while the messages are pending
   await expect(page.getByText('Pending')).toHaveCount(0);
   await expect.poll(listReceivedBodies).toEqual(expectedBodies);
   expect(await listStoredBodies()).toEqual(expectedBodies);
+});
+
+test('a photo attached offline survives a restart and arrives before the text after it', async ({
+  openApp,
+}) => {
+  const page = await openApp(anya, `/chats/${threadId}`);
+  await page.getByText('No messages yet').waitFor();
+  await page.context().setOffline(true);
+  await getButton(page, 'Attach').click();
+  await chooseFile(page, 'Photo or video', {
+    name: 'still.jpeg',
+    mimeType: 'image/jpeg',
+    buffer: await createImage(),
+  });
+  await sendFromApp(page, 'What do you think');
+  await expect(page.getByText('Pending')).toHaveCount(2);
+
+  await restartOffline(page);
+  await getButton(page, 'Cancel still.jpeg').waitFor();
+  await checkScreen(page, 'thread-queued-file');
+  await page.context().setOffline(false);
+
+  await expect(getButton(page, 'Open still.jpeg')).toBeVisible();
+  await expect.poll(listStoredBodies).toEqual(['', 'What do you think']);
+});
+
+test('a message queued for a group that is then deleted stays in Chats', async ({ openApp }) => {
+  const group = await createGroup(bodhi, [anya]);
+  const page = await openApp(anya, '/chats');
+  await getVisibleText(page, group.name).click();
+  await getTextbox(page, 'Message').waitFor();
+  await page.context().setOffline(true);
+  await sendFromApp(page, 'I can bring two lights and a reflector');
+  await getButton(page, 'Back').click();
+
+  await bodhi.call(groupRoutes.delete, { id: group.id });
+  await page.context().setOffline(false);
+
+  await expect(getVisibleText(page, "Not sent. You're no longer in that chat.")).toBeVisible();
+  await expect(getVisibleText(page, 'I can bring two lights and a reflector')).toBeVisible();
+  await checkScreen(page, 'chats-undeliverable');
+});
+
+test('a message that arrives while scrolled back is read after the jump to it', async ({ openApp }) => {
+  for (let index = 0; index < 30; index += 1) await sendAsBodhi(`Take ${index}`);
+  const page = await openApp(anya, `/chats/${threadId}`);
+  await scrollBackTo(page, 'Take 0');
+
+  await sendAsBodhi('Call time moved');
+  await getButton(page, 'Jump to newest, 1 new').waitFor();
+  await checkScreen(page, 'thread-scrolled-back');
+  expect(await getThread(anya, threadId)).toMatchObject({ unreadCount: 1 });
+  await getButton(page, 'Jump to newest, 1 new').click();
+
+  await expect(getBubble(page, 'Call time moved')).toBeInViewport();
+  await expect.poll(() => getThread(anya, threadId)).toMatchObject({ unreadCount: 0 });
+  await checkScreen(page, 'thread-new-messages');
+});
+
+test("a block keeps the reader's place", async ({ openApp }) => {
+  for (let index = 0; index < 60; index += 1) await sendAsBodhi(`Take ${index}`);
+  const page = await openApp(anya, `/chats/${threadId}`);
+  await scrollBackTo(page, 'Take 0');
+
+  const olderPageReload = page.waitForResponse(/messages\?cursor/);
+  await anya.call(blockRoutes.block, { id: bodhi.id });
+  await olderPageReload;
+  await getVisibleText(page, 'This chat is read-only').waitFor();
+
+  await expect(getBubble(page, 'Take 2')).toBeInViewport();
 });
 
 test('a cached profile opens after an offline restart', async ({ openApp }) => {
@@ -133,15 +213,11 @@ test('a new message raises a notification and a badge, which clears when it is r
 test('history pages back to the first message', async ({ openApp }) => {
   for (let index = 0; index < 60; index += 1) await sendAsBodhi(`Take ${index}`);
   const page = await openApp(anya, `/chats/${threadId}`);
-  await getBubble(page, 'Take 59').waitFor();
-
-  await expect(async () => {
-    await scrollList(page, -1500);
-    await expect(getBubble(page, 'Take 0')).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [100], timeout: 30_000 });
+  await scrollBackTo(page, 'Take 0');
+  await expect(getBubble(page, 'Take 0')).toBeInViewport();
 });
 
-test('a photo and a file reach the chat, and a failed upload can be retried', async ({ openApp }) => {
+test('a photo and a file reach the chat, and a failed upload is retried', async ({ openApp }) => {
   await sendAsBodhi('Send me the still and the plan');
   const page = await openApp(anya, `/chats/${threadId}`);
   await getButton(page, 'Attach').click();
@@ -162,7 +238,6 @@ test('a photo and a file reach the chat, and a failed upload can be retried', as
     mimeType: 'application/pdf',
     buffer: Buffer.from('%PDF-1.7\n'),
   });
-  await getButton(page, 'Retry').click();
 
   await expect(getButton(page, 'Open शूट योजना.pdf')).toBeVisible();
   await checkScreen(page, 'thread');

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, buildMessage, renderThread, sendText, setUpThread } from './support/chat';
+import { advanceTime, buildAcknowledgement, renderThread, sendText, setUpThread } from './support/chat';
 import { server } from './support/memoryServer';
-import { currentUser } from './support/renderApp';
 
 setUpThread();
 
@@ -11,7 +10,7 @@ test.each([
 ])('a message refused briefly with $code is sent again', async (error) => {
   server.acknowledgeMessage
     .mockReturnValueOnce({ error: { ...error, message: 'Try again.' } })
-    .mockImplementation(({ body, clientId }) => buildMessage({ body, clientId, senderId: currentUser.id }));
+    .mockImplementation(buildAcknowledgement);
   await renderThread();
   await sendText('On my way');
   await advanceTime(10_000);

@@ -5,6 +5,7 @@ import { MAX_UPLOAD_BYTES, mediaRoutes } from '@crewfolk/contract/media';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import {
+  advanceTime,
   buildMessage,
   firstMessage,
   renderThread,
@@ -24,6 +25,14 @@ test("Chats shows a thread's unread count", async () => {
   server.setItems(chatRoutes.listThreads, [{ ...thread, unreadCount: 3 }]);
   await renderScreen('Tabs', { screen: 'Chats' });
   expect(await screen.findByLabelText(/Kabir Deshmukh, 3 unread, First take/)).toBeOnTheScreen();
+});
+
+test("a Chats row's time advances", async () => {
+  server.setItems(chatRoutes.listThreads, [{ ...thread, lastMessageAt: new Date().toISOString() }]);
+  await renderScreen('Tabs', { screen: 'Chats' });
+  await screen.findByText('now');
+  await advanceTime(150_000);
+  expect(screen.getByText('2m')).toBeOnTheScreen();
 });
 
 test('a group thread names its senders', async () => {

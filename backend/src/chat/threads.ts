@@ -22,8 +22,9 @@ const PEER_ID = 'CASE WHEN t.first_user_id = $1 THEN t.second_user_id ELSE t.fir
 
 const VIEWER_THREADS = 'thread_participants p JOIN threads t ON t.id = p.thread_id AND p.user_id = $1';
 
-/** The threads `t` of the viewer `$1`, without the support thread, which has its own screen. */
-export const LISTED_THREADS = `${VIEWER_THREADS} AND t.type <> 'support'`;
+/** The threads `t` of the viewer `$1`. Opening Support creates its thread, which is listed once it has a message. */
+export const LISTED_THREADS = `${VIEWER_THREADS}
+  AND (t.type <> 'support' OR EXISTS (SELECT FROM messages WHERE thread_id = t.id OFFSET 0))`;
 
 const THREAD_COLUMNS = `t.id, t.type, t.group_id AS "groupId", p.last_message_at AS "lastMessageAt",
   p.unread_count AS "unreadCount", is_thread_writable(t) AS "canSend",

@@ -10,6 +10,8 @@ export interface MessageHistory extends Page<Message> {
    * never advances it, because an earlier event may have been missed.
    */
   since: Timestamp | null;
+  /** Makes a fetch that starts again go back this far, so that the reader keeps their place. */
+  reloadUntil?: Timestamp;
 }
 
 const RETAINED_MESSAGE_COUNT = 50;
@@ -49,4 +51,9 @@ export function applyChanges(history: MessageHistory, changes: Message[]): Messa
 /** Keeps what a closed thread shows offline, or until its newest page has loaded again. */
 export function truncateHistory({ items }: MessageHistory): MessageHistory {
   return { items: items.slice(0, RETAINED_MESSAGE_COUNT), next: null, since: null };
+}
+
+/** A truncated history has lost its `next`, so a full one is assumed to continue. */
+export function hasOlderMessages({ items, next, since }: MessageHistory): boolean {
+  return next !== null || (since === null && items.length >= RETAINED_MESSAGE_COUNT);
 }

@@ -3,7 +3,7 @@ import { openSocket, subscribeToMissedEvents, subscribeToSocketEvent } from '@/a
 import { reportUnexpectedError } from '@/services/errorReports';
 import { useSessionStore } from '@/store/sessionStore';
 import { useEffect } from 'react';
-import { useOutboxSender } from './chat/outbox';
+import { useOutboxSender } from './chat/outboxSender';
 import { refreshCurrentUser } from './session/session';
 
 function refetchCurrentUser(): void {

@@ -16,7 +16,7 @@ export interface PickedFile {
 /** Puts an uploaded file to use. It runs again on retry, so it must be idempotent. */
 type SaveUpload = () => Promise<unknown> | void;
 
-export interface UploadTarget {
+interface TransferTarget {
   /** Identifies the `UploadList` that shows its uploads. */
   scope: string;
   /** A new upload cancels the scope's earlier ones, which could otherwise overwrite it. */
@@ -25,10 +25,17 @@ export interface UploadTarget {
   transfer: (file: LocalFile, task: UploadTask) => Promise<SaveUpload>;
 }
 
+/** Hands each picked file to a queue that prepares and uploads it. */
+interface QueueTarget extends Pick<TransferTarget, 'scope'> {
+  enqueueFile: (file: PickedFile) => void;
+}
+
+export type UploadTarget = TransferTarget | QueueTarget;
+
 export interface Upload {
   id: string;
   file: PickedFile;
-  target: UploadTarget;
+  target: TransferTarget;
   controller: AbortController;
   stage: 'queued' | 'preparing' | 'uploading' | 'saving';
   /** The completed fraction of `stage`. */
@@ -133,6 +140,7 @@ export function retryUpload(id: string): void {
 }
 
 export function startUpload(file: PickedFile, target: UploadTarget): void {
+  if ('enqueueFile' in target) return target.enqueueFile(file);
   if (target.isSingle) removeUploads((upload) => upload.target.scope === target.scope);
   const upload: Upload = {
     id: randomUUID(),

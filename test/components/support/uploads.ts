@@ -5,6 +5,7 @@ import { profileRoutes } from '@crewfolk/contract/profiles';
 import { sampleRoutes } from '@crewfolk/contract/samples';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { server } from './memoryServer';
@@ -35,6 +36,7 @@ export async function pressButton(name) {
 }
 
 export async function pickFromGallery(...assets) {
+  for (const { uri } of assets) new File(uri).create({ intermediates: true, overwrite: true });
   launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
   await pressButton(/Photo or video|Add a photo/);
 }

@@ -1,25 +1,17 @@
 import { useSocketEvent } from '@/api/socket';
-import { uploadFile, uploadPoster } from '@/api/upload';
 import { isAccessError } from '@/lib/errors';
 import type { UploadTarget } from '@/store/uploadStore';
 import type { Message } from '@crewfolk/contract/chat';
 import type { UploadInput } from '@crewfolk/contract/media';
 import { useEffect } from 'react';
 import { useMessageHistory } from './messages';
-import { enqueueMessage } from './outbox';
+import { enqueueFile } from './outbox';
 
 export const getAttachmentScope = (threadId: string): string => `thread:${threadId}`;
 
 /** The target whose files are sent to the thread as messages. */
 export function createAttachmentTarget(threadId: string, as: UploadInput['as']): UploadTarget {
-  return {
-    scope: getAttachmentScope(threadId),
-    async transfer(file, task) {
-      const posterUrl = await uploadPoster(file, task, threadId);
-      const attachment = await uploadFile(file, task, { threadId, as, posterUrl });
-      return () => enqueueMessage({ threadId, body: '', attachment });
-    },
-  };
+  return { scope: getAttachmentScope(threadId), enqueueFile: (file) => enqueueFile(threadId, file, as) };
 }
 
 /** Calls `onRemoved` when the message is deleted, its sender is blocked or access to its thread ends. */

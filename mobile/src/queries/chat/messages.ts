@@ -1,4 +1,4 @@
-import { callApi } from '@/api/client';
+import { assertOnline, callApi } from '@/api/client';
 import { evictRoute, registerOfflineRoute } from '@/api/offlineCache';
 import { getQueryKey, invalidateRoute, queryClient, updateCachedData } from '@/api/queryClient';
 import { Resource } from '@/api/resource';
@@ -11,9 +11,8 @@ import {
   type MessageHistory,
 } from '@/lib/messageHistory';
 import { reportUnexpectedError } from '@/services/errorReports';
-import { removeOutboxEntries } from '@/store/outboxStore';
+import { removeOutboxEntry } from '@/store/outboxStore';
 import { chatRoutes, type Message } from '@crewfolk/contract/chat';
-import type { Timestamp } from '@crewfolk/contract/dates';
 import type { IdInput } from '@crewfolk/contract/route';
 import {
   useMutation,
@@ -23,6 +22,13 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import {
+  fetchChanges,
+  fetchNewestPages,
+  markRequestsOutdated,
+  recordChanges,
+  trackChanges,
+} from './historyRequests';
 import { threads } from './resource';
 
 /** Limits the requests that one reconnection makes for closed threads. */
@@ -53,33 +59,12 @@ function truncateClosedHistory(threadId: string): void {
 
 /** A message can reach the server although its acknowledgement is lost. */
 function removeDeliveredEntries(messages: Message[]): void {
-  removeOutboxEntries((entry) => messages.some(({ clientId }) => clientId === entry.clientId));
-}
-
-async function fetchNewestPage(threadId: string, signal?: AbortSignal): Promise<MessageHistory> {
-  const getCachedMessages = (): Message[] => getCachedHistory(threadId)?.items ?? [];
-  const changeTimeBeforeRequest = getLatestChangeTime(getCachedMessages()) ?? '';
-  const page = await callApi(chatRoutes.listMessages, { id: threadId }, { signal });
-  const changesDuringRequest = getCachedMessages().filter(
-    ({ changedAt }) => changedAt > changeTimeBeforeRequest,
-  );
-  return applyChanges({ ...page, since: getLatestChangeTime(page.items) }, changesDuringRequest);
-}
-
-async function fetchChanges(threadId: string, since: Timestamp, signal: AbortSignal): Promise<Message[]> {
-  const changes: Message[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await callApi(chatRoutes.listMessages, { id: threadId, since, cursor }, { signal });
-    changes.push(...page.items);
-    cursor = page.next ?? undefined;
-  } while (cursor);
-  return changes;
+  for (const { clientId } of messages) removeOutboxEntry(clientId);
 }
 
 async function fetchHistory(threadId: string, signal: AbortSignal): Promise<MessageHistory> {
   const cached = getCachedHistory(threadId);
-  if (!cached?.since) return fetchNewestPage(threadId, signal);
+  if (!cached?.since) return fetchNewestPages(threadId, cached?.reloadUntil, signal);
   const changes = await fetchChanges(threadId, cached.since, signal);
   // The cache is read again, because socket events may have changed it during the request.
   const history = applyChanges(getCachedHistory(threadId) ?? cached, changes);
@@ -89,7 +74,7 @@ async function fetchHistory(threadId: string, signal: AbortSignal): Promise<Mess
 /** Replaces the offline copy of a closed thread with its newest page. On failure, the copy is kept. */
 async function refreshClosedHistory(threadId: string): Promise<void> {
   if (isThreadOpen(threadId) || !getCachedHistory(threadId)) return;
-  const history = await fetchNewestPage(threadId).catch(reportUnexpectedError);
+  const history = await fetchNewestPages(threadId).catch(reportUnexpectedError);
   // A thread that was opened during the request fetches its own history.
   if (history && !isThreadOpen(threadId)) updateCachedHistory(threadId, () => truncateHistory(history));
 }
@@ -121,21 +106,40 @@ export function useMessageHistory(threadId: string): UseQueryResult<MessageHisto
   return query;
 }
 
-/** The mutation takes the history's `next` cursor. */
-export function useOlderMessages(threadId: string): UseMutationResult<void, Error, string> {
-  return useMutation({
-    mutationFn: async (cursor: string) => {
-      const { items, next } = await callApi(chatRoutes.listMessages, { id: threadId, cursor });
-      // After a reload, the page no longer follows the loaded messages.
-      updateCachedHistory(threadId, (history) =>
-        history.next === cursor ? { ...mergeMessages(history, items), next } : history,
-      );
-    },
-  });
+async function loadOlderPage(threadId: string, historyQuery: UseQueryResult<MessageHistory>): Promise<void> {
+  assertOnline();
+  // A history that is reloading gets its cursor from that reload.
+  if (!getCachedHistory(threadId)?.since)
+    await historyQuery.refetch({ cancelRefetch: false, throwOnError: true });
+  const cursor = getCachedHistory(threadId)?.next;
+  if (!cursor) return;
+
+  const request = callApi(chatRoutes.listMessages, { id: threadId, cursor });
+  const { response: page, changes, isOutdated } = await trackChanges(threadId, request);
+  if (isOutdated && isThreadOpen(threadId)) return loadOlderPage(threadId, historyQuery);
+  // If the thread was closed meanwhile, the page no longer follows the loaded messages.
+  updateCachedHistory(threadId, (history) =>
+    history.next === cursor
+      ? applyChanges({ ...mergeMessages(history, page.items), next: page.next }, changes)
+      : history,
+  );
+}
+
+export function useOlderMessages(
+  threadId: string,
+  historyQuery: UseQueryResult<MessageHistory>,
+): UseMutationResult<void, Error, void> {
+  return useMutation({ mutationFn: () => loadOlderPage(threadId, historyQuery) });
 }
 
 function reloadHistory(threadId: string): void {
-  updateCachedHistory(threadId, truncateHistory);
+  markRequestsOutdated(threadId);
+  updateCachedHistory(threadId, (history) => ({
+    ...history,
+    since: null,
+    reloadUntil: history.items.at(-1)?.createdAt,
+  }));
+  truncateClosedHistory(threadId);
   invalidateRoute(chatRoutes.listMessages, { id: threadId });
   files.invalidateQueries();
   void refreshClosedHistory(threadId);
@@ -156,6 +160,7 @@ function addToClosedHistory(message: Message): void {
 /** Stores a new or deleted message that came in a socket event or a response. */
 export function storeMessage(message: Message): void {
   const { threadId } = message;
+  recordChanges(threadId, [message]);
   if (!getCachedHistory(threadId)) {
     invalidateRoute(chatRoutes.listMessages, { id: threadId });
   } else if (isThreadOpen(threadId)) {

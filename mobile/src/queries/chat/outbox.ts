@@ -1,111 +1,95 @@
-import { waitForConnectedSocket } from '@/api/socket';
+// Adds entries to the outbox and changes their status. outboxSender.ts sends them.
+
+import { getErrorMessage } from '@/lib/errors';
+import { createKeyedQueue } from '@/lib/keyedQueue';
 import { reportUnexpectedError } from '@/services/errorReports';
+import { setDraft, useDraftStore } from '@/store/draftStore';
 import {
   addOutboxEntry,
+  findOutboxEntry,
   updateOutboxEntries,
+  updateOutboxEntry,
   useOutboxStore,
-  waitForOutboxWrite,
   type OutboxEntry,
 } from '@/store/outboxStore';
-import { newMessageSchema, type SendResult } from '@crewfolk/contract/chat';
-import type { ErrorBody } from '@crewfolk/contract/errors';
+import { showToast } from '@/store/toastStore';
+import type { PickedFile } from '@/store/uploadStore';
+import { newMessageSchema } from '@crewfolk/contract/chat';
+import type { UploadInput } from '@crewfolk/contract/media';
 import { parseInput } from '@crewfolk/contract/validation';
-import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useEffect } from 'react';
-import { storeMessage } from './messages';
+import { storeFile } from './outboxFiles';
+import { isThreadVisible } from './readState';
 
-const MAX_ATTEMPT_COUNT = 3;
-const ACKNOWLEDGEMENT_TIMEOUT_MS = 8000;
-const RETRY_DELAY_MS = 1000;
+const PENDING_STATE = { status: 'pending', failedAttemptCount: 0 } as const;
 
-// Each thread sends one message at a time, which keeps its order.
-const sendingThreadIds = new Set<string>();
+// Decoding ten photos at once could exhaust a phone's memory.
+const prepareInOrder = createKeyedQueue();
 
-function getPendingEntries(): OutboxEntry[] {
-  return useOutboxStore.getState().entries.filter(({ status }) => status === 'pending');
-}
-
-function isTransientError({ code, retryAfterSeconds = Infinity }: ErrorBody): boolean {
-  return code === 'internal_error' || code === 'busy' || retryAfterSeconds * 1000 <= RETRY_DELAY_MS;
-}
-
-/** Resolves with `null` when another attempt could succeed: no connection, no acknowledgement or a transient error. */
-async function emitMessage({
-  threadId,
-  body,
-  attachment,
-  clientId,
-}: OutboxEntry): Promise<SendResult | null> {
-  try {
-    const socket = await waitForConnectedSocket();
-    const result = (await socket
-      .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
-      .emitWithAck('message:send', { threadId, body, attachment, clientId })) as SendResult;
-    return 'error' in result && isTransientError(result.error) ? null : result;
-  } catch {
-    return null;
-  }
-}
-
-async function recordFailedAttempt({ threadId, clientId, failedAttemptCount }: OutboxEntry): Promise<void> {
-  if (failedAttemptCount + 1 < MAX_ATTEMPT_COUNT) {
-    updateOutboxEntries((entry) => entry.clientId === clientId, {
-      failedAttemptCount: failedAttemptCount + 1,
-    });
-    await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
-  } else {
-    // The messages queued behind it fail too, so that none overtakes it.
-    updateOutboxEntries((entry) => entry.threadId === threadId && entry.status === 'pending', {
-      status: 'failed',
-    });
-  }
-}
-
-async function attemptSend(entry: OutboxEntry): Promise<void> {
-  const isSameEntry = ({ clientId }: OutboxEntry): boolean => clientId === entry.clientId;
-  await waitForOutboxWrite();
-  const result = await emitMessage(entry);
-  // The entry is gone if its `message:new` event came first, or its user signed out.
-  if (!getPendingEntries().some(isSameEntry)) return;
-
-  if (!result) {
-    if (onlineManager.isOnline()) await recordFailedAttempt(entry);
-  } else if ('error' in result) {
-    updateOutboxEntries(isSameEntry, { status: 'rejected', rejectionReason: result.error.message });
-  } else {
-    storeMessage(result);
-  }
-}
-
-function sendPendingEntries(): void {
-  if (!onlineManager.isOnline()) return;
-  for (const entry of getPendingEntries()) {
-    if (sendingThreadIds.has(entry.threadId)) continue;
-    sendingThreadIds.add(entry.threadId);
-    attemptSend(entry)
-      .finally(() => sendingThreadIds.delete(entry.threadId))
-      .then(sendPendingEntries, reportUnexpectedError);
-  }
-}
-
-/** Adds a message to the outbox. Throws a 422 `ApiError` if it is invalid. */
-export function enqueueMessage(content: Pick<OutboxEntry, 'threadId' | 'body' | 'attachment'>): void {
-  const { body, clientId } = parseInput(newMessageSchema, { ...content, clientId: randomUUID() });
-  addOutboxEntry({ ...content, body, clientId, status: 'pending', failedAttemptCount: 0 });
+/** Retries the failed entries of one thread, or of all. */
+export function retryFailedEntries(threadId?: string): void {
+  updateOutboxEntries(
+    (entry) => entry.status === 'failed' && (!threadId || entry.threadId === threadId),
+    PENDING_STATE,
+  );
 }
 
 /** Also retries the thread's other failed messages, so they arrive in the order in which they were written. */
 export function retryEntry({ threadId, clientId }: OutboxEntry): void {
   updateOutboxEntries(
     (entry) => entry.clientId === clientId || (entry.threadId === threadId && entry.status === 'failed'),
-    { status: 'pending', failedAttemptCount: 0 },
+    PENDING_STATE,
   );
 }
 
-/** Sends pending messages, whenever the device is online, for as long as the calling component is mounted. */
-export function useOutboxSender(): void {
-  useEffect(() => useOutboxStore.subscribe(sendPendingEntries), []);
-  useEffect(() => onlineManager.subscribe(sendPendingEntries), []);
-  useEffect(() => sendPendingEntries(), []);
+/** Tells the user that the entry was not sent, unless its thread is on screen and shows it. */
+export function announceFailure({ threadId, fileName }: OutboxEntry): void {
+  if (!isThreadVisible(threadId)) showToast(`${fileName ?? 'A message'} wasn't sent. Find it in Chats.`);
+}
+
+export function rejectEntry(entry: OutboxEntry, rejectionReason: string): void {
+  updateOutboxEntry(entry.clientId, { status: 'rejected', rejectionReason });
+  announceFailure(entry);
+}
+
+/** Keeps the queued messages and the draft of a thread that the user has lost, for Chats to show. */
+export function markThreadUndeliverable(threadId: string): void {
+  const status = 'undeliverable';
+  const isQueued = (entry: OutboxEntry): boolean => entry.threadId === threadId && entry.status !== status;
+  const draft = useDraftStore.getState()[threadId]?.trim();
+  setDraft(threadId, '');
+  if (!draft && !useOutboxStore.getState().entries.some(isQueued)) return;
+
+  updateOutboxEntries(isQueued, { status });
+  if (draft) addOutboxEntry({ threadId, body: draft, clientId: randomUUID(), status, failedAttemptCount: 0 });
+  showToast("A message wasn't sent, because you're no longer in its chat. Find it in Chats.");
+}
+
+function appendEntry(content: Omit<OutboxEntry, keyof typeof PENDING_STATE>): void {
+  // Otherwise the new entry would overtake them.
+  retryFailedEntries(content.threadId);
+  addOutboxEntry({ ...content, ...PENDING_STATE });
+}
+
+/** Adds a message to the outbox. Throws a 422 `ApiError` if it is invalid. */
+export function enqueueMessage(content: Pick<OutboxEntry, 'threadId' | 'body'>): void {
+  const { threadId, body, clientId } = parseInput(newMessageSchema, { ...content, clientId: randomUUID() });
+  appendEntry({ threadId, body, clientId });
+}
+
+/** Adds a file to the outbox. It holds its place there while it is prepared. */
+export function enqueueFile(threadId: string, file: PickedFile, as: UploadInput['as']): void {
+  const clientId = randomUUID();
+  appendEntry({ threadId, body: '', clientId, fileName: file.name });
+  void prepareInOrder(threadId, async () => {
+    if (!findOutboxEntry(clientId)) return;
+    try {
+      updateOutboxEntry(clientId, { storedFile: await storeFile(clientId, file, as) });
+    } catch (error) {
+      const entry = findOutboxEntry(clientId);
+      if (!entry || entry.status === 'undeliverable') return;
+      reportUnexpectedError(error);
+      rejectEntry(entry, getErrorMessage(error));
+    }
+  });
 }

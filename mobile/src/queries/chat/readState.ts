@@ -1,12 +1,10 @@
 import { useSocketEvent } from '@/api/socket';
-import { sendWrite } from '@/api/writes';
-import { reportUnexpectedError } from '@/services/errorReports';
-import { chatRoutes, type Message, type Thread } from '@crewfolk/contract/chat';
+import type { Message, Thread } from '@crewfolk/contract/chat';
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
-import { useIsOnline } from '../network';
 import { useCurrentUser } from '../session/currentUser';
+import { enqueueReadMark } from './readMarks';
 
 const visibleThreadIds = new Set<string>();
 
@@ -18,11 +16,17 @@ function subscribeToAppFocus(onChange: () => void): () => void {
   return focusManager.subscribe(onChange);
 }
 
-/** Marks the thread read up to the message `newestId`, while it is on screen and the app is in the foreground. */
-export function useMarkThreadRead({ id, unreadCount }: Thread, newestId: string | undefined): void {
+/** Marks the thread read up to `newest`, while it is on screen and the app is in the foreground. */
+export function useMarkThreadRead(
+  { id, unreadCount, lastMessage }: Thread,
+  newest: Message | undefined,
+): void {
+  const viewerId = useCurrentUser().id;
   const isAppFocused = useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
   const isVisible = useIsFocused() && isAppFocused;
-  const shouldMarkRead = useIsOnline() && isVisible && unreadCount > 0;
+  // `unreadCount` lags behind a received message until the thread is refetched, which can fail.
+  const isUncounted = newest && newest.senderId !== viewerId && newest.id !== lastMessage?.id;
+  const readMessageId = isVisible && (unreadCount > 0 || isUncounted) ? newest?.id : undefined;
 
   useEffect(() => {
     if (!isVisible) return;
@@ -31,9 +35,8 @@ export function useMarkThreadRead({ id, unreadCount }: Thread, newestId: string 
   }, [id, isVisible]);
 
   useEffect(() => {
-    if (shouldMarkRead && newestId)
-      sendWrite(chatRoutes.markRead, { id, newestId }).catch(reportUnexpectedError);
-  }, [id, newestId, shouldMarkRead]);
+    if (readMessageId) enqueueReadMark(id, readMessageId);
+  }, [id, readMessageId]);
 }
 
 /** Reports other people's messages that arrive while the thread is on screen. */

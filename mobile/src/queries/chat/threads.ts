@@ -1,10 +1,10 @@
 import { clearImageCache } from '@/api/offlineCache';
 import { getQueryKey, queryClient, updateCachedItems } from '@/api/queryClient';
 import { subscribeToMissedEvents, subscribeToSocketEvent } from '@/api/socket';
-import { removeOutboxEntries } from '@/store/outboxStore';
 import { chatRoutes, type Thread, type ThreadEvent } from '@crewfolk/contract/chat';
 import type { Page } from '@crewfolk/contract/route';
 import { evictMessages } from './messages';
+import { markThreadUndeliverable } from './outbox';
 import { threads } from './resource';
 
 /** Lets a listed thread open, and take messages, offline even if it was never opened before. */
@@ -25,9 +25,9 @@ export const useUnreadMessageCount = threads.defineQuery(chatRoutes.countUnread,
   isAvailableOffline: true,
 });
 
-/** Discards everything that the device holds of a thread that the user can no longer access. */
+/** Discards a thread that the user can no longer access, except what they wrote and did not send. */
 export function dropThread({ threadId }: ThreadEvent): void {
-  removeOutboxEntries((entry) => entry.threadId === threadId);
+  markThreadUndeliverable(threadId);
   evictMessages(threadId);
   threads.evictQueries(threadId);
   // The list is refetched only while it is on screen and online.

@@ -2,7 +2,9 @@ import { callApi } from '@/api/client';
 import { restoreOfflineCache } from '@/api/offlineCache';
 import { reportUnexpectedError } from '@/services/errorReports';
 import { getServices } from '@/services/services';
+import { restoreDrafts } from '@/store/draftStore';
 import { restoreOutbox } from '@/store/outboxStore';
+import { restoreReadMarks } from '@/store/readMarkStore';
 import { clearSession, USER_STORAGE_PREFIX, useSessionStore } from '@/store/sessionStore';
 import { authRoutes, type SignInResult } from '@crewfolk/contract/auth';
 import { ApiError } from '@crewfolk/contract/errors';
@@ -43,7 +45,12 @@ export async function restoreSession(): Promise<void> {
   useSessionStore.setState({ token, user: storedUser ? (JSON.parse(storedUser) as User) : null });
   if (storedUser) {
     // The app works without its cache, but starting without the outbox would overwrite unsent messages.
-    await Promise.all([restoreOutbox(), restoreOfflineCache().catch(reportUnexpectedError)]);
+    await Promise.all([
+      restoreOutbox(),
+      restoreDrafts(),
+      restoreReadMarks(),
+      restoreOfflineCache().catch(reportUnexpectedError),
+    ]);
     return;
   }
 

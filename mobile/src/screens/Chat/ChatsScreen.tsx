@@ -5,6 +5,7 @@ import { openSearch } from '@/navigation/actions';
 import { useThreads } from '@/queries/chat/threads';
 import type { ReactNode } from 'react';
 import { ThreadRow } from './ThreadRow';
+import { UndeliverableMessages } from './UndeliverableMessages';
 
 export function ChatsScreen(): ReactNode {
   return (
@@ -17,6 +18,7 @@ export function ChatsScreen(): ReactNode {
           message: 'A chat opens as soon as someone accepts your request.',
           action: { label: 'Find creators', onPress: openSearch },
         }}
+        ListHeaderComponent={<UndeliverableMessages />}
         renderItem={({ item }) => <ThreadRow thread={item} />}
       />
     </Screen>

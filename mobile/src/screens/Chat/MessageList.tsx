@@ -1,9 +1,10 @@
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { RowErrorBoundary } from '@/components/ErrorBoundary';
+import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
+import { hasOlderMessages } from '@/lib/messageHistory';
 import { useMessageHistory, useOlderMessages } from '@/queries/chat/messages';
-import { useMarkThreadRead } from '@/queries/chat/readState';
 import { useOutboxStore, type OutboxEntry } from '@/store/outboxStore';
 import { useColors } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
@@ -18,8 +19,10 @@ import {
   type ListRenderItemInfo,
 } from 'react-native';
 import { MessageRow } from './MessageRow';
+import { NewMessagesLine } from './NewMessagesLine';
 import { OutboxRow } from './OutboxRow';
 import { useMessageAnnouncements } from './useMessageAnnouncements';
+import { NEWEST_END_THRESHOLD, useReadPosition } from './useReadPosition';
 
 type Row = Message | OutboxEntry;
 
@@ -29,8 +32,8 @@ const EMPTY_THREAD_HINTS: Record<Thread['type'], string> = {
   support: 'Tell us what happened, and we will reply here.',
 };
 
-// A new message scrolls into view only when the list is already near its newest end.
-const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: NEWEST_END_THRESHOLD };
+const SCROLL_EVENT_INTERVAL_MS = 50;
 
 const KEYBOARD_DISMISS_MODE = Platform.select({ ios: 'interactive', android: 'on-drag' } as const);
 
@@ -40,26 +43,34 @@ export function MessageList({ thread }: { thread: Thread }): ReactNode {
   const colors = useColors();
   const listRef = useRef<FlatList<Row>>(null);
   const history = useMessageHistory(thread.id);
-  const olderPage = useOlderMessages(thread.id);
+  const olderPage = useOlderMessages(thread.id, history);
   const messages = history.data?.items ?? [];
   const outbox = useOutboxStore((state) => state.entries);
   const unsentEntries = outbox.filter(({ threadId }) => threadId === thread.id).reverse();
-  const newestPendingId = unsentEntries.find(({ status }) => status === 'pending')?.clientId;
+  const { isScrolledBack, unseenCount, firstNewId, handleScroll } = useReadPosition(thread, messages);
 
-  useMarkThreadRead(thread, messages[0]?.id);
   useMessageAnnouncements(thread);
+
+  // Only an added entry scrolls into view. An automatic retry leaves the reader where they are.
+  const previousUnsentCount = useRef(0);
   useEffect(() => {
-    if (newestPendingId) listRef.current?.scrollToOffset({ offset: 0 });
-  }, [newestPendingId]);
+    if (unsentEntries.length > previousUnsentCount.current) listRef.current?.scrollToOffset({ offset: 0 });
+    previousUnsentCount.current = unsentEntries.length;
+  }, [unsentEntries.length]);
 
   function loadOlderPage(): void {
-    if (history.data?.next && !olderPage.isPending) olderPage.mutate(history.data.next);
+    // Each change of the footer fires `onEndReached` again, so after a failure only Retry loads.
+    if (olderPage.isPending || olderPage.isError) return;
+    if (history.data && hasOlderMessages(history.data)) olderPage.mutate();
   }
 
   function renderRow({ item, index }: ListRenderItemInfo<Row>): ReactElement {
     if (!('id' in item)) return <OutboxRow entry={item} />;
     return (
-      <MessageRow thread={thread} message={item} previous={messages[index - unsentEntries.length + 1]} />
+      <View>
+        {item.id === firstNewId && <NewMessagesLine />}
+        <MessageRow thread={thread} message={item} previous={messages[index - unsentEntries.length + 1]} />
+      </View>
     );
   }
 
@@ -81,7 +92,7 @@ export function MessageList({ thread }: { thread: Thread }): ReactNode {
     <View style={styles.status}>
       {olderPage.isPending && <ActivityIndicator aria-label="Loading more" color={colors.accent} />}
       {olderPage.isError && (
-        <Button variant="text" label="Couldn't load more. Retry" onPress={loadOlderPage} />
+        <Button variant="text" label="Couldn't load more. Retry" onPress={() => olderPage.mutate()} />
       )}
     </View>
   );
@@ -100,6 +111,8 @@ export function MessageList({ thread }: { thread: Thread }): ReactNode {
         data={[...unsentEntries, ...messages]}
         keyExtractor={getRowKey}
         renderItem={(info) => <RowErrorBoundary item={info.item} renderRow={() => renderRow(info)} />}
+        onScroll={handleScroll}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         onEndReached={loadOlderPage}
         ListFooterComponent={olderPageStatus}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
@@ -107,11 +120,22 @@ export function MessageList({ thread }: { thread: Thread }): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
+      {isScrolledBack && (
+        <View style={styles.jumpButton}>
+          <IconButton
+            icon="arrow-down"
+            label="Jump to newest"
+            badgeCount={unseenCount}
+            onPress={() => listRef.current?.scrollToOffset({ offset: 0, animated: false })}
+          />
+        </View>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.md },
+  jumpButton: { position: 'absolute', right: SPACING.md, bottom: SPACING.sm },
   status: { paddingTop: SPACING.sm },
 });

@@ -7,7 +7,7 @@ interface Props {
   size?: number;
 }
 
-export function ThreadAvatar({ thread: { group, peer }, size }: Props): ReactNode {
+export function ThreadAvatar({ thread: { type, group, peer }, size }: Props): ReactNode {
   const person = group ? { id: group.id, displayName: group.name, avatarUrl: group.coverUrl } : peer;
-  return <Avatar person={person} size={size} />;
+  return <Avatar person={person} size={size} icon={type === 'support' ? 'help-buoy-outline' : undefined} />;
 }

@@ -64,7 +64,7 @@ function FileRow({ message, thread }: { message: Message; thread: Thread }): Rea
 
 function UnsentFiles({ threadId }: { threadId: string }): ReactNode {
   return useOutboxStore((state) => state.entries)
-    .filter((entry) => entry.threadId === threadId && entry.attachment)
+    .filter((entry) => entry.threadId === threadId && (entry.fileName ?? entry.attachment))
     .map((entry) => <OutboxRow key={entry.clientId} entry={entry} />);
 }
 

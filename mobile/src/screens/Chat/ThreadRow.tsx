@@ -3,7 +3,7 @@ import { Badge, formatBadgeCount } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Touchable } from '@/components/Touchable';
-import { formatElapsedTime } from '@/lib/format';
+import { useElapsedTime } from '@/hooks/useElapsedTime';
 import { openThread } from '@/navigation/actions';
 import { useCurrentUser } from '@/queries/session/currentUser';
 import { useOutboxStore } from '@/store/outboxStore';
@@ -11,7 +11,7 @@ import { SPACING } from '@/theme/layout';
 import type { Thread } from '@crewfolk/contract/chat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getThreadPreview, getThreadTitle } from './labels';
+import { getEntryText, getThreadPreview, getThreadTitle } from './labels';
 import { ThreadAvatar } from './ThreadAvatar';
 
 export function ThreadRow({ thread }: { thread: Thread }): ReactNode {
@@ -20,10 +20,16 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactNode {
   const hasUnsentMessage = useOutboxStore(({ entries }) =>
     entries.some(({ threadId, status }) => threadId === id && status !== 'pending'),
   );
+  const newestEntry = useOutboxStore(({ entries }) =>
+    entries.filter(({ threadId }) => threadId === id).at(-1),
+  );
   const title = getThreadTitle(thread);
-  const preview = hasUnsentMessage ? 'Message not sent' : getThreadPreview(thread, viewerId);
+  const newestText = newestEntry
+    ? `Pending: ${getEntryText(newestEntry)}`
+    : getThreadPreview(thread, viewerId);
+  const preview = hasUnsentMessage ? 'Message not sent' : newestText;
   const previewColor = unreadCount > 0 ? 'text' : 'secondary';
-  const elapsedTime = formatElapsedTime(thread.lastMessageAt);
+  const elapsedTime = useElapsedTime(thread.lastMessageAt);
   const unreadLabel = unreadCount > 0 && `${formatBadgeCount(unreadCount)} unread`;
 
   return (

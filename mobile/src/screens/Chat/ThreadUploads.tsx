@@ -2,22 +2,17 @@ import { UploadList } from '@/components/UploadList';
 import { getAttachmentScope } from '@/queries/chat/attachments';
 import { SPACING } from '@/theme/layout';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-/** The thread's running and failed uploads. They scroll, so ten at once do not cover the thread. */
+/** Shows a selection that the picker is still exporting. Its files then join the outbox. */
 export function ThreadUploads({ threadId }: { threadId: string }): ReactNode {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    >
+    <View style={styles.content}>
       <UploadList scope={getAttachmentScope(threadId)} />
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, maxHeight: 170 },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
+  content: { paddingHorizontal: SPACING.md },
 });

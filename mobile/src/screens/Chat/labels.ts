@@ -1,4 +1,5 @@
 import { getFirstName } from '@/lib/format';
+import type { OutboxEntry } from '@/store/outboxStore';
 import {
   MEMBERSHIP_CHANGE_TEXTS,
   type MembershipChange,
@@ -30,6 +31,10 @@ export function getReadOnlyNotice({ blockedPeerName }: Thread): string {
   return blockedPeerName
     ? `This chat is read-only because you blocked ${blockedPeerName}.`
     : "This chat is read-only because you're no longer connected.";
+}
+
+export function getEntryText({ fileName, attachment, body }: OutboxEntry): string {
+  return fileName ?? attachment?.name ?? body;
 }
 
 /** The line under a thread's title in the list. */

@@ -4,7 +4,7 @@ import { showReportDialog } from '@/components/ReportDialog';
 import { openProfile } from '@/navigation/actions';
 import { deleteMessage } from '@/queries/chat/messages';
 import { retryEntry } from '@/queries/chat/outbox';
-import { removeOutboxEntries, type OutboxEntry } from '@/store/outboxStore';
+import { isEntryComplete, removeOutboxEntry, type OutboxEntry } from '@/store/outboxStore';
 import { runAction } from '@/store/toastStore';
 import type { Message, Thread } from '@crewfolk/contract/chat';
 import { setStringAsync } from 'expo-clipboard';
@@ -58,11 +58,12 @@ export function showMessageMenu(message: Message, thread: Thread, viewerId: stri
 }
 
 export function showUnsentMessageMenu(entry: OutboxEntry): void {
+  const canRetry = entry.status !== 'undeliverable' && isEntryComplete(entry);
   showMenu('Message not sent', [
-    { label: 'Try again', icon: 'refresh-outline', onPress: () => retryEntry(entry) },
+    canRetry && { label: 'Try again', icon: 'refresh-outline', onPress: () => retryEntry(entry) },
     createCopyItem(entry.body),
     createDeleteItem('Delete this message?', 'It will be removed from this phone.', () =>
-      removeOutboxEntries(({ clientId }) => clientId === entry.clientId),
+      removeOutboxEntry(entry.clientId),
     ),
   ]);
 }
