@@ -27,7 +27,10 @@ export function DisciplineChips({ selected, onToggle }: Props): ReactNode {
 }
 
 /** Bound to the form field `disciplines`. */
-export function DisciplinesField({ onToggle }: Partial<Pick<Props, 'onToggle'>>): ReactNode {
+export function DisciplinesField({
+  label = 'Disciplines',
+  onToggle,
+}: Partial<Pick<Props, 'onToggle'>> & { label?: string }): ReactNode {
   const { field, fieldState } = useController<{ disciplines: Discipline[] }, 'disciplines'>({
     name: 'disciplines',
   });
@@ -37,7 +40,7 @@ export function DisciplinesField({ onToggle }: Partial<Pick<Props, 'onToggle'>>)
     onToggle?.(discipline);
   }
   return (
-    <Field label="Disciplines" error={fieldState.error?.message}>
+    <Field label={label} error={fieldState.error?.message}>
       <DisciplineChips selected={field.value} onToggle={toggleDiscipline} />
     </Field>
   );

@@ -38,7 +38,7 @@ export function confirmBlock(person: PersonSummary): void {
   showConfirmation({
     title: `Block ${person.displayName}?`,
     message:
-      "You won't find each other or be able to message. Any connection, request or follow ends. They aren't told. You can unblock them in Settings.",
+      "You won't find each other or be able to message. Any connection, request or follow ends, and bookings at each other's events are cancelled. They aren't told about the block. You can unblock them in Settings.",
     confirmLabel: 'Block',
     isDestructive: true,
     onConfirm: () => blockWithUndo(person),

@@ -53,7 +53,7 @@ export function EventForm({ event, onSubmit, onSuccess }: Props): ReactNode {
           multiline
           characterLimit={MAX_DESCRIPTION_LENGTH}
         />
-        <DisciplinesField />
+        <DisciplinesField label="Disciplines (optional)" />
         <FormTextField name="venue" label="Venue" placeholder="Name and address" autoCapitalize="words" />
         <CityField label="City" />
         <FormTextField
