@@ -5,6 +5,7 @@ import { isAccessError } from '@/lib/errors';
 import { reportUnexpectedError } from '@/services/errorReports';
 import { setReadMark, useReadMarkStore } from '@/store/readMarkStore';
 import { chatRoutes, type Thread } from '@crewfolk/contract/chat';
+import { groupRoutes } from '@crewfolk/contract/groups';
 import type { BadgeCount } from '@crewfolk/contract/route';
 
 const RETRY_DELAY_MS = 10_000;
@@ -40,6 +41,10 @@ function clearCachedUnreadCount(id: string, newestId: string): void {
 
   updateCachedItems(chatRoutes.listThreads, {}, (items) => items.map(clearCount));
   updateCachedData(getQueryKey(chatRoutes.getThread, { id }), clearCount);
+  if (clearedCount === 0) return;
+  updateCachedItems(groupRoutes.list, {}, (groups) =>
+    groups.map((group) => (group.threadId === id ? { ...group, unreadCount: 0 } : group)),
+  );
   updateCachedData<BadgeCount>(getQueryKey(chatRoutes.countUnread, {}), ({ count }) => ({
     count: Math.max(count - clearedCount, 0),
   }));
