@@ -1,9 +1,12 @@
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { IconText } from '@/components/IconText';
+import { LinkedPosts } from '@/components/instagram/PostPreview';
+import { LinkedText } from '@/components/LinkedText';
 import { ListingSummaryCard } from '@/components/ListingSummaryCard';
 import { Touchable } from '@/components/Touchable';
 import { formatDay } from '@/lib/format';
+import { locateTextLinks } from '@/lib/textLinks';
 import { useCurrentUser } from '@/queries/session/currentUser';
 import { useColors } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
@@ -29,8 +32,12 @@ function MessageContent({ thread, message }: Omit<Props, 'previous'>): ReactNode
   const viewerId = useCurrentUser().id;
   const { body, attachment, listing, createdAt } = message;
   const isOwn = message.senderId === viewerId;
+  const textColor = isOwn ? 'onPrimary' : 'text';
   const detailColor = isOwn ? 'onPrimary' : 'secondary';
   const isCaption = body !== '' && Boolean(attachment ?? listing);
+  // A link is a control, so a body with links cannot be inside the options button.
+  const hasLinks = locateTextLinks(body).length > 0;
+  const hasPlainBody = body !== '' && !hasLinks;
   const openMenu = (): void => showMessageMenu(message, thread, viewerId);
 
   return (
@@ -43,13 +50,21 @@ function MessageContent({ thread, message }: Omit<Props, 'previous'>): ReactNode
           onLongPress={openMenu}
         />
       )}
+      {hasLinks && (
+        <View style={styles.linkedBody}>
+          <View style={[bubbleStyles.text, isCaption && styles.caption]}>
+            <LinkedText text={body} color={textColor} onLongPress={openMenu} />
+          </View>
+          <LinkedPosts text={body} />
+        </View>
+      )}
       <Touchable
         accessibilityHint="Shows message options"
         onPress={openMenu}
         onLongPress={openMenu}
-        style={[bubbleStyles.text, isCaption && styles.caption]}
+        style={[bubbleStyles.text, isCaption && hasPlainBody && styles.caption]}
       >
-        {body !== '' && <AppText color={isOwn ? 'onPrimary' : 'text'}>{body}</AppText>}
+        {hasPlainBody && <AppText color={textColor}>{body}</AppText>}
         {!body && !attachment && !listing && (
           <IconText icon="briefcase-outline" color={detailColor}>
             {UNAVAILABLE_LISTING_TEXT}
@@ -59,7 +74,7 @@ function MessageContent({ thread, message }: Omit<Props, 'previous'>): ReactNode
           <AppText variant="caption" color={detailColor}>
             {format(createdAt, 'p')}
           </AppText>
-          {!body && <Icon name="ellipsis-horizontal" size={16} color={detailColor} />}
+          {!hasPlainBody && <Icon name="ellipsis-horizontal" size={16} color={detailColor} />}
         </View>
       </Touchable>
     </>
@@ -122,6 +137,7 @@ export function MessageRow({ thread, message, previous }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   caption: { paddingTop: SPACING.sm },
+  linkedBody: { gap: SPACING.xs },
   day: { paddingVertical: SPACING.md },
   sender: { marginTop: SPACING.sm, paddingHorizontal: SPACING.xs },
 });

@@ -1,5 +1,7 @@
 import { AlertText } from '@/components/Alert';
+import { NewChatBar } from '@/components/people/NewChatBar';
 import { QueryView } from '@/components/QueryView';
+import { useTopToasts } from '@/hooks/useTopToasts';
 import { useThread } from '@/queries/chat/threads';
 import { SPACING } from '@/theme/layout';
 import type { ReactNode } from 'react';
@@ -15,10 +17,12 @@ import { ThreadUploads } from './ThreadUploads';
  * from its position in the parent. `automaticOffset` would measure it once, during the screen's transition.
  */
 export function ThreadView({ threadId }: { threadId: string }): ReactNode {
+  useTopToasts();
   return (
     <QueryView query={useThread({ id: threadId })}>
       {(thread) => (
         <KeyboardAvoidingView key={threadId} behavior="padding" style={styles.container}>
+          <NewChatBar thread={thread} />
           <View style={styles.messages}>
             <MessageList thread={thread} />
           </View>
