@@ -44,7 +44,7 @@ describe('a public page', () => {
   test.each([
     ['it is turned off', () => user.call(profileRoutes.updateMe, { isPublic: false })],
     ['deletion is requested', () => user.call(accountRoutes.requestDeletion)],
-    ['its user is suspended', () => server.queryRows(`SELECT suspend_user($1, 'Spam')`, [user.handle])],
+    ['its user is suspended', () => server.queryRows('SELECT suspend_account($1)', [user.handle])],
   ])("equals an unknown handle's once %s", async (_name, hideProfile) => {
     await hideProfile();
     expect(await fetchPage(user.handle)).toEqual(await fetchPage(createUniqueName()));

@@ -56,7 +56,7 @@ export async function seedDiscovery(getActor: GetActor): Promise<void> {
   const editor = getActor('kevin.cuts');
   for (const [index, caption] of PLAIN_POST_TITLES.entries()) {
     const id = await addDemoPost(editor, `https://www.instagram.com/reel/Demo-plain-${index}/`);
-    await updateSample(editor, { id, caption });
+    await updateSample(editor, id, { caption });
     await executeSql(editor.db, 'UPDATE work_samples SET position = $2 WHERE id = $1', [
       id,
       index - PLAIN_POST_TITLES.length,
