@@ -2,6 +2,7 @@ import { createServer, IncomingMessage, ServerResponse, type RequestListener, ty
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { ApiError } from '@crewfolk/contract/errors';
 import { UPLOAD_TIMEOUT_MS } from '@crewfolk/contract/route';
+import compression from 'compression';
 import cors from 'cors';
 import express, {
   type Express,
@@ -53,6 +54,11 @@ function createRequestTimer(metrics: Registry): RequestHandler {
   };
 }
 
+/** Only files accept ranges. They are sent as they are stored. */
+function isCompressible(request: Request, response: Response): boolean {
+  return !response.hasHeader('Accept-Ranges') && compression.filter(request, response);
+}
+
 function createHttpApp(context: AppContext, routes: RouteHandler[]): Express {
   const { config, logger } = context;
   const app = express();
@@ -71,6 +77,7 @@ function createHttpApp(context: AppContext, routes: RouteHandler[]): Express {
   );
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   app.use(cors({ origin: config.corsOrigins, maxAge: PREFLIGHT_CACHE_SECONDS }));
+  app.use(compression({ filter: isCompressible }));
   app.use(createBodyMiddleware(config));
 
   for (const route of routes) {
