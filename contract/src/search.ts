@@ -29,6 +29,11 @@ export interface SearchInput extends SearchFilters, PageInput {
   q?: string;
 }
 
+export interface PeopleSearchInput extends SearchInput {
+  /** Asks for a page of fewer people than usual. A crew ignores it. */
+  limit?: number;
+}
+
 /** A craft, place, budget, hashtag or handle recognized in the query. */
 export interface QueryChip {
   label: string;
@@ -133,7 +138,10 @@ export const searchFields = {
 const prefixFields = { prefix: buildTextSchema('Prefix', { minLength: 0, maxLength: 80 }).default('') };
 
 export const searchRoutes = {
-  searchPeople: defineRoute<SearchInput, PeoplePage>('get', '/search/people', searchFields),
+  searchPeople: defineRoute<PeopleSearchInput, PeoplePage>('get', '/search/people', {
+    ...searchFields,
+    limit: Joi.number().integer().min(1).empty(''),
+  }),
   getStart: defineRoute<NoInput, SearchStartData>('get', '/search/start', {}),
   /** An empty prefix returns the most used hashtags. */
   suggestHashtags: defineRoute<{ prefix: string }, Suggestions>('get', '/search/hashtags', prefixFields),

@@ -80,6 +80,18 @@ test('a page is full although more than a page of the best results is blocked', 
   expect(items).toEqual(people.slice(30, 50));
 });
 
+test('a smaller first page and its cursor give the same people as a full page', async () => {
+  const search = (input) => viewer.call(searchRoutes.searchPeople, { q: 'photographer', ...input });
+  const firstPage = await search({ limit: 8 });
+  const secondPage = await search({ cursor: firstPage.next });
+  expect([...firstPage.items, ...secondPage.items.slice(0, 12)]).toEqual((await search()).items);
+});
+
+test('a limit above the page size gives one page', async () => {
+  const { items } = await viewer.call(searchRoutes.searchPeople, { q: 'photographer', limit: 500 });
+  expect(items).toHaveLength(20);
+});
+
 test('a cursor beyond every result gives an empty page', async () => {
   const page = await viewer.call(searchRoutes.searchPeople, {
     instagram: true,

@@ -1,5 +1,5 @@
 // People search, stage by stage: text/ → understanding/ → plan/ → postings/ (ranking) → cards/.
-import type { PeoplePage, SearchInput } from '@crewfolk/contract/search';
+import type { PeoplePage, PeopleSearchInput } from '@crewfolk/contract/search';
 import { enforceRateLimit } from '../core/rateLimits';
 import type { RequestContext } from '../core/routes';
 import { lookUpPost } from '../instagram/linkedPosts';
@@ -25,16 +25,14 @@ async function parsePeopleQuery(context: RequestContext, text: string): Promise<
   return { ...query, links, post: postLink && (await lookUpPost(context, postLink)), budget: null };
 }
 
-async function loadResults(search: PeopleSearch, cursor: string | undefined): Promise<PeopleResults> {
-  if (search.query.crafts.length < 2 || search.examples.length > 0) return loadResultPage(search, cursor);
+async function loadResults(search: PeopleSearch, input: PeopleSearchInput): Promise<PeopleResults> {
+  if (search.query.crafts.length < 2 || search.examples.length > 0) return loadResultPage(search, input);
   const crew = await loadCrew(search);
   // With nobody of any craft, the first craft's near misses are listed instead.
-  return crew.items.length > 0
-    ? crew
-    : { ...(await loadResultPage(search, cursor)), messages: crew.messages };
+  return crew.items.length > 0 ? crew : { ...(await loadResultPage(search, input)), messages: crew.messages };
 }
 
-export async function searchPeople(context: RequestContext, input: SearchInput): Promise<PeoplePage> {
+export async function searchPeople(context: RequestContext, input: PeopleSearchInput): Promise<PeoplePage> {
   const { db, viewerId } = context;
   await enforceRateLimit(context, SEARCH_LIMIT, viewerId);
 
@@ -46,7 +44,7 @@ export async function searchPeople(context: RequestContext, input: SearchInput):
   const lookup = await lookUpReferences(db, loader, query, input);
   const { items, next, messages } = await loadResults(
     { ...lookup, query, filters: input, viewerId, loader },
-    input.cursor,
+    input,
   );
 
   const notice = mergeNotices([

@@ -1,7 +1,7 @@
 // Runs the plan of a people search and arranges its cards under headings.
 import type { Page } from '@crewfolk/contract/route';
-import type { PersonResult, ResultSection } from '@crewfolk/contract/search';
-import { decodeCursorFields, encodeCursor, PAGE_QUERY_LIMIT, PAGE_SIZE } from '../../core/pagination';
+import type { PeopleSearchInput, PersonResult, ResultSection } from '@crewfolk/contract/search';
+import { decodeCursorFields, encodeCursor, PAGE_SIZE } from '../../core/pagination';
 import { planCrewCraft, planNamedPeople, planPeopleSearch, type PeoplePlanInput } from '../plan/people';
 import type { Rank } from '../postings/ranking';
 import { formatAlternatives } from './notice';
@@ -38,16 +38,17 @@ function buildResult({ viewerId }: PeopleSearch, { card, step }: RankedPerson): 
 
 export async function loadResultPage(
   search: PeopleSearch,
-  cursor: string | undefined,
+  { cursor, limit = PAGE_SIZE }: PeopleSearchInput,
 ): Promise<PeopleResults> {
+  const pageSize = Math.min(limit, PAGE_SIZE);
   const { steps, fallbackIndex } = planPeopleSearch(search);
   const after = cursor ? decodeRank(cursor) : undefined;
-  const [rankedPeople = []] = await search.loader.loadPeople([{ steps, limit: PAGE_QUERY_LIMIT, after }]);
+  const [rankedPeople = []] = await search.loader.loadPeople([{ steps, limit: pageSize + 1, after }]);
   const matchedPeople = rankedPeople.filter(({ rank }) => rank.stepIndex < fallbackIndex);
   const people = matchedPeople.length > 0 ? matchedPeople : rankedPeople;
-  const lastPerson = people.length > PAGE_SIZE ? people[PAGE_SIZE - 1] : undefined;
+  const lastPerson = people.length > pageSize ? people[pageSize - 1] : undefined;
   return {
-    items: people.slice(0, PAGE_SIZE).map((person) => buildResult(search, person)),
+    items: people.slice(0, pageSize).map((person) => buildResult(search, person)),
     next: lastPerson ? encodeRank(lastPerson.rank) : null,
     messages: [],
   };
