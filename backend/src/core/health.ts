@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import type { HealthInput } from '@crewfolk/contract/health';
 import pTimeout from 'p-timeout';
 import type { Logger } from 'pino';
 import type { Config } from './config';
@@ -9,8 +10,9 @@ import { HEARTBEAT_INTERVAL_MS, HEARTBEAT_TIMEOUT_MS, sendHeartbeat } from './he
 
 export interface HealthMonitor {
   recordListenerHeartbeat(): void;
+  recordSearchPreload(): void;
   /** Returns the names of the checks that fail or exceed `CHECK_TIMEOUT_MS`. */
-  listFailedChecks(): Promise<string[]>;
+  listFailedChecks(options?: HealthInput): Promise<string[]>;
 }
 
 type Check = () => Promise<void>;
@@ -37,6 +39,7 @@ function coalesceCalls(check: Check): Check {
 
 export function createHealthMonitor(db: Database, { mediaDirectory }: Config, logger: Logger): HealthMonitor {
   let listenerHeartbeatTime = -Infinity;
+  let isSearchPreloaded = false;
   const checks: Record<string, Check> = {
     database: coalesceCalls(() => sendHeartbeat(db)),
     media: coalesceCalls(() => assertWritable(mediaDirectory)),
@@ -58,6 +61,10 @@ export function createHealthMonitor(db: Database, { mediaDirectory }: Config, lo
 
   return {
     recordListenerHeartbeat: () => void (listenerHeartbeatTime = performance.now()),
-    listFailedChecks: async () => (await Promise.all(Object.entries(checks).map(runCheck))).flat(),
+    recordSearchPreload: () => void (isSearchPreloaded = true),
+    listFailedChecks: async ({ ready } = {}) => [
+      ...(await Promise.all(Object.entries(checks).map(runCheck))).flat(),
+      ...(ready && !isSearchPreloaded ? ['search'] : []),
+    ],
   };
 }

@@ -20,11 +20,13 @@ async function preloadLists(
 
 /** Fills the server's cache in the background. Returns a function that frees it. */
 export function startPostingCache(context: AppContext): () => Promise<void> {
-  const { logger, postingCache: cache } = context;
+  const { health, logger, postingCache: cache } = context;
   // A search loads whatever these leave undone.
   const logFailure = (error: unknown): void => logger.warn({ err: error }, 'search cache update failed');
   const shutdown = new AbortController();
-  const preload = preloadLists(context, shutdown.signal).catch(logFailure);
+  const preload = preloadLists(context, shutdown.signal)
+    .catch(logFailure)
+    .then(() => health.recordSearchPreload());
   // Otherwise the first search after a quiet period would replay the whole backlog.
   const timer = setInterval(
     () => void cache.readLists([], () => undefined).catch(logFailure),
