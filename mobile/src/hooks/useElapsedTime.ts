@@ -9,7 +9,7 @@ function subscribeToClock(onTick: () => void): () => void {
   return () => clearInterval(timer);
 }
 
-/** `formatElapsedTime`, kept current while the component is mounted. */
-export function useElapsedTime(timestamp: Timestamp): string {
-  return useSyncExternalStore(subscribeToClock, () => formatElapsedTime(timestamp));
+/** The time since `timestamp`, kept current while the component is mounted. */
+export function useElapsedTime(timestamp: Timestamp, formatTime = formatElapsedTime): string {
+  return useSyncExternalStore(subscribeToClock, () => formatTime(timestamp));
 }

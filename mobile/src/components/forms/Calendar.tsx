@@ -1,80 +1,103 @@
-import { useColors, type Colors } from '@/theme/colors';
+import { useColors } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/layout';
-import { TEXT_STYLES } from '@/theme/typography';
 import { formatPlainDate, type PlainDate } from '@crewfolk/contract/dates';
-import { useCallback, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import DateTimePicker, { type DateType } from 'react-native-ui-datepicker';
-import { Icon } from '../Icon';
+import {
+  addMonths,
+  eachDayOfInterval,
+  endOfMonth,
+  format,
+  getISODay,
+  isToday,
+  parseISO,
+  startOfMonth,
+} from 'date-fns';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { Touchable } from '../Touchable';
 
 interface Props {
   value: PlainDate | null;
-  /** Must be stable: the calendar returns to the selected month whenever its identity changes. */
   onSelect: (date: PlainDate) => void;
 }
 
-/** Seven touch targets, plus a point because the library's columns add up to 99.9% of the width. */
-export const MIN_CALENDAR_WIDTH = 7 * MIN_TOUCH_SIZE + 1;
+const WEEKDAY_LABELS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
 
-const MONDAY = 1;
-const CALENDAR_COMPONENTS = {
-  IconPrev: <Icon name="chevron-back" color="accent" />,
-  IconNext: <Icon name="chevron-forward" color="accent" />,
-};
+/** Seven touch targets, plus a point because the columns add up to just under the full width. */
+export const MIN_CALENDAR_WIDTH = WEEKDAY_LABELS.length * MIN_TOUCH_SIZE + 1;
 
-function buildCalendarStyles(colors: Colors): ComponentProps<typeof DateTimePicker>['styles'] {
-  const label = { ...TEXT_STYLES.body, color: colors.text };
-  const selectorLabel = { ...TEXT_STYLES.subheader, color: colors.text };
-  const selectedCell = { borderRadius: RADIUS.control, backgroundColor: colors.primary };
-  const selectedLabel = { ...TEXT_STYLES.bodyBold, color: colors.onPrimary };
-  return {
-    button_prev: styles.calendarButton,
-    button_next: styles.calendarButton,
-    month_selector: styles.calendarButton,
-    year_selector: styles.calendarButton,
-    month_selector_label: selectorLabel,
-    year_selector_label: selectorLabel,
-    weekday_label: { ...TEXT_STYLES.detail, color: colors.secondary },
-    day_label: label,
-    month_label: label,
-    year_label: label,
-    today: { borderRadius: RADIUS.control, backgroundColor: colors.selected },
-    selected: selectedCell,
-    selected_month: selectedCell,
-    selected_year: selectedCell,
-    selected_label: selectedLabel,
-    selected_month_label: selectedLabel,
-    selected_year_label: selectedLabel,
-  };
+function DayCell({ day, value, onSelect }: Props & { day: Date }): ReactNode {
+  const colors = useColors();
+  const date = formatPlainDate(day);
+  const isSelected = date === value;
+  return (
+    <Touchable
+      accessibilityHint={format(day, 'EEEE, MMMM yyyy')}
+      onPress={() => onSelect(date)}
+      style={[
+        styles.cell,
+        isToday(day) && { backgroundColor: colors.selected },
+        isSelected && { backgroundColor: colors.primary },
+      ]}
+    >
+      <AppText
+        variant={isSelected ? 'bodyBold' : 'body'}
+        color={isSelected ? 'onPrimary' : 'text'}
+        isCentered
+      >
+        {day.getDate()}
+      </AppText>
+    </Touchable>
+  );
 }
 
 export function Calendar({ value, onSelect }: Props): ReactNode {
-  const colors = useColors();
-  const handleChange = useCallback(
-    ({ date }: { date: DateType }) => {
-      if (date instanceof Date) onSelect(formatPlainDate(date));
-    },
-    [onSelect],
-  );
-
+  const [month, setMonth] = useState(() => startOfMonth(value ? parseISO(value) : new Date()));
   return (
-    <DateTimePicker
-      mode="single"
-      date={value ?? undefined}
-      onChange={handleChange}
-      firstDayOfWeek={MONDAY}
-      monthsFormat="short"
-      components={CALENDAR_COMPONENTS}
-      styles={buildCalendarStyles(colors)}
-    />
+    <View>
+      <View style={styles.header}>
+        <IconButton
+          variant="plain"
+          icon="chevron-back"
+          label="Previous"
+          isRepeatable
+          onPress={() => setMonth(addMonths(month, -1))}
+        />
+        <AppText variant="subheader" aria-live="polite">
+          {format(month, 'MMMM yyyy')}
+        </AppText>
+        <IconButton
+          variant="plain"
+          icon="chevron-forward"
+          label="Next"
+          isRepeatable
+          onPress={() => setMonth(addMonths(month, 1))}
+        />
+      </View>
+      <View style={styles.grid}>
+        {WEEKDAY_LABELS.map((label) => (
+          <AppText key={label} variant="detail" color="secondary" isCentered style={styles.cell}>
+            {label}
+          </AppText>
+        ))}
+      </View>
+      <View style={[styles.grid, styles.days]}>
+        {WEEKDAY_LABELS.slice(1, getISODay(month)).map((label) => (
+          <View key={label} style={styles.cell} />
+        ))}
+        {eachDayOfInterval({ start: month, end: endOfMonth(month) }).map((day) => (
+          <DayCell key={day.getDate()} day={day} value={value} onSelect={onSelect} />
+        ))}
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  calendarButton: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
-  },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  // Room for six weeks, so the buttons stay in place from month to month.
+  days: { alignContent: 'flex-start', minHeight: 6 * MIN_TOUCH_SIZE },
+  cell: { width: '14.28%', borderRadius: RADIUS.control },
 });

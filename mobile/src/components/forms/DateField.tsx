@@ -1,7 +1,7 @@
 import { closeDialog, openDialog } from '@/store/dialogStore';
 import type { PlainDate } from '@crewfolk/contract/dates';
 import { format, parseISO } from 'date-fns';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton } from '../IconButton';
@@ -26,14 +26,12 @@ export function DateField({ name, label, isOptional = false, isInline = false }:
     fieldState: { error },
   } = useController<Record<string, PlainDate | null>>({ name });
 
-  const selectDate = useCallback(
-    (date: PlainDate) => {
-      onChange(date);
-      if (isInline) setIsExpanded(false);
-      else closeDialog();
-    },
-    [isInline, onChange],
-  );
+  function selectDate(date: PlainDate): void {
+    onChange(date);
+    if (isInline) setIsExpanded(false);
+    else closeDialog();
+  }
+
   const calendar = <Calendar value={value} onSelect={selectDate} />;
 
   function openCalendarDialog(): void {

@@ -7,7 +7,8 @@ import { PersonRow } from '@/components/people/PersonRow';
 import { RelationshipButtons } from '@/components/people/RelationshipButtons';
 import { RelationshipDetails } from '@/components/people/RelationshipDetails';
 import { SampleStrip } from '@/components/samples/SampleStrip';
-import { formatElapsedTime, formatSearchLabel, joinDetails, limitLineCount } from '@/lib/format';
+import { useElapsedTime } from '@/hooks/useElapsedTime';
+import { formatSearchLabel, joinDetails, limitLineCount } from '@/lib/format';
 import { openViewer } from '@/navigation/actions';
 import { useColors } from '@/theme/colors';
 import { RADIUS } from '@/theme/layout';
@@ -26,7 +27,7 @@ export function RequestHeader({ person, sentAt }: { person: RelatedPerson; sentA
   const trailing = (
     <>
       <AppText variant="detail" color="secondary">
-        {formatElapsedTime(sentAt)}
+        {useElapsedTime(sentAt)}
       </AppText>
       <PersonMenuButton person={person} />
     </>

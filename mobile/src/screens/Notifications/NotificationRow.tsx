@@ -2,6 +2,7 @@ import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
+import { useElapsedTime } from '@/hooks/useElapsedTime';
 import { formatTimeAgo } from '@/lib/format';
 import { useColors } from '@/theme/colors';
 import type { Notification } from '@crewfolk/contract/notifications';
@@ -16,6 +17,7 @@ interface Props {
 export function NotificationRow({ notification, isNew }: Props): ReactNode {
   const colors = useColors();
   const { actor, type, createdAt } = notification;
+  const time = useElapsedTime(createdAt, formatTimeAgo);
   // A newer server can send a type that this version of the app lacks.
   if (!(type in NOTIFICATION_PRESENTERS)) return null;
 
@@ -30,7 +32,7 @@ export function NotificationRow({ notification, isNew }: Props): ReactNode {
     <Card role="article" style={isNew && { borderColor: colors.accent }}>
       <ListRow
         title={title}
-        subtitle={formatTimeAgo(createdAt)}
+        subtitle={time}
         subtitleColor={isNew ? 'accent' : 'secondary'}
         leading={<Avatar person={actor} icon={icon} />}
         trailing={
