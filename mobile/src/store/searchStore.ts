@@ -1,3 +1,5 @@
+import { formatLink } from '@/lib/format';
+import { findPostLinks } from '@crewfolk/contract/instagram/posts';
 import { shortenSearchText, type SearchFilters } from '@crewfolk/contract/search';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
@@ -45,15 +47,21 @@ function applySearchText(): void {
   useSearchStore.setState(({ text }) => ({ query: shortenSearchText(text) }));
 }
 
+/** Removes the scheme and the tracker from a post's link, which would otherwise fill the search box. */
+function shortenPostLink(text: string): string {
+  const [, address = ''] = /^\s*(https?:[^\s?]+)\?\S+\s*$/.exec(text) ?? [];
+  return findPostLinks(address).length > 0 ? formatLink(address) : text;
+}
+
 export function typeSearchText(text: string): void {
-  useSearchStore.setState({ text, crewText: null });
+  useSearchStore.setState({ text: shortenPostLink(text), crewText: null });
   clearTimeout(debounceTimer);
   debounceTimer = setTimeout(applySearchText, DEBOUNCE_DELAY_MS);
 }
 
 /** Searches at once, without adding to the recent searches. */
 export function setSearchText(text: string): void {
-  useSearchStore.setState({ text, crewText: null });
+  typeSearchText(text);
   applySearchText();
 }
 

@@ -59,6 +59,14 @@ export function PersonIdentity({
   children,
 }: Props): ReactNode {
   const { fields } = matches;
+  const detailsText = (
+    <AppText variant="detail" color="secondary" numberOfLines={3}>
+      {details ?? <PersonDetails person={person} isCityMatched={fields.includes('city')} />}
+    </AppText>
+  );
+  // Beside the avatar there is room for two lines, so a handle moves the details below it.
+  const isDetailsBelow = !details && person.instagramHandle !== null;
+
   return (
     <View style={styles.row}>
       <Touchable onPress={onPress} style={styles.identity}>
@@ -79,12 +87,11 @@ export function PersonIdentity({
             )}
             <InstagramHandle person={person} isBold={fields.includes('instagramHandle')} />
           </View>
-          <AppText variant="detail" color="secondary" numberOfLines={3}>
-            {details ?? <PersonDetails person={person} isCityMatched={fields.includes('city')} />}
-          </AppText>
+          {!isDetailsBelow && detailsText}
         </View>
       </Touchable>
       <View style={styles.controls}>{children}</View>
+      {isDetailsBelow && <View style={styles.fullWidth}>{detailsText}</View>}
     </View>
   );
 }
@@ -100,5 +107,6 @@ const styles = StyleSheet.create({
   identity: { flex: 1, flexDirection: 'row', minWidth: 150, gap: 10 },
   texts: { flex: 1, justifyContent: 'center' },
   names: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  fullWidth: { width: '100%' },
   controls: { flexDirection: 'row' },
 });

@@ -103,7 +103,7 @@ export function RelationshipButtons(props: Props): ReactNode {
       />
     );
   }
-  const variant = layout === 'suggestion' ? 'tonal' : undefined;
+  const variant = layout === 'suggestion' || relationship.connection === 'connected' ? 'tonal' : undefined;
   return (
     <ButtonRow buttons={connectionButtons.map(({ icon, ...button }) => ({ variant, ...button }))} isCompact />
   );

@@ -22,16 +22,14 @@ interface Props {
 /** A smaller tile has no room for a title or a badge. */
 const MIN_LABELLED_SIZE = 80;
 
-/** Picks two different colors from the palette, always the same for one `id`. */
-function pickGradient(id: string, palette: string[]): [string, string] {
-  const hash = Array.from(id).reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) % 65_521, 0);
-  const offset = 1 + (hash % (palette.length - 1));
-  return [hash, hash + offset].map((index) => palette[index % palette.length]) as [string, string];
+function hashText(text: string): number {
+  return Array.from(text).reduce((hash, character) => (hash * 31 + character.charCodeAt(0)) % 65_521, 0);
 }
 
 function PlainContent({ sample, isLabelled }: { sample: CardSample; isLabelled: boolean }): ReactNode {
   const { id, type, title } = sample;
-  const gradient = pickGradient(id, useColors().avatars);
+  const { tileGradients, primaryGradient } = useColors();
+  const gradient = tileGradients[hashText(id) % tileGradients.length] ?? primaryGradient;
   return (
     <LinearGradient
       colors={gradient}
