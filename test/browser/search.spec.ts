@@ -30,7 +30,7 @@ test('a prompt lists the craft in the city first, as it is typed', async () => {
 
 test('near misses follow under a heading', async () => {
   await searchFor(page, 'drummer in Goa');
-  await expect(page.getByRole('heading', { name: 'Drummers in other cities' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Elsewhere in India' })).toBeVisible();
 });
 
 test('removing a chip takes its word out of the query', async () => {
