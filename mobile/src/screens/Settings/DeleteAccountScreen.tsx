@@ -94,16 +94,7 @@ export function DeleteAccountScreen(): ReactNode {
 
   return (
     <Screen header={<ScreenHeader title="Delete account" />}>
-      <ScrollContent
-        footer={
-          <Button
-            variant="danger"
-            label="Delete my account"
-            isLoading={isPending}
-            onPress={confirmDeletion}
-          />
-        }
-      >
+      <ScrollContent>
         <EffectsCard title="Right away" effects={IMMEDIATE_EFFECTS} />
         <Card>
           <SectionHeader title={`After ${PURGE_DELAY_DAYS} days`} />
@@ -113,6 +104,7 @@ export function DeleteAccountScreen(): ReactNode {
           <AppText color="secondary">Changed your mind? Sign in before then to keep your account.</AppText>
         </Card>
         <EffectsCard title="What stays" effects={REMAINING_CONTENT} />
+        <Button variant="danger" label="Delete my account" isLoading={isPending} onPress={confirmDeletion} />
       </ScrollContent>
     </Screen>
   );
