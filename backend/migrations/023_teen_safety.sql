@@ -50,4 +50,4 @@ JOIN users u ON u.id = ticket.user_id
 ORDER BY (is_minor(u.dob) OR u.deletion_requested_at IS NOT NULL) DESC, ticket.waiting_since;
 
 -- The rules for names are the server's code, so a job applies them to the stored ones.
-SELECT graphile_worker.add_job('repair_display_names', priority => -1) WHERE EXISTS (SELECT FROM users);
+SELECT graphile_worker.add_job('repair_profiles', priority => -1) WHERE EXISTS (SELECT FROM users);

@@ -6,7 +6,7 @@ import { profileChangedTopic } from '../people/ownProfile';
 import { enforceMinimumAge } from './ageRefusals';
 import { isHandleAvailable, releaseHandlesJob, resolveHandle, suggestHandle } from './handles';
 import { loadProfile } from './profiles';
-import { repairDisplayNamesJob } from './storedNames';
+import { repairProfilesJob } from './storedProfiles';
 import { createUser, loadUser, updateUser } from './users';
 
 export const profilesModule: Module = {
@@ -28,6 +28,6 @@ export const profilesModule: Module = {
     implementRoute(profileRoutes.getProfile, (context, { id }) => loadProfile(context, id)),
     implementRoute(profileRoutes.resolveHandle, (context, { handle }) => resolveHandle(context, handle)),
   ],
-  jobs: [releaseHandlesJob, repairDisplayNamesJob],
+  jobs: [releaseHandlesJob, repairProfilesJob],
   topics: [profileChangedTopic],
 };

@@ -3,7 +3,8 @@ import { requestDeletion } from '../account/deletion';
 import { runTransaction } from '../core/database';
 import type { Job } from '../core/jobs';
 import { lockUsers } from '../people/visibility';
-import { repairDisplayName } from '../profiles/storedNames';
+import { generalizeMinorCity } from '../profiles/minorCity';
+import { repairDisplayName } from '../profiles/storedProfiles';
 
 export const reindexProfileJob: Job<{ userId: string }> = {
   name: 'reindex_profile',
@@ -12,6 +13,7 @@ export const reindexProfileJob: Job<{ userId: string }> = {
       if ((await lockUsers(tx, [userId])) === 0) return;
       // `remove_profile_field` resets a name to the handle, which can hold a phone number or a link.
       await repairDisplayName(tx, userId);
+      await generalizeMinorCity(tx, userId);
       await runHook('profileChanged', tx, { userId });
     }),
 };

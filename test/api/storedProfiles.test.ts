@@ -4,6 +4,7 @@ import { profileRoutes } from '@crewfolk/contract/profiles';
 import { supportRoutes } from '@crewfolk/contract/support';
 import pg from 'pg';
 import { beforeAll, expect, test, vi } from 'vitest';
+import { getDobForAge } from '../support/apiClient';
 import { listMessages } from '../support/chat';
 import { setUpServer } from '../support/testServer';
 
@@ -41,7 +42,7 @@ async function listSupportMessages(handle) {
 }
 
 beforeAll(async () => {
-  const sql = "SELECT FROM graphile_worker.jobs WHERE task_identifier = 'repair_display_names'";
+  const sql = "SELECT FROM graphile_worker.jobs WHERE task_identifier = 'repair_profiles'";
   await vi.waitUntil(async () => (await server.queryRows(sql)).length === 0, { timeout: 30_000 });
 });
 
@@ -69,4 +70,17 @@ test('a name that support removes is not reset to a handle that holds a phone nu
   const user = await server.createUser({ handle: 'call9876543210' });
   await server.queryRows("SELECT remove_profile_field($1, 'display_name')", [user.handle]);
   await expect.poll(() => getName(user)).toBe('Member');
+});
+
+test("the upgrade's job reduces a minor's stored neighbourhood to its city", async () => {
+  const minor = await server.createUser({ dob: getDobForAge(15) });
+  await server.queryRows(`UPDATE users SET city = 'Andheri West' WHERE id = $1`, [minor.id]);
+  await server.queryRows(`SELECT graphile_worker.add_job('repair_profiles')`);
+  await expect.poll(() => minor.call(profileRoutes.getMe)).toMatchObject({ city: 'Mumbai' });
+});
+
+test('correcting a date of birth to under 18 reduces the neighbourhood to its city', async () => {
+  const user = await server.createUser({ city: 'Andheri West' });
+  await server.queryRows('SELECT correct_date_of_birth($1, $2)', [user.handle, getDobForAge(15)]);
+  await expect.poll(() => user.call(profileRoutes.getMe)).toMatchObject({ city: 'Mumbai' });
 });
