@@ -1,6 +1,6 @@
 import { devRoutes } from '../../dev/devRoutes';
 import { ApiClient, createUniqueName, signInOnDevServer } from '../support/apiClient';
-import { getButton, getTextbox, searchFor, pressButtons, searchFor } from './support/actions';
+import { getButton, getTextbox, pressButtons, searchFor } from './support/actions';
 import { checkScreen } from './support/checkScreen';
 import { createUser, expect, test } from './support/fixtures';
 
