@@ -4,8 +4,12 @@ import typescript from 'typescript-eslint';
 
 const SOURCE_FILES = ['{contract,backend,mobile,dev,bench}/**/*.{ts,tsx}'];
 
+const BARREL_IMPORTS = [
+  { name: 'date-fns', message: 'Metro would bundle all of it. Import date-fns/<function>.' },
+];
+
 /** Imports run one way: dev, test and bench → mobile and backend → contract. */
-function forbidImports(workspace, forbiddenWorkspaces) {
+function forbidImports(workspace, forbiddenWorkspaces, paths = []) {
   const names = forbiddenWorkspaces.join('|');
   const pattern = {
     regex: `^(@crewfolk/|(\\.\\./)+)(${names})(/|$)`,
@@ -13,7 +17,7 @@ function forbidImports(workspace, forbiddenWorkspaces) {
   };
   return {
     files: [`${workspace}/**`],
-    rules: { 'no-restricted-imports': ['error', { patterns: [pattern] }] },
+    rules: { 'no-restricted-imports': ['error', { paths, patterns: [pattern] }] },
   };
 }
 
@@ -122,7 +126,7 @@ export default defineConfig(
       ],
     },
   },
-  forbidImports('contract', ['backend', 'mobile', 'dev', 'test', 'bench']),
+  forbidImports('contract', ['backend', 'mobile', 'dev', 'test', 'bench'], BARREL_IMPORTS),
   forbidImports('backend', ['mobile', 'dev', 'test', 'bench']),
-  forbidImports('mobile', ['backend', 'dev', 'test', 'bench']),
+  forbidImports('mobile', ['backend', 'dev', 'test', 'bench'], BARREL_IMPORTS),
 );

@@ -5,7 +5,7 @@ import { createAdmission } from './core/admission';
 import type { Config } from './core/config';
 import type { AppContext, Services } from './core/context';
 import { createDatabase } from './core/database';
-import { startEventListener } from './core/eventListener';
+import { startEventListener } from './core/topicListener';
 import { createHealthMonitor } from './core/health';
 import { startPoolHeartbeat } from './core/heartbeat';
 import { createHookRunner } from './core/hooks';

@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import type { Timestamp } from './dates';
 import type { User } from './profiles';
 import { defineRoute, defineSessionRoute, type NoInput } from './route';

@@ -1,4 +1,5 @@
-import { format, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
 import Joi from 'joi';
 
 /** A time of day as `HH:mm`, without a time zone. */

@@ -1,6 +1,6 @@
 import { authRoutes } from '@crewfolk/contract/auth';
 import { executeSql } from '../core/database';
-import type { Topic } from '../core/events';
+import type { Topic } from '../core/topics';
 import type { Module } from '../core/module';
 import { getSessionRoom } from '../core/rooms';
 import { implementRoute } from '../core/routes';

@@ -1,5 +1,5 @@
 import { queryRows, type Transaction } from '../core/database';
-import { publishEvent } from '../core/events';
+import { publishEvent } from '../core/topics';
 import type { Hooks, UserPair } from '../core/hooks';
 import { participantDeletedTopic, threadChangedTopic } from './topics';
 import { recountUnreadMessages } from './unread';

@@ -1,6 +1,6 @@
 import { MEMBERSHIP_CHANGE_TEXTS, type MembershipChange } from '@crewfolk/contract/chat';
 import { executeSql, queryRow, type Transaction } from '../core/database';
-import { publishEvent } from '../core/events';
+import { publishEvent } from '../core/topics';
 import { messageCreatedTopic } from './topics';
 
 /** Moves the thread to the top of each participant's list, with no unread count or notification. */

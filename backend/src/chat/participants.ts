@@ -1,5 +1,5 @@
 import { executeSql, queryRow, type Transaction } from '../core/database';
-import { publishEvent } from '../core/events';
+import { publishEvent } from '../core/topics';
 import { threadChangedTopic, threadRemovedTopic } from './topics';
 
 /** Waits for a message that is being sent, and blocks the next one until the transaction ends. */

@@ -1,6 +1,6 @@
 import type { Message } from '@crewfolk/contract/chat';
 import { queryRows } from '../core/database';
-import type { Topic } from '../core/events';
+import type { Topic } from '../core/topics';
 import { getUserRoom, isUserConnected } from '../core/rooms';
 import { buildMessageColumns, signAttachment, VISIBLE_MESSAGES } from './columns';
 

@@ -2,7 +2,7 @@ import type { MarkReadInput } from '@crewfolk/contract/chat';
 import { MAX_BADGE_COUNT, type BadgeCount } from '@crewfolk/contract/route';
 import type { UserContext } from '../core/context';
 import { executeSql, queryRow, runTransaction, type Transaction } from '../core/database';
-import { publishEvent } from '../core/events';
+import { publishEvent } from '../core/topics';
 import { lockThread } from './participants';
 import { LISTED_THREADS, loadThreadAccess } from './threads';
 import { threadReadTopic } from './topics';

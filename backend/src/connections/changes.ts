@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Relationship } from '@crewfolk/contract/people';
 import type { UserContext } from '../core/context';
 import { runTransaction, type Transaction } from '../core/database';
-import { publishEvent, type Topic } from '../core/events';
+import { publishEvent, type Topic } from '../core/topics';
 import type { UserPair } from '../core/hooks';
 import { getUserRoom, isUserConnected } from '../core/rooms';
 import { findRelationship, loadRelationship } from '../people/relationship';

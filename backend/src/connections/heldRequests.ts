@@ -7,7 +7,7 @@ import {
   type Queryable,
   type Transaction,
 } from '../core/database';
-import { publishEvent } from '../core/events';
+import { publishEvent } from '../core/topics';
 import type { RequestParties } from '../core/hooks';
 import { enqueueJob, type Job } from '../core/jobs';
 import { createNotification, type NotificationKey } from '../notifications/notifications';

@@ -1,6 +1,6 @@
 import type { AppContext } from '../core/context';
 import { queryRows, type Transaction } from '../core/database';
-import { publishEvent, type Topic } from '../core/events';
+import { publishEvent, type Topic } from '../core/topics';
 import { relationshipTopic } from './changes';
 import { closeRequest } from './transitions';
 

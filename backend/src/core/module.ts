@@ -1,5 +1,5 @@
 import type { AppContext } from './context';
-import type { Topic } from './events';
+import type { Topic } from './topics';
 import type { Hooks } from './hooks';
 import type { Job } from './jobs';
 import type { GaugeMetric } from './metrics';

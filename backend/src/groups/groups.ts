@@ -3,7 +3,7 @@ import { secondsInDay } from 'date-fns/constants';
 import { createGroupThread } from '../chat/participants';
 import type { UserContext } from '../core/context';
 import { executeSql, runTransaction, type Transaction } from '../core/database';
-import { publishEvent } from '../core/events';
+import { publishEvent } from '../core/topics';
 import { insertRecordOnce } from '../core/idempotency';
 import { enforceRateLimitInTransaction, type RateLimit } from '../core/rateLimits';
 import { resolveOwnImageId } from '../media/records';

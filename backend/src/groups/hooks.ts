@@ -1,5 +1,5 @@
 import { queryRows, type Transaction } from '../core/database';
-import { publishEvent } from '../core/events';
+import { publishEvent } from '../core/topics';
 import type { Hooks } from '../core/hooks';
 import { loadGroup } from './access';
 import { deleteInvitations, notifyInvitees } from './invitationRecords';

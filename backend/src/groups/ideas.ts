@@ -4,7 +4,7 @@ import type { IdInput, Page, PageInput } from '@crewfolk/contract/route';
 import type { UserContext } from '../core/context';
 import { executeSql, queryOptionalRow, type Transaction } from '../core/database';
 import { createNotFoundError } from '../core/errors';
-import { publishEvent, type Topic } from '../core/events';
+import { publishEvent, type Topic } from '../core/topics';
 import { insertRecordOnce } from '../core/idempotency';
 import { buildPersonJsonSql, PERSON_SUMMARY_COLUMNS } from '../people/columns';
 import { buildNotBlockedSql } from '../people/visibility';

@@ -1,6 +1,6 @@
 // An invitation's notification is shown exactly while the invitee can accept it.
 import { queryRows, type Transaction } from '../core/database';
-import { publishEvent } from '../core/events';
+import { publishEvent } from '../core/topics';
 import { createNotification, hideNotification, type NotificationKey } from '../notifications/notifications';
 import { INVITATION_IS_OPEN } from './columns';
 import { groupChangedTopic } from './topics';

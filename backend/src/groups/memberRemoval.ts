@@ -4,7 +4,7 @@ import { canLeave, type MemberInput } from '@crewfolk/contract/groups';
 import { buildBatchDeleteSql } from '../core/batchDelete';
 import type { UserContext } from '../core/context';
 import { executeInBatches, executeSql, queryRow, queryRows, runTransaction } from '../core/database';
-import { publishEvent } from '../core/events';
+import { publishEvent } from '../core/topics';
 import { enqueueJob, type Job } from '../core/jobs';
 import { assertOwner, changeGroup } from './access';
 import { ideasChangedTopic } from './ideas';

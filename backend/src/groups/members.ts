@@ -2,7 +2,7 @@ import type { Group } from '@crewfolk/contract/groups';
 import { insertMembershipMessage } from '../chat/membershipMessages';
 import { addParticipant, removeParticipant } from '../chat/participants';
 import { executeSql, type Transaction } from '../core/database';
-import { publishEvent } from '../core/events';
+import { publishEvent } from '../core/topics';
 import { loadGroup } from './access';
 import { deleteInvitations } from './invitationRecords';
 import { createGroupNotification, hideGroupNotification, hideMemberNotifications } from './notifications';

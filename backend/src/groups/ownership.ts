@@ -2,7 +2,7 @@ import { createValidationError } from '@crewfolk/contract/errors';
 import type { Group, GroupDetails, MemberInput } from '@crewfolk/contract/groups';
 import type { UserContext } from '../core/context';
 import { executeSql, queryOptionalRow, type Transaction } from '../core/database';
-import { publishEvent } from '../core/events';
+import { publishEvent } from '../core/topics';
 import { assertOwner, changeGroup } from './access';
 import { markGroupDeleted } from './deletion';
 import { createGroupNotification, hideGroupNotification } from './notifications';

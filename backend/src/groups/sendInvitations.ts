@@ -10,7 +10,7 @@ import {
 } from '@crewfolk/contract/groups';
 import type { UserContext } from '../core/context';
 import { executeSql, queryRow, queryRows, runTransaction, type Transaction } from '../core/database';
-import { publishEvent } from '../core/events';
+import { publishEvent } from '../core/topics';
 import { lockUsers } from '../people/visibility';
 import {
   assertGroupIsNotFull,

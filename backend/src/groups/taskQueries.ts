@@ -3,7 +3,7 @@ import type { Task } from '@crewfolk/contract/tasks';
 import type { UserContext } from '../core/context';
 import { queryOptionalRow, queryRows, type Queryable } from '../core/database';
 import { createNotFoundError } from '../core/errors';
-import type { Topic } from '../core/events';
+import type { Topic } from '../core/topics';
 import { getUserRoom } from '../core/rooms';
 import { buildPersonJsonSql, PERSON_SUMMARY_COLUMNS } from '../people/columns';
 import { buildNotBlockedSql } from '../people/visibility';

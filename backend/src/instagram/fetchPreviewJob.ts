@@ -3,7 +3,7 @@ import type { SampleLink } from '@crewfolk/contract/instagram/posts';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import type { AppContext } from '../core/context';
 import { queryOptionalRow, runTransaction, type Queryable, type Transaction } from '../core/database';
-import { publishEvent } from '../core/events';
+import { publishEvent } from '../core/topics';
 import type { Job } from '../core/jobs';
 import { incrementCounter, type CounterMetric } from '../core/metrics';
 import { storeImage } from '../media/records';

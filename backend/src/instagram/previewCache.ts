@@ -2,7 +2,7 @@ import { getHandleSyntaxError } from '@crewfolk/contract/instagram/handleSyntax'
 import { locateMentions } from '@crewfolk/contract/mentions';
 import { buildBatchDeleteSql } from '../core/batchDelete';
 import { executeInBatches, executeSql, queryRows, type Queryable, type Transaction } from '../core/database';
-import type { Topic } from '../core/events';
+import type { Topic } from '../core/topics';
 import { getUserRoom } from '../core/rooms';
 import type { FetchedPost } from './fetcher';
 

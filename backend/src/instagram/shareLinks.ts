@@ -2,7 +2,7 @@ import { parseLink, type PostLink } from '@crewfolk/contract/instagram/links';
 import { getPostKey, type SampleLink } from '@crewfolk/contract/instagram/posts';
 import type { AppContext } from '../core/context';
 import { executeSql, queryOptionalRow, queryRows, type Queryable, type Transaction } from '../core/database';
-import { publishEvent } from '../core/events';
+import { publishEvent } from '../core/topics';
 import { lockUsers } from '../people/visibility';
 import { previewChangedTopic } from './previewCache';
 import { ensurePreview, requestPreview, scheduleFetch, type FetchPreviewPayload } from './previewQueue';

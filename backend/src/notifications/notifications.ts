@@ -1,7 +1,7 @@
 import type { NotificationType } from '@crewfolk/contract/notifications';
 import type { UserContext } from '../core/context';
 import { executeSql, runTransaction, type Transaction } from '../core/database';
-import { publishEvent } from '../core/events';
+import { publishEvent } from '../core/topics';
 import type { UserPair } from '../core/hooks';
 import { notificationsChangedTopic } from './topics';
 

@@ -1,4 +1,4 @@
-import type { Topic } from '../core/events';
+import type { Topic } from '../core/topics';
 import { getUserRoom, isUserConnected } from '../core/rooms';
 import { findNotification } from './queries';
 

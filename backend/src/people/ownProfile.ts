@@ -1,6 +1,6 @@
 import type { UserContext } from '../core/context';
 import { runTransaction, type Transaction } from '../core/database';
-import { publishEvent, type Topic } from '../core/events';
+import { publishEvent, type Topic } from '../core/topics';
 import { getUserRoom } from '../core/rooms';
 import { lockUsers } from './visibility';
 

@@ -9,7 +9,7 @@ import {
 import { relationshipTopic } from '../connections/changes';
 import type { UserContext } from '../core/context';
 import { executeSql, queryRows, runTransaction, type Transaction } from '../core/database';
-import { publishEvent } from '../core/events';
+import { publishEvent } from '../core/topics';
 import type { UserPair } from '../core/hooks';
 import { buildPage, decodeSectionCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
 import { INVITE_STATE } from '../groups/columns';

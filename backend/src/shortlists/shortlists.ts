@@ -14,7 +14,7 @@ import {
   type Transaction,
 } from '../core/database';
 import { createNotFoundError } from '../core/errors';
-import { publishEvent } from '../core/events';
+import { publishEvent } from '../core/topics';
 import { insertRecordOnce } from '../core/idempotency';
 import { buildPage, decodeCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
 import { lockUsers } from '../people/visibility';

@@ -4,6 +4,7 @@ import type { UserContext } from '../core/context';
 import { queryOptionalRow } from '../core/database';
 import { createNotFoundError } from '../core/errors';
 import { SAMPLE_IMAGE_ID } from '../people/columns';
+import { USER_IS_NAMEABLE } from '../people/visibility';
 
 export interface ReportFile {
   mediaId: string;
@@ -19,10 +20,6 @@ export interface ReportTarget {
 }
 
 // Each query reads the target `$2` and its author `u` for the reporter `$1`.
-
-/** An author who blocked the reporter gets the same answer as a deleted one. The reporter's own block is ignored. */
-const AUTHOR_IS_VISIBLE =
-  'u.is_active AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = u.id AND blocked_id = $1)';
 
 /** SQL condition: the two could still see each other at `createdAt`, an SQL expression. */
 function buildPredatesBlockSql(createdAt: string): string {
@@ -61,7 +58,7 @@ const EVENT_FIELDS = 'e.title, e.description, e.venue, e.city, e.starts_at, e.en
 const TARGET_QUERIES: Record<ReportTargetType, string> = {
   user: `SELECT u.id AS "authorId", ${buildSnapshotSql(PROFILE_FIELDS)} AS snapshot,
       ${buildFilesSql(PROFILE_FILES_QUERY)} AS files
-    FROM users u WHERE u.id = $2 AND ${AUTHOR_IS_VISIBLE}`,
+    FROM users u WHERE u.id = $2 AND ${USER_IS_NAMEABLE}`,
   // A message stays in its thread when the sender blocks or leaves, so neither prevents a report.
   message: `SELECT u.id AS "authorId", ${buildSnapshotSql(MESSAGE_FIELDS)} AS snapshot,
       ${buildFilesSql(`SELECT m.media_id, 'attachment'`)} AS files
@@ -70,10 +67,10 @@ const TARGET_QUERIES: Record<ReportTargetType, string> = {
     WHERE m.id = $2 AND m.deleted_at IS NULL AND (t.type <> 'group' OR ${buildPredatesBlockSql('m.created_at')})`,
   listing: `SELECT u.id AS "authorId", ${buildSnapshotSql(LISTING_FIELDS)} AS snapshot, '[]'::json AS files
     FROM listings l JOIN users u ON u.id = l.poster_id
-    WHERE l.id = $2 AND ${AUTHOR_IS_VISIBLE} AND ${buildPredatesBlockSql('l.created_at')}`,
+    WHERE l.id = $2 AND ${USER_IS_NAMEABLE} AND ${buildPredatesBlockSql('l.created_at')}`,
   event: `SELECT u.id AS "authorId", ${buildSnapshotSql(EVENT_FIELDS)} AS snapshot, '[]'::json AS files
     FROM events e JOIN users u ON u.id = e.host_id
-    WHERE e.id = $2 AND e.removed_at IS NULL AND ${AUTHOR_IS_VISIBLE} AND ${buildPredatesBlockSql('e.created_at')}`,
+    WHERE e.id = $2 AND e.removed_at IS NULL AND ${USER_IS_NAMEABLE} AND ${buildPredatesBlockSql('e.created_at')}`,
 };
 
 /** Throws a 404 unless the viewer can see the target, or could before they blocked its author. */

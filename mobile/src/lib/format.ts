@@ -3,16 +3,14 @@ import { DISCIPLINE_LABELS } from '@crewfolk/contract/disciplines';
 import type { PersonSummary } from '@crewfolk/contract/people';
 import { INSTAGRAM_SEARCH_LABEL } from '@crewfolk/contract/search';
 import { collapseWhitespace } from '@crewfolk/contract/text';
-import {
-  differenceInDays,
-  differenceInHours,
-  differenceInMinutes,
-  format,
-  isThisYear,
-  isToday,
-  isYesterday,
-  parseISO,
-} from 'date-fns';
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
+import { parseISO } from 'date-fns/parseISO';
 
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(parts: (string | null | undefined | false)[]): string {

@@ -1,16 +1,14 @@
 import { useColors } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/layout';
 import { formatPlainDate, type PlainDate } from '@crewfolk/contract/dates';
-import {
-  addMonths,
-  eachDayOfInterval,
-  endOfMonth,
-  format,
-  getISODay,
-  isToday,
-  parseISO,
-  startOfMonth,
-} from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
+import { getISODay } from 'date-fns/getISODay';
+import { isToday } from 'date-fns/isToday';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../AppText';

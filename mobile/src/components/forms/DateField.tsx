@@ -1,6 +1,7 @@
 import { closeDialog, openDialog } from '@/store/dialogStore';
 import type { PlainDate } from '@crewfolk/contract/dates';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';

@@ -2,7 +2,7 @@ import { sendWrite } from '@/api/writes';
 import { reportUnexpectedError } from '@/services/errorReports';
 import { authRoutes, type CodeReceipt, type SignInAddress } from '@crewfolk/contract/auth';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { create } from 'zustand';
 
 /** A code that was requested and not yet entered. */

@@ -3,7 +3,9 @@ import { FieldPair } from '@/components/forms/FieldPair';
 import { TimeField } from '@/components/forms/TimeField';
 import { formatPlainDate, type PlainDate } from '@crewfolk/contract/dates';
 import type { PlainTime } from '@crewfolk/contract/times';
-import { addDays, differenceInCalendarDays, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 import { useEffect, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 

@@ -3,7 +3,9 @@ import { formatPlainDate, type PlainDate, type Timestamp } from '@crewfolk/contr
 import type { HostedEvent } from '@crewfolk/contract/events';
 import { formatPlainTime, type PlainTime } from '@crewfolk/contract/times';
 import { convertToLocalTime, getOffsetMs, isTimeZone, type LocalTime } from '@crewfolk/contract/timeZones';
-import { format, minutesToMilliseconds, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
+import { parseISO } from 'date-fns/parseISO';
 
 function formatEventDate(date: PlainDate): string {
   return `${format(parseISO(date), 'EEE')} ${formatShortDate(date)}`;

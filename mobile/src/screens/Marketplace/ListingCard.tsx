@@ -3,7 +3,8 @@ import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { formatListingLabel } from '@/components/ListingSummaryCard';
 import { Touchable } from '@/components/Touchable';
-import { formatElapsedTime, joinDetails } from '@/lib/format';
+import { useElapsedTime } from '@/hooks/useElapsedTime';
+import { joinDetails } from '@/lib/format';
 import { navigationRef } from '@/navigation/actions';
 import { SPACING } from '@/theme/layout';
 import type { Listing } from '@crewfolk/contract/marketplace';
@@ -32,7 +33,7 @@ export function ListingCard({ listing }: { listing: Listing }): ReactNode {
             {poster.displayName}
           </AppText>
           <AppText variant="detail" color="secondary">
-            {joinDetails([formatListingLabel(listing), formatElapsedTime(createdAt)])}
+            {joinDetails([formatListingLabel(listing), useElapsedTime(createdAt)])}
           </AppText>
         </View>
       </Card>

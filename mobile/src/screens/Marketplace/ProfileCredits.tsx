@@ -6,7 +6,7 @@ import { useWrite } from '@/hooks/useWrite';
 import { joinDetails } from '@/lib/format';
 import { updateCredit, useCredits, usePosterListings } from '@/queries/marketplace';
 import type { Credit } from '@crewfolk/contract/marketplace';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { describeCredit } from './labels';
 import { ProfileSection } from './ProfileSection';

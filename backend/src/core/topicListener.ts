@@ -1,7 +1,7 @@
 import pg from 'pg';
 import type { AppContext } from './context';
 import { buildClientConfig } from './database';
-import { createEventDispatcher, type Topic } from './events';
+import { createEventDispatcher, type Topic } from './topics';
 import { HEARTBEAT_INTERVAL_MS, HEARTBEAT_TIMEOUT_MS, sendHeartbeat } from './heartbeat';
 import { resynchronizeSockets } from './sockets';
 import { repeatUntilAborted, superviseTask } from './supervisor';
