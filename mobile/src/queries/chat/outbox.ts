@@ -3,6 +3,7 @@
 import { getErrorMessage } from '@/lib/errors';
 import { createKeyedQueue } from '@/lib/keyedQueue';
 import { reportUnexpectedError } from '@/services/errorReports';
+import { setDraft, useDraftStore } from '@/store/draftStore';
 import {
   addOutboxEntry,
   findOutboxEntry,

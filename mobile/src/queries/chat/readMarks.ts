@@ -3,6 +3,7 @@ import { subscribeToMissedEvents } from '@/api/socket';
 import { sendWrite } from '@/api/writes';
 import { isAccessError } from '@/lib/errors';
 import { reportUnexpectedError } from '@/services/errorReports';
+import { setReadMark, useReadMarkStore } from '@/store/readMarkStore';
 import { chatRoutes, type Thread } from '@crewfolk/contract/chat';
 import { groupRoutes } from '@crewfolk/contract/groups';
 import type { BadgeCount } from '@crewfolk/contract/route';

@@ -4,6 +4,7 @@ import { IconButton } from '@/components/IconButton';
 import { getErrorMessage } from '@/lib/errors';
 import { enqueueMessage } from '@/queries/chat/outbox';
 import { reportUnexpectedError } from '@/services/errorReports';
+import { setDraft, useDraftStore } from '@/store/draftStore';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
