@@ -1,5 +1,6 @@
 import { ApiError } from '@crewfolk/contract/errors';
 import { healthRoutes } from '@crewfolk/contract/health';
+import { parseInput } from '@crewfolk/contract/validation';
 import { buildBatchDeleteSql } from './batchDelete';
 import { executeInBatches } from './database';
 import { CORE_GAUGES } from './gauges';
@@ -11,8 +12,9 @@ import type { RouteHandler } from './routes';
 const healthRoute: RouteHandler = {
   method: healthRoutes.getHealth.method,
   path: healthRoutes.getHealth.path,
-  async handle({ health, response }) {
-    const failedChecks = await health.listFailedChecks();
+  async handle({ health, request, response }) {
+    const input = parseInput(healthRoutes.getHealth.schema, request.query);
+    const failedChecks = await health.listFailedChecks(input);
     if (failedChecks.length > 0) {
       throw new ApiError(503, 'unhealthy', `These checks failed: ${failedChecks.join(', ')}.`);
     }

@@ -24,7 +24,7 @@ const FIELD_VALIDATORS = {
   id: (field: string) => ID_PATTERN.test(field),
 };
 
-export function createInvalidCursorError(): ApiError {
+function createInvalidCursorError(): ApiError {
   return createValidationError({ cursor: 'This list is out of date. Refresh it and try again.' });
 }
 

@@ -102,6 +102,7 @@ export function useRouteQuery<Input extends object, Output>(
   });
 }
 
+/** A `limit` in `input` applies to the first page only. */
 export function usePagedRouteQuery<Input extends PageInput, PageType extends Page<ListItem>>(
   route: Route<Input, PageType>,
   input: Input,
@@ -110,7 +111,12 @@ export function usePagedRouteQuery<Input extends PageInput, PageType extends Pag
   return useInfiniteQuery({
     ...useSharedOptions(getQueryKey(route, input), options),
     queryFn: ({ pageParam, signal }) =>
-      fetchRoute(route, { ...input, cursor: pageParam ?? undefined }, signal, options),
+      fetchRoute(
+        route,
+        pageParam ? { ...input, cursor: pageParam, limit: undefined } : input,
+        signal,
+        options,
+      ),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next,
     refetchInterval: ({ state }) => getPollInterval(options, state.data?.pages[0], state.dataUpdateCount),

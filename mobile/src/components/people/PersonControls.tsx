@@ -9,7 +9,7 @@ import { IconButton } from '../IconButton';
 import { showShortlistChooser } from '../shortlists/ShortlistChooser';
 import { PersonMenuButton } from './PersonMenuButton';
 
-export function saveWithToast(person: RelatedPerson): void {
+function saveWithToast(person: RelatedPerson): void {
   runAction(async () => {
     const shortlistName = await savePerson(person);
     showToast(`Saved to ${shortlistName}`, [

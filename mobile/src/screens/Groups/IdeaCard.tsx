@@ -7,7 +7,7 @@ import { LinkedText } from '@/components/LinkedText';
 import { ListRow } from '@/components/ListRow';
 import { showConfirmation } from '@/components/overlays/ConfirmDialog';
 import { showMenu } from '@/components/overlays/MenuDialog';
-import { formatElapsedTime } from '@/lib/format';
+import { useElapsedTime } from '@/hooks/useElapsedTime';
 import { deleteIdea, setIdeaPinned } from '@/queries/groups/ideas';
 import { useCurrentUser } from '@/queries/session/currentUser';
 import { openDialog } from '@/store/dialogStore';
@@ -73,7 +73,7 @@ export function IdeaCard({ idea, groupOwnerId }: Props): ReactNode {
       {idea.pinned && <IconText icon="pin">Pinned</IconText>}
       <ListRow
         title={idea.author?.displayName ?? DELETED_USER_NAME}
-        subtitle={formatElapsedTime(idea.createdAt)}
+        subtitle={useElapsedTime(idea.createdAt)}
         numberOfLines={1}
         leading={<Avatar person={idea.author} size={36} />}
         trailing={menuButton}

@@ -21,6 +21,9 @@ import { SearchStart } from './SearchStart';
 
 const TAB_LABELS: Record<SearchTab, string> = { people: 'People', listings: 'Listings', events: 'Events' };
 
+// A screen shows three people, and a smaller response arrives sooner.
+const FIRST_PAGE_SIZE = 8;
+
 export function SearchScreen(): ReactNode {
   const query = useSearchStore((state) => state.query);
   const filters = useSearchStore((state) => state.filters);
@@ -39,7 +42,10 @@ export function SearchScreen(): ReactNode {
   const isShown = (name: SearchTab): boolean => isSearching && tab === name;
   const input = { q: query, ...filters };
   const results = {
-    people: usePeopleSearch(input, { enabled: isShown('people') }),
+    people: usePeopleSearch(
+      { ...input, limit: isPostLookup ? undefined : FIRST_PAGE_SIZE },
+      { enabled: isShown('people') },
+    ),
     listings: useListingSearch(input, { enabled: isShown('listings') }),
     events: useEventSearch(input, { enabled: isShown('events') }),
   };
