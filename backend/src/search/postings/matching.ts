@@ -4,9 +4,6 @@ import type { PostingLists } from './cache';
 
 type CompoundQuery = Exclude<TermQuery, string>;
 
-// A longer union, such as the cities of a ring, is cheaper built once than intersected operand by operand.
-const MAX_DISTRIBUTED_UNION_LENGTH = 6;
-
 /** Evaluates the queries of one search, each shared subquery once. Callers must not change a result. */
 export class QueryEvaluator {
   private readonly results = new Map<TermQuery, RoaringBitmap32>();
@@ -29,12 +26,11 @@ export class QueryEvaluator {
   /** Returns the profiles that match `query`, among `candidates` if given. An unbounded query needs them. */
   evaluateQuery(query: TermQuery, candidates?: RoaringBitmap32): RoaringBitmap32 {
     if (candidates?.isEmpty || this.estimateMatchCount(query) === 0) return this.emptyList;
-    if (candidates && typeof query !== 'string' && !this.results.has(query)) {
-      const isLongUnion = query.operator === '|' && query.operands.length > MAX_DISTRIBUTED_UNION_LENGTH;
-      if (!isLongUnion) return this.combineOperands(query, candidates);
-    }
+    if (!candidates) return this.evaluateWholeQuery(query);
+    if (typeof query !== 'string' && !this.results.has(query)) return this.combineOperands(query, candidates);
     const matches = this.evaluateWholeQuery(query);
-    return candidates ? RoaringBitmap32.and(candidates, matches) : matches;
+    // Most cities of a ring hold no candidate, and testing for that allocates nothing.
+    return candidates.intersects(matches) ? RoaringBitmap32.and(candidates, matches) : this.emptyList;
   }
 
   private evaluateWholeQuery(query: TermQuery): RoaringBitmap32 {
@@ -59,19 +55,21 @@ export class QueryEvaluator {
     { operator, operands }: CompoundQuery,
     candidates?: RoaringBitmap32,
   ): RoaringBitmap32 {
-    if (operator === '|') {
-      const parts = operands.map((operand) => this.evaluateQuery(operand, candidates));
-      return RoaringBitmap32.orMany(parts.filter((part) => part !== this.emptyList));
-    }
     if (operator === '&!') {
       const matches = this.evaluateQuery(operands[0], candidates);
       return RoaringBitmap32.andNot(matches, this.evaluateQuery(operands[1], matches));
     }
 
-    // The rarest operand goes first, so that each intersection has a small side.
+    // The rarest operand goes first, which keeps the intermediate results small.
     const sortedOperands = operands.toSorted(
       (first, second) => this.estimateMatchCount(first) - this.estimateMatchCount(second),
     );
+    if (operator === '|') {
+      // `orMany` converts even the shortest lists to bitsets, so its cost grows with the number of profiles.
+      const union = new RoaringBitmap32();
+      for (const operand of sortedOperands) union.orInPlace(this.evaluateQuery(operand, candidates));
+      return union;
+    }
     let matches = candidates;
     for (const operand of sortedOperands) matches = this.evaluateQuery(operand, matches);
     return matches ?? this.emptyList;
