@@ -15,11 +15,14 @@ const MIN_AMOUNT_WITHOUT_CURRENCY = 100;
 
 /** A pattern for any of `phrases`, longest first, that does not start or end inside a word. */
 function buildAlternation(phrases: Iterable<string>): string {
-  const patterns = [...phrases]
-    .sort((first, second) => second.length - first.length)
-    .map((phrase) =>
-      /\p{L}/u.test(phrase) ? `(?<!\\p{L})${phrase}(?!\\p{L})` : phrase.replace(/[$+/]/g, '\\$&'),
-    );
+  const sortedPhrases = [...phrases].sort((first, second) => second.length - first.length);
+  const words = sortedPhrases.filter((phrase) => /\p{L}/u.test(phrase));
+  const symbols = sortedPhrases.filter((phrase) => !words.includes(phrase));
+  // The words share one pair of lookarounds, because each \p{L} is slow to compile.
+  const patterns = [
+    String.raw`(?<!\p{L})(?:${words.join('|')})(?!\p{L})`,
+    ...symbols.map((symbol) => symbol.replace(/[$+/]/g, '\\$&')),
+  ];
   return `(?:${patterns.join('|')})`;
 }
 
