@@ -41,11 +41,14 @@ export async function searchPeople(context: RequestContext, input: PeopleSearchI
     highlightPerson: createHighlighter(query),
     soughtCrafts: query.crafts.map(({ value }) => value),
   });
+  const search = { query, filters: input, viewerId, loader, examples: [], similarHandleTerms: [] };
+  // The results come first, because they usually hold every card that the lookup needs.
+  const directResults = await loadResults(search, input);
   const lookup = await lookUpReferences(db, loader, query, input);
-  const { items, next, messages } = await loadResults(
-    { ...lookup, query, filters: input, viewerId, loader },
-    input,
-  );
+  const changesPlan = lookup.examples.length > 0 || lookup.similarHandleTerms.length > 0;
+  const { items, next, messages } = changesPlan
+    ? await loadResults({ ...search, ...lookup }, input)
+    : directResults;
 
   const notice = mergeNotices([
     describePeopleSearch(query, lookup, items),
