@@ -116,6 +116,13 @@ describe('formats', () => {
     },
   );
 
+  test('the refusal of an H.264 video with ALAC audio names the audio', async () => {
+    await expect(user.uploadFile(readFixture('alac-audio.mov'))).rejects.toMatchObject({
+      status: 415,
+      message: "That video's audio is in a format we can't use. Export it with AAC audio.",
+    });
+  });
+
   test('the advice for an unreadable video names only formats that iPhones play', async () => {
     await expect(user.uploadFile(readFixture('located.mp4').subarray(0, 200))).rejects.toMatchObject({
       message: "That video couldn't be read. Use an MP4 or MOV in H.264 or HEVC.",

@@ -9,8 +9,10 @@ import {
   Mp4OutputFormat,
   Output,
   WebMOutputFormat,
+  type InputTrack,
   type OutputFormat,
 } from 'mediabunny';
+import { createUnsupportedFileError } from '../fileTypes';
 import { UnerasableLocationError } from '../location/bytes';
 import { eraseLocation } from '../location/erase';
 import type { FileContent } from './types';
@@ -41,11 +43,14 @@ async function remuxVideo({ content, mime }: FileContent): Promise<FileContent> 
     copy: { shiftTolerance: MAX_TIMESTAMP_SHIFT_SECONDS },
     showWarnings: false,
   });
-  const primaryTracks = [await input.getPrimaryVideoTrack(), await input.getPrimaryAudioTrack()];
-  const discardedTrack = conversion.discardedTracks.find(({ track }) =>
-    primaryTracks.some((primary) => primary === track),
-  );
-  if (discardedTrack) throw new Error(`Primary track discarded: ${discardedTrack.reason}`);
+  const discardedTracks = new Set<InputTrack | null>(conversion.discardedTracks.map(({ track }) => track));
+  if (discardedTracks.has(await input.getPrimaryVideoTrack()))
+    throw new Error('Primary video track discarded');
+  if (discardedTracks.has(await input.getPrimaryAudioTrack())) {
+    throw createUnsupportedFileError(
+      "That video's audio is in a format we can't use. Export it with AAC audio.",
+    );
+  }
   await conversion.execute();
   if (!output.target.buffer) throw new Error('Conversion finished without an output buffer');
 

@@ -1,23 +1,12 @@
+import { COORDINATES, DECIMAL_PAIR, ISO_6709, NMEA_SENTENCE, SINGLE_COORDINATE } from './coordinates';
+
 // Text is matched as Latin-1, so a string index is a byte offset. "Longtitude" is DJI's spelling.
 const NAME = String.raw`gps(?!version)|latitude|longt?itude|(?<!subject|schema|al|re)location|coordinates`;
 const NAME_PATTERN = new RegExp(String.raw`${NAME}|\b(?:geo(?:tag)?|lat|lon|lng|xyz)\b`, 'i');
 
-const ISO_6709 = String.raw`[+-]\d{2,6}\.\d{2,15}[+-]\d{3,7}\.\d{2,15}`;
-const DECIMAL_DEGREES = String.raw`\d{1,3}\.\d{4,15}`;
-const DEGREES_AND_MINUTES = String.raw`\d{1,3} ?(?:\xC2?\xB0|deg) ?\d[\d.'" ]{0,24}[NSEW]`;
-const RATIONAL_DEGREES = String.raw`\d{1,3}/1,? ?\d{1,10}/\d`;
-const NAMED_COORDINATE = `(?:${NAME})[^]{0,16}?(?:${DECIMAL_DEGREES}|${RATIONAL_DEGREES})`;
-const NMEA_SENTENCE = String.raw`\$G[PNL](?:RMC|GGA),\d{6}`;
-
-const COORDINATES_PATTERN = new RegExp(
-  [
-    ISO_6709,
-    `${DECIMAL_DEGREES}[\xC2\xB0NS ,;/]{1,8}[EW+-]?${DECIMAL_DEGREES}`,
-    DEGREES_AND_MINUTES,
-    String.raw`\b(?:lat|long?|lng)(?:itude)?\W{1,4}${DECIMAL_DEGREES}`,
-  ].join('|'),
-  'gi',
-);
+// A name that a word follows is prose, as in "Location take 1.0001", where one number is no coordinate.
+const NAMED_COORDINATE = `(?:${NAME})(?:(?! [a-z])[^]{0,16}?${SINGLE_COORDINATE}|[^]{0,16}?${DECIMAL_PAIR})`;
+const COORDINATES_PATTERN = new RegExp(COORDINATES, 'gi');
 
 const XML_NAME = String.raw`[\w:.-]{0,40}?(?:${NAME})[\w.-]{0,40}`;
 const XML_PROPERTY_PATTERN = new RegExp(
@@ -27,6 +16,9 @@ const XML_PROPERTY_PATTERN = new RegExp(
   ].join('|'),
   'gi',
 );
+
+// The lookahead ends the scan at the next opening tag, so unclosed tags take linear time.
+const XMP_CAPTION_PATTERN = /<(dc:title|dc:description|exif:UserComment)>(?:(?!<\1>)[^]){1,8000}?<\/\1>/g;
 
 function eraseMatches(bytes: Buffer, pattern: RegExp): void {
   for (const { index, 0: text } of bytes.toString('latin1').matchAll(pattern)) {
@@ -47,9 +39,12 @@ export function eraseCoordinates(metadata: Buffer): void {
   eraseMatches(metadata, COORDINATES_PATTERN);
 }
 
-/** Replaces the location properties of XMP and iXML with spaces, which leaves the XML well-formed. */
+/** Replaces location properties of XMP and iXML, and coordinates in captions, with spaces. The XML stays well-formed. */
 export function eraseXmlLocation(bytes: Buffer): void {
   eraseMatches(bytes, XML_PROPERTY_PATTERN);
+  for (const { index, 0: caption } of bytes.toString('latin1').matchAll(XMP_CAPTION_PATTERN)) {
+    eraseCoordinates(bytes.subarray(index, index + caption.length));
+  }
 }
 
 /** Searches a whole file, so it uses only the patterns that its pixels or sound cannot match by chance. */
