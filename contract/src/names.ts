@@ -1,6 +1,6 @@
 // Rules for names that reach strangers without their consent, teenagers among them.
 import Joi from 'joi';
-import { hasContactDetails } from './contactDetails';
+import { buildContactDetailsRule } from './contactDetails';
 import { buildTextSchema } from './schemas';
 import { normalizeTypedText } from './text';
 import { reportInvalid } from './validation';
@@ -51,9 +51,7 @@ export function buildPublicNameSchema(
       if (STACKED_MARKS.test(normalizeTypedText(name))) {
         return reportInvalid(helpers, `${label} has too many marks on one letter.`);
       }
-      if (hasContactDetails(name)) {
-        return reportInvalid(helpers, `${label} can't include a phone number, an e-mail address or a link.`);
-      }
       return name;
-    });
+    })
+    .custom(buildContactDetailsRule(label));
 }

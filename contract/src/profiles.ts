@@ -1,4 +1,6 @@
+import { remove as replaceConfusables } from 'confusables';
 import Joi from 'joi';
+import { buildContactDetailsRule } from './contactDetails';
 import { calculateAge, plainDateSchema, type PlainDate, type Timestamp } from './dates';
 import { disciplineListSchema, type Discipline } from './disciplines';
 import { hashtagListSchema } from './hashtags';
@@ -59,7 +61,14 @@ export interface ProfileChanges extends Partial<Omit<NewUser, 'dob'>> {
 const RESERVED_HANDLE =
   /^(?:crewfolk.*|support|supportteam|help|helpdesk|admin|administrator|moderator|staff|official|security|safety|system|root|deleted|deleteduser)$/;
 
-const RESERVED_NAME = /crewfolk|^(?:support|deleteduser)$/i;
+const RESERVED_NAME = /crew[fꜰ][o0][li1]k|^(?:supp[o0]rt|de[li1]eteduser)$/i;
+
+/** Ignores separators, accents and digits, and reads homoglyphs, such as Cyrillic "С", as Latin letters. */
+function isReservedName(name: string): boolean {
+  return [/\P{L}/gu, /[^\p{L}01]/gu].some((ignoredCharacters) =>
+    RESERVED_NAME.test(replaceConfusables(normalizeTypedText(name).replace(ignoredCharacters, ''))),
+  );
+}
 
 const handleSchema = Joi.string()
   .label('Handle')
@@ -82,10 +91,8 @@ const dobSchema = plainDateSchema.label('Date of birth').custom((dob: PlainDate,
 });
 
 export const displayNameSchema = buildPublicNameSchema('Name', { maxLength: 60 }).custom(
-  (name: string, helpers) => {
-    const isReserved = RESERVED_NAME.test(normalizeTypedText(name).replace(/\P{L}/gu, ''));
-    return isReserved ? reportInvalid(helpers, 'That name is reserved. Use your own.') : name;
-  },
+  (name: string, helpers) =>
+    isReservedName(name) ? reportInvalid(helpers, 'That name is reserved. Use your own.') : name,
 );
 /** A handle as it stands in a link, where anything invalid leads to nobody. */
 export const linkedHandleFields = {
@@ -93,6 +100,8 @@ export const linkedHandleFields = {
 };
 
 export const citySchema = buildNullableTextSchema('City', { maxLength: 80 });
+/** A profile's city reaches strangers beside the name, for example on a request. */
+const profileCitySchema = citySchema.prefs({ abortEarly: true }).custom(buildContactDetailsRule('City'));
 
 export const profileRoutes = {
   checkHandle: defineSessionRoute<{ handle: string }, { available: boolean }>(
@@ -113,7 +122,7 @@ export const profileRoutes = {
     handle: handleSchema.required(),
     dob: dobSchema.required(),
     disciplines: disciplineListSchema.required(),
-    city: citySchema,
+    city: profileCitySchema,
     instagramHandle: instagramHandleSchema,
     hashtags: hashtagListSchema,
   }),
@@ -122,7 +131,7 @@ export const profileRoutes = {
     displayName: displayNameSchema,
     handle: handleSchema,
     disciplines: disciplineListSchema,
-    city: citySchema,
+    city: profileCitySchema,
     instagramHandle: instagramHandleSchema,
     bio: buildTextSchema('Bio', { minLength: 0, maxLength: MAX_BIO_LENGTH, isMultiline: true }),
     hashtags: hashtagListSchema,

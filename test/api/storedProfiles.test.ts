@@ -12,6 +12,7 @@ const RELEASED_MIGRATION_COUNT = 15;
 const STORED_NAMES = [
   ['kabir', 'WhatsApp me on 9876543210', 'kabir'],
   ['wa9876543210', 'wa.me/9876543210', 'Member'],
+  ['arjun', 'Arjun.KM', 'Arjun.KM'],
   ['blank', '\u2800\u2800', 'blank'],
   ['asha', 'Asha \u200B \u200B Rao\u202E', 'Asha Rao'],
   ['tia', 'Tia 👩\u200D🎤', 'Tia 👩\u200D🎤'],
@@ -77,6 +78,16 @@ test("the upgrade's job reduces a minor's stored neighbourhood to its city", asy
   await server.queryRows(`UPDATE users SET city = 'Andheri West' WHERE id = $1`, [minor.id]);
   await server.queryRows(`SELECT graphile_worker.add_job('repair_profiles')`);
   await expect.poll(() => minor.call(profileRoutes.getMe)).toMatchObject({ city: 'Mumbai' });
+});
+
+test("the upgrade's job clears a city that holds a phone number, and sends its text to the owner", async () => {
+  const user = await server.createUser();
+  await server.queryRows(`UPDATE users SET city = 'WhatsApp 9876543210' WHERE id = $1`, [user.id]);
+  await server.queryRows(`SELECT graphile_worker.add_job('repair_profiles')`);
+  await expect.poll(() => user.call(profileRoutes.getMe)).toMatchObject({ city: null });
+  expect(await listMessages(user, (await user.call(supportRoutes.openThread)).id)).toMatchObject([
+    { senderId: null, body: expect.stringContaining('WhatsApp 9876543210') },
+  ]);
 });
 
 test('correcting a date of birth to under 18 reduces the neighbourhood to its city', async () => {

@@ -15,6 +15,19 @@ test.each([
   'Shoot 12-03-2027',
   'Shoot 2027-03-12, 10:30-12:30',
   'Class of 2026-2027',
+  'Arjun.KM',
+  'Vishnu.PS',
+  'Sreejith.MK',
+  'Anjali.VG',
+  'ARUN.TV',
+  'Lights.Camera.Action',
+  'Shoot 12 Jan 2027, 10-12pm',
+  'March 12th, 2027 10am-12pm',
+  'Shoot 14/02/27 10.30',
+  'Shoot 14.02.27 10.30-12.30',
+  'Batch 2024-25 / 2025-26',
+  'Reels 1080 × 1920',
+  'Edit 3840x2160 60fps',
   'Vol. 2',
   'DJ @ Night',
   'श्रीकृष्ण सिंह',
@@ -73,8 +86,22 @@ test.each([
   'example dot com',
   'example[.]com',
   'a_b@x.com',
+  'Arjun@Example.KM',
+  'Example.Com',
+  'www.Example.KM',
+  'Example.KM/arjun',
+  '06.12.24.56.78',
+  '9876 x 5432 10',
+  '12 Jan 2027 9876543210',
 ])('%j holds contact details', (name) => {
   expect(getError(name)).toMatch(/phone number/);
+});
+
+test.each([
+  ['12 Jan 2027, call 98765 43210 now', '98765 43210'],
+  ['Visit example.com now', 'example.com'],
+])('the error for %j quotes %j', (name, details) => {
+  expect(getError(name)).toContain(`“${details}”`);
 });
 
 test('a phone number is rejected with any separators', () => {

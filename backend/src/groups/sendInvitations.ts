@@ -1,4 +1,4 @@
-import { hasContactDetails } from '@crewfolk/contract/contactDetails';
+import { findContactDetails } from '@crewfolk/contract/contactDetails';
 import { ApiError } from '@crewfolk/contract/errors';
 import {
   canInvite,
@@ -81,11 +81,12 @@ async function insertInvitations(
 
 /** A stored name can predate the rule that `groupRoutes` applies. */
 function assertNameIsShareable(name: string): void {
-  if (!hasContactDetails(name)) return;
+  const details = findContactDetails(name);
+  if (!details) return;
   throw new ApiError(
     409,
     'name_not_allowed',
-    "This group's name includes a phone number, an e-mail address or a link. The owner must rename it before anyone is invited.",
+    `“${details}” in this group's name looks like a phone number, an e-mail address or a link. The owner must rename it before anyone is invited.`,
   );
 }
 
