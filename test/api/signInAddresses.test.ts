@@ -1,4 +1,6 @@
 import { profileRoutes } from '@crewfolk/contract/profiles';
+import { getCountries, getExampleNumber } from 'libphonenumber-js/mobile';
+import exampleNumbers from 'libphonenumber-js/mobile/examples';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { setUpServer } from '../support/testServer';
 
@@ -74,6 +76,8 @@ describe('change_sign_in_address', () => {
   test.each([
     [' New@Example.test\n', 'new@example.test'],
     ['\u202A+91\u00A098765-43210\u202C', '+919876543210'],
+    ['+91 098765 43212', '+919876543212'],
+    ['+44 (0)7400 123456', '+447400123456'],
   ])('given %j, lets %s sign in', async (typedAddress, address) => {
     await changeAddress(typedAddress);
     expect(await getUserId(address)).toBe(user.id);
@@ -100,10 +104,28 @@ describe('change_sign_in_address', () => {
     await expect(changeAddress('taken+1@example.test')).rejects.toThrow(/already signs in/);
   });
 
-  test.each(['9876543210', 'new@example', 'New <new@example.test>', '', null])(
-    'rejects %j',
-    async (address) => {
-      await expect(changeAddress(address)).rejects.toThrow(/new_address must be/);
-    },
-  );
+  test("stores each country's example mobile number as sign-in would", async () => {
+    const examples = getCountries().map((country) => getExampleNumber(country, exampleNumbers));
+    for (const phone of examples.filter((example) => example.isValid())) {
+      await changeAddress(phone.formatInternational());
+      expect(await server.queryRows('SELECT address FROM accounts')).toEqual([{ address: phone.number }]);
+    }
+  });
+
+  test.each([
+    '+91 98765 4321',
+    '+91 98765 432100',
+    '+91 098765 4321',
+    '+91 20 2612 3456',
+    '+999 9876543210',
+    'a..b@example.test',
+    '(new@example.test)',
+    '9876543210',
+    'new@example',
+    'New <new@example.test>',
+    '',
+    null,
+  ])('rejects %j', async (address) => {
+    await expect(changeAddress(address)).rejects.toThrow(/new_address must be/);
+  });
 });
