@@ -1,11 +1,11 @@
 import { callApi } from '@/api/client';
-import { signOut, startSession } from '@/queries/session/session';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
 import { ListRow } from '@/components/ListRow';
-import { runAction } from '@/store/toastStore';
+import { signOut, startSession } from '@/queries/session/session';
 import { useSessionStore } from '@/store/sessionStore';
+import { runAction } from '@/store/toastStore';
 import { useColors } from '@/theme/colors';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/layout';
 import { QueryClient, useQuery } from '@tanstack/react-query';

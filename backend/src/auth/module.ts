@@ -1,9 +1,9 @@
 import { authRoutes } from '@crewfolk/contract/auth';
 import { executeSql } from '../core/database';
-import type { Topic } from '../core/topics';
 import type { Module } from '../core/module';
 import { getSessionRoom } from '../core/rooms';
 import { implementRoute } from '../core/routes';
+import type { Topic } from '../core/topics';
 import { loadAddress } from '../profiles/users';
 import { formatAddress, parseRecipient } from './addresses';
 import { redeemCode } from './redeemCode';

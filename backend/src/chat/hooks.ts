@@ -1,6 +1,6 @@
 import { queryRows, type Transaction } from '../core/database';
-import { publishEvent } from '../core/topics';
 import type { Hooks, UserPair } from '../core/hooks';
+import { publishEvent } from '../core/topics';
 import { participantDeletedTopic, threadChangedTopic } from './topics';
 import { recountUnreadMessages } from './unread';
 

@@ -1,7 +1,7 @@
 import type { Message } from '@crewfolk/contract/chat';
 import { queryRows } from '../core/database';
-import type { Topic } from '../core/topics';
 import { getUserRoom, isUserConnected } from '../core/rooms';
+import type { Topic } from '../core/topics';
 import { buildMessageColumns, signAttachment, VISIBLE_MESSAGES } from './columns';
 
 const RECIPIENTS_QUERY = `SELECT p.user_id AS "recipientId", ${buildMessageColumns('p.user_id')}

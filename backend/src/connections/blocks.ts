@@ -2,8 +2,8 @@ import { DELETED_USER_NAME, type PersonSummary } from '@crewfolk/contract/people
 import type { IdInput, Page, PageInput } from '@crewfolk/contract/route';
 import type { UserContext } from '../core/context';
 import { executeSql, queryRows, runTransaction } from '../core/database';
-import { publishEvent } from '../core/topics';
 import { buildPage, decodeCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
+import { publishEvent } from '../core/topics';
 import { PERSON_SUMMARY_COLUMNS } from '../people/columns';
 import { findRelationship } from '../people/relationship';
 import { lockPair } from '../people/visibility';

@@ -2,9 +2,9 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Relationship } from '@crewfolk/contract/people';
 import type { UserContext } from '../core/context';
 import { runTransaction, type Transaction } from '../core/database';
-import { publishEvent, type Topic } from '../core/topics';
 import type { UserPair } from '../core/hooks';
 import { getUserRoom, isUserConnected } from '../core/rooms';
+import { publishEvent, type Topic } from '../core/topics';
 import { findRelationship, loadRelationship } from '../people/relationship';
 import { lockVisiblePair } from '../people/visibility';
 

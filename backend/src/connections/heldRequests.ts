@@ -7,9 +7,9 @@ import {
   type Queryable,
   type Transaction,
 } from '../core/database';
-import { publishEvent } from '../core/topics';
 import type { RequestParties } from '../core/hooks';
 import { enqueueJob, type Job } from '../core/jobs';
+import { publishEvent } from '../core/topics';
 import { createNotification, type NotificationKey } from '../notifications/notifications';
 import { findRelationship } from '../people/relationship';
 import { lockUsers } from '../people/visibility';

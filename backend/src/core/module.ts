@@ -1,10 +1,10 @@
 import type { AppContext } from './context';
-import type { Topic } from './topics';
 import type { Hooks } from './hooks';
 import type { Job } from './jobs';
 import type { GaugeMetric } from './metrics';
 import type { RouteHandler } from './routes';
 import type { CommandHandler } from './sockets';
+import type { Topic } from './topics';
 
 /** Everything that one area contributes to the server. */
 export interface Module {

@@ -1,10 +1,10 @@
 import pg from 'pg';
 import type { AppContext } from './context';
 import { buildClientConfig } from './database';
-import { createEventDispatcher, type Topic } from './topics';
 import { HEARTBEAT_INTERVAL_MS, HEARTBEAT_TIMEOUT_MS, sendHeartbeat } from './heartbeat';
 import { resynchronizeSockets } from './sockets';
 import { repeatUntilAborted, superviseTask } from './supervisor';
+import { createEventDispatcher, type Topic } from './topics';
 
 /** Listens for published events on a dedicated connection. Returns a function that stops listening. */
 export function startEventListener(

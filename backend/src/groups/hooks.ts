@@ -1,6 +1,6 @@
 import { queryRows, type Transaction } from '../core/database';
-import { publishEvent } from '../core/topics';
 import type { Hooks } from '../core/hooks';
+import { publishEvent } from '../core/topics';
 import { loadGroup } from './access';
 import { deleteInvitations, notifyInvitees } from './invitationRecords';
 import { replaceOwner } from './ownership';

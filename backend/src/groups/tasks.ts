@@ -3,8 +3,8 @@ import type { NewTask, Task, TaskChanges, TaskFields, TaskInput } from '@crewfol
 import type { UserContext } from '../core/context';
 import { executeSql, queryRow, type Transaction } from '../core/database';
 import { createNotFoundError } from '../core/errors';
-import { publishEvent } from '../core/topics';
 import { insertRecordOnce } from '../core/idempotency';
+import { publishEvent } from '../core/topics';
 import { changeGroup } from './access';
 import { hideTaskNotification, notifyAssignee } from './notifications';
 import { isActiveMember, isVisibleMember } from './queries';

@@ -1,8 +1,8 @@
 import type { ServerEvents } from '@crewfolk/contract/socket';
 import type { AppContext } from '../core/context';
 import { queryRows } from '../core/database';
-import type { Topic } from '../core/topics';
 import { getUserRoom } from '../core/rooms';
+import type { Topic } from '../core/topics';
 import { buildNotBlockedSql } from '../people/visibility';
 import { INVITATION_IS_OPEN } from './columns';
 

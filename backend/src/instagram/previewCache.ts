@@ -2,8 +2,8 @@ import { getHandleSyntaxError } from '@crewfolk/contract/instagram/handleSyntax'
 import { locateMentions } from '@crewfolk/contract/mentions';
 import { buildBatchDeleteSql } from '../core/batchDelete';
 import { executeInBatches, executeSql, queryRows, type Queryable, type Transaction } from '../core/database';
-import type { Topic } from '../core/topics';
 import { getUserRoom } from '../core/rooms';
+import type { Topic } from '../core/topics';
 import type { FetchedPost } from './fetcher';
 
 const MAX_MENTION_COUNT = 30;

@@ -1,8 +1,8 @@
 import type { NotificationType } from '@crewfolk/contract/notifications';
 import type { UserContext } from '../core/context';
 import { executeSql, runTransaction, type Transaction } from '../core/database';
-import { publishEvent } from '../core/topics';
 import type { UserPair } from '../core/hooks';
+import { publishEvent } from '../core/topics';
 import { notificationsChangedTopic } from './topics';
 
 /** A user has at most one notification per key. */

@@ -1,5 +1,5 @@
-import type { Topic } from '../core/topics';
 import { getUserRoom, isUserConnected } from '../core/rooms';
+import type { Topic } from '../core/topics';
 import { findNotification } from './queries';
 
 export const notificationCreatedTopic: Topic<{ userId: string; notificationId: string }> = {

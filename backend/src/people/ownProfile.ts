@@ -1,7 +1,7 @@
 import type { UserContext } from '../core/context';
 import { runTransaction, type Transaction } from '../core/database';
-import { publishEvent, type Topic } from '../core/topics';
 import { getUserRoom } from '../core/rooms';
+import { publishEvent, type Topic } from '../core/topics';
 import { lockUsers } from './visibility';
 
 export const profileChangedTopic: Topic<{ userId: string }> = {

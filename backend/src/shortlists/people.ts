@@ -9,9 +9,9 @@ import {
 import { relationshipTopic } from '../connections/changes';
 import type { UserContext } from '../core/context';
 import { executeSql, queryRows, runTransaction, type Transaction } from '../core/database';
-import { publishEvent } from '../core/topics';
 import type { UserPair } from '../core/hooks';
 import { buildPage, decodeSectionCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
+import { publishEvent } from '../core/topics';
 import { INVITE_STATE } from '../groups/columns';
 import { RELATIONSHIP_JSON } from '../people/relationship';
 import { lockVisiblePair } from '../people/visibility';

@@ -14,9 +14,9 @@ import {
   type Transaction,
 } from '../core/database';
 import { createNotFoundError } from '../core/errors';
-import { publishEvent } from '../core/topics';
 import { insertRecordOnce } from '../core/idempotency';
 import { buildPage, decodeCursor, PAGE_QUERY_LIMIT, type CursorRow } from '../core/pagination';
+import { publishEvent } from '../core/topics';
 import { lockUsers } from '../people/visibility';
 import { buildCardSamplesQuery, convertToCardSample, type CardSampleRow } from '../samples/cardSamples';
 
