@@ -52,6 +52,8 @@ function mergePermissions(appManifest, libraryManifests) {
   return [...new Set(permissions)];
 }
 
+process.env.API_URL = 'https://api.example.com';
+
 for (const hasFirebase of [false, true]) {
   describe(`native projects ${hasFirebase ? 'with' : 'without'} Firebase`, () => {
     const root = mkdtempSync(join(tmpdir(), 'crewfolk-prebuild-'));
@@ -75,8 +77,20 @@ for (const hasFirebase of [false, true]) {
       assert.deepEqual(infoPlist.UIBackgroundModes ?? [], []);
     });
 
-    test('iOS has no entitlement', () => {
-      assert.deepEqual(Object.keys(readPlist(join(root, 'ios/Crewfolk/Crewfolk.entitlements'))), []);
+    test('iOS has the entitlements for shares and profile links only', () => {
+      assert.deepEqual(
+        { ...readPlist(join(root, 'ios/Crewfolk/Crewfolk.entitlements')) },
+        {
+          'com.apple.developer.associated-domains': ['applinks:api.example.com'],
+          'com.apple.security.application-groups': ['group.app.crewfolk'],
+        },
+      );
+    });
+
+    test('Android takes shared text and profile links', () => {
+      const text = readText('android/app/src/main/AndroidManifest.xml');
+      assert.match(text, /action\.SEND"[^]*android:mimeType="text\/plain"/);
+      assert.match(text, /android:host="api\.example\.com" android:pathPrefix="\/@"/);
     });
 
     test('iOS keeps App Transport Security on', () => {

@@ -1,3 +1,4 @@
+import Joi from 'joi';
 import type { Timestamp } from './dates';
 import type { Enquiry } from './marketplace';
 import type { PersonCard, PersonSummary, RelatedPerson, Relationship } from './people';
@@ -23,6 +24,8 @@ export interface NewConnectionRequest extends IdInput {
   q?: string;
   /** Makes the request an enquiry about this listing of the recipient. `note` then belongs to the enquiry. */
   listingId?: string;
+  /** The title that the enquirer read. If it has changed, the enquiry is refused. */
+  listingTitle?: string;
 }
 
 export interface RequestResult extends Relationship {
@@ -63,6 +66,7 @@ export const connectionRoutes = {
     note: noteSchema,
     q: searchTextSchema,
     listingId: idSchema.empty(null),
+    listingTitle: Joi.string().max(1000),
   }),
   accept: defineRoute<IdInput, Relationship>('post', '/users/:id/connection/accept', idFields),
   decline: defineRoute<IdInput, Relationship>('post', '/users/:id/connection/decline', idFields),

@@ -45,6 +45,8 @@ export interface PublicProfile extends PersonSummary {
 }
 
 export interface PersonCard extends PublicProfile, RelatedPerson {
+  /** Another member lists the same Instagram handle, and neither has confirmed it. */
+  isInstagramDisputed: boolean;
   /** The specific craft, such as "Cinematographer", where the profile shows one. */
   craft: { label: string; plural: string } | null;
   /** The first three work samples. */

@@ -17,6 +17,8 @@ export interface Shortlist {
   personCount: number;
   acceptedCount: number;
   askedCount: number;
+  /** Those to whom a request can be sent now. */
+  askableCount: number;
   /** The first sample of up to three of its people. */
   samples: CardSample[];
   /** The group that was started from it, while the owner is a member. */

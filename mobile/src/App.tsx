@@ -43,8 +43,8 @@ function App(): ReactNode {
                 <ErrorBoundary>
                   <DialogHost>
                     <SessionGate />
-                    <ToastHost />
                   </DialogHost>
+                  <ToastHost />
                 </ErrorBoundary>
               </View>
             </CurrentUserContext>

@@ -96,6 +96,11 @@ describe('a handle that two members list', () => {
     expect((await searchHandle()).message).toMatch('none has confirmed it');
   });
 
+  test('is marked on a card that another search finds', async () => {
+    const { items } = await owner.call(searchRoutes.searchPeople, { q: `@${impostor.handle}` });
+    expect(items).toMatchObject([{ isInstagramDisputed: true }]);
+  });
+
   test('finds only the member who confirms it', async () => {
     await confirmHandle(server, owner, instagramHandle);
     await expect
@@ -141,6 +146,15 @@ describe('Support', () => {
     ]);
 
   test('confirms a handle by its line', async () => {
+    await confirmInSql(line);
+    expect((await getMe(owner)).isInstagramConfirmed).toBe(true);
+  });
+
+  test('accepts a line that a newer one has replaced', async () => {
+    await server.queryRows('UPDATE instagram_challenges SET expires_at = now() WHERE user_id = $1', [
+      owner.id,
+    ]);
+    await owner.call(instagramRoutes.startConfirmation);
     await confirmInSql(line);
     expect((await getMe(owner)).isInstagramConfirmed).toBe(true);
   });

@@ -117,6 +117,19 @@ describe('asking several people', () => {
     expect(await minor.listAll(connectionRoutes.listReceived)).toMatchObject([{ note: null }]);
   });
 
+  test('does not accept a request from one of them', async () => {
+    await person.call(connectionRoutes.request, { id: owner.id });
+    expect(await askPeople([person])).toMatchObject([{ refused: 'request_received' }]);
+  });
+
+  test('counts only those who can be asked', async () => {
+    await (await createSavedUser()).call(connectionRoutes.request, { id: owner.id });
+    await owner.call(connectionRoutes.request, { id: person.id });
+    await person.call(connectionRoutes.decline, { id: owner.id });
+    await createSavedUser();
+    expect(await owner.call(shortlistRoutes.get, { id })).toMatchObject({ personCount: 3, askableCount: 1 });
+  });
+
   test('gives the reason for a refusal, and goes on', async () => {
     await owner.call(connectionRoutes.request, { id: person.id });
     await person.call(connectionRoutes.decline, { id: owner.id });

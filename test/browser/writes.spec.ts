@@ -1,12 +1,13 @@
 import { connectionRoutes } from '@crewfolk/contract/connections';
+import { eventRoutes } from '@crewfolk/contract/events';
 import { groupRoutes } from '@crewfolk/contract/groups';
 import { ideaRoutes } from '@crewfolk/contract/ideas';
 import { listingRoutes } from '@crewfolk/contract/marketplace';
 import { profileRoutes } from '@crewfolk/contract/profiles';
 import { sampleRoutes } from '@crewfolk/contract/samples';
 import { taskRoutes } from '@crewfolk/contract/tasks';
-import { createListing, listTitles } from '../support/catalog';
-import { createGroup } from '../support/groups';
+import { createEvent, createListing, listTitles } from '../support/catalog';
+import { createGroup, inviteUsers } from '../support/groups';
 import { getButton, getTextbox, getVisibleText, pressButtons, selectTab } from './support/actions';
 import { checkScreen } from './support/checkScreen';
 import { createUser, expect, test } from './support/fixtures';
@@ -205,4 +206,67 @@ test('Save scrolls to an error that is off screen', async ({ openApp }) => {
   await page.getByText('What are you posting?').scrollIntoViewIfNeeded();
   await getButton(page, 'Save').click();
   await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
+test('an invitation that is accepted with a lost response opens its group', async ({ openApp }) => {
+  const owner = await createUser();
+  const group = await createGroup(owner);
+  await inviteUsers(owner, group, [user]);
+  const page = await openApp(user, `/groups/${group.id}/invitation`);
+  await dropNextResponse(page, 'POST', '/accept');
+  await getButton(page, 'Accept').click();
+  await expect(page.getByRole('tab', { name: 'Ideas' })).toBeVisible();
+});
+
+test('links that are refused after Done are reported', async ({ openApp }) => {
+  const page = await openApp(user, '/me/instagram');
+  const request = await holdNextRequest(page, 'POST', '/samples/instagram');
+  await getTextbox(page, 'Instagram links').fill('https://www.instagram.com/stories/rhea/1/');
+  await getButton(page, 'Done').click();
+  await expect(getTextbox(page, 'Instagram links')).toHaveCount(0);
+  request.forward();
+  await expect(page.getByRole('status')).toContainText('That link is a story');
+});
+
+test('an edit that is undone after a lost response is sent too', async ({ openApp }) => {
+  const { id } = await createGroup(user);
+  await user.call(taskRoutes.create, { id, title: 'Book studio' });
+  const page = await openApp(user, `/groups/${id}`);
+  await selectTab(page, 'Tasks');
+  await page.getByText('Book studio').click();
+  await getTextbox(page, 'Title').fill('Cancel studio');
+  await dropNextResponse(page, 'PATCH', '');
+  await getButton(page, 'Save').click();
+  await getVisibleText(page, UNREACHABLE).waitFor();
+  await getTextbox(page, 'Title').fill('Book studio');
+  await getButton(page, 'Save').click();
+  await expect.poll(() => listTitles(user, taskRoutes.list, { id })).toEqual(['Book studio']);
+});
+
+test('an edit form follows a change made elsewhere', async ({ openApp }) => {
+  const event = await createEvent(user);
+  const page = await openApp(user, `/events/${event.id}`);
+  await getButton(page, 'Edit').waitFor();
+  await user.call(eventRoutes.update, { ...event, venue: 'The Loft' });
+  await getButton(page, 'Edit').click();
+  await expect(getTextbox(page, 'Venue')).toHaveValue('The Loft');
+});
+
+test('a confirmation stays open when its write fails', async ({ openApp }) => {
+  const page = await openApp(user, `/events/${(await createEvent(user)).id}`);
+  await pressButtons(page, ['More options', 'Cancel event']);
+  await page.context().setOffline(true);
+  await getButton(page, 'Cancel event').click();
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+});
+
+test('an enquiry is refused if the title changed while it was typed', async ({ openApp }) => {
+  const poster = await createUser();
+  const listing = await createListing(poster);
+  const page = await openApp(user, `/listings/${listing.id}/chat`);
+  const request = await holdNextRequest(page, 'POST', '/connection/request');
+  await getButton(page, 'Send enquiry').click();
+  await poster.call(listingRoutes.update, { ...listing, title: 'A different gig' });
+  request.forward();
+  await expect(page.getByRole('alert')).toContainText('This listing has just changed');
 });

@@ -8,6 +8,7 @@ test.each([
   ['Ask @Zoya.Drapes.', ['zoya.drapes']],
   ['https://example.com/@mitali', ['https://example.com/@mitali']],
   ['zoya@example.com', []],
+  ['Call is @7.30pm, ok.so bring final.mov and edit.zip', []],
   ['javascript:alert(1) file:///etc/hosts', []],
 ])('%s links to %j', (text, targets) => {
   expect(locateTextLinks(text).map((link) => link.url ?? link.handle)).toEqual(targets);

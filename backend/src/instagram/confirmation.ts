@@ -71,7 +71,8 @@ export async function startConfirmation(
   await executeSql(
     db,
     `INSERT INTO instagram_challenges AS c (user_id, instagram_handle, line) VALUES ($1, $2, $3)
-     ON CONFLICT (user_id) DO UPDATE SET instagram_handle = $2, line = $3, expires_at = DEFAULT, post_url = NULL, failure = NULL
+     ON CONFLICT (user_id) DO UPDATE SET instagram_handle = $2, line = $3, expires_at = DEFAULT, post_url = NULL, failure = NULL,
+       earlier_lines = CASE WHEN c.instagram_handle = $2 THEN (c.line || c.earlier_lines)[:7] ELSE '{}' END
      WHERE c.instagram_handle <> $2 OR c.expires_at <= now()`,
     [viewerId, instagramHandle, `Crewfolk: ${user.handle} ${code}`],
   );

@@ -2,12 +2,14 @@
 import { ApiError } from '@crewfolk/contract/errors';
 import { executeSql, queryRow, type Transaction } from '../core/database';
 import { hideNotifications } from '../notifications/notifications';
+import { buildNotBlockedSql } from '../people/visibility';
 
 const MAX_NOTIFIED_CLAIMANT_COUNT = 20;
 
-/** SQL condition: another active member lists the Instagram handle of the `users` row `u`. */
+/** SQL condition: a member whom the viewer `$1` can see lists the Instagram handle of the `users` row `u` too. */
 export const INSTAGRAM_IS_DISPUTED = `EXISTS (
-  SELECT FROM users other WHERE other.instagram_handle = u.instagram_handle AND other.id <> u.id AND other.is_active)`;
+  SELECT FROM users other WHERE other.instagram_handle = u.instagram_handle AND other.id <> u.id AND other.is_active
+    AND (u.id = $1 OR ${buildNotBlockedSql('$1', 'other.id')}) OFFSET 0)`;
 
 async function assertHandleIsClaimable(tx: Transaction, userId: string, handle: string): Promise<void> {
   await executeSql(tx, 'SELECT lock_instagram_handle($1)', [handle]);

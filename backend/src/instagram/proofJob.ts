@@ -24,6 +24,8 @@ export const PROOF_FAILURE_MESSAGES = {
   gone: 'That post is private or deleted. Use a public post, or put the line in your bio and ask Support to check.',
   refused:
     "Instagram didn't let us read that post. Try again later, or put the line in your bio and ask Support to check.",
+  paused:
+    "We can't check posts at the moment. Try again later, or put the line in your bio and ask Support to check.",
   other_author: 'That post is from another account. Paste one that you posted yourself.',
   no_line: "That post's caption doesn't have your line. Add it, save the post and try again.",
 };
@@ -32,20 +34,21 @@ export type ProofFailure = keyof typeof PROOF_FAILURE_MESSAGES;
 
 const foldText = (text: string): string => collapseWhitespace(normalizeTypedText(text)).toLowerCase();
 
-function findProofFailure({ instagramHandle, line }: Proof, page: PageResult): ProofFailure | null {
+function findProofFailure({ instagramHandle, line }: Proof, page: PageResult | null): ProofFailure | null {
+  if (!page) return 'paused';
   if (page.type !== 'post') return page.type === 'gone' ? 'gone' : 'refused';
   if (page.authorHandle !== instagramHandle) return page.authorHandle ? 'other_author' : 'refused';
   return foldText(page.fullCaption).includes(foldText(line)) ? null : 'no_line';
 }
 
+/** Returns `null` while fetching is off or paused. */
 async function fetchProofPage(
   context: AppContext,
   link: SampleLink,
   queueName: string,
   signal: AbortSignal,
-): Promise<PageResult> {
-  if (!context.config.isInstagramFetchEnabled || (await getRemainingPauseMs(context.db)) > 0)
-    return { type: 'failed' };
+): Promise<PageResult | null> {
+  if (!context.config.isInstagramFetchEnabled || (await getRemainingPauseMs(context.db)) > 0) return null;
   const { result } = await fetchPacedPage(context, link, queueName, signal);
   return result.type === 'resolved' ? fetchProofPage(context, result.link, queueName, signal) : result;
 }

@@ -1,5 +1,6 @@
 // An enquiry's life cycle follows its connection request. Every function here runs under the pair's lock.
 import { randomUUID } from 'node:crypto';
+import { ApiError } from '@crewfolk/contract/errors';
 import { secondsInDay, secondsInWeek } from 'date-fns/constants';
 import { insertMessage } from '../chat/messages';
 import { getRequestNotificationKey, isRequestHeld } from '../connections/heldRequests';
@@ -88,7 +89,7 @@ async function deliverWithoutMessageAlert(tx: Transaction, delivery: Delivery): 
 export async function createEnquiry(
   { config, viewerId }: UserContext,
   tx: Transaction,
-  { posterId, listingId, note }: EnquiryContent & { posterId: string },
+  { posterId, listingId, listingTitle, note }: EnquiryContent & { posterId: string; listingTitle?: string },
 ): Promise<void> {
   const listing = await lockListing(tx, viewerId, listingId);
   if (listing.posterId !== posterId) throw createNotFoundError('listing');
@@ -96,6 +97,12 @@ export async function createEnquiry(
   // A repeat changes nothing, unless the connection that carried the first enquiry has ended.
   if (listing.ownEnquiry && (listing.ownEnquiry.isWaiting || threadId)) return;
   assertListingOpen(listing);
+  if (listingTitle && listingTitle !== listing.title)
+    throw new ApiError(
+      409,
+      'listing_changed',
+      'This listing has just changed. Read it again before you send.',
+    );
   const limit = threadId ? CONNECTION_ENQUIRY_LIMIT : STRANGER_ENQUIRY_LIMIT;
   await enforceRateLimitInTransaction({ tx, config }, limit, `${viewerId}:${posterId}`);
 

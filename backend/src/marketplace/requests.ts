@@ -48,10 +48,10 @@ export async function listSentRequestsWithEnquiries(
 
 export function sendRequestOrEnquiry(
   context: UserContext,
-  { listingId, ...request }: NewConnectionRequest,
+  { listingId, listingTitle, ...request }: NewConnectionRequest,
 ): Promise<RequestResult> {
   if (!listingId) return requestConnection(context, request);
   // The note belongs to the enquiry, so it reaches the chat once, with the listing.
-  const enquiry = { posterId: request.id, listingId, note: request.note ?? null };
+  const enquiry = { posterId: request.id, listingId, listingTitle, note: request.note ?? null };
   return requestConnection(context, { id: request.id }, (tx) => createEnquiry(context, tx, enquiry));
 }

@@ -67,7 +67,9 @@ export async function loadSearchStart(context: RequestContext): Promise<SearchSt
   ]);
 
   const nearbyPeople = rankedPeople.filter(({ step }) => !step.heading);
-  const people = (nearbyPeople.length > 0 ? nearbyPeople : rankedPeople).map(({ card }) => card);
+  const people = (nearbyPeople.length > 0 ? nearbyPeople : rankedPeople)
+    .map(({ card }) => card)
+    .sort((first, second) => Math.sign(second.sampleCount) - Math.sign(first.sampleCount));
   return {
     items: people,
     nearbyCity: (nearbyPeople.length > 0 && homeCity?.name) || null,

@@ -5,6 +5,7 @@ import { requestConnection } from '../connections/requests';
 import type { UserContext } from '../core/context';
 import { queryRows } from '../core/database';
 import { createNotFoundError } from '../core/errors';
+import { loadRelationship } from '../people/relationship';
 import { loadShortlist } from './shortlists';
 
 /** Sends each an ordinary request, so one refusal stops no other. */
@@ -24,6 +25,9 @@ export async function sendShortlistRequests(
   for (const userId of new Set(userIds)) {
     try {
       if (!people.some((person) => person.id === userId)) throw createNotFoundError('profile');
+      // A request to someone who has asked would accept theirs.
+      if ((await loadRelationship(db, viewerId, userId)).connection === 'received')
+        throw new ApiError(409, 'request_received', 'They have asked you. Accept or decline their request.');
       outcomes.push({ userId, relationship: await requestConnection(context, { id: userId, note }) });
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;

@@ -39,9 +39,12 @@ const SHORTLIST_COLUMNS = `l.id, l.name, counts.*, ARRAY(${buildCardSamplesQuery
 
 const OWN_SHORTLISTS = `shortlists l CROSS JOIN LATERAL (
   SELECT count(*) AS "personCount", count(*) FILTER (WHERE status = 'accepted') AS "acceptedCount",
-    count(*) FILTER (WHERE status = 'pending' AND requester_id = $1) AS "askedCount"
+    count(*) FILTER (WHERE status = 'pending' AND requester_id = $1) AS "askedCount",
+    count(*) FILTER (WHERE (status IS NULL OR is_held AND requester_id <> $1) AND NOT EXISTS (
+      SELECT FROM connections WHERE addressee_id = entry.user_id AND requester_id = $1 AND can_request_at > now() OFFSET 0
+    )) AS "askableCount"
   FROM shortlist_people entry LEFT JOIN LATERAL (
-    SELECT status, requester_id FROM connections WHERE status IN ('pending', 'accepted')
+    SELECT status, requester_id, is_held FROM connections WHERE status IN ('pending', 'accepted')
       AND least(requester_id, addressee_id) = least($1, entry.user_id)
       AND greatest(requester_id, addressee_id) = greatest($1, entry.user_id) OFFSET 0) connection ON true
   WHERE entry.shortlist_id = l.id AND (SELECT is_active FROM users WHERE id = entry.user_id)) counts

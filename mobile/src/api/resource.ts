@@ -107,12 +107,12 @@ export class Resource {
     },
   ): (input: Input, clientId: string) => Promise<Output> {
     const createRecord = this.defineMutation(route, definition);
-    const firstInputs = new Map<string, string>();
+    const sentInputs = new Map<string, Set<string>>();
     return async (input, clientId) => {
-      const firstInput = firstInputs.get(clientId) ?? JSON.stringify(input);
-      firstInputs.set(clientId, firstInput);
+      const inputs = (sentInputs.get(clientId) ?? new Set<string>()).add(JSON.stringify(input));
+      sentInputs.set(clientId, inputs);
       const record = await createRecord({ ...input, clientId });
-      return firstInput === JSON.stringify(input) ? record : updateRecord(record, input);
+      return inputs.size === 1 ? record : updateRecord(record, input);
     };
   }
 

@@ -27,7 +27,7 @@ export function ImageEditor({ noun, uploadScope, hasImage, onSave, children }: P
       message: 'You can add another at any time.',
       confirmLabel: 'Remove',
       isDestructive: true,
-      onConfirm: () => runAction(() => onSave(null)),
+      saveChange: () => onSave(null),
     });
   }
 

@@ -14,11 +14,12 @@ interface Props extends Pick<
 
 /** Fills its parent. Until the image has loaded it shows `thumbHash`, or the parent shows through. */
 export function RemoteImage({ url, thumbHash, contentFit = 'cover', ...imageProps }: Props): ReactNode {
+  const uri = resolveServerUrl(url);
   // A signed URL's query string changes while its content does not.
-  const [cacheKey] = url.split('?');
+  const [cacheKey] = uri.split('?');
   return (
     <Image
-      source={{ uri: resolveServerUrl(url), cacheKey }}
+      source={{ uri, cacheKey }}
       recyclingKey={cacheKey}
       placeholder={thumbHash ? { thumbhash: thumbHash } : null}
       contentFit={contentFit}

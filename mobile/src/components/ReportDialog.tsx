@@ -47,7 +47,7 @@ function acknowledgeReport(author: PersonSummary | null): void {
     confirmLabel: 'Block',
     cancelLabel: 'Not now',
     isDestructive: true,
-    onConfirm: () => blockWithUndo(author),
+    saveChange: () => blockWithUndo(author),
   });
 }
 

@@ -1,11 +1,14 @@
 import { getErrorMessage } from '@/lib/errors';
 import { reportUnexpectedError } from '@/services/errorReports';
 import { showToast } from '@/store/toastStore';
-import { useEffect, useRef, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useRef, useState } from 'react';
 
 export interface WriteOptions<Input, Output> {
-  /** Skipped once the calling component has unmounted, so a late response cannot close or open anything. */
+  /** Skipped once the user has left, so a late response cannot close or open anything. */
   onSuccess?: (output: Output, input: Input) => void;
+  /** Replaces `onSuccess` once the user has left. */
+  onLateSuccess?: (output: Output, input: Input) => void;
   /** By default a failure is shown as a toast. */
   onError?: (error: unknown, input: Input) => void;
   /** Replaces `onError` once the calling component has unmounted. */
@@ -28,11 +31,13 @@ export function useWrite<Input, Output>(
   sendInput: (input: Input) => Promise<Output>,
   {
     onSuccess,
+    onLateSuccess,
     onError = showErrorMessage,
     onLateError = showErrorMessage,
   }: WriteOptions<NoInfer<Input>, NoInfer<Output>> = {},
 ): Write<Input> {
   const [pendingCalls, setPendingCalls] = useState<{ input: Input }[]>([]);
+  const navigation = use(NavigationContext);
   const isMountedRef = useRef(false);
   useEffect(() => {
     isMountedRef.current = true;
@@ -44,7 +49,9 @@ export function useWrite<Input, Output>(
     setPendingCalls((calls) => [...calls, call]);
     try {
       const output = await sendInput(input);
-      if (isMountedRef.current) onSuccess?.(output, input);
+      // The write's own socket event can remove its component from a screen that is still in view.
+      const isUserPresent = isMountedRef.current || navigation?.isFocused();
+      (isUserPresent ? onSuccess : onLateSuccess)?.(output, input);
     } catch (error) {
       reportUnexpectedError(error);
       (isMountedRef.current ? onError : onLateError)(error, input);

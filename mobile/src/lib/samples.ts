@@ -34,9 +34,9 @@ export function convertToTile(sample: WorkSample): CardSample {
   };
 }
 
-/** An Instagram link that has neither a preview picture nor a cover, and is not about to get one. */
+/** An Instagram link that has neither a preview picture nor a cover. */
 export function isPlainLink({ preview, imageUrl }: WorkSample): boolean {
-  return preview !== null && preview.status !== 'pending' && !imageUrl;
+  return preview !== null && !imageUrl;
 }
 
 /** Names who posted it, which may be a client and not the sample's owner. */

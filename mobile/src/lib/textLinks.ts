@@ -4,14 +4,20 @@ import { find } from 'linkifyjs';
 
 export type TextLink = TextRange & ({ url: string } | { handle: string });
 
+// "final.mov" and "ok.so" are valid hosts too, so a bare host needs a common ending.
+const EVIDENT_ADDRESS = /\/|^www\.|\.(?:com|org|net|io|co\.\w\w)$/i;
+const TIME_OF_DAY = /^[\d.]+(?:[ap]m)?$/;
+
 /** Finds the web addresses and @handles in `text`, in order and without overlaps. */
 export function locateTextLinks(text: string): TextLink[] {
   const addresses = find(text, { defaultProtocol: 'https' });
   const urls = addresses
-    .filter(({ href }) => /^https?:\/\//i.test(href))
+    .filter(({ href, value }) => /^https?:\/\//i.test(href) && EVIDENT_ADDRESS.test(value))
     .map(({ start, end, href }) => ({ start, end, url: href }));
-  const mentions = locateMentions(text).filter((mention) =>
-    addresses.every(({ start, end }) => mention.end <= start || mention.start >= end),
+  const mentions = locateMentions(text).filter(
+    (mention) =>
+      !TIME_OF_DAY.test(mention.handle) &&
+      addresses.every(({ start, end }) => mention.end <= start || mention.start >= end),
   );
   return [...urls, ...mentions].sort((first, second) => first.start - second.start);
 }

@@ -60,7 +60,12 @@ export const updateCredit = enquiries.defineMutation(creditRoutes.update);
 
 export async function sendEnquiry(listing: ListingDetail, note: string | null): Promise<void> {
   await changeRelationship(listing.poster, {}, () =>
-    sendWrite(connectionRoutes.request, { id: listing.posterId, listingId: listing.id, note }),
+    sendWrite(connectionRoutes.request, {
+      id: listing.posterId,
+      listingId: listing.id,
+      listingTitle: listing.title,
+      note,
+    }),
   );
   const isWaiting = getRelationship(listing.poster).connection !== 'connected';
   cacheListing({ ...listing, ownEnquiry: { isWaiting, note } });

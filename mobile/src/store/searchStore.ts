@@ -21,6 +21,7 @@ interface SearchState {
 }
 
 const DEBOUNCE_DELAY_MS = 120;
+const LINK_DEBOUNCE_DELAY_MS = 1500;
 const MAX_RECENT_QUERY_COUNT = 6;
 const INITIAL_STATE: SearchState = {
   text: '',
@@ -54,9 +55,12 @@ function shortenPostLink(text: string): string {
 }
 
 export function typeSearchText(text: string): void {
+  // Each state of a link that is edited by hand would otherwise start a fetch from Instagram.
+  const isEditedLink =
+    Math.abs(text.length - useSearchStore.getState().text.length) === 1 && findPostLinks(text).length > 0;
   useSearchStore.setState({ text: shortenPostLink(text), crewText: null });
   clearTimeout(debounceTimer);
-  debounceTimer = setTimeout(applySearchText, DEBOUNCE_DELAY_MS);
+  debounceTimer = setTimeout(applySearchText, isEditedLink ? LINK_DEBOUNCE_DELAY_MS : DEBOUNCE_DELAY_MS);
 }
 
 /** Searches at once, without adding to the recent searches. */

@@ -1,4 +1,5 @@
 // What a search says besides its results.
+import { rejectLink } from '@crewfolk/contract/instagram/posts';
 import type { PersonResult, SearchNotice } from '@crewfolk/contract/search';
 import { listLinkedHandles, listNamedHandles } from '../plan/references';
 import type { ReferenceLookup } from '../referenceLookup';
@@ -28,20 +29,23 @@ export function describeMissingCity({ nearMe, places }: ParsedQuery): Partial<Se
   };
 }
 
-function describeUnavailablePost({ post }: ParsedQuery): Partial<SearchNotice> {
+function describeUnavailablePost({ post, handles }: ParsedQuery): Partial<SearchNotice> {
   if (post?.status !== 'unavailable') return {};
   const cause =
     post.failure === 'gone'
       ? 'That post is private or deleted.'
       : "We can't see who made that post right now.";
-  return { message: `${cause} Paste its caption or an @handle to find the people in it.` };
+  return {
+    message:
+      handles.length > 0 ? cause : `${cause} Paste its caption or an @handle to find the people in it.`,
+  };
 }
 
 function describeDisputedHandles(query: ParsedQuery, people: PersonResult[]): Partial<SearchNotice>[] {
-  const countClaimants = (handle: string): number =>
-    new Set(people.filter(({ instagramHandle }) => instagramHandle === handle).map(({ id }) => id)).size;
   return [...new Set([...listLinkedHandles(query), ...listNamedHandles(query), query.text.toLowerCase()])]
-    .filter((handle) => countClaimants(handle) > 1)
+    .filter((handle) =>
+      people.some((person) => person.instagramHandle === handle && person.isInstagramDisputed),
+    )
     .map((handle) => ({ message: `Several members list @${handle}, and none has confirmed it.` }));
 }
 
@@ -69,8 +73,9 @@ function describeUnlistedHandles(
 /** Advice for a query without results, where "try fewer words" would be wrong. */
 function describeEmptyResult({ links, post, hashtags, words }: ParsedQuery): Partial<SearchNotice> {
   if (post) return {};
-  if (links.length > 0)
-    return { message: "That link doesn't lead to anyone here. Paste a profile, post or reel link." };
+  const [link] = links;
+  if (link && link.type !== 'post' && link.type !== 'share' && link.type !== 'profile')
+    return { message: rejectLink(link.type, '').message };
   const hasOnlyStopWords = hashtags.length === 0 && words.length > 0 && words.every(isStopWord);
   return hasOnlyStopWords ? { message: 'Who do you need? Add a craft, a city, a name or a #hashtag.' } : {};
 }

@@ -2,6 +2,7 @@
 import type { PersonCard, PublicProfile } from '@crewfolk/contract/people';
 import type { CardSample, SampleKind, SampleThumbnail, SampleType } from '@crewfolk/contract/samples';
 import type { UserContext } from '../../core/context';
+import { INSTAGRAM_IS_DISPUTED } from '../../instagram/handleClaims';
 import { refreshStalePreviews } from '../../instagram/previewQueue';
 import { CARD_PROFILE_COLUMNS } from '../../people/columns';
 import { buildCardSamplesQuery, convertToCardSample, type CardSampleRow } from '../../samples/cardSamples';
@@ -9,6 +10,7 @@ import { findCraft, isKindOf, type Craft } from '../lexicon/crafts';
 
 export interface CardRow extends PublicProfile {
   craftIds: string[];
+  isInstagramDisputed: boolean;
   samples: CardSampleRow[];
   sampleCount: number;
 }
@@ -18,6 +20,7 @@ export type Card<Row> = Omit<Row, 'craftIds' | 'samples'> &
 
 /** Selects the `CardRow` of the `users` row `u`. */
 export const CARD_COLUMNS = `${CARD_PROFILE_COLUMNS}, u.craft_ids AS "craftIds",
+  ${INSTAGRAM_IS_DISPUTED} AS "isInstagramDisputed",
   ARRAY(${buildCardSamplesQuery('SELECT * FROM work_samples WHERE user_id = u.id ORDER BY position LIMIT 3')}) AS samples,
   (SELECT count(*) FROM work_samples WHERE user_id = u.id) AS "sampleCount"`;
 

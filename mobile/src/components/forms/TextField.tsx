@@ -31,6 +31,7 @@ export function FormTextField({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
+    formState: { isSubmitting },
   } = useController<Record<string, string | null>>({ name });
   const text = value ?? '';
   return (
@@ -38,7 +39,8 @@ export function FormTextField({
       {...fieldProps}
       ref={ref}
       value={text}
-      onChangeText={onChange}
+      // A save closes the form, and would drop what is typed meanwhile. `editable` would also take the focus away.
+      onChangeText={(newText) => isSubmitting || onChange(newText)}
       onBlur={onBlur}
       error={fieldState.error?.message ?? error}
       hint={characterLimit ? `${countCharacters(text)} of ${characterLimit}` : hint}

@@ -1,4 +1,5 @@
 import { announceMessage } from '@/hooks/useAnnouncement';
+import { useDialogStore } from '@/store/dialogStore';
 import { hidePersistentToast, hideToast, useToastStore, type Toast } from '@/store/toastStore';
 import { useColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
@@ -43,7 +44,9 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): Rea
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const { toast, persistentToasts, topRequestCount } = useToastStore();
-  const [persistentToast] = persistentToasts;
+  const isDialogOpen = useDialogStore(({ dialog }) => dialog !== null);
+  // A toast's action could replace a dialog that holds typed text, so such a toast waits.
+  const persistentToast = isDialogOpen ? undefined : persistentToasts[0];
 
   useEffect(() => {
     if (!toast) return;
@@ -52,7 +55,7 @@ export function ToastHost(): ReactNode {
   }, [toast]);
 
   if (!toast && !persistentToast) return null;
-  const isAtTop = topRequestCount > 0;
+  const isAtTop = topRequestCount > 0 || isDialogOpen;
   return (
     <KeyboardStickyView
       enabled={!isAtTop}
@@ -62,7 +65,7 @@ export function ToastHost(): ReactNode {
         isAtTop ? { top: insets.top + EDGE_OFFSET } : { bottom: insets.bottom + EDGE_OFFSET },
       ]}
     >
-      {toast && <ToastView toast={toast} onHide={hideToast} />}
+      {toast && !(isDialogOpen && toast.actions.length > 0) && <ToastView toast={toast} onHide={hideToast} />}
       {persistentToast && <ToastView toast={persistentToast} onHide={hidePersistentToast} />}
     </KeyboardStickyView>
   );

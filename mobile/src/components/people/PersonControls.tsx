@@ -1,19 +1,20 @@
 import { useRelationship } from '@/queries/connections/relationships';
 import { savePerson } from '@/queries/shortlists';
+import { openDialog } from '@/store/dialogStore';
 import { runAction, showToast } from '@/store/toastStore';
 import { SPACING } from '@/theme/layout';
 import type { RelatedPerson } from '@crewfolk/contract/people';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../IconButton';
-import { showShortlistChooser } from '../shortlists/ShortlistChooser';
+import { ShortlistChooser } from '../shortlists/ShortlistChooser';
 import { PersonMenuButton } from './PersonMenuButton';
 
 function saveWithToast(person: RelatedPerson): void {
   runAction(async () => {
     const shortlistName = await savePerson(person);
     showToast(`Saved to ${shortlistName}`, [
-      { label: 'Change', onPress: () => showShortlistChooser(person) },
+      { label: 'Change', onPress: () => openDialog(<ShortlistChooser person={person} isMove />) },
     ]);
   });
 }
@@ -32,7 +33,7 @@ export function SaveButton({
       variant={variant}
       icon="bookmark"
       label={`Saved: ${person.displayName}`}
-      onPress={() => showShortlistChooser(person)}
+      onPress={() => openDialog(<ShortlistChooser person={person} />)}
     />
   ) : (
     <IconButton

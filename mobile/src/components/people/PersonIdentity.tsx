@@ -6,11 +6,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
+import { IconText } from '../IconText';
 import { InstagramHandle } from '../instagram/InstagramHandle';
 import { Touchable } from '../Touchable';
 import { HighlightedText } from './HighlightedText';
 
-export type IdentifiedPerson = Omit<PublicProfile, 'followerCount'> & Partial<Pick<PersonCard, 'craft'>>;
+export type IdentifiedPerson = Omit<PublicProfile, 'followerCount'> &
+  Partial<Pick<PersonCard, 'craft' | 'isInstagramDisputed'>>;
 
 interface Props {
   person: IdentifiedPerson;
@@ -92,6 +94,13 @@ export function PersonIdentity({
       </Touchable>
       <View style={styles.controls}>{children}</View>
       {isDetailsBelow && <View style={styles.fullWidth}>{detailsText}</View>}
+      {person.isInstagramDisputed && (
+        <View style={styles.fullWidth}>
+          <IconText icon="alert-circle-outline" color="warning">
+            Another member lists this Instagram too. Neither has confirmed it.
+          </IconText>
+        </View>
+      )}
     </View>
   );
 }

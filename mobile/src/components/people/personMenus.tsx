@@ -41,7 +41,7 @@ export function confirmBlock(person: PersonSummary): void {
       "You won't find each other or be able to message. Any connection, request or follow ends, and bookings at each other's events are cancelled. They aren't told about the block. You can unblock them in Settings.",
     confirmLabel: 'Block',
     isDestructive: true,
-    onConfirm: () => blockWithUndo(person),
+    saveChange: () => blockWithUndo(person),
   });
 }
 
@@ -51,7 +51,7 @@ function confirmEndConnection(person: RelatedPerson): void {
     message: "Your chat becomes read-only. They aren't told.",
     confirmLabel: 'End connection',
     isDestructive: true,
-    onConfirm: () => runAction(() => updateConnection(person, 'end')),
+    saveChange: () => updateConnection(person, 'end'),
   });
 }
 
@@ -61,7 +61,7 @@ function confirmRemoveFollower(person: RelatedPerson): void {
     message: "They aren't told, and they can follow you again.",
     confirmLabel: 'Remove',
     isDestructive: true,
-    onConfirm: () => runAction(() => removeFollower(person)),
+    saveChange: () => removeFollower(person),
   });
 }
 

@@ -53,7 +53,7 @@ export function SampleStrip({ person, onOpenSample }: Props): ReactNode {
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', alignSelf: 'stretch', marginHorizontal: -2 },
   cell: { width: '33.33%', paddingHorizontal: 2 },
-  tile: { aspectRatio: 1.08 },
+  tile: { aspectRatio: 1.15 },
   count: {
     position: 'absolute',
     right: 6,

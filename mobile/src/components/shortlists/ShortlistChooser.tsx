@@ -14,27 +14,45 @@ import { Dialog } from '../overlays/Dialog';
 import { QueryView } from '../QueryView';
 import { ShortlistNameDialog } from './ShortlistNameDialog';
 
-function ChoiceRow({ shortlist, userId }: { shortlist: ShortlistChoice; userId: string }): ReactNode {
-  const { id, name, hasPerson } = shortlist;
-  const { startWrite, pendingInput } = useWrite<boolean, unknown>((isSaved) =>
-    (isSaved ? addToShortlist : removeFromShortlist)({ id, userId }),
-  );
-  const isChecked = pendingInput ?? hasPerson;
-  return <CheckRow title={name} isChecked={isChecked} onPress={() => startWrite(!isChecked)} />;
+interface Props {
+  person: PersonSummary;
+  /** Ticking a shortlist takes the person off the others. */
+  isMove?: boolean;
 }
 
-function ShortlistChooser({ person }: { person: PersonSummary }): ReactNode {
-  const query = useShortlists({ userId: person.id });
+function ChoiceRow({
+  shortlist,
+  onChange,
+}: {
+  shortlist: ShortlistChoice;
+  onChange: (isSaved: boolean) => Promise<void>;
+}): ReactNode {
+  const { startWrite, pendingInput } = useWrite(onChange);
+  const isChecked = pendingInput ?? shortlist.hasPerson;
+  return <CheckRow title={shortlist.name} isChecked={isChecked} onPress={() => startWrite(!isChecked)} />;
+}
+
+export function ShortlistChooser(props: Props): ReactNode {
+  const { person, isMove } = props;
+  const userId = person.id;
+  const query = useShortlists({ userId });
   useAllPages(query);
 
-  async function addPerson({ id }: Shortlist): Promise<void> {
-    showShortlistChooser(person);
-    await addToShortlist({ id, userId: person.id });
+  async function setSaved(id: string, isSaved: boolean): Promise<void> {
+    if (!isSaved) return removeFromShortlist({ id, userId });
+    await addToShortlist({ id, userId });
+    const otherShortlists = query.data?.items.filter((other) => other.hasPerson && other.id !== id) ?? [];
+    if (isMove) for (const other of otherShortlists) await removeFromShortlist({ id: other.id, userId });
   }
 
-  const nameDialog = <ShortlistNameDialog onSaved={(shortlist) => runAction(() => addPerson(shortlist))} />;
+  function handleCreation({ id }: Shortlist): void {
+    openDialog(<ShortlistChooser {...props} />);
+    runAction(() => setSaved(id, true));
+  }
+
+  const nameDialog = <ShortlistNameDialog onSaved={handleCreation} />;
   return (
-    <Dialog title={`Save ${getFirstName(person)} to`}>
+    <Dialog title={`${isMove ? 'Move' : 'Save'} ${getFirstName(person)} to`}>
       <IconText icon="lock-closed-outline" color="secondary">
         Only you see your shortlists.
       </IconText>
@@ -43,7 +61,13 @@ function ShortlistChooser({ person }: { person: PersonSummary }): ReactNode {
         {({ items }) =>
           [...items]
             .sort((first, second) => first.name.localeCompare(second.name))
-            .map((shortlist) => <ChoiceRow key={shortlist.id} shortlist={shortlist} userId={person.id} />)
+            .map((shortlist) => (
+              <ChoiceRow
+                key={shortlist.id}
+                shortlist={shortlist}
+                onChange={(isSaved) => setSaved(shortlist.id, isSaved)}
+              />
+            ))
         }
       </QueryView>
       <ButtonRow
@@ -54,8 +78,4 @@ function ShortlistChooser({ person }: { person: PersonSummary }): ReactNode {
       />
     </Dialog>
   );
-}
-
-export function showShortlistChooser(person: PersonSummary): void {
-  openDialog(<ShortlistChooser person={person} />);
 }

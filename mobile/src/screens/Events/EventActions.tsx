@@ -7,7 +7,6 @@ import { showReportDialog } from '@/components/ReportDialog';
 import { useWrite } from '@/hooks/useWrite';
 import { navigationRef } from '@/navigation/actions';
 import { bookSeat, cancelBooking, cancelEvent } from '@/queries/events';
-import { runAction } from '@/store/toastStore';
 import type { HostedEvent } from '@crewfolk/contract/events';
 import { formatCount } from '@crewfolk/contract/text';
 import type { ReactNode } from 'react';
@@ -31,7 +30,7 @@ export function EventMenuButton({ event, isHost }: Props & { isHost: boolean }):
       confirmLabel: 'Cancel event',
       cancelLabel: 'Keep event',
       isDestructive: true,
-      onConfirm: () => runAction(() => cancelEvent({ id })),
+      saveChange: () => cancelEvent({ id }),
     });
   }
   const item: MenuItem = isHost

@@ -30,7 +30,7 @@ function confirmIdeaDeletion(idea: Idea): void {
     message: 'It is deleted for everyone in the group.',
     confirmLabel: 'Delete',
     isDestructive: true,
-    onConfirm: () => runAction(() => deleteIdea(getIdeaInput(idea))),
+    saveChange: () => deleteIdea(getIdeaInput(idea)),
   });
 }
 

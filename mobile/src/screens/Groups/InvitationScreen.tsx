@@ -6,11 +6,13 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useOwnScreen } from '@/hooks/useOwnScreen';
+import { isAccessError } from '@/lib/errors';
 import type { ScreenProps } from '@/navigation/types';
+import { useGroup } from '@/queries/groups/groups';
 import { useInvitation } from '@/queries/groups/invitations';
 import { SPACING } from '@/theme/layout';
 import { formatCount } from '@crewfolk/contract/text';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GroupCover } from './GroupCover';
 import { InvitationButtons } from './InvitationButtons';
@@ -19,6 +21,16 @@ import { MemberRow } from './MemberRow';
 export function InvitationScreen({ route }: ScreenProps<'GroupInvitation'>): ReactNode {
   const { groupId } = route.params;
   const { closeScreen, replaceScreen } = useOwnScreen();
+  const invitation = useInvitation({ id: groupId });
+
+  // The user may have joined on another device, or by an accept whose response was lost.
+  const isGone = isAccessError(invitation.error);
+  const isMember = useGroup({ id: groupId }, { enabled: isGone }).isSuccess && isGone;
+  const openJoinedGroup = useEffectEvent(() => replaceScreen('Group', { groupId }));
+  useEffect(() => {
+    if (isMember) openJoinedGroup();
+  }, [isMember]);
+
   const buttons = (
     <InvitationButtons
       groupId={groupId}
@@ -29,7 +41,7 @@ export function InvitationScreen({ route }: ScreenProps<'GroupInvitation'>): Rea
 
   return (
     <Screen header={<ScreenHeader title="Invitation" />}>
-      <QueryView query={useInvitation({ id: groupId })}>
+      <QueryView query={invitation}>
         {(invitation) => (
           <ScrollContent footer={buttons}>
             <View style={styles.summary}>

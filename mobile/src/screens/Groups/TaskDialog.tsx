@@ -1,12 +1,14 @@
+import { AlertCard } from '@/components/Alert';
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { DateField } from '@/components/forms/DateField';
 import { FormTextField } from '@/components/forms/TextField';
-import { showConfirmation } from '@/components/overlays/ConfirmDialog';
 import { FormDialog } from '@/components/overlays/FormDialog';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useWrite } from '@/hooks/useWrite';
 import { createTask, deleteTask, updateTask } from '@/queries/groups/tasks';
 import { closeDialog } from '@/store/dialogStore';
-import { runAction } from '@/store/toastStore';
 import type { GroupDetails } from '@crewfolk/contract/groups';
 import {
   MAX_TASK_TITLE_LENGTH,
@@ -16,7 +18,7 @@ import {
   type Task,
   type TaskFields,
 } from '@crewfolk/contract/tasks';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { AssigneeField } from './AssigneeField';
 import { ChoiceField } from './ChoiceField';
 
@@ -27,22 +29,44 @@ interface Props {
 }
 
 const EMPTY_FIELDS: TaskFields = { title: '', assigneeId: null, dueDate: null, status: 'todo' };
+const DELETION_WARNING = 'Delete this task for everyone in the group?';
 const STATUS_OPTIONS = TASK_STATUSES.map((status) => ({ value: status, label: TASK_STATUS_LABELS[status] }));
 
-/** Sends only the edited fields, so that another member's change to the rest is kept. */
-function saveTaskChanges(task: Task, fields: TaskFields): Promise<Task> {
-  const changes = Object.entries(fields).filter(([name, value]) => value !== task[name as keyof TaskFields]);
-  return updateTask({ ...Object.fromEntries(changes), id: task.groupId, taskId: task.id });
-}
+/** It confirms in place, because a second dialog would replace the form and its edits. */
+function DeleteTaskButton({ task }: { task: Task }): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { startWrite, isPending } = useWrite(deleteTask, { onSuccess: closeDialog });
+  if (!isConfirming)
+    return (
+      <Button
+        variant="danger"
+        icon="trash-outline"
+        label="Delete task"
+        onPress={() => setIsConfirming(true)}
+      />
+    );
 
-function confirmTaskDeletion(task: Task): void {
-  showConfirmation({
-    title: 'Delete this task?',
-    message: `"${task.title}" is deleted for everyone in the group.`,
-    confirmLabel: 'Delete',
-    isDestructive: true,
-    onConfirm: () => runAction(() => deleteTask({ id: task.groupId, taskId: task.id })),
-  });
+  return (
+    <AlertCard message={DELETION_WARNING}>
+      <AppText>{DELETION_WARNING}</AppText>
+      <ButtonRow
+        buttons={[
+          {
+            variant: 'outline',
+            label: 'Keep it',
+            isDisabled: isPending,
+            onPress: () => setIsConfirming(false),
+          },
+          {
+            variant: 'danger',
+            label: 'Delete',
+            isLoading: isPending,
+            onPress: () => startWrite({ id: task.groupId, taskId: task.id }),
+          },
+        ]}
+      />
+    </AlertCard>
+  );
 }
 
 export function TaskDialog({ group, task }: Props): ReactNode {
@@ -51,8 +75,9 @@ export function TaskDialog({ group, task }: Props): ReactNode {
     schema: taskRoutes.create.schema,
     defaultValues: { id: group.id, title, assigneeId, dueDate, status },
     subject: 'Your task',
-    onSubmit: ({ id, ...fields }, clientId) =>
-      task ? saveTaskChanges(task, fields) : createTask({ id, ...fields }, clientId),
+    // An edit sends only its changes, so that another member's change to the rest is kept.
+    onSubmit: (input, clientId, changes) =>
+      task ? updateTask({ ...changes, id: group.id, taskId: task.id }) : createTask(input, clientId),
     onSuccess: closeDialog,
   });
 
@@ -68,14 +93,7 @@ export function TaskDialog({ group, task }: Props): ReactNode {
       <ChoiceField name="status" label="Status" options={STATUS_OPTIONS} />
       <DateField name="dueDate" label="Due date" isOptional isInline />
       <AssigneeField members={group.members} savedAssignee={task?.assignee ?? null} />
-      {task && (
-        <Button
-          variant="danger"
-          icon="trash-outline"
-          label="Delete task"
-          onPress={() => confirmTaskDeletion(task)}
-        />
-      )}
+      {task && <DeleteTaskButton task={task} />}
     </FormDialog>
   );
 }

@@ -8,7 +8,7 @@ import {
   transferOwnership,
 } from '@/queries/groups/groups';
 import { cancelInvitation } from '@/queries/groups/invitations';
-import { runAction, showToast } from '@/store/toastStore';
+import { showToast } from '@/store/toastStore';
 import type { Group, GroupDetails, GroupMember } from '@crewfolk/contract/groups';
 import type { PersonSummary } from '@crewfolk/contract/people';
 import { formatCount } from '@crewfolk/contract/text';
@@ -27,7 +27,7 @@ export function confirmMemberRemoval(group: GroupDetails, member: GroupMember): 
     message: 'They lose the chat, ideas, files and tasks at once. Only the owner can invite them back.',
     confirmLabel: 'Remove',
     isDestructive: true,
-    onConfirm: () => runAction(() => removeMember({ id: group.id, userId: member.userId })),
+    saveChange: () => removeMember({ id: group.id, userId: member.userId }),
   });
 }
 
@@ -38,11 +38,9 @@ export function confirmPostDeletion(group: GroupDetails, member: GroupMember): v
       "Their messages, files and ideas in this group are deleted for everyone, including any that you can't see. This can't be undone.",
     confirmLabel: 'Delete',
     isDestructive: true,
-    onConfirm: () =>
-      runAction(() =>
-        deleteMemberPosts({ id: group.id, userId: member.userId }).then(() =>
-          showToast('Their posts are being deleted.'),
-        ),
+    saveChange: () =>
+      deleteMemberPosts({ id: group.id, userId: member.userId }).then(() =>
+        showToast('Their posts are being deleted.'),
       ),
   });
 }
@@ -54,7 +52,7 @@ export function confirmInvitationCancellation(group: Group, invitee: PersonSumma
     confirmLabel: 'Cancel invitation',
     cancelLabel: 'Keep it',
     isDestructive: true,
-    onConfirm: () => runAction(() => cancelInvitation({ id: group.id, userId: invitee.id })),
+    saveChange: () => cancelInvitation({ id: group.id, userId: invitee.id }),
   });
 }
 
@@ -63,7 +61,7 @@ export function confirmOwnershipTransfer(group: GroupDetails, member: GroupMembe
     title: `Make ${getMemberName(member.person, group.members)} the owner?`,
     message: 'They will decide who joins and what is shared. You stay as a member.',
     confirmLabel: 'Make owner',
-    onConfirm: () => runAction(() => transferOwnership({ id: group.id, userId: member.userId })),
+    saveChange: () => transferOwnership({ id: group.id, userId: member.userId }),
   });
 }
 
@@ -80,8 +78,7 @@ export function confirmLeavingGroup(group: GroupDetails, viewerId: string): void
     message: consequences.filter(Boolean).join(' '),
     confirmLabel: 'Leave',
     isDestructive: true,
-    onConfirm: () =>
-      runAction(() => leaveGroup({ id: group.id, userId: viewerId }).then(() => closeGroupScreens(group))),
+    saveChange: () => leaveGroup({ id: group.id, userId: viewerId }).then(() => closeGroupScreens(group)),
   });
 }
 
@@ -91,6 +88,6 @@ export function confirmGroupDeletion(group: Group): void {
     message: "Its chat, ideas, files and tasks are deleted for everyone. This can't be undone.",
     confirmLabel: 'Delete',
     isDestructive: true,
-    onConfirm: () => runAction(() => deleteGroup({ id: group.id }).then(() => closeGroupScreens(group))),
+    saveChange: () => deleteGroup({ id: group.id }).then(() => closeGroupScreens(group)),
   });
 }

@@ -14,16 +14,17 @@ import { goBack } from '@/navigation/actions';
 import { startConfirmation, useHandleChallenge } from '@/queries/instagram';
 import { useCurrentUser } from '@/queries/session/currentUser';
 import { instagramRoutes } from '@crewfolk/contract/instagram';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { ProofForm } from './ProofForm';
 
-function HandleForm(): ReactNode {
+function HandleForm({ onSuccess }: { onSuccess: () => void }): ReactNode {
   const { form, submitForm } = useSchemaForm({
     schema: instagramRoutes.startConfirmation.schema,
     subject: 'Your handle',
     defaultValues: { instagramHandle: useCurrentUser().instagramHandle ?? '' },
     onSubmit: startConfirmation,
+    onSuccess,
   });
   return (
     <FormProvider {...form}>
@@ -40,6 +41,7 @@ function HandleForm(): ReactNode {
 
 function Confirmation(): ReactNode {
   const { instagramHandle } = useCurrentUser();
+  const [isChangingHandle, setIsChangingHandle] = useState(false);
   const query = useHandleChallenge({});
   const { startWrite, isPending } = useWrite(startConfirmation);
   const requestLine = useEffectEvent(() => instagramHandle && startWrite({ instagramHandle }));
@@ -48,7 +50,13 @@ function Confirmation(): ReactNode {
   if (isPending) return <Skeleton />;
   return (
     <QueryView query={query}>
-      {({ challenge }) => (challenge ? <ProofForm challenge={challenge} /> : <HandleForm />)}
+      {({ challenge }) =>
+        challenge && !isChangingHandle ? (
+          <ProofForm challenge={challenge} onChangeHandle={() => setIsChangingHandle(true)} />
+        ) : (
+          <HandleForm onSuccess={() => setIsChangingHandle(false)} />
+        )
+      }
     </QueryView>
   );
 }

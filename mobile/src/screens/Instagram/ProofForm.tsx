@@ -65,7 +65,7 @@ function SupportButton({ challenge: { instagramHandle, line } }: Props): ReactNo
   );
 }
 
-export function ProofForm({ challenge }: Props): ReactNode {
+export function ProofForm({ challenge, onChangeHandle }: Props & { onChangeHandle: () => void }): ReactNode {
   const { instagramHandle, line, isChecking, failureMessage } = challenge;
   const user = useCurrentUser();
   const { form, submitForm } = useSchemaForm({
@@ -93,6 +93,14 @@ export function ProofForm({ challenge }: Props): ReactNode {
             title={`@${instagramHandle}`}
             {...describeOwnHandle(user)}
             leading={<Icon name="logo-instagram" size={24} />}
+            trailing={
+              <IconButton
+                variant="plain"
+                icon="create-outline"
+                label="Use another handle"
+                onPress={onChangeHandle}
+              />
+            }
           />
         </Card>
         <View>

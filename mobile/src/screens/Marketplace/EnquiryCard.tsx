@@ -8,7 +8,7 @@ import { getFirstName } from '@/lib/format';
 import { navigationRef } from '@/navigation/actions';
 import { useRelationship } from '@/queries/connections/relationships';
 import { agreeHire } from '@/queries/marketplace';
-import { runAction, showToast } from '@/store/toastStore';
+import { showToast } from '@/store/toastStore';
 import type { Enquiry } from '@crewfolk/contract/marketplace';
 import type { ReactNode } from 'react';
 import { RequestHeader, RequestNote } from '../Connections/RequestCard';
@@ -28,7 +28,7 @@ function confirmHire({ listing, person, creditTitle }: Enquiry): void {
     title: `Agreed with ${getFirstName(person)}?`,
     message: `The listing closes, and “${creditTitle}” becomes a credit on both your profiles. This can't be undone.`,
     confirmLabel: 'Agreed',
-    onConfirm: () => runAction(saveHire),
+    saveChange: saveHire,
   });
 }
 

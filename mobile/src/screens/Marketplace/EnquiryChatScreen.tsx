@@ -12,7 +12,6 @@ import { getFirstName } from '@/lib/format';
 import type { ScreenProps } from '@/navigation/types';
 import { updateConnection } from '@/queries/connections/actions';
 import { useListing } from '@/queries/marketplace';
-import { runAction } from '@/store/toastStore';
 import { useColors } from '@/theme/colors';
 import type { ListingDetail } from '@crewfolk/contract/marketplace';
 import type { RelatedPerson } from '@crewfolk/contract/people';
@@ -34,7 +33,7 @@ function confirmWithdrawal(poster: RelatedPerson): void {
     message: `This also withdraws every enquiry that is waiting for ${getFirstName(poster)}.`,
     confirmLabel: 'Withdraw',
     isDestructive: true,
-    onConfirm: () => runAction(() => updateConnection(poster, 'withdraw')),
+    saveChange: () => updateConnection(poster, 'withdraw'),
   });
 }
 

@@ -1,9 +1,9 @@
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FormTextField } from '@/components/forms/TextField';
+import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
 import { IconText } from '@/components/IconText';
 import { ListingSummaryCard } from '@/components/ListingSummaryCard';
 import { ScrollContent } from '@/components/ScrollContent';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { formatShortDate, getFirstName } from '@/lib/format';
 import { useRelationship } from '@/queries/connections/relationships';

@@ -7,7 +7,6 @@ import { showMenu, type MenuItem } from '@/components/overlays/MenuDialog';
 import { showReportDialog } from '@/components/ReportDialog';
 import { navigationRef } from '@/navigation/actions';
 import { closeListing } from '@/queries/marketplace';
-import { runAction } from '@/store/toastStore';
 import type { ListingDetail } from '@crewfolk/contract/marketplace';
 import type { ReactNode } from 'react';
 import { useEnquiryState } from './useEnquiryState';
@@ -22,7 +21,7 @@ function confirmClose(id: string): void {
     message: 'It leaves the marketplace and takes no new enquiries. You can post it again later.',
     confirmLabel: 'Close listing',
     isDestructive: true,
-    onConfirm: () => runAction(() => closeListing({ id })),
+    saveChange: () => closeListing({ id }),
   });
 }
 

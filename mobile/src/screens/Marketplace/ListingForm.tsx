@@ -5,9 +5,9 @@ import { Field } from '@/components/forms/Field';
 import { formatHashtags, HashtagsField } from '@/components/forms/HashtagsField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FormTextField } from '@/components/forms/TextField';
+import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
 import { ScrollContent } from '@/components/ScrollContent';
 import { ToggleRow } from '@/components/ToggleRow';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { MAX_DESCRIPTION_LENGTH } from '@crewfolk/contract/catalog';
 import {

@@ -1,4 +1,5 @@
 import { Button } from '@/components/Button';
+import { confirmDiscard } from '@/components/forms/useDiscardConfirmation';
 import { SampleTile } from '@/components/samples/SampleTile';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
@@ -16,6 +17,8 @@ import { usePastedPosts } from '../Portfolio/usePastedPosts';
 import { AvatarEditor } from '../Profile/AvatarEditor';
 import { STEP_COUNT, StepHeading } from './StepHeading';
 
+const endOnboarding = (): void => setPreferences({ isOnboardingPending: false });
+
 /** Onboarding's last step, which can be skipped. It follows the form because uploads need a profile. */
 export function FirstWorkScreen(): ReactNode {
   const user = useCurrentUser();
@@ -29,7 +32,7 @@ export function FirstWorkScreen(): ReactNode {
       variant={isEmpty ? 'outline' : 'primary'}
       label={isEmpty ? 'Skip for now' : 'Finish'}
       isLoading={posts.isSaving}
-      onPress={() => setPreferences({ isOnboardingPending: false })}
+      onPress={posts.text.trim() ? () => confirmDiscard(endOnboarding) : endOnboarding}
     />
   );
   return (

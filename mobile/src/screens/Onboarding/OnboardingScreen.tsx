@@ -12,7 +12,7 @@ import { describeSavedCity } from '@/lib/savedCity';
 import { createProfile } from '@/queries/session/onboarding';
 import { setCurrentUser, signOut } from '@/queries/session/session';
 import { setPreferences } from '@/store/preferenceStore';
-import { runAction, showToast } from '@/store/toastStore';
+import { showToast } from '@/store/toastStore';
 import { profileRoutes, type NewUser } from '@crewfolk/contract/profiles';
 import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -25,7 +25,7 @@ function confirmSignOut(): void {
     message: "You'll be signed out, and what you typed won't be saved.",
     confirmLabel: 'Sign out',
     isDestructive: true,
-    onConfirm: () => runAction(signOut),
+    saveChange: signOut,
   });
 }
 

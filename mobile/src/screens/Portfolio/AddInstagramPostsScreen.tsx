@@ -1,10 +1,10 @@
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useOwnScreen } from '@/hooks/useOwnScreen';
 import { getSampleName, isPlainLink } from '@/lib/samples';
 import { useOwnProfile } from '@/queries/profiles';

@@ -4,6 +4,7 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FormTextField } from '@/components/forms/TextField';
+import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
 import { OpenPostLink } from '@/components/instagram/OpenPostLink';
 import { uploadFromGallery } from '@/components/media/pickers';
 import { QueryView } from '@/components/QueryView';
@@ -13,7 +14,6 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
 import { Touchable } from '@/components/Touchable';
 import { UploadList } from '@/components/UploadList';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useOwnScreen } from '@/hooks/useOwnScreen';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { formatLink } from '@/lib/format';
@@ -78,8 +78,9 @@ function TitlesForm({ allSamples }: { allSamples: WorkSample[] }): ReactNode {
     <FormProvider {...form}>
       <ScrollContent footer={<SubmitButton label="Save" onPress={submitForm} />}>
         <AppText color="secondary">
-          These posts came without a picture. They still count as your work, and a title or a cover tells
-          people what they are.
+          {samples.some(({ preview }) => preview?.status === 'pending') &&
+            'Some previews are still on their way. '}
+          A post without a picture still counts as your work. A title or a cover tells people what it is.
         </AppText>
         {uncoveredSamples.length > 0 && (
           <Button

@@ -3,6 +3,7 @@ import { useWrite } from '@/hooks/useWrite';
 import { getErrorMessage } from '@/lib/errors';
 import { addInstagramPosts } from '@/queries/samples';
 import { showToast } from '@/store/toastStore';
+import { ApiError } from '@crewfolk/contract/errors';
 import { findLinks } from '@crewfolk/contract/instagram/links';
 import type { RejectedLink } from '@crewfolk/contract/instagram/posts';
 import { formatCount } from '@crewfolk/contract/text';
@@ -64,6 +65,10 @@ export function usePastedPosts(): PastedPosts {
     onError(saveError, input) {
       setError(saveError);
       restoreText(input.text);
+    },
+    onLateSuccess({ results }, input) {
+      const rejection = results.find((result) => 'refused' in result);
+      if (rejection) offerRecovery(new ApiError(422, rejection.refused, rejection.message), input.text);
     },
     onLateError: (saveError, input) => offerRecovery(saveError, input.text),
   });

@@ -36,7 +36,7 @@ export function DiscoveryPreview(): ReactNode {
     samples: samples.map(convertToTile),
     sampleCount: samples.length,
   };
-  const hints = listCardParts(card, samples.length).flatMap(({ isPresent, hint }) => (isPresent ? [] : hint));
+  const hints = listCardParts(card, samples).flatMap(({ isPresent, hint }) => (isPresent ? [] : hint));
 
   return (
     <View style={styles.section}>

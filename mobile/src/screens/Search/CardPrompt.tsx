@@ -20,7 +20,7 @@ export function CardPrompt(): ReactNode {
   const profile = useProfile({ id: user.id }, { enabled: !isDismissed }).data;
   if (isDismissed || !profile) return null;
 
-  const parts = listCardParts(user, profile.samples.length);
+  const parts = listCardParts(user, profile.samples);
   const nextPart = parts.find(({ isPresent }) => !isPresent);
   if (!nextPart) return null;
 

@@ -11,6 +11,7 @@ import type { ScrollView } from 'react-native';
 
 interface Props {
   isSearching: boolean;
+  hidesUnsetFilters: boolean;
   queryChips: QueryChip[];
 }
 
@@ -23,7 +24,7 @@ function BackToCrewChip({ crewText }: { crewText: string }): ReactNode {
 }
 
 /** The filters that are set come first, so none limits the results unseen; then the query's chips. */
-export function SearchChips({ isSearching, queryChips }: Props): ReactNode {
+export function SearchChips({ isSearching, hidesUnsetFilters, queryChips }: Props): ReactNode {
   const filters = useSearchStore((state) => state.filters);
   const crewText = useSearchStore((state) => state.crewText);
   const isPeopleTab = useSearchStore((state) => state.tab === 'people');
@@ -73,7 +74,7 @@ export function SearchChips({ isSearching, queryChips }: Props): ReactNode {
         onPress={() => setSearchText(remainingQuery)}
       />
     )),
-    ...FILTER_NAMES.filter((name) => !filters[name]).map((name) => filterChips[name]),
+    ...FILTER_NAMES.filter((name) => !filters[name] && !hidesUnsetFilters).map((name) => filterChips[name]),
   ];
   return <ChipRow ref={rowRef}>{chips}</ChipRow>;
 }

@@ -54,6 +54,7 @@ export function SearchScreen(): ReactNode {
     <Screen header={isSearching ? <View style={styles.headerGap} /> : <TabHeader title="Crewfolk" />}>
       <SearchBox isSearching={isSearching} />
       <SearchChips
+        hidesUnsetFilters={isPostLookup}
         isSearching={isSearching}
         queryChips={results[tab].isPlaceholderData ? [] : (results[tab].data?.firstPage?.chips ?? [])}
       />

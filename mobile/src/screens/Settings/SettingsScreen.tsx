@@ -13,7 +13,6 @@ import { openThread } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/types';
 import { signOut } from '@/queries/session/session';
 import { openSupportThread } from '@/queries/support';
-import { runAction } from '@/store/toastStore';
 import type { ReactNode } from 'react';
 import { version } from '../../../package.json';
 import { COMMUNITY_RULES, PRIVACY_TERMS } from '../Policies/policies';
@@ -27,7 +26,7 @@ function confirmSignOut(): void {
     message: 'Saved chats and unsent messages will be removed from this device.',
     confirmLabel: 'Sign out',
     isDestructive: true,
-    onConfirm: () => runAction(signOut),
+    saveChange: signOut,
   });
 }
 

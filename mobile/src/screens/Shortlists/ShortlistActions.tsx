@@ -10,8 +10,7 @@ import type { ReactNode } from 'react';
 
 /** The footer of a shortlist: ask those who have not been asked, and start or open its group. */
 export function ShortlistActions({ shortlist }: { shortlist: Shortlist }): ReactNode {
-  const { id, name, personCount, acceptedCount, askedCount, groupId } = shortlist;
-  const unaskedCount = personCount - acceptedCount - askedCount;
+  const { id, name, personCount, acceptedCount, askableCount, groupId } = shortlist;
   const { startWrite, isPending } = useWrite(startShortlistGroup, { onSuccess: openGroup });
 
   function confirmGroup(): void {
@@ -24,12 +23,12 @@ export function ShortlistActions({ shortlist }: { shortlist: Shortlist }): React
   }
 
   const buttons: ButtonProps[] = [];
-  if (unaskedCount > 0) {
+  if (askableCount > 0) {
     buttons.push({
       label:
-        unaskedCount < personCount
-          ? `Ask the other ${unaskedCount}`
-          : `Ask ${formatCount(unaskedCount, 'person', 'people')}`,
+        askableCount < personCount
+          ? `Ask the other ${askableCount}`
+          : `Ask ${formatCount(askableCount, 'person', 'people')}`,
       variant: groupId || acceptedCount > 0 ? 'outline' : 'primary',
       onPress: () => navigationRef.navigate('ShortlistRequests', { shortlistId: id }),
     });

@@ -6,6 +6,7 @@ import { CheckRow } from '@/components/CheckRow';
 import { EmptyState } from '@/components/EmptyState';
 import { Field } from '@/components/forms/Field';
 import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
 import { IconText } from '@/components/IconText';
 import { ListRow } from '@/components/ListRow';
 import { NoteField } from '@/components/people/NoteField';
@@ -14,10 +15,9 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useAllPages } from '@/hooks/useAllPages';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useOwnScreen } from '@/hooks/useOwnScreen';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { joinDetails } from '@/lib/format';
+import { formatShortDate, joinDetails } from '@/lib/format';
 import { toggleItem } from '@/lib/lists';
 import { goBack } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/types';
@@ -61,6 +61,24 @@ function RecipientsField({ people }: Pick<Props, 'people'>): ReactNode {
   );
 }
 
+function UnaskablePeople({ people }: Pick<Props, 'people'>): ReactNode {
+  return people.flatMap((person) => {
+    const { connection, canRequestAt } = person.relationship;
+    if (connection !== 'received' && !canRequestAt) return [];
+    const reason = canRequestAt
+      ? `You can ask again on ${formatShortDate(canRequestAt)}.`
+      : 'They have asked you. Answer on the list.';
+    return (
+      <ListRow
+        key={person.id}
+        title={person.displayName}
+        subtitle={reason}
+        leading={<Avatar person={person} size={MIN_TOUCH_SIZE} />}
+      />
+    );
+  });
+}
+
 function Refusals({ people, outcomes }: Pick<Props, 'people'> & { outcomes: RequestOutcome[] }): ReactNode {
   const refusals = outcomes.filter((outcome) => 'refused' in outcome);
   return (
@@ -86,7 +104,7 @@ function Refusals({ people, outcomes }: Pick<Props, 'people'> & { outcomes: Requ
 function RequestsForm({ shortlistId, people }: Props): ReactNode {
   // The list is fixed when the form opens, because sending changes everyone's state.
   const [candidates] = useState(() =>
-    people.filter((person) => !['sent', 'connected'].includes(getRelationship(person).connection)),
+    people.filter((person) => getRelationship(person).connection === 'none'),
   );
   const [outcomes, setOutcomes] = useState<RequestOutcome[] | null>(null);
   const { closeScreen } = useOwnScreen();
@@ -110,7 +128,7 @@ function RequestsForm({ shortlistId, people }: Props): ReactNode {
 
   if (outcomes) return <Refusals people={candidates} outcomes={outcomes} />;
   if (candidates.length === 0)
-    return <EmptyState icon="checkmark-done-outline" message="You have asked everyone on this list." />;
+    return <EmptyState icon="checkmark-done-outline" message="There is nobody left to ask on this list." />;
   return (
     <FormProvider {...form}>
       <ScrollContent
@@ -121,6 +139,7 @@ function RequestsForm({ shortlistId, people }: Props): ReactNode {
           {"Each gets a request of their own, and can't see who else you asked."}
         </IconText>
         <RecipientsField people={candidates} />
+        <UnaskablePeople people={people} />
       </ScrollContent>
     </FormProvider>
   );

@@ -2,24 +2,21 @@ import { EmptyState } from '@/components/EmptyState';
 import { RowErrorBoundary } from '@/components/ErrorBoundary';
 import { MediaView } from '@/components/media/MediaView';
 import { SampleTile } from '@/components/samples/SampleTile';
-import { Touchable } from '@/components/Touchable';
 import { getFirstName } from '@/lib/format';
-import { convertToTile, getSampleMedia, getSampleName } from '@/lib/samples';
-import { useColors } from '@/theme/colors';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/theme/layout';
+import { convertToTile, getSampleMedia } from '@/lib/samples';
+import { MAX_CONTENT_WIDTH, RADIUS } from '@/theme/layout';
 import type { Profile } from '@crewfolk/contract/profiles';
 import type { WorkSample } from '@crewfolk/contract/samples';
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SampleDetails } from './SampleDetails';
+import { SampleThumbnails } from './SampleThumbnails';
 
 interface Props {
   profile: Profile;
   initialId: string | undefined;
 }
-
-const THUMBNAIL_SIZE = 48;
 
 function SamplePage({
   sample,
@@ -37,7 +34,6 @@ function SamplePage({
 /** A pager over one person's samples, with the current one's details and a row of thumbnails. */
 export function SampleBrowser({ profile, initialId }: Props): ReactNode {
   const { samples } = profile;
-  const colors = useColors();
   const pageWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
   const [pageHeight, setPageHeight] = useState(0);
   const [isZoomed, setIsZoomed] = useState(false);
@@ -98,22 +94,10 @@ export function SampleBrowser({ profile, initialId }: Props): ReactNode {
         )}
       />
       <SampleDetails sample={sample} owner={profile} position={`${index + 1} of ${samples.length}`} />
-      <FlatList
-        horizontal
-        data={samples}
-        windowSize={3}
-        showsHorizontalScrollIndicator={false}
-        style={styles.thumbnails}
-        contentContainerStyle={styles.thumbnailRow}
-        renderItem={({ item, index: itemIndex }) => (
-          <Touchable
-            aria-label={`Sample ${itemIndex + 1}: ${getSampleName(item)}`}
-            onPress={() => pagerRef.current?.scrollToIndex({ index: itemIndex, animated: false })}
-            style={[styles.thumbnail, item === sample && { borderColor: colors.accent }]}
-          >
-            <SampleTile sample={convertToTile(item)} size={THUMBNAIL_SIZE} />
-          </Touchable>
-        )}
+      <SampleThumbnails
+        samples={samples}
+        selectedIndex={index}
+        onSelect={(newIndex) => pagerRef.current?.scrollToIndex({ index: newIndex, animated: false })}
       />
     </>
   );
@@ -128,7 +112,4 @@ const styles = StyleSheet.create({
     maxWidth: '92%',
     borderRadius: RADIUS.card,
   },
-  thumbnails: { flexGrow: 0 },
-  thumbnailRow: { gap: 2, paddingHorizontal: 12, paddingBottom: SPACING.sm },
-  thumbnail: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: SPACING.md },
 });

@@ -2,11 +2,11 @@ import { AppText } from '@/components/AppText';
 import { HeaderBar } from '@/components/HeaderBar';
 import { IconButton } from '@/components/IconButton';
 import { goBack } from '@/navigation/actions';
-import { useProfile } from '@/queries/profiles';
 import { useCardListStore } from '@/store/cardListStore';
 import type { PersonCard } from '@crewfolk/contract/people';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { usePrefetchedWork } from './usePrefetchedWork';
 
 interface Props {
   userId: string;
@@ -26,7 +26,7 @@ export function ViewerHeader({ userId, listId = '', onSelect }: Props): ReactNod
   useEffect(() => {
     if (isNearEnd) loadMore?.();
   }, [isNearEnd, loadMore]);
-  useProfile({ id: nextPerson?.id ?? userId });
+  usePrefetchedWork(nextPerson?.id ?? userId);
 
   return (
     <HeaderBar>
