@@ -65,6 +65,12 @@ describe("a viewer who has been shown the day's limit of strangers", () => {
     expect(await viewer.call(profileRoutes.getProfile, { id: other.id })).toMatchObject({ id: other.id });
   });
 
+  test("gets Search's start screen without its suggested strangers", async () => {
+    await server.createUser({ city: 'Pune' });
+    await viewer.call(profileRoutes.updateMe, { city: 'Pune' });
+    expect(await viewer.call(searchRoutes.getStart)).toMatchObject({ items: [] });
+  });
+
   test('can see the same people again', async () => {
     expect((await searchDancers(viewer)).items).toHaveLength(20);
   });

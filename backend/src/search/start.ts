@@ -3,6 +3,7 @@ import type { PersonCard, RelatedPerson } from '@crewfolk/contract/people';
 import { NO_MATCHES, type SearchStartData } from '@crewfolk/contract/search';
 import type { UserContext } from '../core/context';
 import { queryRows } from '../core/database';
+import { omitStrangersOverLimit } from '../core/profileLimit';
 import type { RequestContext } from '../core/routes';
 import { buildPersonJsonSql, RELATED_PERSON_COLUMNS } from '../people/columns';
 import { buildCardSamplesQuery, convertToCardSample, type CardSampleRow } from '../samples/cardSamples';
@@ -67,9 +68,10 @@ export async function loadSearchStart(context: RequestContext): Promise<SearchSt
   ]);
 
   const nearbyPeople = rankedPeople.filter(({ step }) => !step.heading);
-  const people = (nearbyPeople.length > 0 ? nearbyPeople : rankedPeople)
+  const cards = (nearbyPeople.length > 0 ? nearbyPeople : rankedPeople)
     .map(({ card }) => card)
     .sort((first, second) => Math.sign(second.sampleCount) - Math.sign(first.sampleCount));
+  const people = await omitStrangersOverLimit(context, cards);
   return {
     items: people,
     nearbyCity: (nearbyPeople.length > 0 && homeCity?.name) || null,
