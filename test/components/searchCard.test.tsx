@@ -14,7 +14,7 @@ const sent = buildRelationship({ connection: 'sent' });
 beforeEach(async () => {
   server.setItems(searchRoutes.searchPeople, people, { chips: [] });
   renderApp();
-  fireEvent.press(await screen.findByText('drummer in Pune'));
+  fireEvent.changeText(await screen.findByRole('searchbox'), 'drummer in Pune');
   await screen.findByText('Drummer2');
 });
 
