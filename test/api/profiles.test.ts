@@ -113,6 +113,6 @@ test("another user's profile holds only public fields", async () => {
   const [viewer, teenager] = [await server.createUser(), await server.createUser({ dob: getDobForAge(15) })];
   const profile = await viewer.call(profileRoutes.getProfile, { id: teenager.id });
   expect(Object.keys(profile).sort().join(' ')).toBe(
-    'avatarUrl bio city disciplines displayName followerCount handle hashtags id instagramHandle relationship samples',
+    'avatarUrl bio city disciplines displayName followerCount handle hashtags id instagramHandle isInstagramConfirmed relationship samples',
   );
 });

@@ -24,14 +24,19 @@ const TAB_LABELS: Record<SearchTab, string> = { people: 'People', listings: 'Lis
 // A screen shows three people, and a smaller response arrives sooner.
 const FIRST_PAGE_SIZE = 8;
 
+/** A lone "#" or "@" is the start of a search, not yet one. */
+const isSearchText = (text: string): boolean => /[^#@\s]/.test(text);
+
 export function SearchScreen(): ReactNode {
   const query = useSearchStore((state) => state.query);
   const filters = useSearchStore((state) => state.filters);
   // A post leads to people only.
   const isPostLookup = findPostLinks(query).length > 0;
   const tab = useSearchStore((state) => (isPostLookup ? 'people' : state.tab));
-  // A lone "#" or "@" is the start of a search, not yet one.
-  const isSearching = /[^#@\s]/.test(query) || Object.values(filters).some(Boolean);
+  const hasFilters = Object.values(filters).some(Boolean);
+  // The layout changes at the first key, so that the request need not wait for it.
+  const isSearching = useSearchStore(({ text }) => isSearchText(text)) || hasFilters;
+  const hasQuery = isSearchText(query) || hasFilters;
   // The tabs are hidden between searches, so the next one starts on People.
   useEffect(() => {
     if (!isSearching) setSearchTab('people');
@@ -44,10 +49,10 @@ export function SearchScreen(): ReactNode {
   const results = {
     people: usePeopleSearch(
       { ...input, limit: isPostLookup ? undefined : FIRST_PAGE_SIZE },
-      { enabled: isShown('people') },
+      { enabled: hasQuery && isShown('people') },
     ),
-    listings: useListingSearch(input, { enabled: isShown('listings') }),
-    events: useEventSearch(input, { enabled: isShown('events') }),
+    listings: useListingSearch(input, { enabled: hasQuery && isShown('listings') }),
+    events: useEventSearch(input, { enabled: hasQuery && isShown('events') }),
   };
 
   return (

@@ -1,7 +1,5 @@
 import { useProfile } from '@/queries/profiles';
-import { reportUnexpectedError } from '@/services/errorReports';
-import { resolveServerUrl } from '@/services/serverUrls';
-import { Image } from 'expo-image';
+import { prefetchImages } from '@/services/imagePrefetch';
 import { useEffect } from 'react';
 
 // An Instagram preview fits. A larger picture is not worth its data before it is asked for.
@@ -12,6 +10,6 @@ export function usePrefetchedWork(userId: string): void {
   const { imageUrl, image } = useProfile({ id: userId }).data?.samples[0] ?? {};
   const url = image && image.width * image.height <= MAX_PREFETCHED_PIXEL_COUNT ? imageUrl : null;
   useEffect(() => {
-    if (url) Image.prefetch(resolveServerUrl(url)).catch(reportUnexpectedError);
+    if (url) prefetchImages([url]);
   }, [url]);
 }
