@@ -75,12 +75,12 @@ export function updateUser(context: UserContext, changes: ProfileChanges): Promi
     const avatarMediaId = await resolveOwnImageId(tx, viewerId, user.avatarUrl, 'avatarUrl');
     await executeSql(
       tx,
-      `UPDATE users SET handle = $2, display_name = $3, bio = $4, city = $5, disciplines = $6, hashtags = $7,
-         is_public = $8, avatar_media_id = $9, request_audience = $10
+      `UPDATE users SET request_audience = $2, display_name = $3, bio = $4, city = $5, disciplines = $6, hashtags = $7,
+         is_public = $8, avatar_media_id = $9
        WHERE id = $1`,
       [
         viewerId,
-        user.handle,
+        user.requestAudience,
         user.displayName,
         user.bio,
         user.city,
@@ -88,11 +88,12 @@ export function updateUser(context: UserContext, changes: ProfileChanges): Promi
         user.hashtags,
         user.isPublic,
         avatarMediaId,
-        user.requestAudience,
       ],
     );
     await generalizeMinorCity(tx, viewerId);
     if (user.handle !== storedUser.handle) {
+      // Naming a unique column takes a stronger row lock, which waits for every open insert that references the user.
+      await executeSql(tx, 'UPDATE users SET handle = $2 WHERE id = $1', [viewerId, user.handle]);
       await assertHandleIsUnreserved(tx, user.handle, user.authId);
       await reserveHandle(context, tx, storedUser.handle);
     }
