@@ -2,6 +2,9 @@ import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { build } from 'esbuild';
 
+// The contract is TypeScript source, and date-fns would load hundreds of unused modules. The rest load from node_modules.
+const BUNDLED_PACKAGES = ['@crewfolk/contract', 'date-fns'];
+
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 const { positionals, values } = parseArgs({
   allowPositionals: true,
@@ -19,6 +22,5 @@ await build({
   platform: 'node',
   format: 'esm',
   sourcemap: true,
-  // The contract is TypeScript source, so it is bundled; installed packages load from node_modules.
-  external: [...Object.keys(dependencies).filter((name) => name !== '@crewfolk/contract'), 'joi'],
+  external: [...Object.keys(dependencies).filter((name) => !BUNDLED_PACKAGES.includes(name)), 'joi'],
 });
