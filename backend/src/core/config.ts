@@ -86,7 +86,7 @@ export const ENVIRONMENT_VALIDATORS = {
   APPLE_APP_IDS: validateList({ default: [] }),
   ANDROID_PACKAGE: str({ default: undefined }),
   ANDROID_CERTIFICATES: validateList({ default: [] }),
-  SEARCH_CACHE_MB: validatePositiveInteger({ default: 112 }),
+  SEARCH_CACHE_MB: validatePositiveInteger({ default: 72 }),
   STORAGE_QUOTA_MB: validatePositiveInteger({ default: 2048 }),
   MIN_FREE_DISK_MB: validatePositiveInteger({ default: 1024 }),
   PROFILES_PER_DAY: validatePositiveInteger({ default: 5000 }),
