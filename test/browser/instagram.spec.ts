@@ -26,7 +26,7 @@ test('pasted links get previews, and another user finds the profile by one of th
   await getTextbox(page, 'Instagram links').fill(
     `Bridal looks: ${getPostUrl(first)}?igsh=abc, instagram.com/reel/${second} instagram.com/reel/private_1 instagram.com/stories/isha/1`,
   );
-  await expect(page.getByRole('article')).toHaveText([/Post by @/, /Reel by @/, /No preview/]);
+  await expect(page.getByRole('article')).toHaveText([/Post by @/, /Reel by @/, /private or deleted/]);
   await checkScreen(page, 'instagram-add');
   await getButton(page, 'Done · 3 added').click();
   await checkScreen(page, 'profile-own');

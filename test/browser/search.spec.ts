@@ -117,7 +117,7 @@ test('whitespace shows the start screen, with recent searches', async () => {
 
 test('a slow answer never replaces a newer one', async () => {
   const heldRoutes = [];
-  await page.route('**/search/people?q=drummer', (route) => heldRoutes.push(route));
+  await page.route('**/search/people?q=drummer&*', (route) => heldRoutes.push(route));
   await searchFor(page, 'drummer');
   await expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
   await searchFor(page, '@meera');

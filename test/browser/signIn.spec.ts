@@ -171,7 +171,7 @@ test('the dev panel signs in to a demo account', async ({ openApp }) => {
 test("signing out removes the user's data from the device", async ({ openApp }) => {
   const page = await openApp(await createUser());
   await searchFor(page, 'private search');
-  await getButton(page, 'Your profile').click();
+  await pressButtons(page, ['Close search', 'Your profile']);
   await getButton(page, 'Settings').click();
   await getButton(page, 'Sign out').click();
   await getButton(page.getByRole('dialog'), 'Sign out').click();

@@ -12,6 +12,7 @@ import { useShortlists } from '@/queries/shortlists';
 import { clearRecentQueries, useSearchStore } from '@/store/searchStore';
 import { SPACING } from '@/theme/layout';
 import type { SearchStartData } from '@crewfolk/contract/search';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { CardPrompt } from './CardPrompt';
@@ -104,7 +105,8 @@ function Suggestions({ items, nearbyCity, examples, newWork }: SearchStartData):
 
 /** What Search shows until there is a query. */
 export function SearchStart(): ReactNode {
-  const query = useSearchStart({});
+  // Search is mounted under any screen that a link opens, whose pictures must load first.
+  const query = useSearchStart({}, { enabled: useIsFocused() });
   const refreshProps = usePullToRefresh(query.refetch);
   return (
     <ScrollView
