@@ -1,5 +1,6 @@
 import { createApp } from '@/App';
 import { deviceServices } from '@/services/deviceServices';
+import { ThemeProvider } from '@/theme/colors';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
@@ -31,9 +32,11 @@ const App = createApp({
 
 function DevApp(): ReactNode {
   return (
-    <DevPanel>
-      <App />
-    </DevPanel>
+    <ThemeProvider>
+      <DevPanel>
+        <App />
+      </DevPanel>
+    </ThemeProvider>
   );
 }
 

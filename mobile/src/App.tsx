@@ -21,7 +21,7 @@ import { setServices, type Services } from './services/services';
 import { SessionGate } from './SessionGate';
 import { trackIncomingContent } from './store/incomingStore';
 import { useSessionStore } from './store/sessionStore';
-import { useColors } from './theme/colors';
+import { ThemeProvider, useColors } from './theme/colors';
 import { MAX_CONTENT_WIDTH } from './theme/layout';
 import { FONTS } from './theme/typography';
 
@@ -56,13 +56,21 @@ function App(): ReactNode {
   );
 }
 
+function ThemedApp(): ReactNode {
+  return (
+    <ThemeProvider>
+      <App />
+    </ThemeProvider>
+  );
+}
+
 /** Builds the root component from the services that an entry point injects. */
 export function createApp(services: Services): ComponentType {
   setServices(services);
   trackDeviceState();
   trackIncomingContent().catch(services.reportError);
   SplashScreen.preventAutoHideAsync().catch(services.reportError);
-  return App;
+  return ThemedApp;
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+import { createContext, use, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 type Gradient = readonly [string, string, ...string[]];
@@ -71,6 +72,15 @@ const LIGHT_COLORS: Colors = {
   inverseAccent: '#C4B5FD',
 };
 
+const ColorsContext = createContext(LIGHT_COLORS);
+
+/** Follows the device's theme with one subscription, in place of one per text and icon. */
+export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ColorsContext value={useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS}>{children}</ColorsContext>
+  );
+}
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return use(ColorsContext);
 }
