@@ -172,7 +172,9 @@ test('the demo group has content on every screen', async ({ openApp }) => {
   const page = await openApp(await signInAsDemoUser('rhea'), '/groups');
   await getCard(page, /^Paper Boats video/).waitFor();
   await checkScreen(page, 'groups');
-  await getCard(page, /^Paper Boats video/).getByRole('button').click();
+  await getCard(page, /^Paper Boats video/)
+    .getByRole('button')
+    .click();
 
   const expectedTexts = {
     Chat: 'our opening frame',
