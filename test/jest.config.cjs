@@ -35,6 +35,6 @@ function createProject(platform) {
 module.exports = {
   rootDir: '..',
   testTimeout: 60_000,
-  maxWorkers: 2,
+  maxWorkers: 3,
   projects: ['ios', 'android'].map(createProject),
 };
