@@ -1,13 +1,13 @@
 import { EventEmitter } from 'node:events';
 import { parseCronItems, run, type RunnerOptions, type TaskList, type WorkerEvents } from 'graphile-worker';
 import type { AppContext } from './context';
-import { createPool, executeSql, type Database } from './database';
+import { executeSql, type Database } from './database';
 import { HEARTBEAT_INTERVAL_MS } from './heartbeat';
+import { createJobPool } from './jobPool';
 import { createWorkerLogger, enqueueJob, type Job } from './jobs';
 import { superviseTask, waitForAbort, type Attempt } from './supervisor';
 
 const JOB_CONCURRENCY = 6;
-const RESPONSE_TIMEOUT_MS = 5000;
 const LEASE_DURATION = '15 seconds';
 
 /** Also unlocks the jobs of runners whose lease expired, which graphile-worker would keep for four hours. */
@@ -48,13 +48,8 @@ function buildRunnerOptions(context: AppContext, jobs: Job<never>[]): RunnerOpti
 
 async function runJobs(context: AppContext, jobs: Job<never>[], attempt: Attempt): Promise<void> {
   const { signal, reportFailure, reportReady } = attempt;
-  // Jobs query through the application's pool; this one only claims and completes them. graphile-worker
-  // reuses a connection whose query timed out, so each attempt has a new pool.
-  const pgPool = createPool(context.config.databaseUrl, context.logger, {
-    max: 2,
-    query_timeout: RESPONSE_TIMEOUT_MS,
-    connectionTimeoutMillis: RESPONSE_TIMEOUT_MS,
-  });
+  // graphile-worker reuses a connection whose query timed out, so each attempt has a new pool.
+  const pgPool = createJobPool(context.config.databaseUrl, context.logger);
   let leaseTimer: NodeJS.Timeout | undefined;
   const events = new EventEmitter() as WorkerEvents;
   events.on('worker:getJob:error', ({ error }) => reportFailure(error));
