@@ -12,7 +12,8 @@ const RESPONSE_TIMEOUT_MS = 5000;
 
 function ignoreRepeatedRelease(callback: ConnectCallback): ConnectCallback {
   return (connectError, client, release) => {
-    let isReleased = false;
+    // After a connection timeout, pg passes neither a client nor `release`.
+    let isReleased = !client;
     callback(connectError, client, (error) => {
       if (!isReleased) release(error);
       isReleased = true;
