@@ -28,7 +28,7 @@ const REPAIRS = [
   {
     name: 'vocabulary counts',
     findSql: 'SELECT term, delta FROM wrong_vocabulary_counts',
-    repairSql: 'SELECT add_vocabulary_count($1, $2)',
+    repairSql: 'SELECT add_vocabulary_counts(jsonb_build_object($1::text, $2::integer))',
   },
 ];
 
