@@ -1,3 +1,4 @@
+import { loadSession } from '@crewfolk/backend/core/sessions';
 import { PostingCache } from '@crewfolk/backend/search/postings/cache';
 import { profileRoutes } from '@crewfolk/contract/profiles';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
@@ -19,6 +20,11 @@ async function createNumberedUser(hashtags) {
 
 function readList(term, source = cache) {
   return source.readLists([term], (lists) => lists.get(term).toArray());
+}
+
+async function readCachedList(term) {
+  const { postingChangeId } = await loadSession(server.context.db, asha.token);
+  return cache.readCachedLists(postingChangeId, (lists) => lists.get(term)?.toArray());
 }
 
 /** Changes the user's terms in a transaction, and returns its connection without committing. */
@@ -51,6 +57,19 @@ test('a cached list gains a profile at the next read', async () => {
 test('a cached list loses a profile at the next read', async () => {
   await asha.call(profileRoutes.updateMe, { hashtags: [] });
   expect(await readList('#jazz')).toEqual([]);
+});
+
+test('a read without a query returns a current list', async () => {
+  expect(await readCachedList('#jazz')).toEqual([asha.profileNumber]);
+});
+
+test('a read without a query returns null after a change', async () => {
+  await kabir.call(profileRoutes.updateMe, { hashtags: ['jazz'] });
+  expect(await readCachedList('#jazz')).toBeNull();
+});
+
+test('a read without a query returns null for a list that is not cached', async () => {
+  expect(await readCachedList('#folk')).toBeNull();
 });
 
 test('several changes to one profile apply in order', async () => {

@@ -25,7 +25,7 @@ const lists = new Map();
 for (const { profileNumber, terms } of profiles) {
   for (const term of terms) lists.set(term, (lists.get(term) ?? new RoaringBitmap32()).add(profileNumber));
 }
-const cache = { readLists: async (_terms, reader) => reader(lists) };
+const cache = { readCachedLists: () => null, readLists: async (_terms, reader) => reader(lists) };
 
 const anyTerm = fc.constantFrom(...Object.keys(TERM_FREQUENCIES));
 // The same object in several steps is evaluated once.
@@ -74,7 +74,7 @@ test('any page of any steps equals that part of a brute-force scan', async () =>
         const expectedRanks = scanAllProfiles(steps);
         const offset = Math.min(maxOffset, expectedRanks.length);
         const after = expectedRanks[offset - 1] ?? START_RANK;
-        expect(await rankProfiles(cache, [{ steps, after, limit }])).toEqual([
+        expect(await rankProfiles(cache, 'change', [{ steps, after, limit }])).toEqual([
           expectedRanks.slice(offset, offset + limit),
         ]);
       },

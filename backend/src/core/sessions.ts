@@ -10,6 +10,8 @@ export interface Session {
   isDeletionPending: boolean;
   /** The city field of the user's profile, around which search ranks. */
   city: string | null;
+  /** The latest change to the search index when the session was loaded. Reading it here saves a search a round trip. */
+  postingChangeId: string;
 }
 
 const SESSION_LIFETIME = '180 days';
@@ -37,7 +39,8 @@ export async function loadSession(db: Queryable, token: string): Promise<Session
   const session = await queryOptionalRow<Session>(
     db,
     `SELECT s.id, s.account_id AS "accountId", u.id AS "userId", u.city,
-       u.deletion_requested_at IS NOT NULL AS "isDeletionPending"
+       u.deletion_requested_at IS NOT NULL AS "isDeletionPending",
+       (SELECT id FROM posting_changes ORDER BY sequence_number DESC LIMIT 1) AS "postingChangeId"
      FROM sessions s LEFT JOIN users u ON u.auth_id = s.account_id
      WHERE s.token_hash = $1 AND s.expires_at > now() AND u.suspended_at IS NULL`,
     [hashToken(token)],

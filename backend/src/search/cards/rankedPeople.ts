@@ -1,4 +1,4 @@
-import type { UserContext } from '../../core/context';
+import type { RequestContext } from '../../core/routes';
 import type { Step } from '../plan/steps';
 import { rankProfiles, START_RANK, type Rank } from '../postings/ranking';
 import { loadResultCards, type CardEmphasis, type ResultCard } from './resultCards';
@@ -26,7 +26,7 @@ export class PeopleLoader {
   private readonly cards = new Map<number, ResultCard | null>();
 
   constructor(
-    private readonly context: UserContext,
+    private readonly context: RequestContext,
     private readonly emphasis: CardEmphasis,
   ) {}
 
@@ -35,6 +35,7 @@ export class PeopleLoader {
     if (requests.length === 0) return [];
     const rankings = await rankProfiles(
       this.context.postingCache,
+      this.context.session.postingChangeId,
       requests.map(({ steps, limit, after = START_RANK }) => ({
         steps: steps.map(({ query }) => query),
         after,

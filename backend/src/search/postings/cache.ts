@@ -5,7 +5,7 @@ import { ListStore } from './listStore';
 import { queryPostingUpdate, type PostingUpdate } from './queries';
 
 /** The numbers of the profiles that have each term. */
-export type PostingLists = ReadonlyMap<string, RoaringBitmap32>;
+export type PostingLists = Pick<Map<string, RoaringBitmap32>, 'get'>;
 
 interface Read {
   terms: string[];
@@ -13,7 +13,7 @@ interface Read {
   fail(error: unknown): void;
 }
 
-function buildLists(terms: string[], { chunks }: PostingUpdate): PostingLists {
+function buildLists(terms: string[], { chunks }: PostingUpdate): Map<string, RoaringBitmap32> {
   const lists = new Map(terms.map((term) => [term, new RoaringBitmap32()]));
   for (const { term, profileNumbers } of chunks) lists.get(term)?.addMany(profileNumbers);
   for (const list of lists.values()) list.shrinkToFit();
@@ -21,7 +21,7 @@ function buildLists(terms: string[], { chunks }: PostingUpdate): PostingLists {
 }
 
 /**
- * Holds recently used posting lists as bitmaps. Every read first replays the database's change log, so it
+ * Holds recently used posting lists as bitmaps. Every read is checked against the database's change log, so it
  * sees all that was committed before it, on any server.
  */
 export class PostingCache {
@@ -53,6 +53,20 @@ export class PostingCache {
     });
   }
 
+  /** Like `readLists` without a query. Returns `null` unless the cache is at `changeId` and has every list that is read. */
+  readCachedLists<Result>(changeId: string, reader: (lists: PostingLists) => Result): Result | null {
+    if (changeId !== this.lastChangeId) return null;
+    let missCount = 0;
+    const result = reader({
+      get: (term) => {
+        const list = this.store.getList(term);
+        if (!list) missCount += 1;
+        return list;
+      },
+    });
+    return missCount === 0 ? result : null;
+  }
+
   /** Frees every bitmap, after the reads in progress. */
   async dispose(): Promise<void> {
     await this.refreshQueue.add(() => {
@@ -61,7 +75,7 @@ export class PostingCache {
     });
   }
 
-  /** Readers run only here, so no bitmap is in use once the loop ends. */
+  /** Readers are synchronous, so no bitmap is in use once the loop ends. */
   private async serveReads(): Promise<void> {
     const reads = this.waitingReads.splice(0);
     const refresh = this.refreshLists(new Set(reads.flatMap(({ terms }) => terms)));

@@ -1,6 +1,6 @@
 import { RoaringArenaAllocator, RoaringBitmap32 } from 'roaring-wasm';
 import { buildTerm, listTerms, type TermQuery } from '../terms';
-import type { PostingCache } from './cache';
+import type { PostingCache, PostingLists } from './cache';
 import { QueryEvaluator } from './matching';
 
 /** A position in the results, which are ordered by step, then popularity descending, then profile number. */
@@ -75,14 +75,21 @@ function listRanks(evaluator: QueryEvaluator, { steps, after, limit }: RankReque
   return ranks;
 }
 
-/** Ranks, for each request, every active profile by the first of its steps that the profile matches. */
-export function rankProfiles(cache: PostingCache, requests: RankRequest[]): Promise<Rank[][]> {
-  const terms = listTerms([...requests.flatMap(({ steps }) => steps), ...POPULARITY_TERMS]);
-  return cache.readLists(terms, (lists) =>
-    // The arena frees every intermediate bitmap.
+/** Ranks, for each request, every active profile by the first of its steps that it matches, as of `changeId` or later. */
+export async function rankProfiles(
+  cache: PostingCache,
+  changeId: string,
+  requests: RankRequest[],
+): Promise<Rank[][]> {
+  // The arena frees every intermediate bitmap.
+  const rankRequests = (lists: PostingLists): Rank[][] =>
     new RoaringArenaAllocator().with(() => {
       const evaluator = new QueryEvaluator(lists);
       return requests.map((request) => listRanks(evaluator, request));
-    }),
+    });
+  // Most pages fill in their first steps, and so read few of their terms.
+  return (
+    cache.readCachedLists(changeId, rankRequests) ??
+    cache.readLists(listTerms([...requests.flatMap(({ steps }) => steps), ...POPULARITY_TERMS]), rankRequests)
   );
 }
