@@ -1,5 +1,4 @@
-import { createServer, type RequestListener, type Server } from 'node:http';
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { createServer, type Server } from 'node:http';
 import { ApiError } from '@crewfolk/contract/errors';
 import { UPLOAD_TIMEOUT_MS } from '@crewfolk/contract/route';
 import compression from 'compression';
@@ -17,7 +16,7 @@ import { Histogram, type Registry } from 'prom-client';
 import { resolveClientAddress } from './clientAddress';
 import type { AppContext } from './context';
 import { convertToApiError, createNotFoundError, RetryableError } from './errors';
-import { createKeyedQueue } from './queues';
+import { createConnectionPacer, paceRequests } from './pacing';
 import { BODY_TIMEOUT_MS, createBodyMiddleware } from './requestBodies';
 import type { RouteHandler } from './routes';
 
@@ -102,16 +101,6 @@ function createHttpApp(context: AppContext, routes: RouteHandler[]): Express {
   return app;
 }
 
-/** Passes on one request per client and event loop iteration, so the middleware for a burst never runs in one go. */
-function interleaveClients({ config }: AppContext, listener: RequestListener): RequestListener {
-  const runQueued = createKeyedQueue({ concurrency: 1 });
-  return (request, response) =>
-    void runQueued(request.headers.authorization ?? resolveClientAddress(request, config), () => {
-      if (!request.socket.destroyed) listener(request, response);
-      return yieldToEventLoop();
-    });
-}
-
 export function createHttpServer(context: AppContext, routes: RouteHandler[]): Server {
   return createServer(
     {
@@ -120,6 +109,6 @@ export function createHttpServer(context: AppContext, routes: RouteHandler[]): S
       // Longer than the app allows an upload, so the app's own timeout comes first.
       requestTimeout: UPLOAD_TIMEOUT_MS + BODY_TIMEOUT_MS,
     },
-    interleaveClients(context, createHttpApp(context, routes)),
-  );
+    paceRequests(context, createHttpApp(context, routes)),
+  ).on('connection', createConnectionPacer());
 }

@@ -1,5 +1,4 @@
 import type { Server as HttpServer, IncomingMessage } from 'node:http';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { ClientEvents } from '@crewfolk/contract/socket';
 import type { Socket } from 'socket.io';
 import { resolveClientAddress } from './clientAddress';
@@ -7,6 +6,7 @@ import type { AppContext, UserContext } from './context';
 import { queryRows } from './database';
 import { convertToApiError } from './errors';
 import { incrementCounter, type CounterMetric } from './metrics';
+import { paceUpgrade } from './pacing';
 import { getSessionRoom, getUserRoom, type SocketData } from './rooms';
 import { parseBearerToken, requireActiveUserId } from './sessions';
 import { createSocketLimiter, type SocketLimiter } from './socketLimits';
@@ -16,8 +16,6 @@ export interface CommandHandler {
   event: keyof ClientEvents;
   handle(context: UserContext, payload: unknown): Promise<unknown>;
 }
-
-const UPGRADE_INTERVAL_MS = 2;
 
 const SOCKET_COMMANDS: CounterMetric<'command' | 'outcome'> = {
   name: 'crewfolk_socket_commands_total',
@@ -46,20 +44,6 @@ async function runCommand(
   incrementCounter(context, SOCKET_COMMANDS, { command: command.event, outcome });
 }
 
-/** Spaces out the new connections of one address, so that a burst leaves the event loop time for others. */
-function queueUpgrade(
-  { admission, config }: AppContext,
-  request: IncomingMessage,
-  next: (error?: unknown) => void,
-): void {
-  admission
-    .runSocketUpgrade(resolveClientAddress(request, config), () => {
-      next();
-      return sleep(UPGRADE_INTERVAL_MS);
-    })
-    .catch(next);
-}
-
 async function authenticateSocket(
   { admission, config }: AppContext,
   limiter: SocketLimiter,
@@ -79,7 +63,7 @@ export function acceptSockets(context: AppContext, httpServer: HttpServer, comma
   const limiter = createSocketLimiter(context);
   io.attach(httpServer);
   io.engine.use((request: IncomingMessage, _response: unknown, next: () => void) =>
-    queueUpgrade(context, request, next),
+    paceUpgrade(context, request, next),
   );
   io.engine.on('connection', limiter.watchConnection);
 
