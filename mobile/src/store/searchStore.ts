@@ -1,10 +1,9 @@
 import { formatLink } from '@/lib/format';
 import { findPostLinks } from '@crewfolk/contract/instagram/posts';
 import { shortenSearchText, type SearchFilters } from '@crewfolk/contract/search';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
-import { registerSessionCleanup, USER_STORAGE_PREFIX } from './sessionStore';
+import { addRecentQuery } from './recentQueryStore';
+import { registerSessionCleanup } from './sessionStore';
 
 export type SearchTab = 'people' | 'listings' | 'events';
 
@@ -17,30 +16,21 @@ interface SearchState {
   crewText: string | null;
   filters: SearchFilters;
   tab: SearchTab;
-  recentQueries: string[];
 }
 
 const DEBOUNCE_DELAY_MS = 120;
 const LINK_DEBOUNCE_DELAY_MS = 1500;
-const MAX_RECENT_QUERY_COUNT = 6;
 const INITIAL_STATE: SearchState = {
   text: '',
   query: '',
   crewText: null,
   filters: {},
   tab: 'people',
-  recentQueries: [],
 };
 
-export const useSearchStore = create<SearchState>()(
-  persist(() => INITIAL_STATE, {
-    name: `${USER_STORAGE_PREFIX}search`,
-    storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ recentQueries }) => ({ recentQueries }),
-  }),
-);
+export const useSearchStore = create<SearchState>(() => INITIAL_STATE);
 
-registerSessionCleanup(() => void useSearchStore.setState(INITIAL_STATE));
+registerSessionCleanup(() => useSearchStore.setState(INITIAL_STATE));
 
 let debounceTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -70,9 +60,7 @@ export function setSearchText(text: string): void {
 }
 
 export function saveRecentQuery(): void {
-  useSearchStore.setState(({ query, recentQueries }) => ({
-    recentQueries: [...new Set([query, ...recentQueries])].filter(Boolean).slice(0, MAX_RECENT_QUERY_COUNT),
-  }));
+  addRecentQuery(useSearchStore.getState().query);
 }
 
 export function openCraftSearch(craftQuery: string): void {
@@ -80,10 +68,6 @@ export function openCraftSearch(craftQuery: string): void {
   saveRecentQuery();
   setSearchText(craftQuery);
   useSearchStore.setState({ crewText });
-}
-
-export function clearRecentQueries(): void {
-  useSearchStore.setState({ recentQueries: [] });
 }
 
 export function endSearch(): void {

@@ -9,7 +9,7 @@ import { navigationRef } from '@/navigation/actions';
 import { submitSearch, useSearchStart } from '@/queries/search';
 import { useCurrentUser } from '@/queries/session/currentUser';
 import { useShortlists } from '@/queries/shortlists';
-import { clearRecentQueries, useSearchStore } from '@/store/searchStore';
+import { clearRecentQueries, useRecentQueryStore } from '@/store/recentQueryStore';
 import { SPACING } from '@/theme/layout';
 import type { SearchStartData } from '@crewfolk/contract/search';
 import { useIsFocused } from '@react-navigation/native';
@@ -21,7 +21,7 @@ import { PeopleCarousel } from './PeopleCarousel';
 const SHOWN_SHORTLIST_COUNT = 2;
 
 function RecentSearches(): ReactNode {
-  const recentQueries = useSearchStore((state) => state.recentQueries);
+  const { recentQueries } = useRecentQueryStore();
   if (recentQueries.length === 0) return null;
   return (
     <ChipRow>
