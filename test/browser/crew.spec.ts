@@ -9,6 +9,7 @@ import { listOwnSamples } from '../support/samples';
 import {
   getButton,
   getCard,
+  getSearchBox,
   getTextbox,
   getVisibleText,
   pressButtons,
@@ -81,7 +82,7 @@ test.describe('a result', () => {
       'mujhe ek cameraman chahiye thane mein, for a music video that we shoot in February',
     );
     await expect(getButton(page, 'Remove Thane')).toBeVisible();
-    expect(await page.getByRole('searchbox').evaluate((box) => box.scrollHeight - box.clientHeight)).toBe(0);
+    expect(await getSearchBox(page).evaluate((box) => box.scrollHeight - box.clientHeight)).toBe(0);
     await checkScreen(page, 'search-long-prompt');
   });
 });

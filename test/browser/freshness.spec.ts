@@ -8,7 +8,14 @@ import { buildEventTimes, createEvent, createListing } from '../support/catalog'
 import { sendAttachment, sendChatMessage } from '../support/chat';
 import { createImage } from '../support/fixtures';
 import { createGroup, inviteUsers, removeMember, updateGroup } from '../support/groups';
-import { getButton, getVisibleText, pressButtons, searchFor, selectTab } from './support/actions';
+import {
+  getButton,
+  getSearchBox,
+  getVisibleText,
+  pressButtons,
+  searchFor,
+  selectTab,
+} from './support/actions';
 import { createUser, expect, test } from './support/fixtures';
 import { holdNextRequest } from './support/network';
 
@@ -30,7 +37,7 @@ async function openResults(openApp) {
 test('a slow search shows that it is loading, and nothing of the previous one', async ({ openApp }) => {
   const page = await openResults(openApp);
   await holdNextRequest(page, 'GET', '/search/people');
-  await page.getByRole('searchbox').fill('dancer');
+  await getSearchBox(page).fill('dancer');
 
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await expect(page.getByRole('article')).toHaveCount(0);

@@ -1,6 +1,6 @@
 import { profileRoutes } from '@crewfolk/contract/profiles';
 import { createUniqueName } from '../support/apiClient';
-import { getButton, getCard, scrollList, searchFor } from './support/actions';
+import { getButton, getCard, getSearchBox, scrollList, searchFor } from './support/actions';
 import { checkScreen } from './support/checkScreen';
 import { createUser, expect, signInAsDemoUser, test } from './support/fixtures';
 
@@ -22,7 +22,7 @@ test('Acceptance 2: Hashtag search', async () => {
 });
 
 test('a prompt lists the craft in the city first, as it is typed', async () => {
-  await page.getByRole('searchbox').pressSequentially('drumer in Pune for music video');
+  await getSearchBox(page).pressSequentially('drumer in Pune for music video');
   await expect(getButton(page, 'Remove Pune')).toBeVisible();
   await expect(getCard(page, 'Kabir Deshmukh')).toBeInViewport();
   await checkScreen(page, 'search-results');
@@ -36,7 +36,7 @@ test('near misses follow under a heading', async () => {
 test('removing a chip takes its word out of the query', async () => {
   await searchFor(page, 'drummer in Pune for music video');
   await getButton(page, 'Remove Pune').click();
-  await expect(page.getByRole('searchbox')).toHaveValue('drummer for music video');
+  await expect(getSearchBox(page)).toHaveValue('drummer for music video');
 });
 
 test('More in a crew search searches for that craft alone', async () => {
@@ -44,7 +44,7 @@ test('More in a crew search searches for that craft alone', async () => {
   await getButton(page, 'More Drummers').waitFor();
   await checkScreen(page, 'search-crew');
   await getButton(page, 'More Drummers').click();
-  await expect(page.getByRole('searchbox')).toHaveValue('drummer in pune');
+  await expect(getSearchBox(page)).toHaveValue('drummer in pune');
 });
 
 test('a crew names the craft that nobody has', async () => {
@@ -90,17 +90,17 @@ test('filters alone browse', async () => {
 });
 
 test('a suggestion completes a hashtag', async () => {
-  await page.getByRole('searchbox').fill('pune #streetd');
+  await getSearchBox(page).fill('pune #streetd');
   await getButton(page, '#streetdance').first().waitFor();
   await expect(page.getByText('Try a search')).toBeHidden();
   await getButton(page, '#streetdance').click();
-  await expect(page.getByRole('searchbox')).toHaveValue('pune #streetdance ');
+  await expect(getSearchBox(page)).toHaveValue('pune #streetdance ');
 });
 
 test('a hashtag on a profile searches for it', async () => {
   await getButton(page, 'Your profile').click();
   await page.getByRole('link', { name: '#musicvideo' }).click();
-  await expect(page.getByRole('searchbox')).toHaveValue('#musicvideo');
+  await expect(getSearchBox(page)).toHaveValue('#musicvideo');
 });
 
 test('no results shows the advice', async () => {

@@ -2,7 +2,7 @@ import { accountRoutes } from '@crewfolk/contract/account';
 import { blockRoutes, connectionRoutes } from '@crewfolk/contract/connections';
 import { notificationRoutes } from '@crewfolk/contract/notifications';
 import { signInOnDevServer } from '../support/apiClient';
-import { getButton, getCard, getTextbox, searchFor } from './support/actions';
+import { getButton, getCard, getSearchBox, getTextbox, searchFor } from './support/actions';
 import { checkScreen } from './support/checkScreen';
 import { createUser, expect, test } from './support/fixtures';
 
@@ -40,7 +40,7 @@ test('signing in before the purge offers only to keep the account or sign out', 
 
   await getButton(page, 'Keep my account').click();
 
-  await expect(page.getByRole('searchbox')).toBeVisible();
+  await expect(getSearchBox(page)).toBeVisible();
 });
 
 test('a notification toggle is saved, and moves back when it cannot be', async ({ openApp }) => {

@@ -1,6 +1,6 @@
 import { devRoutes } from '../../dev/devRoutes';
 import { ApiClient, createUniqueName, signInOnDevServer } from '../support/apiClient';
-import { getButton, getTextbox, pressButtons, searchFor } from './support/actions';
+import { getButton, getSearchBox, getTextbox, pressButtons, searchFor } from './support/actions';
 import { checkScreen } from './support/checkScreen';
 import { createUser, expect, test } from './support/fixtures';
 
@@ -60,7 +60,7 @@ test.describe('Acceptance 1: Onboarding', () => {
     await checkScreen(page, 'onboarding-work');
     await getButton(page, 'Skip for now').click();
 
-    await expect(page.getByRole('searchbox')).toBeEmpty();
+    await expect(getSearchBox(page)).toBeEmpty();
     await expect(page.getByRole('article')).toHaveCount(0);
   });
 });

@@ -8,7 +8,14 @@ import { sampleRoutes } from '@crewfolk/contract/samples';
 import { taskRoutes } from '@crewfolk/contract/tasks';
 import { createEvent, createListing, listTitles } from '../support/catalog';
 import { createGroup, inviteUsers } from '../support/groups';
-import { getButton, getTextbox, getVisibleText, pressButtons, selectTab } from './support/actions';
+import {
+  getButton,
+  getSearchBox,
+  getTextbox,
+  getVisibleText,
+  pressButtons,
+  selectTab,
+} from './support/actions';
 import { checkScreen } from './support/checkScreen';
 import { createUser, expect, test } from './support/fixtures';
 import { dropNextResponse, holdNextRequest } from './support/network';
@@ -195,7 +202,7 @@ test('removing a sample with an edited caption closes its editor', async ({ open
   await page.getByRole('textbox').fill('Unsaved');
   await pressButtons(page, ['Remove from my work', 'Remove']);
 
-  await expect(page.getByRole('searchbox')).toBeVisible();
+  await expect(getSearchBox(page)).toBeVisible();
   expect((await user.call(profileRoutes.getProfile, { id: user.id })).samples).toEqual([]);
 });
 

@@ -1,6 +1,6 @@
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { TextInputBox, type TextInputBoxProps } from './forms/TextInputBox';
 import { IconButton } from './IconButton';
 
@@ -26,7 +26,8 @@ export function SearchField({ label, leading, ...inputProps }: Props): ReactNode
       {leading}
       <View style={styles.box}>
         <TextInputBox
-          role="searchbox"
+          // HTML does not allow this role on a textarea.
+          role={Platform.OS === 'web' && inputProps.multiline ? undefined : 'searchbox'}
           aria-label={label}
           placeholder={label}
           icon={leading ? undefined : 'search-outline'}

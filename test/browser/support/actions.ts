@@ -16,9 +16,13 @@ export function getCard(page, name) {
   return page.getByRole('article', { name, exact: true });
 }
 
+export function getSearchBox(page) {
+  return page.getByRole('textbox', { name: 'Search', exact: true });
+}
+
 export async function searchFor(page, query) {
-  await page.getByRole('searchbox').fill(query);
-  await page.getByRole('searchbox').press('Enter');
+  await getSearchBox(page).fill(query);
+  await getSearchBox(page).press('Enter');
 }
 
 export async function chooseFile(page, buttonName, file) {

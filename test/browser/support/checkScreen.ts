@@ -16,11 +16,6 @@ async function saveScreenshots(page, name) {
   }
 }
 
-/** A phone has a multiline search field. HTML has no element for one, so axe reports its role. */
-function isMultilineSearchBox({ id, nodes }) {
-  return id === 'aria-allowed-role' && nodes.every(({ any }) => String(any[0].data) === 'searchbox');
-}
-
 /** Runs axe on the current screen in both themes. With SCREENSHOT_DIR set, also saves pictures of it. */
 export async function checkScreen(page, name) {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
@@ -30,9 +25,9 @@ export async function checkScreen(page, name) {
     // Only colors differ between the themes.
     if (colorScheme === 'light') axe.withRules('color-contrast');
     const { violations } = await axe.analyze();
-    const findings = violations
-      .filter((violation) => !isMultilineSearchBox(violation))
-      .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)} ${nodes[0].failureSummary}`);
+    const findings = violations.map(
+      ({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)} ${nodes[0].failureSummary}`,
+    );
     expect.soft(findings, `${name}, ${colorScheme}`).toEqual([]);
     if (process.env.SCREENSHOT_DIR) await saveScreenshots(page, `${name}-${colorScheme}`);
   }
