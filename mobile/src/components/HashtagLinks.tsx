@@ -20,8 +20,9 @@ export function HashtagLinks({ hashtags, matchedHashtags = [], isCentered, isSin
     <View
       style={[styles.row, isCentered && styles.centered, isSingleLine ? styles.singleLine : styles.wrapping]}
     >
-      {hashtags.map((hashtag) => (
-        <Touchable key={hashtag} role="link" onPress={() => searchPeople(`#${hashtag}`)} style={styles.link}>
+      {/* Keyed by position, so a recycled row reuses its links. */}
+      {hashtags.map((hashtag, index) => (
+        <Touchable key={index} role="link" onPress={() => searchPeople(`#${hashtag}`)} style={styles.link}>
           <AppText
             variant={matchedHashtags.includes(hashtag) ? 'detailBold' : 'detail'}
             color="accent"

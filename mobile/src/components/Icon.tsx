@@ -1,7 +1,7 @@
 import type { IconName } from '@/lib/iconName';
 import { useColors, type ColorName } from '@/theme/colors';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 interface Props {
   name: IconName;
@@ -10,6 +10,6 @@ interface Props {
 }
 
 /** Decorative: the control or text beside it carries the label. */
-export function Icon({ name, size = 20, color = 'text' }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text' }: Props): ReactNode {
   return <Ionicons aria-hidden name={name} size={size} color={useColors()[color]} />;
-}
+});

@@ -29,6 +29,9 @@ interface Props<Item> extends ListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
+// Rows beyond the screen compete with the visible ones for the CPU and the network.
+const DRAW_DISTANCE = 250;
+
 function Separator(): ReactNode {
   return <View style={styles.separator} />;
 }
@@ -75,6 +78,7 @@ export function PagedList<Item extends { id: string }>({
             {...listProps}
             {...refreshProps}
             data={items}
+            drawDistance={DRAW_DISTANCE}
             renderItem={renderRow}
             keyExtractor={getItemKey}
             ItemSeparatorComponent={Separator}

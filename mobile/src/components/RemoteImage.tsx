@@ -22,6 +22,7 @@ export function RemoteImage({ url, thumbHash, contentFit = 'cover', ...imageProp
       source={{ uri, cacheKey }}
       recyclingKey={cacheKey}
       placeholder={thumbHash ? { thumbhash: thumbHash } : null}
+      loading="eager"
       contentFit={contentFit}
       placeholderContentFit={contentFit}
       accessibilityLabel=""

@@ -3,7 +3,7 @@ import { useDialogStore } from '@/store/dialogStore';
 import { hidePersistentToast, hideToast, useToastStore, type Toast } from '@/store/toastStore';
 import { useColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,7 +43,8 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): Rea
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  const { toast, persistentToasts, topRequestCount } = useToastStore();
+  // The control that was tapped responds first.
+  const { toast, persistentToasts, topRequestCount } = useDeferredValue(useToastStore());
   const isDialogOpen = useDialogStore(({ dialog }) => dialog !== null);
   // A toast's action could replace a dialog that holds typed text, so such a toast waits.
   const persistentToast = isDialogOpen ? undefined : persistentToasts[0];

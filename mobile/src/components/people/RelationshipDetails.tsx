@@ -1,3 +1,4 @@
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { joinDetails } from '@/lib/format';
 import { useRelationship } from '@/queries/connections/relationships';
 import type { RelatedPerson } from '@crewfolk/contract/people';
@@ -5,11 +6,15 @@ import { formatCount } from '@crewfolk/contract/text';
 import type { ReactNode } from 'react';
 import { IconText } from '../IconText';
 
+// A line that came and went with every quick request would move the buttons under it.
+const SLOW_REQUEST_MS = 1000;
+
 /** For example "2 mutual connections · Follows you". */
 export function RelationshipDetails({ person }: { person: RelatedPerson }): ReactNode {
   const { mutualCount = 0, followsYou = false, isSendingRequest = false } = useRelationship(person) ?? {};
+  const isRequestSlow = useDebouncedValue(isSendingRequest, SLOW_REQUEST_MS) && isSendingRequest;
   const text = joinDetails([
-    isSendingRequest && 'Sending your request…',
+    isRequestSlow && 'Sending your request…',
     mutualCount > 0 && formatCount(mutualCount, 'mutual connection'),
     followsYou && 'Follows you',
   ]);

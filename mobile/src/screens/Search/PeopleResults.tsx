@@ -4,7 +4,7 @@ import type { PagedData } from '@/lib/pagedData';
 import type { LinkedPost } from '@crewfolk/contract/instagram';
 import { NO_CREATORS_MESSAGE, type PeoplePage, type SearchInput } from '@crewfolk/contract/search';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ResultList } from './ResultList';
 import { ResultRow } from './ResultRow';
 import { ResultSectionHeader } from './ResultSectionHeader';
@@ -24,6 +24,8 @@ function describeEmptyResults(post: LinkedPost | undefined): string {
 
 export function PeopleResults({ results, input }: Props): ReactNode {
   const listId = useCardList(results);
+  // A new query's request starts after the render, which therefore leaves the previous rows for later.
+  const searchQuery = useDeferredValue(input.q);
   const { items = [], firstPage } = results.data ?? {};
   const { post, unlistedHandles = [] } = firstPage ?? {};
 
@@ -39,7 +41,7 @@ export function PeopleResults({ results, input }: Props): ReactNode {
           {person.section?.title !== previousPerson?.section?.title && (
             <ResultSectionHeader section={person.section} results={items} />
           )}
-          <ResultRow person={person} searchQuery={input.q} listId={listId} />
+          <ResultRow person={person} searchQuery={searchQuery} listId={listId} />
         </>
       )}
     />
