@@ -1,12 +1,13 @@
 import { searchRoutes } from '@crewfolk/contract/search';
 import type { Module } from '../core/module';
 import { implementRoute } from '../core/routes';
+import { suggestCities } from './citySuggestions';
+import { suggestHashtags } from './hashtagSuggestions';
 import { indexProfile, PROFILE_INDEX } from './indexing/profiles';
 import { createReindexJob } from './indexing/reindex';
 import { searchPeople } from './people';
 import { startPostingCache } from './postings/lifecycle';
 import { loadSearchStart } from './start';
-import { suggestCities, suggestHashtags } from './suggestions';
 
 export const searchModule: Module = {
   routes: [

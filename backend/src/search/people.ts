@@ -9,9 +9,9 @@ import { createHighlighter } from './cards/highlights';
 import { describePeopleSearch, mergeNotices } from './cards/notice';
 import { PeopleLoader } from './cards/rankedPeople';
 import { loadCrew, loadResultPage, type PeopleResults, type PeopleSearch } from './cards/results';
+import { suggestHashtagQuery } from './hashtagSuggestions';
 import { lookUpReferences } from './referenceLookup';
 import { SEARCH_LIMIT } from './searchLimit';
-import { suggestHashtagQuery } from './suggestions';
 import { parseQuery, type ParsedQuery } from './understanding/query';
 
 async function parsePeopleQuery(context: RequestContext, text: string): Promise<ParsedQuery> {
