@@ -90,7 +90,7 @@ test('a search does not wait for a stalled page', async () => {
   );
 });
 
-test("one member's stalled links take one worker, and delay nobody else", async () => {
+test("one member's stalled links take at most two workers, and delay nobody else", async () => {
   await pastePosts(await server.createUser(), createShortcodes('stalled_many', 30));
   expect((await lookUpPost(getPostUrl('AfterStalled'))).post.status).toBe('ready');
   expect(server.instagram.requests.filter((path) => path.includes('stalled_many')).length).toBeLessThan(3);

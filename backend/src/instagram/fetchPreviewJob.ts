@@ -98,7 +98,7 @@ export const fetchPreviewJob: Job<FetchPreviewPayload> = {
   name: FETCH_PREVIEW_JOB_NAME,
   isOutbound: true,
   async run(context, storedPayload, shutdownSignal) {
-    // A job that release 1.1.0 stored has no queue.
+    // A job that an earlier release stored can lack its queue or lane.
     const payload = { ...REFRESH_QUEUE, ...storedPayload };
     const { db, config } = context;
     const link = await findPreviewLink(db, payload.postKey);

@@ -8,10 +8,12 @@ import { enqueueJob } from '../core/jobs';
 import type { RateLimit } from '../core/rateLimits';
 import { getRemainingPauseMs } from './circuitBreaker';
 
-/** Lets members take turns: each has one fetch running at a time, and those who have asked for fewer go first. */
+/** Lets members take turns: each has one fetch running per lane, and those who have asked for fewer go first. */
 export interface FetchQueue {
   /** A short keyed hash that many members share, so it does not say who asked. */
   queueName: string;
+  /** Which of the member's job queues takes the fetch, from 0. */
+  lane: number;
   priority: number;
 }
 
@@ -34,23 +36,33 @@ export const PREVIEW_LIMIT = {
 } satisfies RateLimit;
 
 /** Nobody waits for a refresh, so it follows every member's fetches. */
-export const REFRESH_QUEUE: FetchQueue = { queueName: 'instagram:refresh', priority: PREVIEW_LIMIT.points };
+export const REFRESH_QUEUE: FetchQueue = {
+  queueName: 'instagram:refresh',
+  lane: 0,
+  priority: PREVIEW_LIMIT.points,
+};
 
 /** SQL condition on the `instagram_previews` row `p`. */
 export const PREVIEW_IS_STALE = `p.requested_at < now() - interval '14 days'`;
 
 const QUEUE_HASH_LENGTH = 3;
+// A worker asks for its next job before the last one's queue is unlocked. With one lane it would find none,
+// and sleep until its next poll.
+const LANE_COUNT = 2;
 
-export async function getViewerQueue(context: UserContext): Promise<FetchQueue> {
+/** Consecutive links alternate between lanes. `linkIndex` is the link's position in its paste. */
+export async function getViewerQueue(context: UserContext, linkIndex = 0): Promise<FetchQueue> {
   const hash = createHmac('sha256', context.config.secretKey).update(context.viewerId).digest('hex');
   const usage = await context.getRateLimiter(PREVIEW_LIMIT).get(context.viewerId);
   const priority = Math.min(usage?.consumedPoints ?? 0, PREVIEW_LIMIT.points);
-  return { queueName: `instagram:${hash.slice(0, QUEUE_HASH_LENGTH)}`, priority };
+  const lane = (priority + linkIndex) % LANE_COUNT;
+  return { queueName: `instagram:${hash.slice(0, QUEUE_HASH_LENGTH)}`, lane, priority };
 }
 
 /** A post has at most one waiting job; scheduling again replaces it. */
 export function scheduleFetch(db: Queryable, payload: FetchPreviewPayload, delayMs = 0): Promise<void> {
-  const { postKey, queueName, priority } = payload;
+  const { postKey, lane, priority } = payload;
+  const queueName = lane === 0 ? payload.queueName : `${payload.queueName}:${lane}`;
   const key = `${FETCH_PREVIEW_JOB_NAME}:${postKey}`;
   return enqueueJob(db, FETCH_PREVIEW_JOB_NAME, payload, { key, delayMs, queueName, priority });
 }
@@ -86,9 +98,9 @@ export async function requestPreview(
      WHERE post_key = $1 AND status <> 'pending' AND image_media_id IS NULL`,
     [postKey, isPaused, config.isInstagramFetchEnabled],
   );
-  const { queueName, priority } = queue;
+  const { queueName, lane, priority } = queue;
   if (updatedCount > 0 && config.isInstagramFetchEnabled)
-    await scheduleFetch(tx, { queueName, priority, postKey, failureCount: 0 });
+    await scheduleFetch(tx, { queueName, lane, priority, postKey, failureCount: 0 });
 }
 
 /** Schedules a background refresh of those previews that are stale. They keep showing their current content. */

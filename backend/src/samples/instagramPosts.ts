@@ -16,7 +16,12 @@ import { findPostSample, insertSample, isPortfolioFull, loadOwnSample } from './
 
 const MAX_LINKS_PER_PASTE = 200;
 
-async function addPost(tx: Transaction, context: UserContext, pastedLink: SampleLink): Promise<PasteResult> {
+async function addPost(
+  tx: Transaction,
+  context: UserContext,
+  pastedLink: SampleLink,
+  linkIndex: number,
+): Promise<PasteResult> {
   const { config, viewerId } = context;
   const link = await resolveKnownShareLink(tx, pastedLink);
   const postKey = getPostKey(link);
@@ -27,7 +32,7 @@ async function addPost(tx: Transaction, context: UserContext, pastedLink: Sample
 
   await ensurePreview(tx, link, 'sample');
   const sampleId = await insertSample(tx, viewerId, { kind: 'instagram_link', postKey, postUrl: link.url });
-  await requestPreview(tx, config, postKey, await getViewerQueue(context));
+  await requestPreview(tx, config, postKey, await getViewerQueue(context, linkIndex));
   return { sample: await loadOwnSample(tx, viewerId, sampleId), isDuplicate: false };
 }
 
@@ -41,7 +46,8 @@ export async function addInstagramPosts(context: UserContext, text: string): Pro
 
   return changeOwnProfile(context, async (tx) => {
     const results: PasteResult[] = [];
-    for (const entry of entries) results.push('refused' in entry ? entry : await addPost(tx, context, entry));
+    for (const [index, entry] of entries.entries())
+      results.push('refused' in entry ? entry : await addPost(tx, context, entry, index));
     return results;
   });
 }
