@@ -1,6 +1,6 @@
 import { blockRoutes, followRoutes } from '@crewfolk/contract/connections';
 import { searchRoutes } from '@crewfolk/contract/search';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { pastePosts } from '../support/samples';
 import { setUpServer } from '../support/testServer';
 
@@ -51,5 +51,34 @@ describe('with members', () => {
   test('a block removes the member from every part', async () => {
     await neighbour.call(blockRoutes.block, { id: viewer.id });
     expect(JSON.stringify(await getStart(viewer))).not.toContain(neighbour.id);
+  });
+});
+
+describe('a post that several followed people list', () => {
+  let viewer;
+  let crew;
+
+  const listNewWorkOwnerIds = async () => (await getStart(viewer)).newWork.map(({ person }) => person.id);
+
+  beforeEach(async () => {
+    [viewer, ...crew] = await server.createUsers(4);
+    for (const member of crew) {
+      await pastePosts(member, ['notFound_shared']);
+      await viewer.call(followRoutes.follow, { id: member.id });
+    }
+  });
+
+  test('is new work once, under whoever listed it first', async () => {
+    expect(await listNewWorkOwnerIds()).toEqual([crew[0].id]);
+  });
+
+  test('passes to the next member when the first is suspended', async () => {
+    await server.queryRows('SELECT suspend_account($1)', [crew[0].handle]);
+    expect(await listNewWorkOwnerIds()).toEqual([crew[1].id]);
+  });
+
+  test('follows newer work', async () => {
+    await pastePosts(crew[2], ['notFound_solo']);
+    expect(await listNewWorkOwnerIds()).toEqual([crew[2].id, crew[0].id]);
   });
 });

@@ -20,15 +20,20 @@ const NEW_WORK_COUNT = 9;
 // Only the latest follows are read, so the time does not grow with their number.
 const MAX_FOLLOWEE_COUNT = 200;
 
+// A crew often lists one post, which is shown once, under the active member who listed it first.
 const NEW_WORK_QUERY = `
   SELECT ${buildPersonJsonSql(RELATED_PERSON_COLUMNS, 'newest.user_id')} AS person,
     (${buildCardSamplesQuery('SELECT * FROM work_samples WHERE id = newest.id')}) AS sample
   FROM (
-    SELECT sample.* FROM (
-      SELECT followee_id FROM follows WHERE follower_id = $1 ORDER BY created_at DESC LIMIT ${MAX_FOLLOWEE_COUNT}) follow
-    CROSS JOIN LATERAL (
-      SELECT id, user_id, created_at FROM work_samples WHERE user_id = followee_id ORDER BY created_at DESC LIMIT 1) sample
-    ORDER BY sample.created_at DESC LIMIT ${NEW_WORK_COUNT}) newest`;
+    SELECT * FROM (
+      SELECT DISTINCT ON (work_key) sample.* FROM (
+        SELECT followee_id FROM follows WHERE follower_id = $1 ORDER BY created_at DESC LIMIT ${MAX_FOLLOWEE_COUNT}) follow
+      CROSS JOIN LATERAL (
+        SELECT id, user_id, created_at, coalesce(post_key, id::text) AS work_key
+        FROM work_samples WHERE user_id = followee_id ORDER BY created_at DESC LIMIT 1) sample
+      WHERE (SELECT is_active FROM users WHERE id = sample.user_id)
+      ORDER BY work_key, sample.created_at) distinct_work
+    ORDER BY created_at DESC LIMIT ${NEW_WORK_COUNT}) newest`;
 
 function findCity(cityField: string | null): Place | undefined {
   return listEnclosingPlaces(cityField).find(({ type }) => type === 'city');
