@@ -119,6 +119,27 @@ describe('pictures', () => {
     expect(erased.replace(/ +/g, ' ')).toBe('<rdf:Description tiff:Make="DJI"/>');
   });
 
+  test.each([
+    ['one name', () => '<gps-latitude-longitude-location>'],
+    ['different names', (index) => `<gps-${index}>`],
+  ])('an XMP property is erased after 20 MB of unclosed tags with %s', (_label, buildTag) => {
+    let unclosedTags = '';
+    for (let index = 0; unclosedTags.length < 20 * 2 ** 20; index += 1) unclosedTags += buildTag(index);
+    const property = '<exif:GPSLatitude>18,31.224N</exif:GPSLatitude>';
+    const erased = eraseCopy(Buffer.from(unclosedTags + property), 'image/jpeg');
+    expect(erased.equals(Buffer.from(unclosedTags + ' '.repeat(property.length)))).toBe(true);
+  });
+
+  test.each([
+    '<Location><Location>Stage</Location>Shaniwar Wada</Location>',
+    '<Location><GPSLatitude>18,31.224N</GPSLatitude>Shaniwar Wada</LOCATION>',
+    '<Location>Shaniwar Wada<Location>Stage</Location>',
+  ])('the nested properties %s are erased whole', (xmp) => {
+    expect(eraseCopy(Buffer.from(`<a>${xmp}</a>`), 'image/jpeg').toString()).toBe(
+      `<a>${' '.repeat(xmp.length)}</a>`,
+    );
+  });
+
   test('the declaration of an XML namespace for locations is unchanged', () => {
     const xmp = '<rdf:Description xmlns:LocationDetails="http://iptc.org/std/"/>';
     expect(eraseCopy(Buffer.from(xmp), 'image/jpeg').toString()).toBe(xmp);

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { COORDINATES, DECIMAL_PAIR, ISO_6709, NMEA_SENTENCE, SINGLE_COORDINATE } from './coordinates';
 
 // Text is matched as Latin-1, so a string index is a byte offset. "Longtitude" is DJI's spelling.
@@ -9,13 +10,17 @@ const NAMED_COORDINATE = `(?:${NAME})(?:(?! [a-z])[^]{0,16}?${SINGLE_COORDINATE}
 const COORDINATES_PATTERN = new RegExp(COORDINATES, 'gi');
 
 const XML_NAME = String.raw`[\w:.-]{0,40}?(?:${NAME})[\w.-]{0,40}`;
-const XML_PROPERTY_PATTERN = new RegExp(
-  [
-    String.raw`<(${XML_NAME})(?:\s[^<>]{0,2000})?(?<!/)>(?!</)[^]{1,8000}?</\1>`,
-    String.raw`\s(?!xmlns)${XML_NAME}=(?:"[^"<]{1,500}"|'[^'<]{1,500}')`,
-  ].join('|'),
+// Group 1 names the opening tag of an element that has content, and group 2 a closing tag.
+const XML_TAG_PATTERN = new RegExp(
+  String.raw`<(${XML_NAME})(?:\s[^<>]{0,2000})?(?<!/)>(?!</)|</(${XML_NAME})>`,
   'gi',
 );
+const XML_ATTRIBUTE_PATTERN = new RegExp(
+  String.raw`\s(?!xmlns)${XML_NAME}=(?:"[^"<]{1,500}"|'[^'<]{1,500}')`,
+  'gi',
+);
+const MAX_ELEMENT_CONTENT_LENGTH = 8000;
+const MAX_OPEN_NAME_COUNT = MAX_ELEMENT_CONTENT_LENGTH / '<gps>'.length;
 
 // The lookahead ends the scan at the next opening tag, so unclosed tags take linear time.
 const XMP_CAPTION_PATTERN = /<(dc:title|dc:description|exif:UserComment)>(?:(?!<\1>)[^]){1,8000}?<\/\1>/g;
@@ -23,6 +28,26 @@ const XMP_CAPTION_PATTERN = /<(dc:title|dc:description|exif:UserComment)>(?:(?!<
 function eraseMatches(bytes: Buffer, pattern: RegExp): void {
   for (const { index, 0: text } of bytes.toString('latin1').matchAll(pattern)) {
     bytes.fill(' ', index, index + text.length);
+  }
+}
+
+/** Pairs the tags in one pass, because searching ahead from each unclosed tag would read the same bytes again. */
+function eraseLocationElements(bytes: Buffer): void {
+  const openTagsByName = new LRUCache<string, { start: number; end: number }[]>({ max: MAX_OPEN_NAME_COUNT });
+  for (const match of bytes.toString('latin1').matchAll(XML_TAG_PATTERN)) {
+    const { index: start, 0: tag, 1: openedName, 2: closedName = '' } = match;
+    const end = start + tag.length;
+    const name = (openedName ?? closedName).toLowerCase();
+    const openTags = openTagsByName.get(name) ?? [];
+    while (openTags[0] && start - openTags[0].end > MAX_ELEMENT_CONTENT_LENGTH) openTags.shift();
+
+    if (openedName) {
+      openTags.push({ start, end });
+      openTagsByName.set(name, openTags);
+    } else if (openTags[0]) {
+      bytes.fill(' ', openTags[0].start, end);
+      openTags.pop();
+    }
   }
 }
 
@@ -41,7 +66,8 @@ export function eraseCoordinates(metadata: Buffer): void {
 
 /** Replaces location properties of XMP and iXML, and coordinates in captions, with spaces. The XML stays well-formed. */
 export function eraseXmlLocation(bytes: Buffer): void {
-  eraseMatches(bytes, XML_PROPERTY_PATTERN);
+  eraseLocationElements(bytes);
+  eraseMatches(bytes, XML_ATTRIBUTE_PATTERN);
   for (const { index, 0: caption } of bytes.toString('latin1').matchAll(XMP_CAPTION_PATTERN)) {
     eraseCoordinates(bytes.subarray(index, index + caption.length));
   }
