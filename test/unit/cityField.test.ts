@@ -13,6 +13,12 @@ test.each([
   ['Andehri West', ['mumbai/andheri']],
   ['Pune, MH', ['pune']],
   ['Delhi | Jaipur', ['delhi', 'jaipur']],
+  ['Mumbai, UAE', ['mumbai', 'AE']],
+  ['Pune, Peru', ['pune', 'PE']],
+  ['Dubai, Kerala', ['dubai', 'IN/kerala']],
+  ['Delhi, India, Canada', ['delhi', 'CA']],
+  ['Andheri, Mumbai, UAE', ['mumbai/andheri', 'AE']],
+  ['Bandra, Mumbai, Pune', ['mumbai/bandra', 'pune']],
   ['Hyderabad', ['hyderabad']],
   ['Hyderabad, Pakistan', ['PK//hyderabad']],
   ['Indira Nagar, Lucknow', ['lucknow/indiranagar']],
@@ -25,8 +31,14 @@ test.each([
   expect(listKeys(text)).toEqual(keys);
 });
 
-test('a namesake that the gazetteer lacks is not the city that it has', () => {
-  expect(parseCityField('Pune, Peru')).toMatchObject([{ type: 'unlisted', parents: [{ key: 'PE' }] }]);
+test.each([
+  ['Lagos, Portugal', ['PT']],
+  ['Delhi, Ontario', ['CA/ontario', 'CA']],
+  ['Whitefield, England', ['GB/england', 'GB']],
+])('the namesake "%s", which the gazetteer lacks, is not the place that it has', (text, parentKeys) => {
+  expect(parseCityField(text)).toMatchObject([
+    { type: 'unlisted', parents: parentKeys.map((key) => ({ key })) },
+  ]);
 });
 
 test('case, spaces and emoji around a city change nothing', () => {

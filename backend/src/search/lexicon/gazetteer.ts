@@ -26,6 +26,8 @@ export interface City extends Place {
   timeZone: string;
   /** The name and aliases, folded. */
   foldedNames: string[];
+  /** The codes of the other countries that have a town of this name. */
+  namesakeCountries?: string[];
 }
 
 /** One meaning of a name. */
@@ -65,7 +67,7 @@ const regions = regionTable.map((row) => {
 const citiesByName = new Map<string, City>();
 
 function createCity(row: (typeof cityTable)[number]): City {
-  const { name, country, state = '', latitude, longitude, timeZone, aliases } = row;
+  const { name, country, state = '', latitude, longitude, timeZone, aliases, namesakeCountries } = row;
   const isNamesake = citiesByName.has(foldName(name));
   const localRegions = regions.filter((region) => region.row.country === country);
   const parents = [
@@ -88,6 +90,7 @@ function createCity(row: (typeof cityTable)[number]): City {
     longitude,
     timeZone,
     foldedNames,
+    namesakeCountries,
   };
   for (const place of [city, ...parents]) if (place.type !== 'country') place.cities.push(city);
   if (!isNamesake) citiesByName.set(key, city);

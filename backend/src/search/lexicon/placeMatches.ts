@@ -55,22 +55,34 @@ function extendMatches(tokens: Token[], matches: PlaceNameMatch[]): PlaceNameMat
   });
 }
 
-/** In "Salem, Oregon" or "Saket, Meerut" the first name is a namesake that the gazetteer lacks. */
+/**
+ * In "Moscow, Idaho" or "Bandra, Pune" the first name is a namesake that the gazetteer lacks. "Mumbai, UAE" is two
+ * bases, because that country has no Mumbai.
+ */
 function contradictsPlace(area: Place, place: Place): boolean {
   if (place.type === 'neighbourhood' && area.type === 'city')
     return !listNearbyCities(place, NEAR_RADIUS_KM).some((city) => city === area);
   const country = area.parents.at(-1) ?? area;
-  return place.cities.length === 1 && ['region', 'country'].includes(area.type) && !isWithin(place, country);
+  if (!['region', 'country'].includes(area.type) || isWithin(place, country)) return false;
+  if (place.type !== 'city') return place.type === 'neighbourhood';
+  // The gazetteer has only India in depth, and elsewhere a state mostly follows a town of its own.
+  if (area.type === 'region' && country.key !== 'IN') return true;
+  return Boolean(place.cities[0]?.namesakeCountries?.includes(country.key));
 }
 
-/** Joins two adjacent matches that are parts of one address. */
-function joinMatches(tokens: Token[], first: PlaceMatch, second: PlaceMatch): PlaceMatch | null {
+/** Joins two adjacent matches that are parts of one address. `isFirstQualified`: it already names its own area. */
+function joinMatches(
+  tokens: Token[],
+  first: PlaceMatch,
+  second: PlaceMatch,
+  isFirstQualified: boolean,
+): PlaceMatch | null {
   if (first.endIndex !== second.startIndex) return null;
   const span = { startIndex: first.startIndex, endIndex: second.endIndex, isAmbiguous: false };
   if (isWithin(first.place, second.place)) return { ...span, place: first.place };
   if (isWithin(second.place, first.place)) return { ...span, place: second.place };
   const isAddress = !second.isAmbiguous && /^, ?$/.test(tokens[second.startIndex]?.separator ?? '');
-  return isAddress && contradictsPlace(second.place, first.place) ? second : null;
+  return isAddress && !isFirstQualified && contradictsPlace(second.place, first.place) ? second : null;
 }
 
 /** Returns one match for each address in the text, with its narrowest place. `homeCities` settle namesakes. */
@@ -81,12 +93,13 @@ export function resolvePlaceMatches(
 ): PlaceMatch[] {
   const extendedMatches = extendMatches(tokens, nameMatches);
   const matches: PlaceMatch[] = [];
+  let joined: PlaceMatch | null = null;
   for (const nameMatch of extendedMatches) {
     const meaning = chooseMeaning(nameMatch, extendedMatches, homeCities);
     if (!meaning) continue;
     const match = { ...meaning, startIndex: nameMatch.startIndex, endIndex: nameMatch.endIndex };
     const previous = matches.at(-1);
-    const joined = previous && joinMatches(tokens, previous, match);
+    joined = previous ? joinMatches(tokens, previous, match, previous === joined) : null;
     if (joined) matches.pop();
     matches.push(joined ?? match);
   }
