@@ -1,4 +1,5 @@
 import { encodeCursor } from '@crewfolk/backend/core/pagination';
+import { encryptCursor } from '@crewfolk/backend/search/cursorEncryption';
 import { planPeopleSearch } from '@crewfolk/backend/search/plan/people';
 import { formatTsquery } from '@crewfolk/backend/search/terms';
 import { parseQuery } from '@crewfolk/backend/search/understanding/query';
@@ -95,16 +96,24 @@ test('a limit above the page size gives one page', async () => {
 test('a cursor beyond every result gives an empty page', async () => {
   const page = await viewer.call(searchRoutes.searchPeople, {
     instagram: true,
-    cursor: encodeCursor(999, 0, 9999999999),
+    cursor: encryptCursor(server.context.config, encodeCursor(999, 0, 9999999999)),
   });
   expect(page).toMatchObject({ items: [], next: null });
 });
 
-test('a malformed cursor is refused', async () => {
-  await expect(
-    viewer.call(searchRoutes.searchPeople, { q: 'drummer', cursor: '1.2.x' }),
-  ).rejects.toMatchObject({ status: 422 });
+test('a cursor does not show its profile number', async () => {
+  const { next } = await viewer.call(searchRoutes.searchPeople, { q: 'drummer', limit: 1 });
+  expect(Buffer.from(next, 'base64url').toString('latin1')).not.toMatch(/\d\|\d+\|\d/);
 });
+
+test.each(['1.2.x', '.', encodeCursor(0, 0, 1)])(
+  'the malformed or unencrypted cursor %j is refused',
+  async (cursor) => {
+    await expect(viewer.call(searchRoutes.searchPeople, { q: 'drummer', cursor })).rejects.toMatchObject({
+      status: 422,
+    });
+  },
+);
 
 test('any text gives results, no results or a 4xx', async () => {
   const fragment = fc.oneof(
