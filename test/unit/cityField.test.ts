@@ -14,6 +14,8 @@ test.each([
   ['Pune, MH', ['pune']],
   ['Delhi | Jaipur', ['delhi', 'jaipur']],
   ['Mumbai, UAE', ['mumbai', 'AE']],
+  ['Delhi / Ontario', ['delhi', 'CA/ontario']],
+  ['Bandra and Pune', ['mumbai/bandra', 'pune']],
   ['Pune, Peru', ['pune', 'PE']],
   ['Dubai, Kerala', ['dubai', 'IN/kerala']],
   ['Delhi, India, Canada', ['delhi', 'CA']],
