@@ -3,7 +3,7 @@ import type { Job } from '../../core/jobs';
 import { NIL_UUID } from '../../core/pagination';
 
 /** Raise it with any change to the terms that a document gets, in code or in `data/`. */
-export const ANALYSER_VERSION = 1;
+export const ANALYSER_VERSION = 2;
 
 export interface SearchIndex {
   /** Has the columns `terms` and `analyser_version`. */
