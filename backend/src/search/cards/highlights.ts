@@ -67,6 +67,7 @@ export function createHighlighter(query: ParsedQuery): Highlighter {
   const hashtags = new Set(query.hashtags.map(({ value }) => value));
   const craftIds = new Set(query.crafts.map(({ value }) => value.id));
   const genreIds = new Set(query.keywords.flatMap(({ genreId }) => genreId ?? []));
+  const seeksWords = words.length + genreIds.size + craftIds.size > 0;
   const isSoughtWord = (word: string): boolean =>
     words.includes(word) || (genreIds.size > 0 && genreIds.has(findGenreId(word) ?? ''));
   const listMatchedFields = createFieldMatcher(query);
@@ -85,7 +86,7 @@ export function createHighlighter(query: ParsedQuery): Highlighter {
   }
 
   function findBioTokens(bio: string): Token[] {
-    if (words.length + genreIds.size + craftIds.size === 0) return [];
+    if (!seeksWords) return [];
     const tokens = removeNegatedTokens(tokenizeText(bio));
     const craftMatches =
       craftIds.size > 0
@@ -96,6 +97,7 @@ export function createHighlighter(query: ParsedQuery): Highlighter {
 
   function isMatchedHashtag(hashtag: string): boolean {
     if (hashtags.has(hashtag)) return true;
+    if (!seeksWords) return false;
     const { words: hashtagWords, craftPhrase } = parseHashtag(hashtag);
     return hashtagWords.some(isSoughtWord) || (craftPhrase !== null && isSoughtCraft(craftPhrase.craft));
   }

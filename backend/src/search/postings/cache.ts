@@ -13,6 +13,9 @@ interface Read {
   fail(error: unknown): void;
 }
 
+/** Stops a reader at the first list that is not cached. */
+const CACHE_MISS = new Error('Posting list is not cached');
+
 function buildLists(terms: string[], { chunks }: PostingUpdate): Map<string, RoaringBitmap32> {
   const lists = new Map(terms.map((term) => [term, new RoaringBitmap32()]));
   for (const { term, profileNumbers } of chunks) lists.get(term)?.addMany(profileNumbers);
@@ -56,15 +59,17 @@ export class PostingCache {
   /** Like `readLists` without a query. Returns `null` unless the cache is at `changeId` and has every list that is read. */
   readCachedLists<Result>(changeId: string, reader: (lists: PostingLists) => Result): Result | null {
     if (changeId !== this.lastChangeId) return null;
-    let missCount = 0;
-    const result = reader({
-      get: (term) => {
-        const list = this.store.getList(term);
-        if (!list) missCount += 1;
-        return list;
-      },
-    });
-    return missCount === 0 ? result : null;
+    const getList = (term: string): RoaringBitmap32 => {
+      const list = this.store.getList(term);
+      if (!list) throw CACHE_MISS;
+      return list;
+    };
+    try {
+      return reader({ get: getList });
+    } catch (error) {
+      if (error === CACHE_MISS) return null;
+      throw error;
+    }
   }
 
   /** Frees every bitmap, after the reads in progress. */

@@ -46,9 +46,10 @@ export class QueryEvaluator {
 
   private combineEstimates({ operator, operands }: CompoundQuery): number {
     if (operator === '&!') return this.estimateMatchCount(operands[0]);
-    return operator === '&'
-      ? operands.reduce((least, operand) => Math.min(least, this.estimateMatchCount(operand)), Infinity)
-      : operands.reduce((sum, operand) => sum + this.estimateMatchCount(operand), 0);
+    if (operator === '|') return operands.reduce((sum, operand) => sum + this.estimateMatchCount(operand), 0);
+    // After an empty operand the others are not read, and so need not be cached.
+    if (operands.some((operand) => this.estimateMatchCount(operand) === 0)) return 0;
+    return Math.min(...operands.map((operand) => this.estimateMatchCount(operand)));
   }
 
   private combineOperands(
