@@ -10,7 +10,7 @@ export type SearchTab = 'people' | 'listings' | 'events';
 interface SearchState {
   /** What the search box holds. */
   text: string;
-  /** What is searched for; it follows `text` after a pause in typing. */
+  /** What is searched for; it follows `text` after a delay. */
   query: string;
   /** The crew search that "More" led away from. */
   crewText: string | null;
@@ -18,7 +18,8 @@ interface SearchState {
   tab: SearchTab;
 }
 
-const DEBOUNCE_DELAY_MS = 120;
+// It only merges bursts such as autocorrection. Keys come too far apart for a short delay to save requests.
+const DEBOUNCE_DELAY_MS = 20;
 const LINK_DEBOUNCE_DELAY_MS = 1500;
 const INITIAL_STATE: SearchState = {
   text: '',

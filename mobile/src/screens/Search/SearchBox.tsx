@@ -4,7 +4,7 @@ import { SearchField } from '@/components/SearchField';
 import { submitSearch, useHashtagSuggestions } from '@/queries/search';
 import { endSearch, typeSearchText, useSearchStore } from '@/store/searchStore';
 import { HASHTAG_CHARACTER, normalizeHashtag } from '@crewfolk/contract/hashtags';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 const TRAILING_HASHTAG = new RegExp(`#${HASHTAG_CHARACTER}{0,50}$`, 'u');
 
@@ -34,7 +34,7 @@ function HashtagSuggestions({
 }
 
 /** Only this component reads the text as it is typed, so a keystroke does not re-render the results. */
-export function SearchBox({ isSearching }: { isSearching: boolean }): ReactNode {
+export const SearchBox = memo(function SearchBox({ isSearching }: { isSearching: boolean }): ReactNode {
   const text = useSearchStore((state) => state.text);
   const typedHashtag = TRAILING_HASHTAG.exec(text);
   return (
@@ -56,4 +56,4 @@ export function SearchBox({ isSearching }: { isSearching: boolean }): ReactNode 
       )}
     </>
   );
-}
+});
