@@ -169,7 +169,7 @@ describe('reduced sizes', () => {
 
   test.each([
     ['avatar', 128, 128],
-    ['card', 242, 176],
+    ['card', 204, 176],
     ['tile', 320, 320],
     ['thumbnail', 960, 480],
     ['cover', 976, 376],
@@ -180,7 +180,7 @@ describe('reduced sizes', () => {
 
   test("a card's avatar and three tiles of a detailed picture take at most 22 KB", async () => {
     const noise = { type: 'gaussian', mean: 128, sigma: 25 };
-    const picture = await sharp({ create: { width: 242, height: 176, channels: 3, noise } })
+    const picture = await sharp({ create: { width: 204, height: 176, channels: 3, noise } })
       .png()
       .toBuffer();
     const { url } = await user.uploadFile(picture);

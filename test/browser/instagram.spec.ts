@@ -35,7 +35,7 @@ test('pasted links get previews, and another user finds the profile by one of th
   await searchFor(seekerPage, `look at this https://m.instagram.com/p/${second}/?utm_source=ig`);
   const card = getCard(seekerPage, 'Isha Kamat');
   await expect(getButton(card, 'Connect')).toBeVisible();
-  await expect(card.locator('img[src*="/media/"]').first()).toHaveJSProperty('naturalWidth', 242);
+  await expect(card.locator('img[src*="/media/"]').first()).toHaveJSProperty('naturalWidth', 204);
 });
 
 test('Paste from clipboard saves the copied link', async ({ openApp }) => {
