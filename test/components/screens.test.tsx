@@ -54,7 +54,7 @@ test.each([
   await renderScreen('Notifications');
 
   const row = await screen.findByRole('button', { name: /replied|cancelled/ });
-  const [avatarIcon] = within(row).UNSAFE_getAllByType(Icon);
+  const [avatarIcon] = within(row).UNSAFE_getAllByType(Icon.type);
   expect(avatarIcon.props.name).toBe(expectedIcon);
 });
 
