@@ -30,10 +30,10 @@ const MAX_LUMA_ON_LIGHT_BACKGROUND = 190;
 const WEBP_EFFORT = 2;
 const QUALITY_STEP = 15;
 
-/** `maxBytes` keeps a card's avatar and three tiles within 22 KB. */
+/** `maxBytes` keeps a card's avatar and three tiles within 19 KB. */
 const ENCODINGS: Record<ImageSize, Encoding> = {
   avatar: { crop: { width: 128, height: 128 }, quality: 65, maxBytes: 4000 },
-  card: { crop: { width: 204, height: 176 }, quality: 55, maxBytes: 6000 },
+  card: { crop: { width: 204, height: 176 }, quality: 55, maxBytes: 5000 },
   tile: { crop: { width: 320, height: 320 }, quality: 70 },
   thumbnail: { quality: 80 },
   cover: { crop: { width: COVER_WIDTH, height: 376 }, quality: 65 },
