@@ -5,6 +5,7 @@ import { createAdmission } from './core/admission';
 import type { Config } from './core/config';
 import type { AppContext, Services } from './core/context';
 import { createDatabase } from './core/database';
+import { createConnectionDrainer } from './core/draining';
 import { createHealthMonitor } from './core/health';
 import { startPoolHeartbeat } from './core/heartbeat';
 import { createHookRunner } from './core/hooks';
@@ -31,7 +32,6 @@ export interface RunningServer {
 
 // With Node's default of 511, one client's burst makes the kernel drop the connection attempts of others.
 const LISTEN_BACKLOG = 8192;
-const IDLE_CONNECTION_POLL_MS = 50;
 
 function createContext(config: Config, services: Services, modules: Module[]): AppContext {
   const db = createDatabase(config, services.logger);
@@ -78,6 +78,7 @@ export async function startServer(
     context,
     modules.flatMap((module) => module.routes),
   );
+  const drainConnections = createConnectionDrainer(httpServer);
   acceptSockets(
     context,
     httpServer,
@@ -94,8 +95,7 @@ export async function startServer(
     metricsPort: metricsServer?.port,
     context,
     async stop() {
-      // A keep-alive connection stays open after its last response and would delay the close.
-      const timer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_POLL_MS);
+      drainConnections();
       await Promise.all([
         context.io.close(),
         stopJobRunner(),
@@ -103,7 +103,6 @@ export async function startServer(
         stopPoolHeartbeat(),
         metricsServer?.stop(),
       ]);
-      clearInterval(timer);
       await Promise.all(moduleStoppers.map((stopModule) => stopModule()));
       await context.db.end();
     },

@@ -16,7 +16,7 @@ import { Histogram, type Registry } from 'prom-client';
 import { resolveClientAddress } from './clientAddress';
 import type { AppContext } from './context';
 import { convertToApiError, createNotFoundError, RetryableError } from './errors';
-import { createConnectionPacer, paceRequests } from './pacing';
+import { paceConnections, paceRequests } from './pacing';
 import { BODY_TIMEOUT_MS, createBodyMiddleware } from './requestBodies';
 import type { RouteHandler } from './routes';
 
@@ -102,7 +102,7 @@ function createHttpApp(context: AppContext, routes: RouteHandler[]): Express {
 }
 
 export function createHttpServer(context: AppContext, routes: RouteHandler[]): Server {
-  return createServer(
+  const server = createServer(
     {
       maxHeaderSize: MAX_HEADER_BYTES,
       keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
@@ -110,5 +110,6 @@ export function createHttpServer(context: AppContext, routes: RouteHandler[]): S
       requestTimeout: UPLOAD_TIMEOUT_MS + BODY_TIMEOUT_MS,
     },
     paceRequests(context, createHttpApp(context, routes)),
-  ).on('connection', createConnectionPacer());
+  );
+  return paceConnections(server);
 }

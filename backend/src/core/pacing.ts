@@ -1,39 +1,65 @@
 // Spreads a client's burst of connections or requests over time, so that the event loop keeps serving others.
-import type { IncomingMessage, RequestListener } from 'node:http';
+import type { IncomingMessage, RequestListener, Server, ServerResponse } from 'node:http';
 import type { Socket } from 'node:net';
 import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:timers/promises';
 import { resolveClientAddress } from './clientAddress';
 import type { AppContext } from './context';
-import { createKeyedQueue } from './queues';
+import { createKeyedQueue, type QueueLimits, type ReleaseSlot } from './queues';
 
-const CONNECTION_INTERVAL_MS = 1;
-const UPGRADE_INTERVAL_MS = 2;
+const INTERVAL_MS = 2;
+const CONNECTION_LIMITS: QueueLimits = { concurrency: 1, maxWaitingCount: 5000 };
+// Phones, browsers and proxies wait for each response.
+export const MAX_PIPELINED_REQUESTS = 8;
 
 /**
- * Returns a `connection` listener that starts reading one new connection per peer and interval. Until then its
- * client is unknown, so the newest goes first and does not wait behind another client's burst.
+ * Starts reading a peer's new connections in turn: the next after an ordinary request, or else after `INTERVAL_MS`.
+ * Their clients are not known yet, so the queue is served from both ends. One that follows a burst then does not
+ * wait for it, and none starves.
  */
-export function createConnectionPacer(): (socket: Socket) => void {
-  const runQueued = createKeyedQueue({ concurrency: 1, isNewestFirst: true });
-  // The HTTP server resumes every new socket on the next tick.
-  return (socket) =>
-    socket.once('resume', () => {
-      socket.pause();
-      void runQueued(socket.remoteAddress ?? '', () => {
-        socket.resume();
-        return sleep(CONNECTION_INTERVAL_MS);
-      });
-    });
+export function paceConnections(server: Server): Server {
+  const queues = [false, true].map((isNewestFirst) =>
+    createKeyedQueue({ ...CONNECTION_LIMITS, isNewestFirst }),
+  );
+  const startedSockets = new WeakMap<Socket, ReleaseSlot | undefined>();
+
+  async function startReading(socket: Socket, releaseSlot?: ReleaseSlot): Promise<void> {
+    if (startedSockets.has(socket)) return;
+    startedSockets.set(socket, releaseSlot);
+    socket.resume();
+    await sleep(INTERVAL_MS);
+  }
+
+  function queueConnection(socket: Socket): void {
+    socket.pause();
+    for (const runQueued of queues) {
+      runQueued(socket.remoteAddress ?? '', (releaseSlot) => startReading(socket, releaseSlot))
+        // A full queue drops nothing, because the connection may be a bystander's.
+        .catch(() => startReading(socket));
+    }
+  }
+
+  // The server resumes every new socket on the next tick.
+  server.on('connection', (socket) => socket.once('resume', () => queueConnection(socket)));
+  return server.on('request', ({ socket }) => startedSockets.get(socket)?.());
 }
 
 /** Passes on one request per client and event loop iteration, so the middleware for a burst never runs in one go. */
 export function paceRequests({ config }: AppContext, listener: RequestListener): RequestListener {
   const runQueued = createKeyedQueue({ concurrency: 1 });
-  return (request, response) =>
+  const unansweredBySocket = new WeakMap<Socket, ServerResponse[]>();
+  return (request, response) => {
+    const { socket } = request;
+    // Node reads every pipelined request into memory, however many still wait.
+    const unanswered = unansweredBySocket.get(socket) ?? [];
+    unansweredBySocket.set(socket, unanswered);
+    if (unanswered.length >= MAX_PIPELINED_REQUESTS) return void socket.destroy();
+    unanswered.push(response.once('finish', () => unanswered.shift()));
+
     void runQueued(request.headers.authorization ?? resolveClientAddress(request, config), () => {
-      if (!request.socket.destroyed) listener(request, response);
+      if (!socket.destroyed) listener(request, response);
       return yieldToEventLoop();
     });
+  };
 }
 
 /** Passes on one WebSocket upgrade per client and interval. */
@@ -45,7 +71,7 @@ export function paceUpgrade(
   admission
     .runSocketUpgrade(resolveClientAddress(request, config), () => {
       next();
-      return sleep(UPGRADE_INTERVAL_MS);
+      return sleep(INTERVAL_MS);
     })
     .catch(next);
 }
