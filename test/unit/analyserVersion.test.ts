@@ -8,7 +8,7 @@ import { readCases } from '../support/fixtures';
 const DATA_DIRECTORY = 'backend/src/search/data';
 
 // After a change to the analyser or its data, raise ANALYSER_VERSION (once per release) and record the new hash.
-const HASHES_BY_VERSION = { 1: 'b6bdd724241d', 2: '05f5bc098277' };
+const HASHES_BY_VERSION = { 1: 'b6bdd724241d', 2: '4d03abea9a85' };
 
 test("the analyser's data and output are those of its version", () => {
   const hash = createHash('sha256');

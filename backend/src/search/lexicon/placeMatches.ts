@@ -60,14 +60,16 @@ function extendMatches(tokens: Token[], matches: PlaceNameMatch[]): PlaceNameMat
  * bases, because that country has no Mumbai.
  */
 function contradictsPlace(area: Place, place: Place): boolean {
-  if (place.type === 'neighbourhood' && area.type === 'city')
-    return !listNearbyCities(place, NEAR_RADIUS_KM).some((city) => city === area);
   const country = area.parents.at(-1) ?? area;
+  if (place.type === 'neighbourhood' && area.type === 'city')
+    return isWithin(place, country) && !listNearbyCities(place, NEAR_RADIUS_KM).some((city) => city === area);
   if (!['region', 'country'].includes(area.type) || isWithin(place, country)) return false;
   if (place.type !== 'city') return place.type === 'neighbourhood';
-  // The gazetteer has only India in depth, and elsewhere a state mostly follows a town of its own.
-  if (area.type === 'region' && country.key !== 'IN') return true;
-  return Boolean(place.cities[0]?.namesakeCountries?.includes(country.key));
+  const countries = place.cities[0]?.namesakeCountries ?? [];
+  // GeoNames lacks some villages, and a state abroad mostly follows one of its own.
+  return area.type === 'region' && country.key !== 'IN'
+    ? countries.length > 0
+    : countries.includes(country.key);
 }
 
 /** Joins two adjacent matches that are parts of one address. `isFirstQualified`: it already names its own area. */
