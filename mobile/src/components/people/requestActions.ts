@@ -3,7 +3,7 @@ import { openThread } from '@/navigation/actions';
 import { requestConnection, updateConnection } from '@/queries/connections/actions';
 import { getRelationship } from '@/queries/connections/relationships';
 import { useDialogStore } from '@/store/dialogStore';
-import { runAction, showToast } from '@/store/toastStore';
+import { runAction, showToast, useToastStore } from '@/store/toastStore';
 import type { RelatedPerson } from '@crewfolk/contract/people';
 import { formatCount } from '@crewfolk/contract/text';
 import { showNoteDialog } from './personMenus';
@@ -24,6 +24,10 @@ export async function sendRequest(person: RelatedPerson, searchQuery?: string): 
   ];
   showToast(`Sending your request to ${getFirstName(person)}…`, actions);
   const requestsLeft = await requestConnection(person, searchQuery);
+
+  // Replacing a later tap's toast would put this person's Undo under the finger.
+  const { toast } = useToastStore.getState();
+  if (toast && toast.actions !== actions) return;
 
   // Two requests that cross make a connection.
   const { connection, threadId } = getRelationship(person);

@@ -27,9 +27,9 @@ export function removeFollower(person: RelatedPerson): Promise<void> {
   );
 }
 
-/** Returns how many more requests the user can send today. */
+/** Returns how many more requests the user can send today, or `Infinity` if the response was lost. */
 export async function requestConnection(person: RelatedPerson, searchQuery?: string): Promise<number> {
-  let remainingCount = 0;
+  let remainingCount = Infinity;
   await changeRelationship(person, { connection: 'sent', isSendingRequest: true }, async () => {
     const { requestsLeft, ...relationship } = await sendWrite(connectionRoutes.request, {
       id: person.id,

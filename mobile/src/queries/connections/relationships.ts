@@ -23,6 +23,8 @@ interface ChangeQueue {
   confirmed: Relationship;
   patches: Partial<LocalRelationship>[];
   needsRefetch: boolean;
+  /** From the latest socket event since the first change was sent. */
+  pushed?: Relationship | null;
 }
 
 /** Sends a change when its turn comes. `intended` includes the changes queued after it. */
@@ -72,7 +74,7 @@ export function storePageRelationships({ items }: Page<RelatedPerson>, requested
 /** Stores a relationship from a socket event. During a change its order is unknown, so it is refetched afterwards. */
 export function storePushedRelationship(userId: string, relationship: Relationship | null): void {
   const queue = changeQueues.get(userId);
-  if (queue) queue.needsRefetch = true;
+  if (queue) Object.assign(queue, { needsRefetch: true, pushed: relationship });
   else queryClient.setQueryData(getKey(userId), relationship);
 }
 
@@ -87,16 +89,27 @@ async function refetchRelationship(userId: string): Promise<void> {
   storeFetchedRelationship(userId, relationship, requestedAt);
 }
 
+/** Whether `pushed` shows that the server made the queue's first change. */
+function confirmsChange(pushed: Relationship, { patches: [patch] }: ChangeQueue): boolean {
+  return (['connection', 'following', 'followsYou'] as const).some(
+    (field) => pushed[field] === patch?.[field],
+  );
+}
+
 async function sendNextChange(userId: string, queue: ChangeQueue, sendChange: SendChange): Promise<void> {
   // The queue is gone if its user signed out meanwhile.
   const isQueueCurrent = (): boolean => changeQueues.get(userId) === queue;
   if (!isQueueCurrent()) return;
+  queue.pushed = null;
   try {
     queue.confirmed = await sendChange({ confirmed: queue.confirmed, intended: applyPatches(queue) });
   } catch (error) {
     // A refusal means that the confirmed state was out of date.
     queue.needsRefetch = true;
-    throw error;
+    const { pushed } = queue;
+    if (isClientError(error) || !pushed || !confirmsChange(pushed, queue)) throw error;
+    // Only the response was lost.
+    queue.confirmed = pushed;
   } finally {
     queue.patches.shift();
     if (isQueueCurrent()) publishQueue(userId, queue);
