@@ -1,6 +1,7 @@
 import { queryClient } from '@/api/queryClient';
 import * as relationshipCache from '@/queries/connections/relationships';
 import { connectionRoutes } from '@crewfolk/contract/connections';
+import { ApiError } from '@crewfolk/contract/errors';
 import { searchRoutes } from '@crewfolk/contract/search';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
@@ -69,4 +70,50 @@ test('a list that was requested before the tap does not undo it', async () => {
 
   await screen.findByText('Stale');
   expect(screen.getByText('Requested')).toBeOnTheScreen();
+});
+
+test("a late response does not replace a later tap's toast", async () => {
+  const resolvers = [];
+  server.setResponse(connectionRoutes.request, () => new Promise((resolve) => resolvers.push(resolve)));
+  for (const button of screen.getAllByText('Connect').slice(0, 2))
+    await act(async () => fireEvent.press(button));
+
+  await act(async () => resolvers[0]({ ...sent, requestsLeft: 49 }));
+
+  expect(screen.getByText('Sending your request to Drummer1…')).toBeOnTheScreen();
+});
+
+test('a request whose response is lost is reported as sent if a socket event confirms it', async () => {
+  server.setResponse(connectionRoutes.getRelationship, sent);
+  server.setResponse(connectionRoutes.request, () => {
+    server.emitEvent('relationship:changed', { userId: people[0].id, relationship: sent });
+    throw new ApiError(502, 'bad_gateway', 'Bad gateway');
+  });
+
+  await act(async () => fireEvent.press(screen.getAllByText('Connect')[0]));
+
+  expect(await screen.findByText('Request sent to Drummer0')).toBeOnTheScreen();
+});
+
+test.each([
+  [500, 0],
+  [1500, 1],
+])('after %i ms without a response, %i cards say that a request is being sent', async (delayMs, count) => {
+  server.setResponse(
+    connectionRoutes.request,
+    () => new Promise((resolve) => setTimeout(resolve, 5000, sent)),
+  );
+  await act(async () => fireEvent.press(screen.getAllByText('Connect')[0]));
+  await screen.findByText('Requested');
+
+  await act(async () => jest.advanceTimersByTime(delayMs));
+
+  expect(screen.queryAllByText('Sending your request…')).toHaveLength(count);
+});
+
+test("a post's link that is typed by hand shows loading until the typing pauses", async () => {
+  for (const text of ['instagram.com/p/Abcdef12', 'instagram.com/p/Abcdef123'])
+    fireEvent.changeText(screen.getByRole('searchbox'), text);
+  await act(async () => jest.advanceTimersByTime(1000));
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useIsProlonged } from '@/hooks/useIsProlonged';
 import { getErrorMessage, isAccessError, isClientError } from '@/lib/errors';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -21,7 +21,7 @@ const BROKEN_LINK_MESSAGE = "This link doesn't work. Check that you have all of 
 /** Renders a query's data, or else its loading, offline or error state. */
 export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
   const { error, isPaused, isPlaceholderData, refetch } = query;
-  const isPlaceholderExpired = useDebouncedValue(isPlaceholderData, MAX_PLACEHOLDER_MS) || isPaused;
+  const isPlaceholderExpired = useIsProlonged(isPlaceholderData, MAX_PLACEHOLDER_MS) || isPaused;
   const data = isPlaceholderData && isPlaceholderExpired ? undefined : query.data;
 
   // Cached data outlasts a network failure, but not the loss of access.

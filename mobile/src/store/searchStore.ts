@@ -12,18 +12,21 @@ interface SearchState {
   text: string;
   /** What is searched for; it follows `text` after a delay. */
   query: string;
+  /** `query` waits for a pause in the typing of a post's link. */
+  isEditingLink: boolean;
   /** The crew search that "More" led away from. */
   crewText: string | null;
   filters: SearchFilters;
   tab: SearchTab;
 }
 
-// It only merges bursts such as autocorrection. Keys come too far apart for a short delay to save requests.
+// Each key starts a search, which the next one cancels. This merges only a burst such as an autocorrection.
 const DEBOUNCE_DELAY_MS = 20;
 const LINK_DEBOUNCE_DELAY_MS = 1500;
 const INITIAL_STATE: SearchState = {
   text: '',
   query: '',
+  isEditingLink: false,
   crewText: null,
   filters: {},
   tab: 'people',
@@ -36,7 +39,7 @@ registerSessionCleanup(() => useSearchStore.setState(INITIAL_STATE));
 let debounceTimer: ReturnType<typeof setTimeout> | undefined;
 
 function applySearchText(): void {
-  useSearchStore.setState(({ text }) => ({ query: shortenSearchText(text) }));
+  useSearchStore.setState(({ text }) => ({ query: shortenSearchText(text), isEditingLink: false }));
 }
 
 /** Removes the scheme and the tracker from a post's link, which would otherwise fill the search box. */
@@ -47,11 +50,11 @@ function shortenPostLink(text: string): string {
 
 export function typeSearchText(text: string): void {
   // Each state of a link that is edited by hand would otherwise start a fetch from Instagram.
-  const isEditedLink =
+  const isEditingLink =
     Math.abs(text.length - useSearchStore.getState().text.length) === 1 && findPostLinks(text).length > 0;
-  useSearchStore.setState({ text: shortenPostLink(text), crewText: null });
+  useSearchStore.setState({ text: shortenPostLink(text), crewText: null, isEditingLink });
   clearTimeout(debounceTimer);
-  debounceTimer = setTimeout(applySearchText, isEditedLink ? LINK_DEBOUNCE_DELAY_MS : DEBOUNCE_DELAY_MS);
+  debounceTimer = setTimeout(applySearchText, isEditingLink ? LINK_DEBOUNCE_DELAY_MS : DEBOUNCE_DELAY_MS);
 }
 
 /** Searches at once, without adding to the recent searches. */

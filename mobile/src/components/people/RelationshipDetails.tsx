@@ -1,4 +1,4 @@
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useIsProlonged } from '@/hooks/useIsProlonged';
 import { joinDetails } from '@/lib/format';
 import { useRelationship } from '@/queries/connections/relationships';
 import type { RelatedPerson } from '@crewfolk/contract/people';
@@ -12,7 +12,7 @@ const SLOW_REQUEST_MS = 1000;
 /** For example "2 mutual connections · Follows you". */
 export function RelationshipDetails({ person }: { person: RelatedPerson }): ReactNode {
   const { mutualCount = 0, followsYou = false, isSendingRequest = false } = useRelationship(person) ?? {};
-  const isRequestSlow = useDebouncedValue(isSendingRequest, SLOW_REQUEST_MS) && isSendingRequest;
+  const isRequestSlow = useIsProlonged(isSendingRequest, SLOW_REQUEST_MS);
   const text = joinDetails([
     isRequestSlow && 'Sending your request…',
     mutualCount > 0 && formatCount(mutualCount, 'mutual connection'),

@@ -1,7 +1,10 @@
+import { PLACEHOLDER_DELAY_MS } from '@/components/PlaceholderOverlay';
 import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
 import { TabBar } from '@/components/TabBar';
 import { TabHeader } from '@/components/TabHeader';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useIsProlonged } from '@/hooks/useIsProlonged';
 import { useEventSearch } from '@/queries/events';
 import { useListingSearch } from '@/queries/marketplace';
 import { usePeopleSearch } from '@/queries/search';
@@ -44,7 +47,8 @@ export function SearchScreen(): ReactNode {
 
   useBackButton(endSearch, useIsFocused() && isSearching);
 
-  const isShown = (name: SearchTab): boolean => isSearching && tab === name;
+  const isEditingLink = useSearchStore((state) => state.isEditingLink);
+  const isShown = (name: SearchTab): boolean => isSearching && !isEditingLink && tab === name;
   const input = { q: query, ...filters };
   const results = {
     people: usePeopleSearch(
@@ -54,6 +58,7 @@ export function SearchScreen(): ReactNode {
     listings: useListingSearch(input, { enabled: hasQuery && isShown('listings') }),
     events: useEventSearch(input, { enabled: hasQuery && isShown('events') }),
   };
+  const areChipsOutdated = useIsProlonged(results[tab].isPlaceholderData, PLACEHOLDER_DELAY_MS);
 
   return (
     <Screen header={isSearching ? <View style={styles.headerGap} /> : <TabHeader title="Crewfolk" />}>
@@ -61,12 +66,13 @@ export function SearchScreen(): ReactNode {
       <SearchChips
         hidesUnsetFilters={isPostLookup}
         isSearching={isSearching}
-        queryChips={results[tab].isPlaceholderData ? [] : (results[tab].data?.firstPage?.chips ?? [])}
+        queryChips={areChipsOutdated ? [] : (results[tab].data?.firstPage?.chips ?? [])}
       />
       {!isSearching && <SearchStart />}
       {isSearching && !isPostLookup && (
         <TabBar labels={TAB_LABELS} selectedKey={tab} onSelect={setSearchTab} />
       )}
+      {isEditingLink && <Skeleton />}
       {isShown('people') && <PeopleResults results={results.people} input={input} />}
       {isShown('listings') && (
         <CatalogResults
