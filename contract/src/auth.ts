@@ -32,7 +32,8 @@ export interface CodeAttempt extends CodeRequest {
 
 /**
  * `sent_earlier`: the address has just had many codes, and the latest still works.
- * `existing_users_only`: the day's SMS are running out, so only a number with an account gets one.
+ * `existing_users_only`: the day's SMS are running out, or the client is throttled for this alias's mailbox,
+ * so only an address with an account gets one.
  */
 export type CodeDelivery = 'sent' | 'sent_earlier' | 'existing_users_only';
 

@@ -87,6 +87,86 @@ describe('the owner signs in', () => {
   });
 });
 
+describe("with a stranger who rotates device ids on the owner's network", () => {
+  const ip = '203.0.113.3';
+  const createDevice = () => createClient({ ip, deviceId: randomUUID() });
+  const buildAlias = (tag) => ({ email: email.replace('@', `+${tag}@`) });
+  const spendAttempts = () => repeatCall(21, () => createDevice().verifyCode(WRONG_CODE));
+  const spendRequests = () => repeatCall(21, () => createDevice().requestCode());
+  const spendRequestsOnAliases = () =>
+    repeatCall(21, (index) => createDevice().requestCode(buildAlias(index)));
+
+  test.each([
+    ['with', randomUUID()],
+    ['without', undefined],
+  ])("the owner's code works %s a device id after the wrong codes", async (_label, deviceId) => {
+    const owner = createClient({ ip, deviceId });
+    await owner.requestCode();
+    await spendAttempts();
+    await expect(owner.verifyCode(getLatestCode())).resolves.toHaveProperty('token');
+  });
+
+  test('a code that the owner requested on another network works', async () => {
+    const deviceId = randomUUID();
+    await createClient({ deviceId }).requestCode();
+    await spendAttempts();
+    await expect(createClient({ ip, deviceId }).verifyCode(getLatestCode())).resolves.toHaveProperty('token');
+  });
+
+  test.each([
+    ['the address', spendRequests],
+    ['its aliases', spendRequestsOnAliases],
+  ])('the owner signs in after wrong codes and requests for %s', async (_target, sendRequests) => {
+    const owner = createDevice();
+    await spendAttempts();
+    await sendRequests();
+    await owner.requestCode();
+    await expect(owner.verifyCode(getLatestCode())).resolves.toHaveProperty('token');
+  });
+
+  test('a user whose address is an alias signs in', async () => {
+    const [owner, alias] = [createDevice(), buildAlias('own')];
+    await (await server.createSession(alias.email)).createProfile();
+    await spendRequestsOnAliases();
+    await owner.requestCode(alias);
+    await expect(owner.verifyCode(getLatestCode(alias.email), alias)).resolves.toHaveProperty('token');
+  });
+
+  test('known and unknown aliases get the same answer', async () => {
+    await (await server.createSession(buildAlias('own').email)).createProfile();
+    await spendRequestsOnAliases();
+    expect(await createDevice().requestCode(buildAlias('own'))).toEqual(
+      await createDevice().requestCode(buildAlias('other')),
+    );
+  });
+
+  test('an unknown alias is sent nothing after 20 requests', async () => {
+    await spendRequestsOnAliases();
+    expect(getLatestCode(buildAlias(20).email)).toBeUndefined();
+  });
+
+  test('the address is sent one usable code at a time after 20 requests', async () => {
+    await spendRequestsOnAliases();
+    await createDevice().requestCode();
+    const latestMail = server.inbox.findLatest(email);
+    expect(await createDevice().requestCode()).toMatchObject({ delivery: 'sent_earlier' });
+    expect(server.inbox.findLatest(email)).toBe(latestMail);
+  });
+
+  test('a device that requested a code gets only five attempts', async () => {
+    const device = createDevice();
+    await spendAttempts();
+    await device.requestCode();
+    expect((await repeatCall(6, () => device.verifyCode(WRONG_CODE))).indexOf(429)).toBe(5);
+  });
+
+  test("guess 501 fails from another device on the requester's network", async () => {
+    await createDevice().requestCode();
+    await simulateWrongGuesses(500);
+    await expect(createDevice().verifyCode(getLatestCode())).rejects.toMatchObject({ status: 422 });
+  });
+});
+
 describe('guessing', () => {
   test.each([
     [99, 6],

@@ -45,8 +45,13 @@ test("an international domain passes under Expo's URL polyfill", async () => {
 });
 
 test('when SMS are kept for existing users, newcomers are pointed to e-mail', async () => {
-  await requestCode({ delivery: 'existing_users_only' });
+  await requestCode({ delivery: 'existing_users_only', formattedPhone: '+91 98765 43210' });
   expect(screen.getByText(/To join, go back and use e-mail/)).toBeOnTheScreen();
+});
+
+test('when an e-mail alias is throttled, newcomers are pointed to another network', async () => {
+  await requestCode({ delivery: 'existing_users_only' });
+  expect(screen.getByText(/To join, switch to another network/)).toBeOnTheScreen();
 });
 
 test('a resend that is answered after Back does not reopen the code step', async () => {

@@ -3,6 +3,7 @@ import { createValidationError } from '@crewfolk/contract/errors';
 import { normalizeDigits } from '@crewfolk/contract/text';
 import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/mobile';
 import type { AppContext } from '../core/context';
+import { executeSql, type Queryable } from '../core/database';
 
 export interface Recipient {
   channel: 'email' | 'phone';
@@ -31,6 +32,16 @@ function parsePhoneNumber(text: string, countries: CountryCode[]): string {
 /** Groups the digits of an E.164 number. An e-mail address is returned unchanged. */
 export function formatAddress(address: string): string {
   return parsePhoneNumberFromString(address, { extract: false })?.formatInternational() ?? address;
+}
+
+/** Whether `address` itself, not an alias of it, signs in a user who is not suspended. */
+export async function isUserAddress(db: Queryable, address: string): Promise<boolean> {
+  const userCount = await executeSql(
+    db,
+    'SELECT FROM accounts a JOIN users u ON u.auth_id = a.id WHERE a.address = $1 AND u.suspended_at IS NULL',
+    [address],
+  );
+  return userCount > 0;
 }
 
 export function parseRecipient(

@@ -12,10 +12,16 @@ export const DEVICE_REQUEST_LIMIT = {
   reason: 'You have asked for too many codes.',
 } satisfies RateLimit;
 
-export const NETWORK_REQUEST_LIMIT = {
+export const DEVICE_MAILBOX_LIMIT = {
   ...DEVICE_REQUEST_LIMIT,
-  name: 'codesPerMailboxAndClient',
+  name: 'codesPerMailboxAndDevice',
   points: 20,
+} satisfies RateLimit;
+
+/** The owner may share the network, so exceeding this throttles delivery instead of refusing the request. */
+export const NETWORK_REQUEST_LIMIT = {
+  ...DEVICE_MAILBOX_LIMIT,
+  name: 'codesPerMailboxAndClient',
 } satisfies RateLimit;
 
 export const CLIENT_REQUEST_LIMIT = {
@@ -25,7 +31,7 @@ export const CLIENT_REQUEST_LIMIT = {
   reason: 'Too many codes were requested from this network.',
 } satisfies RateLimit;
 
-const DEVICE_ATTEMPT_LIMIT: RateLimit = {
+export const DEVICE_ATTEMPT_LIMIT: RateLimit = {
   name: 'attemptsPerAddressAndDevice',
   points: 5,
   durationSeconds: 15 * secondsInMinute,
@@ -33,7 +39,8 @@ const DEVICE_ATTEMPT_LIMIT: RateLimit = {
   reason: 'Too many wrong codes.',
 };
 
-const NETWORK_ATTEMPT_LIMIT: RateLimit = {
+/** Applies only to devices that have not requested a code for the address. */
+export const NETWORK_ATTEMPT_LIMIT: RateLimit = {
   ...DEVICE_ATTEMPT_LIMIT,
   name: 'attemptsPerAddressAndClient',
   points: 20,
@@ -50,29 +57,24 @@ export const WRONG_GUESS_COUNTER: RateLimit = {
 export interface LimitKeys {
   addressHash: string;
   clientHash: string;
+  /** The `deviceId` on any network, or the client if the request has no `deviceId`. */
+  deviceHash: string;
   /** The address and the client. */
   networkKey: string;
-  /** The address, the client and the device, which separates people who share a network. */
+  /** The address and the device, which separates people who share a network. */
   deviceKey: string;
 }
 
 export function computeLimitKeys(
   { config, clientAddress }: RequestContext<'public'>,
   address: string,
-  deviceId = '',
+  deviceId = clientAddress,
 ): LimitKeys {
   return {
     addressHash: computeKeyedHash(config, address),
     clientHash: computeKeyedHash(config, clientAddress),
+    deviceHash: computeKeyedHash(config, deviceId),
     networkKey: computeKeyedHash(config, address, clientAddress),
-    deviceKey: computeKeyedHash(config, address, clientAddress, deviceId),
+    deviceKey: computeKeyedHash(config, address, deviceId),
   };
-}
-
-/** The device comes first, so that its refused attempts use up none of its network's. */
-export function listAttemptLimits({ deviceKey, networkKey }: LimitKeys): [RateLimit, string][] {
-  return [
-    [DEVICE_ATTEMPT_LIMIT, deviceKey],
-    [NETWORK_ATTEMPT_LIMIT, networkKey],
-  ];
 }

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { CODE_LIFETIME_MINUTES, type CodeDelivery, type CodeReceipt } from '@crewfolk/contract/auth';
 import { ApiError } from '@crewfolk/contract/errors';
+import type { Config } from '../core/config';
 import type { AppContext } from '../core/context';
 import { executeSql, queryOptionalRow, runTransaction, type Transaction } from '../core/database';
 import { RateLimitError } from '../core/errors';
@@ -8,14 +9,15 @@ import { computeKeyedHash } from '../core/keyedHash';
 import { enforceRateLimitInTransaction } from '../core/rateLimits';
 import type { RequestContext } from '../core/routes';
 import { lockMailbox } from '../profiles/mailboxes';
-import type { Recipient } from './addresses';
+import { isUserAddress, type Recipient } from './addresses';
 import { chooseCodeLength } from './codeLengths';
 import { deliverCode } from './delivery';
 import {
   CLIENT_REQUEST_LIMIT,
   computeLimitKeys,
+  DEVICE_ATTEMPT_LIMIT,
+  DEVICE_MAILBOX_LIMIT,
   DEVICE_REQUEST_LIMIT,
-  listAttemptLimits,
   NETWORK_REQUEST_LIMIT,
   WRONG_GUESS_COUNTER,
   type LimitKeys,
@@ -39,9 +41,21 @@ interface IssueResult {
 
 /** A code is of no use to a caller whose attempts are refused, so none is sent. */
 async function assertAttemptsRemain({ getRateLimiter }: AppContext, keys: LimitKeys): Promise<void> {
-  for (const [limit, key] of listAttemptLimits(keys)) {
-    const usage = await getRateLimiter(limit).get(key);
-    if (usage?.remainingPoints === 0) throw new RateLimitError(limit.reason, usage.msBeforeNext);
+  const usage = await getRateLimiter(DEVICE_ATTEMPT_LIMIT).get(keys.deviceKey);
+  if (usage?.remainingPoints === 0) throw new RateLimitError(DEVICE_ATTEMPT_LIMIT.reason, usage.msBeforeNext);
+}
+
+/** Counts a client's request for a mailbox. Returns false if it exceeds `NETWORK_REQUEST_LIMIT`. */
+async function claimNetworkRequest(
+  scope: { tx: Transaction; config: Config },
+  key: string,
+): Promise<boolean> {
+  try {
+    await enforceRateLimitInTransaction(scope, NETWORK_REQUEST_LIMIT, key);
+    return true;
+  } catch (error) {
+    if (error instanceof RateLimitError) return false;
+    throw error;
   }
 }
 
@@ -50,13 +64,14 @@ function findReusableCode(
   tx: Transaction,
   addressHash: string,
   length: number,
+  minCodeCount: number,
 ): Promise<{ expiresInMinutes: number } | null> {
   return queryOptionalRow(
     tx,
     `SELECT floor(extract(epoch FROM max(expires_at) - now()) / 60)::integer AS "expiresInMinutes"
      FROM sign_in_codes WHERE address_hash = $1 AND expires_at > now()
      HAVING count(*) >= $3 AND bool_or(length = $2 AND expires_at > now() + $4 * interval '1 minute')`,
-    [addressHash, length, SUFFICIENT_CODE_COUNT, MIN_USABLE_MINUTES],
+    [addressHash, length, minCodeCount, MIN_USABLE_MINUTES],
   );
 }
 
@@ -64,30 +79,47 @@ function findReusableCode(
 function issueCode(
   { db, config }: AppContext,
   { channel, address }: Recipient,
-  { addressHash, clientHash, deviceKey }: LimitKeys,
+  { addressHash, clientHash, deviceHash, deviceKey }: LimitKeys,
   code: NewCode,
 ): Promise<IssueResult> {
   return runTransaction(db, async (tx) => {
     const scope = { tx, config };
-    const mailboxKey = computeKeyedHash(config, await lockMailbox(tx, address), clientHash);
+    const mailbox = await lockMailbox(tx, address);
     await enforceRateLimitInTransaction(scope, DEVICE_REQUEST_LIMIT, deviceKey);
-    await enforceRateLimitInTransaction(scope, NETWORK_REQUEST_LIMIT, mailboxKey);
+    await enforceRateLimitInTransaction(
+      scope,
+      DEVICE_MAILBOX_LIMIT,
+      computeKeyedHash(config, mailbox, deviceHash),
+    );
+    const isThrottled = !(await claimNetworkRequest(scope, computeKeyedHash(config, mailbox, clientHash)));
     await enforceRateLimitInTransaction(scope, CLIENT_REQUEST_LIMIT, clientHash);
 
-    const reusableCode = await findReusableCode(tx, addressHash, code.length);
-    if (reusableCode) return { ...reusableCode, delivery: 'sent_earlier', shouldDeliver: false };
+    const minCodeCount = isThrottled ? 1 : SUFFICIENT_CODE_COUNT;
+    const reusableCode = await findReusableCode(tx, addressHash, code.length, minCodeCount);
+    // A mailbox has unlimited aliases, so throttling each address alone would not bound its mail.
+    const isRestrictedAlias = isThrottled && address !== mailbox;
+    if (reusableCode) {
+      const delivery = isRestrictedAlias ? 'existing_users_only' : 'sent_earlier';
+      return { ...reusableCode, delivery, shouldDeliver: false };
+    }
 
-    const smsGrant = channel === 'phone' ? await claimSms(scope, address, clientHash) : null;
+    const grant =
+      channel === 'phone'
+        ? await claimSms(scope, address, clientHash)
+        : {
+            isRestricted: isRestrictedAlias,
+            isAllowed: !isRestrictedAlias || (await isUserAddress(tx, address)),
+          };
     await executeSql(
       tx,
-      `INSERT INTO sign_in_codes (address_hash, client_hash, code_hash, length, expires_at)
-       VALUES ($1, $2, $3, $4, now() + $5 * interval '1 minute')`,
-      [addressHash, clientHash, code.hash, code.length, CODE_LIFETIME_MINUTES],
+      `INSERT INTO sign_in_codes (address_hash, client_hash, device_key, code_hash, length, expires_at)
+       VALUES ($1, $2, $3, $4, $5, now() + $6 * interval '1 minute')`,
+      [addressHash, clientHash, deviceKey, code.hash, code.length, CODE_LIFETIME_MINUTES],
     );
     return {
-      delivery: smsGrant?.isRestricted ? 'existing_users_only' : 'sent',
+      delivery: grant.isRestricted ? 'existing_users_only' : 'sent',
       expiresInMinutes: CODE_LIFETIME_MINUTES,
-      shouldDeliver: smsGrant?.isAllowed ?? true,
+      shouldDeliver: grant.isAllowed,
     };
   });
 }
@@ -113,7 +145,7 @@ export async function sendCode(
   // A slow mail server must not hold up the other people behind this client's IP address.
   context.releaseSlot();
   if (delivery === 'existing_users_only') {
-    // Not awaited, because the gateway's delay or failure would reveal that the number has an account.
+    // Not awaited, because the sender's delay or failure would reveal that the address has an account.
     if (shouldDeliver) void deliverCode(context, recipient, code);
   } else if (shouldDeliver && !(await deliverCode(context, recipient, code))) {
     await executeSql(db, 'DELETE FROM sign_in_codes WHERE address_hash = $1 AND code_hash = $2', [

@@ -1,9 +1,10 @@
 import { secondsInDay } from 'date-fns/constants';
 import type { Config } from '../core/config';
 import type { AppContext } from '../core/context';
-import { executeSql, type Transaction } from '../core/database';
+import type { Transaction } from '../core/database';
 import type { GaugeMetric } from '../core/metrics';
 import { enforceRateLimitInTransaction, type RateLimit } from '../core/rateLimits';
+import { isUserAddress } from './addresses';
 
 const EXISTING_USER_SHARE = 0.3;
 const CLIENT_SHARE = 0.1;
@@ -51,14 +52,10 @@ export async function claimSms(
   const isRestricted = remainingPoints < Math.floor(scope.config.smsDailyLimit * EXISTING_USER_SHARE);
   if (!isRestricted) return { isRestricted, isAllowed: true };
 
-  const userCount = await executeSql(
-    scope.tx,
-    'SELECT FROM accounts a JOIN users u ON u.auth_id = a.id WHERE a.address = $1 AND u.suspended_at IS NULL',
-    [address],
-  );
+  const isAllowed = await isUserAddress(scope.tx, address);
   // Returns the point of an SMS that is not sent. It runs in both cases, so that they take equally long.
-  await enforceRateLimitInTransaction(scope, DAILY_SMS_LIMIT, DAILY_SMS_KEY, userCount - 1);
-  return { isRestricted, isAllowed: userCount > 0 };
+  await enforceRateLimitInTransaction(scope, DAILY_SMS_LIMIT, DAILY_SMS_KEY, isAllowed ? 0 : -1);
+  return { isRestricted, isAllowed };
 }
 
 /**

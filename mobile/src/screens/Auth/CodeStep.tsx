@@ -21,7 +21,10 @@ interface Props {
   onBack: () => void;
 }
 
-const DELIVERY_TEXTS: Record<CodeDelivery, { opening: string; advice?: string; resendToast: string }> = {
+const DELIVERY_TEXTS: Record<
+  CodeDelivery,
+  { opening: string; advice?: string; phoneAdvice?: string; resendToast: string }
+> = {
   sent: { opening: 'We sent', resendToast: 'A new code is on its way' },
   sent_earlier: {
     opening: 'A moment ago we sent',
@@ -30,7 +33,8 @@ const DELIVERY_TEXTS: Record<CodeDelivery, { opening: string; advice?: string; r
   },
   existing_users_only: {
     opening: 'If you already have an account, we sent',
-    advice: "We can't text new members right now. To join, go back and use e-mail.",
+    advice: 'To join, switch to another network and ask for a new code.',
+    phoneAdvice: "We can't text new members right now. To join, go back and use e-mail.",
     resendToast: 'If you have an account, a new code is on its way',
   },
 };
@@ -40,7 +44,7 @@ const MAX_LARGE_DIGITS = 8;
 
 export function CodeStep({ pendingSignIn, onBack }: Props): ReactNode {
   const { address, deviceId, delivery, codeLength, expiresInMinutes, formattedPhone } = pendingSignIn;
-  const { opening, advice } = DELIVERY_TEXTS[delivery];
+  const { opening, advice, phoneAdvice = advice } = DELIVERY_TEXTS[delivery];
   const { form, submitForm } = useSchemaForm({
     schema: authRoutes.verifyCode.schema,
     defaultValues: { ...address, deviceId, code: '' },
@@ -70,7 +74,7 @@ export function CodeStep({ pendingSignIn, onBack }: Props): ReactNode {
           <AppText color="secondary">
             {opening} {codeLength} digits to{' '}
             <AppText variant="bodyBold">{address.email ?? formattedPhone?.replaceAll(' ', '\u00A0')}</AppText>
-            . They work for {expiresInMinutes} minutes. {advice}
+            . They work for {expiresInMinutes} minutes. {formattedPhone ? phoneAdvice : advice}
           </AppText>
           <FormTextField
             name="code"

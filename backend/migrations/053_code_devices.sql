@@ -1,0 +1,1 @@
+ALTER TABLE sign_in_codes ADD device_key text NOT NULL DEFAULT '';
