@@ -5,6 +5,8 @@ import { creditRoutes, enquiryRoutes, listingRoutes } from '@crewfolk/contract/m
 import { beforeEach, describe, expect, test } from 'vitest';
 import { connectUsers } from '../support/apiClient';
 import { createListing, listNotificationsOfType, listTitles, sendEnquiry } from '../support/catalog';
+import { sendChatMessage } from '../support/chat';
+import { holdLocks } from '../support/locks';
 import { setUpServer } from '../support/testServer';
 
 const server = setUpServer();
@@ -171,6 +173,35 @@ describe('remove_listing', () => {
     await poster.call(listingRoutes.hire, { id: listing.id, userId: viewer.id });
     await removeListing();
     expect(await viewer.listAll(creditRoutes.list, { id: viewer.id })).toEqual([]);
+  });
+
+  test('does not deadlock with the removal of a listing sent to the same chats in reverse order', async () => {
+    const [otherListing, otherViewer] = [await createListing(poster), await server.createUser()];
+    await connectUsers(otherViewer, poster);
+    for (const user of [viewer, otherViewer]) await sendEnquiry(user, listing);
+    for (const user of [otherViewer, viewer]) await sendEnquiry(user, otherListing);
+    const blocker = await holdLocks(server, 'SELECT FROM threads FOR NO KEY UPDATE');
+
+    const removals = Promise.all(
+      [listing, otherListing].map(({ id }) => server.queryRows('SELECT remove_listing($1)', [id])),
+    );
+    await expect
+      .poll(() =>
+        server.queryRows(
+          `SELECT FROM pg_stat_activity
+         WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE '%remove_listing%'`,
+        ),
+      )
+      .toHaveLength(2);
+    await blocker.query('COMMIT');
+    await removals;
+    expect(await browseTitles()).toEqual([]);
+  });
+
+  test('in an open transaction blocks no message to a chat that has its card', async () => {
+    await sendEnquiry(viewer, listing);
+    await holdLocks(server, 'SELECT remove_listing($1)', [listing.id]);
+    await expect(sendChatMessage(viewer, threadId)).resolves.toMatchObject({ body: 'Hello' });
   });
 
   test('reports an unknown id', async () => {

@@ -8,4 +8,5 @@ export async function holdLocks(server, sql, values) {
   onTestFinished(() => client.end());
   await client.query('BEGIN');
   await client.query(sql, values);
+  return client;
 }
