@@ -30,6 +30,7 @@ test("a connection does not wait for another peer's", async () => {
 
 test('connections that send ordinary requests are read without an interval', async () => {
   const { server, sockets, readOrder } = openConnections([...BURST, ...Array(10).fill('192.0.2.2')]);
-  for (const socket of sockets.slice(10)) socket.on('data', () => server.emit('request', { socket }));
+  for (const socket of sockets.slice(10))
+    socket.on('data', () => server.emit('request', { socket }, new EventEmitter()));
   expect(Math.max(...(await readOrder).slice(-8))).toBeLessThan(10);
 });

@@ -10,6 +10,23 @@ const INTERVAL_MS = 2;
 const CONNECTION_LIMITS: QueueLimits = { concurrency: 1, maxWaitingCount: 5000 };
 // Phones, browsers and proxies wait for each response.
 export const MAX_PIPELINED_REQUESTS = 8;
+// Node still parses the rest of what it has read from a closed connection, which can be 2,000 requests.
+const PIPELINING_DELAY_MS = 2000;
+
+/** Closes a connection that pipelines too many requests, all of which Node would read into memory. */
+function limitPipelining(server: Server, onExceeded: (socket: Socket) => void): void {
+  const unansweredBySocket = new WeakMap<Socket, ServerResponse[]>();
+  server.on('request', ({ socket }, response) => {
+    const unanswered = unansweredBySocket.get(socket) ?? [];
+    unansweredBySocket.set(socket, unanswered);
+    if (unanswered.length < MAX_PIPELINED_REQUESTS) {
+      unanswered.push(response.once('finish', () => unanswered.shift()));
+    } else if (!socket.destroyed) {
+      onExceeded(socket);
+      socket.destroy();
+    }
+  });
+}
 
 /**
  * Starts reading a peer's new connections in turn: the next after an ordinary request, or else after `INTERVAL_MS`.
@@ -38,6 +55,11 @@ export function paceConnections(server: Server): Server {
     }
   }
 
+  limitPipelining(server, ({ remoteAddress = '' }) => {
+    void Promise.allSettled(
+      queues.map((runQueued) => runQueued(remoteAddress, () => sleep(PIPELINING_DELAY_MS))),
+    );
+  });
   // The server resumes every new socket on the next tick.
   server.on('connection', (socket) => socket.once('resume', () => queueConnection(socket)));
   return server.on('request', ({ socket }) => startedSockets.get(socket)?.());
@@ -46,20 +68,11 @@ export function paceConnections(server: Server): Server {
 /** Passes on one request per client and event loop iteration, so the middleware for a burst never runs in one go. */
 export function paceRequests({ config }: AppContext, listener: RequestListener): RequestListener {
   const runQueued = createKeyedQueue({ concurrency: 1 });
-  const unansweredBySocket = new WeakMap<Socket, ServerResponse[]>();
-  return (request, response) => {
-    const { socket } = request;
-    // Node reads every pipelined request into memory, however many still wait.
-    const unanswered = unansweredBySocket.get(socket) ?? [];
-    unansweredBySocket.set(socket, unanswered);
-    if (unanswered.length >= MAX_PIPELINED_REQUESTS) return void socket.destroy();
-    unanswered.push(response.once('finish', () => unanswered.shift()));
-
+  return (request, response) =>
     void runQueued(request.headers.authorization ?? resolveClientAddress(request, config), () => {
-      if (!socket.destroyed) listener(request, response);
+      if (!request.socket.destroyed) listener(request, response);
       return yieldToEventLoop();
     });
-  };
 }
 
 /** Passes on one WebSocket upgrade per client and interval. */
