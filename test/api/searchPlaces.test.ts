@@ -91,6 +91,19 @@ describe('rings', () => {
   test("the City filter takes in the city's neighbourhoods", async () => {
     expect(await findHandles('dop', { city: 'Bombay' })).toEqual(['mulund', 'andheri']);
   });
+
+  test.each(['andheri', 'mulund'])(
+    'the City filter lists the neighbourhood of a searcher in %s first',
+    async (home) => {
+      await setHomeCity(home);
+      expect((await findHandles('dop', { city: 'Mumbai' }))[0]).toBe(home);
+    },
+  );
+
+  test('the City filter lists its people to a searcher elsewhere', async () => {
+    await setHomeCity('Delhi');
+    expect((await findHandles('dop', { city: 'Mumbai' })).sort()).toEqual(['andheri', 'mulund']);
+  });
 });
 
 describe.each([

@@ -10,6 +10,7 @@ import { describePeopleSearch, mergeNotices } from './cards/notice';
 import { PeopleLoader } from './cards/rankedPeople';
 import { loadCrew, loadResultPage, type PeopleResults, type PeopleSearch } from './cards/results';
 import { suggestHashtagQuery } from './hashtagSuggestions';
+import { omitHomesOutsideFilter } from './plan/people';
 import { lookUpReferences } from './referenceLookup';
 import { SEARCH_LIMIT } from './searchLimit';
 import { parseQuery, type ParsedQuery } from './understanding/query';
@@ -41,7 +42,14 @@ export async function searchPeople(context: RequestContext, input: PeopleSearchI
     highlightPerson: createHighlighter(query),
     soughtCrafts: query.crafts.map(({ value }) => value),
   });
-  const search = { query, filters: input, viewerId, loader, examples: [], similarHandleTerms: [] };
+  const search = {
+    query: omitHomesOutsideFilter(query, input),
+    filters: input,
+    viewerId,
+    loader,
+    examples: [],
+    similarHandleTerms: [],
+  };
   // The results come first, because they usually hold every card that the lookup needs.
   const directResults = await loadResults(search, input);
   const lookup = await lookUpReferences(db, loader, query, input);

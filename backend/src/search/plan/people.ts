@@ -1,6 +1,8 @@
 import type { PublicProfile } from '@crewfolk/contract/people';
 import type { SearchFilters } from '@crewfolk/contract/search';
+import { parseCityField } from '../lexicon/cityField';
 import { isKindOf } from '../lexicon/crafts';
+import { isWithin } from '../lexicon/gazetteer';
 import { buildTerm, MATCH_EVERYTHING, matchAll, matchAny, matchExcept, type TermQuery } from '../terms';
 import type { SoughtCraft } from '../understanding/description';
 import type { ParsedQuery } from '../understanding/query';
@@ -36,6 +38,13 @@ interface PeoplePlan {
 
 export function matchPeopleFilters(filters: SearchFilters): TermQuery {
   return matchAll([matchFilters(filters), ...(filters.instagram ? [buildTerm('flag', 'instagram')] : [])]);
+}
+
+/** Everyone in the City filter's city is equally far from a home elsewhere, so its rings would be searched in vain. */
+export function omitHomesOutsideFilter(query: ParsedQuery, filters: SearchFilters): ParsedQuery {
+  const [city, ...otherCities] = parseCityField(filters.city).flatMap(({ cities }) => cities);
+  if (!city || otherCities.length > 0) return query;
+  return { ...query, homePlaces: query.homePlaces.filter((home) => isWithin(home, city)) };
 }
 
 /** Ranks the people whom the query names by link or handle. Its hashtags do not limit exact matches. */
