@@ -1,10 +1,9 @@
 import { invalidateRoute } from '@/api/queryClient';
 import { Resource } from '@/api/resource';
-import { prefetchImages } from '@/services/imagePrefetch';
+import { prefetchCardImages, prefetchImages } from '@/services/imagePrefetch';
 import { saveRecentQuery, setSearchText, useSearchStore } from '@/store/searchStore';
 import { eventRoutes } from '@crewfolk/contract/events';
 import { listingRoutes } from '@crewfolk/contract/marketplace';
-import type { PersonCard } from '@crewfolk/contract/people';
 import { searchRoutes, shortenSearchText, type PeoplePage } from '@crewfolk/contract/search';
 import { storePageRelationships, storeRelationships } from './connections/relationships';
 
@@ -12,15 +11,7 @@ const search = new Resource();
 
 const isPostPending = ({ post }: PeoplePage): boolean => post?.status === 'pending';
 
-const CARDS_PER_SCREEN = 3;
-
-/** Starts the downloads for the first screen of cards, so that they run while it renders. */
-function prefetchCardImages(people: PersonCard[]): void {
-  const urls = people
-    .slice(0, CARDS_PER_SCREEN)
-    .flatMap(({ avatarUrl, samples }) => [avatarUrl, ...samples.map(({ imageUrl }) => imageUrl)]);
-  prefetchImages(urls.filter((url) => url !== null));
-}
+const CARDS_BELOW_POST = 2;
 
 // Results keep their order while the user opens them one by one. Their relationships are live.
 export const usePeopleSearch = search.definePagedQuery(searchRoutes.searchPeople, {
@@ -29,7 +20,9 @@ export const usePeopleSearch = search.definePagedQuery(searchRoutes.searchPeople
   discardsUnusedData: true,
   isIncomplete: isPostPending,
   onResponse(page, requestedAt) {
-    prefetchCardImages(page.items);
+    const { post, items } = page;
+    if (post?.thumbnailUrl) prefetchImages([post.thumbnailUrl]);
+    prefetchCardImages(post ? items.slice(0, CARDS_BELOW_POST) : items);
     storePageRelationships(page, requestedAt);
   },
 });

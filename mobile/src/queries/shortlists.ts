@@ -1,5 +1,6 @@
 import { Resource } from '@/api/resource';
 import { sendWrite } from '@/api/writes';
+import { prefetchCardImages } from '@/services/imagePrefetch';
 import type { RelatedPerson } from '@crewfolk/contract/people';
 import { shortlistRoutes } from '@crewfolk/contract/shortlists';
 import {
@@ -15,7 +16,10 @@ const shortlists = new Resource({ dependsOn: [connections, groups] });
 export const useShortlists = shortlists.definePagedQuery(shortlistRoutes.list);
 export const useShortlist = shortlists.defineQuery(shortlistRoutes.get);
 export const useShortlistedPeople = shortlists.definePagedQuery(shortlistRoutes.listPeople, {
-  onResponse: storePageRelationships,
+  onResponse(page, requestedAt) {
+    prefetchCardImages(page.items);
+    storePageRelationships(page, requestedAt);
+  },
 });
 
 export const renameShortlist = shortlists.defineMutation(shortlistRoutes.rename);
