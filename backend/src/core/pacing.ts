@@ -44,6 +44,8 @@ export function paceConnections(server: Server): Server {
     startedSockets.set(socket, releaseSlot);
     socket.resume();
     await sleep(INTERVAL_MS);
+    // The function would keep its queue in memory for as long as the socket is open.
+    startedSockets.set(socket, undefined);
   }
 
   function queueConnection(socket: Socket): void {
