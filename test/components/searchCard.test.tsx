@@ -83,17 +83,27 @@ test("a late response does not replace a later tap's toast", async () => {
   expect(screen.getByText('Sending your request to Drummer1…')).toBeOnTheScreen();
 });
 
-test('a request whose response is lost is reported as sent if a socket event confirms it', async () => {
-  server.setResponse(connectionRoutes.getRelationship, sent);
-  server.setResponse(connectionRoutes.request, () => {
-    server.emitEvent('relationship:changed', { userId: people[0].id, relationship: sent });
-    throw new ApiError(502, 'bad_gateway', 'Bad gateway');
-  });
+test.each([
+  ['sent', sent, 'Request sent to Drummer0'],
+  [
+    'accepted',
+    buildRelationship({ connection: 'connected', threadId: people[1].id }),
+    "You're connected with Drummer0",
+  ],
+])(
+  'a request whose response is lost is reported as %s if a socket event says so',
+  async (_name, relationship, expectedText) => {
+    server.setResponse(connectionRoutes.getRelationship, relationship);
+    server.setResponse(connectionRoutes.request, () => {
+      server.emitEvent('relationship:changed', { userId: people[0].id, relationship });
+      throw new ApiError(502, 'bad_gateway', 'Bad gateway');
+    });
 
-  await act(async () => fireEvent.press(screen.getAllByText('Connect')[0]));
+    await act(async () => fireEvent.press(screen.getAllByText('Connect')[0]));
 
-  expect(await screen.findByText('Request sent to Drummer0')).toBeOnTheScreen();
-});
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 test.each([
   [500, 0],

@@ -91,6 +91,8 @@ async function refetchRelationship(userId: string): Promise<void> {
 
 /** Whether `pushed` shows that the server made the queue's first change. */
 function confirmsChange(pushed: Relationship, { patches: [patch] }: ChangeQueue): boolean {
+  // The request may already have been accepted.
+  if (patch?.connection === 'sent' && pushed.connection === 'connected') return true;
   return (['connection', 'following', 'followsYou'] as const).some(
     (field) => pushed[field] === patch?.[field],
   );
