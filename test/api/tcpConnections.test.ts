@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
-import { MAX_PIPELINED_REQUESTS } from '@crewfolk/backend/core/pacing';
+import { MAX_PIPELINED_REQUESTS } from '@crewfolk/backend/core/pipelining';
 import { authRoutes } from '@crewfolk/contract/auth';
 import { expect, onTestFinished, test } from 'vitest';
 import { setUpServer } from '../support/testServer';
@@ -32,14 +32,30 @@ test('a connection that pipelines more requests is closed', async () => {
   await expect.poll(() => socket.closed).toBe(true);
 });
 
+test('the other connections of a peer that pipelines too many keep working', async () => {
+  const [first, second] = [await openConnection(), await openConnection()];
+  second.socket.write(REQUEST);
+  await expect.poll(second.countResponses).toBe(1);
+  first.socket.write(REQUEST.repeat(MAX_PIPELINED_REQUESTS + 1));
+  await expect.poll(() => first.socket.closed).toBe(true);
+
+  second.socket.write(REQUEST);
+
+  await expect.poll(second.countResponses).toBe(2);
+});
+
 test('a burst of new connections is answered whole', async () => {
   const connections = await Promise.all(Array.from({ length: 300 }, openConnection));
   for (const { socket } of connections) socket.write(REQUEST);
   await expect.poll(() => connections.filter(({ countResponses }) => countResponses() === 0)).toEqual([]);
 });
 
-test('a connection that sends nothing does not hold up a shutdown', async () => {
+test.each([
+  ['nothing', ''],
+  ['a request and part of another', `${REQUEST}GET /he`],
+])('a connection that sends %s does not hold up a shutdown', async (_name, text) => {
   const { socket } = await openConnection();
+  socket.write(text);
   await server.anonymous.call(authRoutes.getMethods);
   const restart = server.restart();
   await expect.poll(() => socket.closed).toBe(true);

@@ -1,6 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import { PassThrough } from 'node:stream';
 import { paceConnections } from '@crewfolk/backend/core/pacing';
+import { MAX_PIPELINED_REQUESTS } from '@crewfolk/backend/core/pipelining';
 import { expect, test } from 'vitest';
 
 /** Opens a connection from each of `addresses` at once. Each emits `data` when it is read. */
@@ -8,7 +9,8 @@ function openConnections(addresses) {
   const server = paceConnections(new EventEmitter());
   const readIndexes = [];
   const sockets = addresses.map((remoteAddress, index) => {
-    const socket = Object.assign(new PassThrough().end('request'), { remoteAddress });
+    const socket = Object.assign(new PassThrough(), { remoteAddress });
+    socket.write('request');
     server.emit('connection', socket);
     return socket.on('data', () => readIndexes.push(index));
   });
@@ -33,4 +35,12 @@ test('connections that send ordinary requests are read without an interval', asy
   for (const socket of sockets.slice(10))
     socket.on('data', () => server.emit('request', { socket }, new EventEmitter()));
   expect(Math.max(...(await readOrder).slice(-8))).toBeLessThan(10);
+});
+
+test("too many pipelined requests on two connections close all of that peer's", async () => {
+  const { server, sockets, readOrder } = openConnections([...BURST.slice(0, 3), '192.0.2.2']);
+  await readOrder;
+  for (let index = 0; index <= MAX_PIPELINED_REQUESTS; index += 1)
+    for (const socket of sockets.slice(0, 2)) server.emit('request', { socket }, new EventEmitter());
+  expect(sockets.map(({ destroyed }) => destroyed)).toEqual([true, true, true, false]);
 });

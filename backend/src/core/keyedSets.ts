@@ -11,6 +11,10 @@ export class KeyedSets<Item> {
     };
   }
 
+  listItems(key: string): Item[] {
+    return [...(this.sets.get(key) ?? [])];
+  }
+
   countItems(key: string): number {
     return this.sets.get(key)?.size ?? 0;
   }

@@ -1,32 +1,16 @@
 // Spreads a client's burst of connections or requests over time, so that the event loop keeps serving others.
-import type { IncomingMessage, RequestListener, Server, ServerResponse } from 'node:http';
+import type { IncomingMessage, RequestListener, Server } from 'node:http';
 import type { Socket } from 'node:net';
 import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:timers/promises';
 import { resolveClientAddress } from './clientAddress';
 import type { AppContext } from './context';
+import { limitPipelining } from './pipelining';
 import { createKeyedQueue, type QueueLimits, type ReleaseSlot } from './queues';
 
 const INTERVAL_MS = 2;
 const CONNECTION_LIMITS: QueueLimits = { concurrency: 1, maxWaitingCount: 5000 };
-// Phones, browsers and proxies wait for each response.
-export const MAX_PIPELINED_REQUESTS = 8;
-// Node still parses the rest of what it has read from a closed connection, which can be 2,000 requests.
+// A client that reconnected at once would keep the HTTP parser busy.
 const PIPELINING_DELAY_MS = 2000;
-
-/** Closes a connection that pipelines too many requests, all of which Node would read into memory. */
-function limitPipelining(server: Server, onExceeded: (socket: Socket) => void): void {
-  const unansweredBySocket = new WeakMap<Socket, ServerResponse[]>();
-  server.on('request', ({ socket }, response) => {
-    const unanswered = unansweredBySocket.get(socket) ?? [];
-    unansweredBySocket.set(socket, unanswered);
-    if (unanswered.length < MAX_PIPELINED_REQUESTS) {
-      unanswered.push(response.once('finish', () => unanswered.shift()));
-    } else if (!socket.destroyed) {
-      onExceeded(socket);
-      socket.destroy();
-    }
-  });
-}
 
 /**
  * Starts reading a peer's new connections in turn: the next after an ordinary request, or else after `INTERVAL_MS`.
@@ -57,9 +41,9 @@ export function paceConnections(server: Server): Server {
     }
   }
 
-  limitPipelining(server, ({ remoteAddress = '' }) => {
+  limitPipelining(server, (peerAddress) => {
     void Promise.allSettled(
-      queues.map((runQueued) => runQueued(remoteAddress, () => sleep(PIPELINING_DELAY_MS))),
+      queues.map((runQueued) => runQueued(peerAddress, () => sleep(PIPELINING_DELAY_MS))),
     );
   });
   // The server resumes every new socket on the next tick.
@@ -71,9 +55,11 @@ export function paceConnections(server: Server): Server {
 export function paceRequests({ config }: AppContext, listener: RequestListener): RequestListener {
   const runQueued = createKeyedQueue({ concurrency: 1 });
   return (request, response) =>
-    void runQueued(request.headers.authorization ?? resolveClientAddress(request, config), () => {
-      if (!request.socket.destroyed) listener(request, response);
-      return yieldToEventLoop();
+    void runQueued(request.headers.authorization ?? resolveClientAddress(request, config), async () => {
+      // A closed connection's requests take no turn, so their memory is freed at once.
+      if (request.socket.destroyed) return;
+      listener(request, response);
+      await yieldToEventLoop();
     });
 }
 
