@@ -5,50 +5,51 @@ import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:time
 import { resolveClientAddress } from './clientAddress';
 import type { AppContext } from './context';
 import { limitPipelining } from './pipelining';
-import { createKeyedQueue, type QueueLimits, type ReleaseSlot } from './queues';
+import { createKeyedQueue } from './queues';
 
-const INTERVAL_MS = 2;
-const CONNECTION_LIMITS: QueueLimits = { concurrency: 1, maxWaitingCount: 5000 };
+const CONNECTION_INTERVAL_MS = 1;
+const MAX_WAITING_CONNECTION_COUNT = 5000;
+const UPGRADE_INTERVAL_MS = 2;
 // A client that reconnected at once would keep the HTTP parser busy.
 const PIPELINING_DELAY_MS = 2000;
 
-/**
- * Starts reading a peer's new connections in turn: the next after an ordinary request, or else after `INTERVAL_MS`.
- * Their clients are not known yet, so the queue is served from both ends. One that follows a burst then does not
- * wait for it, and none starves.
- */
+/** Starts reading a peer's new connections in turn: the next after an ordinary request, or else after an interval. */
 export function paceConnections(server: Server): Server {
-  const queues = [false, true].map((isNewestFirst) =>
-    createKeyedQueue({ ...CONNECTION_LIMITS, isNewestFirst }),
-  );
-  const startedSockets = new WeakMap<Socket, ReleaseSlot | undefined>();
+  const runQueued = createKeyedQueue({ concurrency: 1 });
+  const waitingSocketsByPeer = new Map<string, Socket[]>();
+  const requestListeners = new WeakMap<Socket, () => void>();
 
-  async function startReading(socket: Socket, releaseSlot?: ReleaseSlot): Promise<void> {
-    if (startedSockets.has(socket)) return;
-    startedSockets.set(socket, releaseSlot);
-    socket.resume();
-    await sleep(INTERVAL_MS);
-    // The function would keep its queue in memory for as long as the socket is open.
-    startedSockets.set(socket, undefined);
+  function startReading(socket: Socket): Promise<void> {
+    return new Promise((resolve) => {
+      requestListeners.set(socket.resume(), resolve);
+      setTimeout(resolve, CONNECTION_INTERVAL_MS);
+    });
+  }
+
+  /** Their clients are not known yet, so it takes from both ends. One that follows a burst goes early, and none starves. */
+  async function readWaitingSockets(peerAddress: string, sockets: Socket[]): Promise<void> {
+    waitingSocketsByPeer.set(peerAddress, sockets);
+    for (let turn = 0; sockets.length > 0; turn += 1) {
+      const socket = (turn % 2 === 0 ? sockets.shift() : sockets.pop()) as Socket;
+      await runQueued(peerAddress, () => startReading(socket));
+    }
+    waitingSocketsByPeer.delete(peerAddress);
   }
 
   function queueConnection(socket: Socket): void {
+    const { remoteAddress = '' } = socket;
+    const waitingSockets = waitingSocketsByPeer.get(remoteAddress);
+    // A full queue drops nothing, because the connection may be a bystander's.
+    if (waitingSockets?.length === MAX_WAITING_CONNECTION_COUNT) return;
     socket.pause();
-    for (const runQueued of queues) {
-      runQueued(socket.remoteAddress ?? '', (releaseSlot) => startReading(socket, releaseSlot))
-        // A full queue drops nothing, because the connection may be a bystander's.
-        .catch(() => startReading(socket));
-    }
+    if (waitingSockets) waitingSockets.push(socket);
+    else void readWaitingSockets(remoteAddress, [socket]);
   }
 
-  limitPipelining(server, (peerAddress) => {
-    void Promise.allSettled(
-      queues.map((runQueued) => runQueued(peerAddress, () => sleep(PIPELINING_DELAY_MS))),
-    );
-  });
+  limitPipelining(server, (peerAddress) => void runQueued(peerAddress, () => sleep(PIPELINING_DELAY_MS)));
   // The server resumes every new socket on the next tick.
   server.on('connection', (socket) => socket.once('resume', () => queueConnection(socket)));
-  return server.on('request', ({ socket }) => startedSockets.get(socket)?.());
+  return server.on('request', ({ socket }) => requestListeners.get(socket)?.());
 }
 
 /** Passes on one request per client and event loop iteration, so the middleware for a burst never runs in one go. */
@@ -72,7 +73,7 @@ export function paceUpgrade(
   admission
     .runSocketUpgrade(resolveClientAddress(request, config), () => {
       next();
-      return sleep(INTERVAL_MS);
+      return sleep(UPGRADE_INTERVAL_MS);
     })
     .catch(next);
 }

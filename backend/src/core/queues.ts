@@ -7,8 +7,6 @@ export interface QueueLimits {
   maxWaitingCount?: number;
   /** Work that has waited longer is refused when it reaches the front, because its client has given up. */
   maxWaitMs?: number;
-  /** Runs waiting work in LIFO order. The default is FIFO. */
-  isNewestFirst?: boolean;
 }
 
 /** Lets the next queued work start while the caller continues. Calling it again does nothing. */
@@ -19,9 +17,9 @@ export type RunQueued = <Result>(
   work: (releaseSlot: ReleaseSlot) => Promise<Result>,
 ) => Promise<Result>;
 
-/** Returns a function that runs work in one queue per key, and throws `createRefusal()` beyond a limit. */
+/** Returns a function that runs work in one FIFO queue per key, and throws `createRefusal()` beyond a limit. */
 export function createKeyedQueue(
-  { concurrency, maxWaitingCount = Infinity, maxWaitMs = Infinity, isNewestFirst }: QueueLimits,
+  { concurrency, maxWaitingCount = Infinity, maxWaitMs = Infinity }: QueueLimits,
   createRefusal: () => Error = createBusyError,
 ): RunQueued {
   const queues = new Map<string, PQueue>();
@@ -42,14 +40,13 @@ export function createKeyedQueue(
       throw createRefusal();
     }
 
-    const queuedAt = performance.now();
-    const priority = isNewestFirst ? queuedAt : 0;
+    const deadline = performance.now() + maxWaitMs;
     // The task holds its slot until its promise is resolved through `releaseSlot`.
     const releaseSlot = await new Promise<ReleaseSlot>((onSlotAcquired) => {
-      void queue.add(() => new Promise<void>((resolve) => onSlotAcquired(() => resolve())), { priority });
+      void queue.add(() => new Promise<void>((resolve) => onSlotAcquired(() => resolve())));
     });
     try {
-      if (performance.now() > queuedAt + maxWaitMs) throw createRefusal();
+      if (performance.now() > deadline) throw createRefusal();
       return await work(releaseSlot);
     } finally {
       releaseSlot();
